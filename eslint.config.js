@@ -1,0 +1,60 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// A feature may import only those listed before it.
+const FEATURE_ORDER = [
+  'profile',
+  'programme',
+  'guide',
+  'engine',
+  'sessions',
+  'progress',
+  'cues',
+  'player',
+  'challenges',
+  'workouts',
+  'intervals',
+  'share',
+  'results',
+  'history',
+  'home',
+  'reminders',
+  'widget',
+  'settings',
+];
+
+const zones = [
+  { target: './src', from: './app' },
+  { target: './src/shared', from: ['./src/features', './src/storage'] },
+  { target: './src/storage', from: './src/features' },
+  ...FEATURE_ORDER.slice(0, -1).map((feature, index) => ({
+    target: `./src/features/${feature}`,
+    from: FEATURE_ORDER.slice(index + 1).map((later) => `./src/features/${later}`),
+  })),
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'build/', 'ios/', 'android/', '.expo/'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
+    rules: {
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['src/features/engine/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*', 'zustand', '@/*'] }],
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Take `now`.' }],
+    },
+  },
+  { files: ['*.js', 'plugins/**', 'scripts/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,41 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+const UNTRANSPILED = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  '@react-navigation/.*',
+  '@shopify/react-native-skia',
+  '@bittingz/.*',
+  'nanoid',
+];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/tests/unit'],
+  moduleNameMapper,
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+});
+
+const desktop = (displayName, folder) => ({
+  displayName,
+  roots: [`<rootDir>/tests/${folder}`],
+  moduleNameMapper,
+  testEnvironment: 'node',
+});
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    phone('ios'),
+    phone('android'),
+    desktop('native-config', 'native'),
+    desktop('browser', 'browser'),
+  ],
+};

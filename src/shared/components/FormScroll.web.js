@@ -1,0 +1,1 @@
+export { ScrollView as FormScroll } from 'react-native';

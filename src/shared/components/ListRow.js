@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { color, flow, space, surface, target } from '../theme';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+/** A title with an optional `detail` line and `value`. With `onPress` it is a button with a chevron. */
+export function ListRow({ leading, title, detail, value, trailing, style, ...tappableProps }) {
+  const Frame = tappableProps.onPress ? Tappable : View;
+  return (
+    <Frame style={[surface.row, flow.row, styles.row, style]} {...tappableProps}>
+      {leading}
+      <View style={flow.fill}>
+        <Words preset="strong">{title}</Words>
+        {detail ? <Words preset="detail">{detail}</Words> : null}
+      </View>
+      {value !== undefined && (
+        <Words preset="number" style={styles.value}>
+          {value}
+        </Words>
+      )}
+      {trailing ?? (tappableProps.onPress && <Icon name="chevron-right" size={20} tint={color.muted} />)}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: target.button, gap: 12, paddingHorizontal: space.md, paddingVertical: 10 },
+  value: { fontSize: 16 },
+});

@@ -1,0 +1,48 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCopy } from '../copy';
+import { useGutter } from '../hooks/useGutter';
+import { color, flow, space } from '../theme';
+import { FormScroll } from './FormScroll';
+import { RoundButton } from './RoundButton';
+import { Words } from './Words';
+
+/**
+ * A scrolling screen. A tab's first page has a large title; one with `onBack` has a back button and a
+ * smaller title. `footer` is pinned. `fullScreen` is for pages with no tab bar below them.
+ */
+export function Page({ title, tint, onBack, footer, hasFields, fullScreen, children }) {
+  const { t } = useCopy();
+  const insets = useSafeAreaInsets();
+  const sides = { paddingHorizontal: useGutter() };
+  const Scroll = hasFields ? FormScroll : ScrollView;
+  return (
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: fullScreen ? insets.bottom : 0 }]}>
+      {onBack && (
+        <View style={[flow.row, styles.bar, sides]}>
+          <RoundButton icon="chevron-left" label={t('actions.back')} onPress={onBack} />
+        </View>
+      )}
+      <Scroll
+        contentContainerStyle={[styles.content, sides]}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      >
+        {title && (
+          <Words preset={onBack ? 'pageTitle' : 'screenTitle'} tint={tint}>
+            {title}
+          </Words>
+        )}
+        {children}
+      </Scroll>
+      {footer && <View style={[styles.footer, sides]}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: color.ground },
+  bar: { paddingTop: space.sm },
+  content: { paddingTop: space.md, paddingBottom: space.lg, gap: space.md },
+  footer: { paddingVertical: space.sm, gap: space.sm, borderTopWidth: 1, borderTopColor: color.border },
+});

@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
+import { Words } from './Words';
+
+export function Section({ title, children }) {
+  return (
+    <View style={styles.section}>
+      <Words preset="caps" role="heading" aria-level={2}>
+        {title}
+      </Words>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: space.sm, marginTop: space.sm } });

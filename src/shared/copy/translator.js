@@ -1,0 +1,33 @@
+import { format } from 'date-fns/format';
+import { de as germanDates } from 'date-fns/locale/de';
+import { enGB as englishDates } from 'date-fns/locale/en-GB';
+import { tr as turkishDates } from 'date-fns/locale/tr';
+import { I18n } from 'i18n-js';
+import { de } from './de';
+import { en } from './en';
+import { tr } from './tr';
+
+export const LANGUAGES = ['de', 'en', 'tr'];
+
+const SOURCES = {
+  de: () => ({ messages: de, dates: germanDates }),
+  en: () => ({ messages: en, dates: englishDates }),
+  tr: () => ({ messages: tr, dates: turkishDates }),
+};
+
+/** Everything that turns data into words in one language. */
+export function createTranslator(language) {
+  const { messages, dates } = SOURCES[language]();
+  const i18n = new I18n({ [language]: messages }, { locale: language });
+  const t = (key, values) => i18n.t(key, values);
+  const separators = { delimiter: t('formats.thousands'), separator: t('formats.decimal') };
+  return {
+    language,
+    t,
+    // textTransform ignores the in-app language and would break Turkish i.
+    upper: (text) => text.toLocaleUpperCase(language),
+    number: (value) => i18n.numberToDelimited(value, separators),
+    /** `style` names a pattern under `formats`. */
+    date: (value, style) => format(value, t(`formats.${style}`), { locale: dates }),
+  };
+}

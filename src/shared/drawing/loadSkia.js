@@ -1,0 +1,3 @@
+import { Skia } from '@shopify/react-native-skia';
+
+export const loadSkia = async () => Skia;

@@ -1,3 +1,47 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PlatformFrame } from './PlatformFrame';
+import { RootNavigator } from './RootNavigator';
+import { finishOpening, openApp } from './startApp';
+import { Page } from '@/shared/components/Page';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+
+// The web measures its insets only after a first render, and they are nearly always zero.
+const NO_INSETS = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
+
+function NewerData() {
+  const { t } = useCopy();
+  return (
+    <Page fullScreen>
+      <Words preset="pageTitle">{t('storage.newerTitle')}</Words>
+      <Words>{t('storage.newer')}</Words>
+    </Page>
+  );
+}
+
 export function App() {
-  return null;
+  const [status, setStatus] = useState('opening');
+
+  useEffect(() => {
+    openApp().then(setStatus);
+  }, []);
+
+  useEffect(() => {
+    if (status === 'ready') finishOpening();
+  }, [status]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
+      <PlatformFrame>
+        <StatusBar style="light" />
+        {status === 'ready' && <RootNavigator />}
+        {status === 'newerData' && <NewerData />}
+      </PlatformFrame>
+    </SafeAreaProvider>
+  );
 }

@@ -5,14 +5,15 @@ import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 /** A title with an optional `detail` line and `value`. With `onPress` it is a button with a chevron. */
-export function ListRow({ leading, title, detail, value, trailing, style, ...tappableProps }) {
+export function ListRow({ leading, title, detail, below, value, trailing, style, ...tappableProps }) {
   const Frame = tappableProps.onPress ? Tappable : View;
   return (
     <Frame style={[surface.row, flow.row, styles.row, style]} {...tappableProps}>
       {leading}
-      <View style={flow.fill}>
+      <View style={styles.body}>
         <Words preset="strong">{title}</Words>
         {detail ? <Words preset="detail">{detail}</Words> : null}
+        {below}
       </View>
       {value !== undefined && (
         <Words preset="number" style={styles.value}>
@@ -26,5 +27,6 @@ export function ListRow({ leading, title, detail, value, trailing, style, ...tap
 
 const styles = StyleSheet.create({
   row: { minHeight: target.button, gap: 12, paddingHorizontal: space.md, paddingVertical: 10 },
+  body: { flex: 1, gap: 2 },
   value: { fontSize: 16 },
 });

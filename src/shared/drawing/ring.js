@@ -2,7 +2,7 @@
 export function drawRing(pen, { size, thickness, fraction, tint, track }) {
   const centre = size / 2;
   const radius = centre - thickness / 2;
-  pen.circle(centre, centre, radius, { color: track, width: thickness });
+  if (track) pen.circle(centre, centre, radius, { color: track, width: thickness });
   if (fraction > 0) {
     pen.arc(centre, centre, radius, -90, 360 * Math.min(fraction, 1), { color: tint, width: thickness });
   }

@@ -1,5 +1,9 @@
 import { common } from './common';
 import { guide } from './guide';
 import { movements } from './movements';
+import { playing } from './playing';
+import { progress } from './progress';
+import { settings } from './settings';
+import { training } from './training';
 
-export const de = { ...common, guide, movements };
+export const de = { ...common, ...guide, movements, ...playing, ...progress, ...settings, ...training };

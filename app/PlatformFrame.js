@@ -1,0 +1,1 @@
+export { KeyboardProvider as PlatformFrame } from 'react-native-keyboard-controller';

@@ -1,0 +1,75 @@
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
+import { RunRoute } from './RunRoute';
+import { TabNavigator } from './TabNavigator';
+import { useRun } from '@/features/player/services/runStore';
+import { SetupScreen } from '@/features/profile/screens/SetupScreen';
+import { useProfile } from '@/features/profile/services/profileStore';
+import { StorageWarning } from '@/features/settings/components/StorageWarning';
+import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
+import { color } from '@/shared/theme';
+import { useStorageHealth } from '@/storage/health';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.ground, card: color.card } };
+
+const withStorageWarning = ({ children }) => <StorageWarning>{children}</StorageWarning>;
+
+function goHome(navigation) {
+  const [{ name }] = navigation.getRootState().routes;
+  navigation.navigate(name, name === 'Tabs' ? { screen: 'Home' } : undefined, { pop: true });
+}
+
+export function RootNavigator() {
+  const navigation = useNavigationContainerRef();
+  const reducedMotion = useReducedMotion();
+  const onboarded = useProfile((profile) => profile.onboarded);
+  // A profile that cannot be read is not a new trainee.
+  const profileUnknown = useStorageHealth(({ unreadable }) => unreadable.includes(useProfile.key));
+  const base = onboarded || profileUnknown ? 'Tabs' : 'Setup';
+  const running = useRun(({ run, resultsId }) => Boolean(run ?? resultsId));
+  const [initialState] = useState(() =>
+    running ? { routes: [{ name: base }, { name: 'Run' }] } : undefined,
+  );
+
+  // The modal is open exactly while there is a run or its results, so a tapped cue lands in the player.
+  useEffect(() => {
+    const modalOpen = navigation.isReady() && navigation.getCurrentRoute().name === 'Run';
+    if (running && !modalOpen && navigation.isReady()) navigation.navigate('Run');
+    if (!running && modalOpen) goHome(navigation);
+  }, [running, navigation]);
+
+  // The widget's link is the only one that the app has.
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', () => !running && goHome(navigation));
+    return () => subscription.remove();
+  }, [running, navigation]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withStorageWarning}>
+        {base === 'Tabs' ? (
+          <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+        ) : (
+          <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+        )}
+        <Stack.Screen
+          name="Run"
+          getComponent={() => RunRoute}
+          options={{
+            presentation: 'fullScreenModal',
+            animation: reducedMotion ? 'none' : 'slide_from_bottom',
+          }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

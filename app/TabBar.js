@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { TABS } from './tabs';
+import { Icon } from '@/shared/components/Icon';
+import { Tappable } from '@/shared/components/Tappable';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { color, flow, space, target } from '@/shared/theme';
+
+/** The library's own bar has no focus state and clips long labels. */
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useCopy();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const id = name.toLowerCase();
+        const selected = index === state.index;
+        const tint = selected ? color.text : color.muted;
+        const [firstPage] = Object.keys(TABS[name].pages);
+        return (
+          <Tappable
+            key={key}
+            testID={`tab-${id}`}
+            role="tab"
+            label={t(`tabs.${id}`)}
+            aria-selected={selected}
+            style={[flow.centred, styles.tab]}
+            onPress={() => navigation.navigate(name, selected ? { screen: firstPage, pop: true } : undefined)}
+          >
+            <Icon name={TABS[name].icon} tint={tint} />
+            <Words preset="strong" tint={tint} allowFontScaling={false} style={styles.label}>
+              {t(`tabs.${id}`)}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: color.card, borderTopWidth: 1, borderTopColor: color.border },
+  tab: { flex: 1, height: target.button + space.xs, gap: space.xs },
+  label: { fontSize: 10.5 },
+});

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+function TabPages({ route }) {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {Object.entries(TABS[route.name].pages).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false, popToTopOnBlur: true }} tabBar={renderTabBar}>
+      {Object.keys(TABS).map((name) => (
+        <Tab.Screen key={name} name={name} component={TabPages} />
+      ))}
+    </Tab.Navigator>
+  );
+}

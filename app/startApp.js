@@ -1,0 +1,40 @@
+import { loadAsync } from 'expo-font';
+import { Platform } from 'react-native';
+import { followRun } from '@/features/player/services/followRun';
+import { followLanguage } from '@/features/profile/services/followLanguage';
+import { followSessions } from '@/features/progress/services/followSessions';
+import { followReminders } from '@/features/reminders/services/followReminders';
+import { loadAppData } from '@/features/settings/services/appData';
+import { followWidget } from '@/features/widget/services/followWidget';
+import { ICON_FONT } from '@/shared/components/Icon';
+import { onForegroundChange } from '@/shared/services/foreground';
+import { quietly } from '@/shared/services/problems';
+import { refreshNotificationPermission } from '@/shared/services/scheduler/permission';
+import { FONT_FILES } from '@/shared/theme';
+
+function loadFonts() {
+  const sources = Object.entries({ ...FONT_FILES, ...ICON_FONT });
+  const loading = quietly('fonts', () =>
+    loadAsync(Object.fromEntries(sources.map(([name, uri]) => [name, { uri, display: 'swap' }]))),
+  );
+  // A browser swaps the fonts in when they come; a phone would keep the system's.
+  return Platform.OS === 'web' ? null : loading;
+}
+
+/** What the first screen needs. Resolves to 'ready', or to 'newerData' if this release must not run. */
+export async function openApp() {
+  const [isReadable] = await Promise.all([loadAppData(), loadFonts()]);
+  followLanguage();
+  if (!isReadable) return 'newerData';
+  followRun();
+  return 'ready';
+}
+
+/** What can wait until the first screen is showing. */
+export function finishOpening() {
+  followSessions();
+  followReminders();
+  followWidget();
+  refreshNotificationPermission();
+  onForegroundChange((inForeground) => inForeground && refreshNotificationPermission());
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useAttempts } from '../hooks/useAttempts';
+import { equipmentTag } from '@/features/programme/utils/workoutFacts';
+import { useRecordOf } from '@/features/progress/services/progressStores';
+import { AccentCard } from '@/shared/components/AccentCard';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { accent, flow } from '@/shared/theme';
+import { dotted } from '@/shared/utils/lists';
+
+function ProgressCard({ workout, screen, kind, fraction, progress, completed }) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const tint = accent[workout.accent];
+  return (
+    <AccentCard
+      testID={`workout-${workout.id}`}
+      tint={tint}
+      icon={completed ? 'check' : 'flag'}
+      title={t(`workouts.${workout.id}`)}
+      detail={dotted(t(`tags.${equipmentTag(workout)}`), kind)}
+      onPress={() => navigation.navigate(screen, { workoutId: workout.id })}
+    >
+      <View style={flow.stack}>
+        <Words preset="detail" tint={tint} testID={`challenge-progress-${workout.id}`}>
+          {dotted(progress, completed && t('challenge.completed'))}
+        </Words>
+        <ProgressBar fraction={fraction} tint={tint} quarters={workout.type === 'challenge'} />
+      </View>
+    </AccentCard>
+  );
+}
+
+function CumulativeCard({ workout }) {
+  const { t } = useCopy();
+  const { reps, completion } = useAttempts(workout).at(-1);
+  return (
+    <ProgressCard
+      workout={workout}
+      screen="Cumulative"
+      kind={t('challenge.cumulative')}
+      fraction={reps / workout.target}
+      progress={`${reps}/${workout.target}`}
+      completed={Boolean(completion)}
+    />
+  );
+}
+
+// An AMRAP has a record exactly when it has been completed.
+function AmrapCard({ workout }) {
+  const { t } = useCopy();
+  const record = useRecordOf(workout);
+  return (
+    <ProgressCard
+      workout={workout}
+      screen="Amrap"
+      kind={t('challenge.amrap', { minutes: workout.minutes })}
+      fraction={record ? 1 : 0}
+      progress={
+        record
+          ? t('challenge.best', { what: t('units.rounds', { count: record.value }) })
+          : t('challenge.noResult')
+      }
+      completed={Boolean(record)}
+    />
+  );
+}
+
+export function ChallengeCard({ workout }) {
+  return workout.type === 'amrap' ? <AmrapCard workout={workout} /> : <CumulativeCard workout={workout} />;
+}

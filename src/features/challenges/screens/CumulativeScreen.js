@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { AttemptChart } from '../components/AttemptChart';
+import { AttemptProgress } from '../components/AttemptProgress';
+import { ChallengeSessions } from '../components/ChallengeSessions';
+import { EarlierAttempts } from '../components/EarlierAttempts';
+import { useAttempts } from '../hooks/useAttempts';
+import { bestSet, repsOn } from '../utils/attemptFacts';
+import { EquipmentList } from '@/features/guide/components/EquipmentList';
+import { MovementList } from '@/features/guide/components/MovementList';
+import { StartButton } from '@/features/player/components/StartButton';
+import { usePlannedWorkout } from '@/features/player/hooks/usePlannedWorkout';
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { RecordRow } from '@/features/progress/components/RecordRow';
+import { openNextAttempt, useRecordOf } from '@/features/progress/services/progressStores';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { Page } from '@/shared/components/Page';
+import { Question } from '@/shared/components/Question';
+import { StatTiles } from '@/shared/components/StatTiles';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { useToday } from '@/shared/hooks/useToday';
+import { accent, color } from '@/shared/theme';
+import { longDuration } from '@/shared/utils/durations';
+
+export function CumulativeScreen({ navigation, route }) {
+  const { t } = useCopy();
+  const today = useToday();
+  const workout = WORKOUT_BY_ID[route.params.workoutId];
+  const attempts = useAttempts(workout);
+  const attempt = attempts.at(-1);
+  const plan = usePlannedWorkout(workout, attempt);
+  const record = useRecordOf(workout);
+  const [restarting, setRestarting] = useState(false);
+  const tint = accent[workout.accent];
+  const startAgain = { title: t('challenge.startAgain'), icon: 'refresh-cw' };
+
+  function restart() {
+    setRestarting(false);
+    openNextAttempt(workout, attempt);
+  }
+
+  return (
+    <Page
+      title={t(`workouts.${workout.id}`)}
+      tint={tint}
+      onBack={navigation.goBack}
+      footer={
+        attempt.completion ? (
+          <ActionButton {...startAgain} fill={tint} onPress={restart} />
+        ) : (
+          <StartButton plan={plan} />
+        )
+      }
+    >
+      <Words tint={color.muted}>{t('challenge.cumulativeHow')}</Words>
+      <AttemptProgress workout={workout} attempt={attempt} />
+      <StatTiles
+        stats={[
+          { value: repsOn(attempt, today), label: t('stats.today') },
+          { value: bestSet(attempt), label: t('stats.bestSet') },
+          { value: longDuration(attempt.activeSec), label: t('stats.timeSoFar') },
+        ]}
+      />
+      {record && <RecordRow record={record} />}
+      <AttemptChart attempt={attempt} tint={tint} />
+      <MovementList title={t('train.movement')} rows={workout.blocks} tint={tint} />
+      <EquipmentList workout={workout} />
+      <ChallengeSessions title={t('challenge.sessions')} sessions={attempt.sessions} />
+      <EarlierAttempts attempts={attempts.slice(0, -1)} target={workout.target} />
+      {!attempt.completion && attempt.sessions.length > 0 && (
+        <ActionButton {...startAgain} onPress={() => setRestarting(true)} />
+      )}
+      {restarting && (
+        <Question
+          title={t('challenge.startAgainQuestion')}
+          message={t('challenge.startAgainKeeps')}
+          confirmTitle={startAgain.title}
+          onConfirm={restart}
+          onCancel={() => setRestarting(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,92 @@
+// Each action takes a run that is caught up to `now`, and returns the same object if it does not apply.
+import { waitingSince } from './absence';
+import { shift } from './clock';
+import { EXTRA_REST_MS, MAX_SET_REPS, TAP_GUARD_MS } from './limits';
+import { challengeRepsLeft, closePhase, finish, openWork, restMs, runClock } from './phases';
+import { blockOfSet, minSetReps } from './plan';
+
+export const awaitsTap = (run) => run.phase === 'work' && run.phaseEndsAt === null;
+
+export const canUndoSet = (run) => ['circuit', 'challenge'].includes(run.plan.type) && run.sets.length > 0;
+
+export const canFinishForToday = (run) => run.plan.type === 'challenge' && run.sets.length > 0;
+
+/** The count that − and + change: the running set's, or in a rest that of the set before. Null if none. */
+export function correctableReps(run) {
+  if (run.phase !== 'rest') return run.reps;
+  return blockOfSet(run.plan, run.sets.length - 1).reps === null ? null : run.sets.at(-1).reps;
+}
+
+function setReps(run, reps, now) {
+  const allowed = Number.isInteger(reps) && reps >= minSetReps(run.plan) && reps <= MAX_SET_REPS;
+  if (!allowed || correctableReps(run) === null) return run;
+  if (run.phase === 'work') return { ...run, reps };
+  const corrected = { ...run, sets: [...run.sets.slice(0, -1), { ...run.sets.at(-1), reps }] };
+  return challengeRepsLeft(corrected) > 0 ? corrected : finish(corrected, runClock(run, now), 'completed');
+}
+
+function undoSet(run, now) {
+  if (!canUndoSet(run)) return run;
+  const reopened = openWork({ ...run, sets: run.sets.slice(0, -1) }, runClock(run, now));
+  return reopened.reps === null ? reopened : { ...reopened, reps: run.sets.at(-1).reps };
+}
+
+function extendRest(run) {
+  if (run.phase !== 'rest') return run;
+  return { ...shift(run, ['phaseEndsAt'], EXTRA_REST_MS), extraRestMs: run.extraRestMs + EXTRA_REST_MS };
+}
+
+function scaleRest(run, restScale, now) {
+  if (run.phase !== 'rest' || restScale === run.restScale) return run;
+  const scaled = { ...run, restScale };
+  const phaseEndsAt = run.phaseStartedAt + restMs(scaled) + run.extraRestMs;
+  const at = runClock(run, now);
+  return phaseEndsAt > at ? { ...scaled, phaseEndsAt } : closePhase(scaled, at);
+}
+
+const isCounting = (run) => run.plan.type === 'amrap' && run.phase === 'work';
+
+const isRepeatTap = (lastAt, now) => lastAt !== null && now - lastAt < TAP_GUARD_MS;
+
+function countRound(run, now) {
+  if (!isCounting(run) || isRepeatTap(run.countedAt, now)) return run;
+  return { ...run, splitsMs: [...run.splitsMs, runClock(run, now) - run.phaseStartedAt], countedAt: now };
+}
+
+function uncountRound(run, now) {
+  if (!isCounting(run) || run.splitsMs.length === 0 || isRepeatTap(run.uncountedAt, now)) return run;
+  return { ...run, splitsMs: run.splitsMs.slice(0, -1), uncountedAt: now };
+}
+
+function resume(run, now) {
+  const pausedMs = now - runClock(run, now);
+  return { ...shift(run, ['phaseStartedAt', 'phaseEndsAt'], pausedMs), pausedAt: null };
+}
+
+/** The controls of one phase. Their actions carry the `phaseSerial` that the trainee saw. */
+export const PHASE_ACTIONS = {
+  finishSet: (run, _, now) => (awaitsTap(run) ? closePhase(run, runClock(run, now)) : run),
+  setReps: (run, { reps }, now) => setReps(run, reps, now),
+  stepReps: (run, { by }, now) => setReps(run, correctableReps(run) + by, now),
+  undoSet: (run, _, now) => undoSet(run, now),
+  skipRest: (run, _, now) => (run.phase === 'rest' ? closePhase(run, runClock(run, now)) : run),
+  extendRest,
+  scaleRest: (run, { restScale }, now) => scaleRest(run, restScale, now),
+  countRound: (run, _, now) => countRound(run, now),
+  uncountRound: (run, _, now) => uncountRound(run, now),
+  finishForToday: (run, _, now) =>
+    canFinishForToday(run) ? finish(run, runClock(run, now), 'completed') : run,
+};
+
+/** The controls that mean the same in every phase. */
+export const RUN_ACTIONS = {
+  pause: (run, _, now) => (run.pausedAt === null ? { ...run, pausedAt: now } : run),
+  resume: (run, _, now) => resume(run, now),
+  end: (run, _, now) => finish(run, runClock(run, now), 'abandoned'),
+};
+
+/** Saves a run that has waited long as unfinished, without counting the wait. */
+export const endWhereLeft = (run) => ({
+  ...finish(run, runClock(run, waitingSince(run)), 'abandoned'),
+  phaseOpenedAt: waitingSince(run),
+});

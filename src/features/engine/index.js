@@ -1,0 +1,29 @@
+export { endedLongAgo, hasWaitedLong } from './absence';
+export { awaitsTap, canFinishForToday, canUndoSet, correctableReps, endWhereLeft } from './actions';
+export { catchUp, comingPhases, isCountingDown } from './clock';
+export { EXTRA_REST_MS, MAX_SET_REPS, TAP_GUARD_MS, WRITTEN_REST_BASE_SEC } from './limits';
+export { challengeReps, suggestedReps } from './phases';
+export {
+  blockOfSet,
+  counterOfSet,
+  effectiveRestSec,
+  expectedSec,
+  isFullyTimed,
+  minSetReps,
+  restSecAfterSet,
+  setCount,
+  sumReps,
+} from './plan';
+export {
+  activeMs,
+  counter,
+  currentBlock,
+  fractionDone,
+  nextWakeAt,
+  phaseLengthMs,
+  quarterJustPassed,
+  remainingMs,
+  secondsLeft,
+  workoutSecondsLeft,
+} from './readouts';
+export { advance, createRun, tryAction } from './run';

@@ -1,0 +1,16 @@
+export const GET_READY_MS = 5_000;
+export const EXTRA_REST_MS = 15_000;
+
+/** A new phase ignores its controls this long, and two counter taps this close are one. */
+export const TAP_GUARD_MS = 400;
+
+/** The most active time that one untimed set can count. */
+export const UNTIMED_SET_CAP_MS = 10 * 60_000;
+
+/** After this long without the trainee, the app asks before it assumes. */
+export const ABSENCE_MS = 30 * 60_000;
+
+export const MAX_SET_REPS = 200;
+
+/** The rest base that the programme's rests are written for. */
+export const WRITTEN_REST_BASE_SEC = 60;

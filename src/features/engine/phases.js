@@ -1,0 +1,67 @@
+// Moves a run from one phase to the next. Each work phase logs one set, so `sets.length` is the position.
+// `at` is on the run's own clock, which stands still at `pausedAt`.
+import { UNTIMED_SET_CAP_MS } from './limits';
+import { blockOfSet, restSecAfterSet, setCount, sumReps } from './plan';
+
+export const runClock = (run, now) => run.pausedAt ?? now;
+
+export function activeMsOfPhase(run, at) {
+  if (run.phase === 'ready' || run.phase === 'done') return 0;
+  const elapsed = at - run.phaseStartedAt;
+  return run.phaseEndsAt === null ? Math.min(elapsed, UNTIMED_SET_CAP_MS) : elapsed;
+}
+
+/** A cumulative challenge's reps so far, earlier sessions of the attempt included. */
+export const challengeReps = (run) => run.plan.challenge.repsBefore + sumReps(run.sets);
+
+export const challengeRepsLeft = (run) =>
+  run.plan.challenge ? run.plan.challenge.target - challengeReps(run) : Infinity;
+
+/** The count that the next set to be done opens on. */
+export function suggestedReps(run) {
+  const { reps } = blockOfSet(run.plan, run.sets.length);
+  if (!run.plan.challenge) return reps;
+  return Math.max(1, Math.min(run.sets.at(-1)?.reps ?? reps, challengeRepsLeft(run)));
+}
+
+export function openPhase(run, phase, at, lengthMs) {
+  return {
+    ...run,
+    phase,
+    phaseSerial: run.phaseSerial + 1,
+    phaseOpenedAt: at,
+    phaseStartedAt: at,
+    phaseEndsAt: lengthMs === null ? null : at + lengthMs,
+    activeMs: run.activeMs + activeMsOfPhase(run, at),
+    reps: null,
+    extraRestMs: 0,
+  };
+}
+
+export function openWork(run, at) {
+  const { timeSec } = blockOfSet(run.plan, run.sets.length);
+  return {
+    ...openPhase(run, 'work', at, timeSec === null ? null : timeSec * 1000),
+    reps: suggestedReps(run),
+  };
+}
+
+export const finish = (run, at, status) => ({ ...openPhase(run, 'done', at, null), pausedAt: null, status });
+
+export const restMs = (run) => restSecAfterSet(run.plan, run.sets.length - 1, run.restScale) * 1000;
+
+function closeWork(run, at) {
+  const set = {
+    exerciseId: blockOfSet(run.plan, run.sets.length).exerciseId,
+    reps: run.reps ?? 0,
+    durationSec: Math.round(activeMsOfPhase(run, at) / 1000),
+  };
+  const logged = { ...run, sets: [...run.sets, set] };
+  if (logged.sets.length >= setCount(run.plan) || challengeRepsLeft(logged) <= 0) {
+    return finish(logged, at, 'completed');
+  }
+  return restMs(logged) > 0 ? openPhase(logged, 'rest', at, restMs(logged)) : openWork(logged, at);
+}
+
+/** Ends the running phase at `at` and opens the one that follows. */
+export const closePhase = (run, at) => (run.phase === 'work' ? closeWork(run, at) : openWork(run, at));

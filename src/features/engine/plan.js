@@ -1,0 +1,42 @@
+// A plan is a list of blocks, taken one set of each per round. Sets are numbered from 0 across rounds.
+import { WRITTEN_REST_BASE_SEC } from './limits';
+
+const ESTIMATED_SEC_PER_REP = 3;
+
+export const blockOfSet = (plan, setNumber) => plan.blocks[setNumber % plan.blocks.length];
+
+/** Infinity for a cumulative challenge, which has no rounds. */
+export const setCount = (plan) => (plan.rounds ?? Infinity) * plan.blocks.length;
+
+export const effectiveRestSec = (writtenSec, restBaseSec, restScale) =>
+  Math.round((writtenSec * restBaseSec * restScale) / WRITTEN_REST_BASE_SEC);
+
+export function restSecAfterSet(plan, setNumber, restScale) {
+  if (setNumber + 1 >= setCount(plan)) return 0;
+  return effectiveRestSec(blockOfSet(plan, setNumber).restSec, plan.restBaseSec, restScale);
+}
+
+/** Exact for a timed set, and a guess from its reps otherwise. */
+export const expectedSetSec = (block) => block.timeSec ?? block.reps * ESTIMATED_SEC_PER_REP;
+
+/** The sets and rests from `firstSet` to the end of a plan that has rounds. */
+export function expectedSec(plan, restScale, firstSet = 0) {
+  let seconds = 0;
+  for (let set = firstSet; set < setCount(plan); set += 1) {
+    seconds += expectedSetSec(blockOfSet(plan, set)) + restSecAfterSet(plan, set, restScale);
+  }
+  return seconds;
+}
+
+export const isFullyTimed = (plan) => plan.blocks.every((block) => block.timeSec !== null);
+
+/** An EMOM counts minutes and the warm-up its moves; everything else counts rounds. */
+export function counterOfSet(plan, setNumber) {
+  const setsPerCount = plan.type === 'emom' || plan.rounds === 1 ? 1 : plan.blocks.length;
+  return { current: Math.floor(setNumber / setsPerCount) + 1, total: setCount(plan) / setsPerCount };
+}
+
+export const sumReps = (sets) => sets.reduce((sum, set) => sum + set.reps, 0);
+
+/** A circuit's set may fail at zero reps; a challenge has no such set. */
+export const minSetReps = (plan) => (plan.type === 'challenge' ? 1 : 0);

@@ -1,0 +1,56 @@
+import { waitingSince } from './absence';
+import { ABSENCE_MS } from './limits';
+import { activeMsOfPhase, challengeReps, runClock } from './phases';
+import { blockOfSet, counterOfSet, expectedSec, expectedSetSec, restSecAfterSet, setCount } from './plan';
+
+export const phaseLengthMs = (run) => run.phaseEndsAt - run.phaseStartedAt;
+
+export const remainingMs = (run, now) => Math.max(0, run.phaseEndsAt - runClock(run, now));
+
+/** Rounds up, so a 60 s rest opens on 60. Null in an untimed phase. */
+export const secondsLeft = (run, now) =>
+  run.phaseEndsAt === null ? null : Math.ceil(remainingMs(run, now) / 1000);
+
+export const activeMs = (run, now) => run.activeMs + activeMsOfPhase(run, runClock(run, now));
+
+/** The block being worked, or else the one about to be. */
+export const currentBlock = (run) => blockOfSet(run.plan, run.sets.length);
+
+/** A rest belongs to the round before it. */
+export const counter = (run) => counterOfSet(run.plan, run.sets.length - (run.phase === 'rest' ? 1 : 0));
+
+/** The time to the end of a plan that has rounds. */
+export function workoutSecondsLeft(run, now) {
+  const { plan, restScale } = run;
+  const set = run.sets.length;
+  if (run.phase === 'ready') return expectedSec(plan, restScale);
+  if (run.phase === 'rest') return secondsLeft(run, now) + expectedSec(plan, restScale, set);
+  const ofThisSet = secondsLeft(run, now) ?? expectedSetSec(currentBlock(run));
+  return ofThisSet + restSecAfterSet(plan, set, restScale) + expectedSec(plan, restScale, set + 1);
+}
+
+export function fractionDone(run, now) {
+  if (run.plan.challenge) return Math.min(1, challengeReps(run) / run.plan.challenge.target);
+  const inTimedSet = run.phase === 'work' && run.phaseEndsAt !== null;
+  const ofThisSet = inTimedSet ? 1 - remainingMs(run, now) / phaseLengthMs(run) : 0;
+  return (run.sets.length + ofThisSet) / setCount(run.plan);
+}
+
+/** The quarter of a cumulative challenge (1 to 3) that the last set passed, or null. */
+export function quarterJustPassed(run) {
+  if (!run.plan.challenge || run.sets.length === 0) return null;
+  const quarterAt = (reps) => Math.floor((4 * reps) / run.plan.challenge.target);
+  const quarter = quarterAt(challengeReps(run));
+  return quarter < 4 && quarter > quarterAt(challengeReps(run) - run.sets.at(-1).reps) ? quarter : null;
+}
+
+/** When the display next changes: on the deadline's own second boundaries. Null if it never will. */
+export function nextWakeAt(run, now) {
+  if (run.phase === 'done') return null;
+  if (run.pausedAt !== null) {
+    const offerAt = waitingSince(run) + ABSENCE_MS + 1;
+    return offerAt > now ? offerAt : null;
+  }
+  if (run.phaseEndsAt === null) return now + 1000 - (activeMs(run, now) % 1000);
+  return run.phaseEndsAt - (secondsLeft(run, now) - 1) * 1000;
+}

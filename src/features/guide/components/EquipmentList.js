@@ -1,0 +1,16 @@
+import { useProfile } from '@/features/profile/services/profileStore';
+import { requiredEquipment } from '@/features/programme/utils/workoutFacts';
+import { Section } from '@/shared/components/Section';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { dotted } from '@/shared/utils/lists';
+
+export function EquipmentList({ workout }) {
+  const { t, number } = useCopy();
+  const weight = number(useProfile((profile) => profile.kbWeightKg));
+  return (
+    <Section title={t('equipment.title')}>
+      <Words>{dotted(...requiredEquipment(workout).map((item) => t(`equipment.${item}`, { weight })))}</Words>
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRecords } from '@/features/progress/services/progressStores';
+import { describeRecord } from '@/features/progress/utils/recordWording';
+import { Section } from '@/shared/components/Section';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { space, surface } from '@/shared/theme';
+
+/** The best of each challenge and workout, challenges first. */
+export function BestResults() {
+  const { t } = useCopy();
+  const records = useRecords().items.filter(({ key }) => !key.startsWith('maxReps:'));
+  if (records.length === 0) return null;
+  return (
+    <Section title={t('history.bests')}>
+      <ScrollView
+        horizontal
+        contentContainerStyle={styles.strip}
+        showsHorizontalScrollIndicator={false}
+        tabIndex={0}
+      >
+        {records.map((record) => {
+          const { title, value } = describeRecord(t, record);
+          return (
+            <View key={record.key} style={[surface.row, styles.best]} accessible>
+              <Words preset="detail">{title}</Words>
+              <Words preset="number">{value}</Words>
+            </View>
+          );
+        })}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: space.sm },
+  best: { paddingVertical: 10, paddingHorizontal: space.md },
+});

@@ -1,0 +1,80 @@
+import { useCallback, useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BestResults } from '../components/BestResults';
+import { SessionRow } from '@/features/sessions/components/SessionRow';
+import { useSessions } from '@/features/sessions/services/sessionStore';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { useGutter } from '@/shared/hooks/useGutter';
+import { useToday } from '@/shared/hooks/useToday';
+import { color, flow, space } from '@/shared/theme';
+import { dateOf, daysAfter } from '@/shared/utils/days';
+
+const idOf = (session) => session.id;
+
+function DayHeading({ day, today }) {
+  const { t, date } = useCopy();
+  const nearDays = { [today]: 'history.today', [daysAfter(today, -1)]: 'history.yesterday' };
+  return (
+    <Words preset="caps" role="heading" aria-level={2} style={styles.day}>
+      {nearDays[day] ? t(nearDays[day]) : date(dateOf(day), 'longDay')}
+    </Words>
+  );
+}
+
+export function HistoryScreen({ navigation }) {
+  const { t } = useCopy();
+  const today = useToday();
+  const insets = useSafeAreaInsets();
+  const gutter = useGutter();
+  const sessions = useSessions((state) => state.sessions);
+  const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
+
+  // Each row brings its own day heading, so opening the list never groups years of sessions.
+  const renderItem = useCallback(
+    ({ item, index }) => (
+      <View style={styles.item}>
+        {item.day !== newestFirst[index - 1]?.day && <DayHeading day={item.day} today={today} />}
+        <SessionRow
+          testID="history-row"
+          session={item}
+          onPress={() => navigation.navigate('Session', { sessionId: item.id })}
+        />
+      </View>
+    ),
+    [newestFirst, today, navigation],
+  );
+
+  return (
+    <View style={[flow.fill, { paddingTop: insets.top }]}>
+      <FlatList
+        data={newestFirst}
+        keyExtractor={idOf}
+        renderItem={renderItem}
+        windowSize={7}
+        contentContainerStyle={[styles.list, { paddingHorizontal: gutter }]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Words preset="screenTitle">{t('tabs.history')}</Words>
+            <BestResults />
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={[styles.header, styles.day]}>
+            <Words tint={color.muted}>{t('history.empty')}</Words>
+            <ActionButton title={t('history.pickWorkout')} onPress={() => navigation.navigate('Train')} />
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: space.md, paddingBottom: space.lg },
+  header: { gap: space.md },
+  item: { gap: space.sm, paddingTop: space.sm },
+  day: { marginTop: space.md },
+});

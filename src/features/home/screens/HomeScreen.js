@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { WeekDays } from '../components/WeekDays';
+import { useGoals } from '@/features/progress/services/goals';
+import { replayStreak } from '@/features/progress/utils/streak';
+import { weekSummary } from '@/features/progress/utils/week';
+import { SessionRow } from '@/features/sessions/components/SessionRow';
+import { useSessions } from '@/features/sessions/services/sessionStore';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { Page } from '@/shared/components/Page';
+import { Ring } from '@/shared/components/Ring';
+import { Section } from '@/shared/components/Section';
+import { StatTiles } from '@/shared/components/StatTiles';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { useToday } from '@/shared/hooks/useToday';
+import { accent, color, flow } from '@/shared/theme';
+
+function GoalRing({ count, goal }) {
+  const { t } = useCopy();
+  const met = count >= goal;
+  const size = Math.min(220, Math.round(useWindowDimensions().height / 4));
+  return (
+    <View style={flow.centred}>
+      <Ring
+        size={size}
+        thickness={size / 12}
+        fraction={count / goal}
+        tint={met ? color.success : accent.red}
+        accessible
+        role="img"
+        aria-label={t('home.ringLabel', { current: count, total: goal })}
+      >
+        <Words testID="home-ring" preset="number" allowFontScaling={false} style={{ fontSize: size / 4 }}>
+          {`${count}/${goal}`}
+        </Words>
+        <Words preset="detail" allowFontScaling={false}>
+          {t(met ? 'home.goalMet' : 'home.weeklyGoal')}
+        </Words>
+      </Ring>
+    </View>
+  );
+}
+
+export function HomeScreen({ navigation }) {
+  const { t } = useCopy();
+  const today = useToday();
+  const goals = useGoals();
+  const sessions = useSessions((state) => state.sessions);
+  const week = useMemo(() => weekSummary(sessions, today), [sessions, today]);
+  const streak = useMemo(() => replayStreak(sessions, goals, today), [sessions, goals, today]);
+  const last = sessions.at(-1);
+  const openLast = () => navigation.navigate('Session', { sessionId: last.id });
+  return (
+    <Page
+      title={t('home.title')}
+      footer={
+        <ActionButton
+          icon="play"
+          title={t('actions.start')}
+          fill={accent.red}
+          onPress={() => navigation.navigate('Train')}
+        />
+      }
+    >
+      <GoalRing count={week.ringCount} goal={goals.weeklyGoal} />
+      <StatTiles
+        stats={[
+          { testID: 'home-streak', value: streak, label: t('stats.dayStreak') },
+          { value: week.sessionCount, label: t('stats.sessions') },
+          { value: week.minutes, label: t('stats.minutes') },
+        ]}
+      />
+      <WeekDays days={week.days} today={today} />
+      <Section title={t('home.lastSession')}>
+        {last ? (
+          <SessionRow session={last} dated onPress={openLast} />
+        ) : (
+          <Words tint={color.muted}>{t('home.empty')}</Words>
+        )}
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,20 @@
+import { usePlayer } from '../hooks/usePlayer';
+import { PlayerButton } from './PlayerButton';
+import { useCopy } from '@/shared/copy';
+
+export function PauseButton(buttonProps) {
+  const { t } = useCopy();
+  const { run, act } = usePlayer();
+  const paused = run.pausedAt !== null;
+  const type = paused ? 'resume' : 'pause';
+  return (
+    <PlayerButton
+      testID={type}
+      icon={paused ? 'play' : 'pause'}
+      label={t(`player.${type}`)}
+      primary={paused}
+      onPress={() => act({ type })}
+      {...buttonProps}
+    />
+  );
+}

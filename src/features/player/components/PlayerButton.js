@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { usePlayer } from '../hooks/usePlayer';
+import { PlayerWords } from './PlayerWords';
+import { Icon } from '@/shared/components/Icon';
+import { Tappable } from '@/shared/components/Tappable';
+import { color, corner, flow, space } from '@/shared/theme';
+
+/** Shows its `title`, or else its `icon`. A `small` one is a secondary control. */
+export function PlayerButton({ title, icon, label = title, primary, small, style, ...tappableProps }) {
+  const { palette, compact } = usePlayer();
+  const ink = primary ? color.onAccent : palette.ink;
+  const largeSize = compact ? 20 : 24;
+  return (
+    <Tappable
+      label={label}
+      style={[
+        flow.centred,
+        styles.button,
+        { backgroundColor: primary ? palette.primary : palette.inset },
+        style,
+      ]}
+      {...tappableProps}
+    >
+      {title ? (
+        <PlayerWords size={small ? 14 : largeSize} tint={ink} centred>
+          {title}
+        </PlayerWords>
+      ) : (
+        <Icon name={icon} size={small ? 22 : 30} tint={ink} />
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { borderRadius: corner.row, paddingHorizontal: space.sm } });

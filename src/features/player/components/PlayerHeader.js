@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import { usePlayer, useReadout } from '../hooks/usePlayer';
+import { PlayerButton } from './PlayerButton';
+import { PlayerWords } from './PlayerWords';
+import {
+  activeMs,
+  canFinishForToday,
+  fractionDone,
+  isFullyTimed,
+  workoutSecondsLeft,
+} from '@/features/engine';
+import { nameOf } from '@/features/programme/utils/wording';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { useCopy } from '@/shared/copy';
+import { flow } from '@/shared/theme';
+import { minutesAndSeconds } from '@/shared/utils/durations';
+
+function WorkoutTime() {
+  const { t } = useCopy();
+  const { plan } = usePlayer().run;
+  const seconds = useReadout(
+    plan.challenge ? (run, now) => Math.floor(activeMs(run, now) / 1000) : workoutSecondsLeft,
+  );
+  const time = minutesAndSeconds(seconds);
+  const left = isFullyTimed(plan) ? 'player.timeLeft' : 'player.aboutTimeLeft';
+  return (
+    <PlayerWords preset="detail" style={styles.time}>
+      {plan.challenge ? time : t(left, { time })}
+    </PlayerWords>
+  );
+}
+
+function WorkoutProgress() {
+  const { run, palette } = usePlayer();
+  const percent = useReadout((shown, now) => Math.round(100 * fractionDone(shown, now)));
+  return (
+    <ProgressBar
+      fraction={percent / 100}
+      tint={palette.primary}
+      track={palette.inset}
+      quarters={Boolean(run.plan.challenge)}
+    />
+  );
+}
+
+export function PlayerHeader({ onEnd }) {
+  const { t } = useCopy();
+  const { run, act } = usePlayer();
+  return (
+    <View style={flow.stack}>
+      <View style={flow.row}>
+        <PlayerButton testID="end" small title={t('player.end')} style={styles.end} onPress={onEnd} />
+        <View style={flow.fill}>
+          <PlayerWords size={14} role="heading" numberOfLines={2}>
+            {nameOf(t, run.plan)}
+          </PlayerWords>
+          {run.plan.type !== 'amrap' && <WorkoutTime />}
+        </View>
+        {run.plan.challenge && (
+          <PlayerButton
+            testID="finish-today"
+            small
+            title={t('player.finishForToday')}
+            disabled={!canFinishForToday(run)}
+            style={styles.finish}
+            onPress={() => act({ type: 'finishForToday' })}
+          />
+        )}
+      </View>
+      <WorkoutProgress />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { minWidth: 64 },
+  finish: { maxWidth: 96 },
+  time: { fontVariant: ['tabular-nums'] },
+});

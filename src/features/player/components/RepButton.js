@@ -1,0 +1,20 @@
+import { usePlayer } from '../hooks/usePlayer';
+import { PlayerButton } from './PlayerButton';
+import { correctableReps, MAX_SET_REPS, minSetReps } from '@/features/engine';
+import { useCopy } from '@/shared/copy';
+
+/** − or +, for `by` of -1 or 1. */
+export function RepButton({ by, ...buttonProps }) {
+  const { t } = useCopy();
+  const { run, act } = usePlayer();
+  const stepped = correctableReps(run) + by;
+  return (
+    <PlayerButton
+      icon={by < 0 ? 'minus' : 'plus'}
+      label={t(by < 0 ? 'player.oneRepLess' : 'player.oneRepMore')}
+      disabled={stepped < minSetReps(run.plan) || stepped > MAX_SET_REPS}
+      onPress={() => act({ type: 'stepReps', by })}
+      {...buttonProps}
+    />
+  );
+}

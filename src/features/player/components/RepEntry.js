@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { usePlayer } from '../hooks/usePlayer';
+import { MAX_SET_REPS, minSetReps } from '@/features/engine';
+import { Field } from '@/shared/components/Field';
+import { Question } from '@/shared/components/Question';
+import { useCopy } from '@/shared/copy';
+import { color } from '@/shared/theme';
+import { readNumber } from '@/shared/utils/typedInput';
+
+/** Direct entry of a big set's count. */
+export function RepEntry({ onClose }) {
+  const { t } = useCopy();
+  const { run, act } = usePlayer();
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState();
+  const range = { min: minSetReps(run.plan), max: MAX_SET_REPS };
+
+  function submit() {
+    const typed = readNumber(text, { ...range, whole: true });
+    setProblem(typed.problem);
+    if (typed.problem) return;
+    act({ type: 'setReps', reps: typed.value });
+    onClose();
+  }
+
+  return (
+    <Question
+      atTop
+      title={t('player.entryTitle')}
+      confirmTitle={t('actions.ok')}
+      fill={color.text}
+      onConfirm={submit}
+      onCancel={onClose}
+    >
+      <Field
+        autoFocus
+        label={t('player.entryLabel', range)}
+        inputMode="numeric"
+        value={text}
+        problem={problem}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+      />
+    </Question>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { usePlayer } from '../hooks/usePlayer';
+import { setCaption } from '../utils/setCaption';
+import { Dial } from './Dial';
+import { LastSetRow } from './LastSetRow';
+import { MainRow } from './MainRow';
+import { PlayerWords } from './PlayerWords';
+import { StepRow } from './StepRow';
+import { useCopy } from '@/shared/copy';
+import { flow } from '@/shared/theme';
+
+/** Everything that runs as sets and rests. Each row keeps its height, so no control moves between phases. */
+export function SetsView() {
+  const { run, compact } = usePlayer();
+  const { headline, detail } = setCaption(useCopy(), run);
+  return (
+    <>
+      <Dial />
+      <View style={[flow.centred, compact ? styles.compactCaption : styles.caption]} accessible>
+        <PlayerWords size={compact ? 22 : 27} centred>
+          {headline}
+        </PlayerWords>
+        <PlayerWords preset="detail" size={compact ? 13 : 16} centred>
+          {detail}
+        </PlayerWords>
+      </View>
+      {['circuit', 'challenge'].includes(run.plan.type) && <LastSetRow />}
+      <StepRow />
+      <MainRow />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { minHeight: 76 },
+  compactCaption: { minHeight: 44 },
+});

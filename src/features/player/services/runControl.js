@@ -1,0 +1,94 @@
+import { nanoid } from 'nanoid/non-secure';
+import { shallow } from 'zustand/shallow';
+import { followsProfileRest } from '../utils/plans';
+import { giveFeedback, giveOpeningFeedback } from './runFeedback';
+import { clearRun, saveRun, saveSighting } from './runStorage';
+import { useRun } from './runStore';
+import { advance, catchUp, createRun, endedLongAgo, endWhereLeft, tryAction } from '@/features/engine';
+import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
+import { addSession } from '@/features/sessions/services/sessionStore';
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
+import { dayOf } from '@/shared/utils/days';
+import { flushWrites } from '@/storage/writing';
+
+const SIGHTING_EVERY_MS = 5_000;
+
+let sightingSavedAt = 0;
+
+function lastSeenRun() {
+  const { run, seenAt } = useRun.getState();
+  return run && { ...run, seenAt };
+}
+
+/** Turns a finished run into its session. The run is stored first, so a kill at any point loses nothing. */
+export async function concludeRun(run) {
+  await flushWrites();
+  if (useRun.getState().run !== run) return;
+  addSession(sessionOfRun(run));
+  clearRun();
+  useRun.setState({ run: null, resultsId: run.status === 'completed' ? run.sessionId : null });
+}
+
+export function noteRunSeen() {
+  const { run, seenAt } = useRun.getState();
+  if (!run) return;
+  sightingSavedAt = seenAt;
+  saveSighting(run, seenAt);
+}
+
+function commit(before, after) {
+  const { seenAt } = after;
+  if (shallow({ ...before, seenAt }, after)) {
+    useRun.setState({ seenAt });
+    if (Math.abs(seenAt - sightingSavedAt) >= SIGHTING_EVERY_MS) noteRunSeen();
+    return;
+  }
+  useRun.setState({ run: after, seenAt, askingIfFinished: false });
+  saveRun(after);
+  if (after.phase === 'done') concludeRun(after);
+}
+
+/** Applies an action to the run at the present time. With none, it is a tick. */
+export function dispatch(action) {
+  const before = lastSeenRun();
+  if (!before || before.phase === 'done') return;
+  const now = Date.now();
+  if (endedLongAgo(before, now)) {
+    useRun.setState({ askingIfFinished: true });
+    return;
+  }
+  const current = catchUp(before, now);
+  const acted = action && tryAction(current, action, now);
+  commit(before, acted ?? current);
+  if (acted && action.type === 'scaleRest' && followsProfileRest(acted.plan)) {
+    changeProfile({ restScale: acted.restScale });
+  }
+  giveFeedback(before, acted ?? current, acted && action);
+}
+
+export function startRun(plan) {
+  if (useRun.getState().run) return;
+  const now = Date.now();
+  const restScale = followsProfileRest(plan) ? useProfile.getState().restScale : 1;
+  const run = createRun(plan, { sessionId: nanoid(12), day: dayOf(now), restScale }, now);
+  useRun.setState({ run, seenAt: now, resultsId: null });
+  saveRun(run);
+  giveOpeningFeedback(run);
+}
+
+/** The answer to "did you finish?" for a run that ended unseen. */
+export function answerIfFinished(finished) {
+  if (!useRun.getState().askingIfFinished) return;
+  const before = lastSeenRun();
+  commit(
+    before,
+    finished ? advance(before, null, Date.now()) : advance(before, { type: 'end' }, before.seenAt),
+  );
+}
+
+export function saveAsUnfinished() {
+  const before = lastSeenRun();
+  if (before && before.phase !== 'done') commit(before, endWhereLeft(before));
+}
+
+export const closeResults = () => useRun.setState({ resultsId: null });

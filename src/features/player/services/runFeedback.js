@@ -1,0 +1,56 @@
+import { acknowledgeTap, playCue, prepareCues, stopCues } from '@/features/cues/services/foregroundCues';
+import { spokenCue } from '@/features/cues/utils/cueWording';
+import { cueBetween, phaseCue } from '@/features/cues/utils/runCues';
+import { correctableReps, secondsLeft } from '@/features/engine';
+import { useCopy } from '@/shared/copy';
+
+let foregroundSince = 0;
+
+/** What fell due before now was a notification's to cue, and is not played again. */
+export function cueOnlyFrom(now) {
+  foregroundSince = now;
+}
+
+function tapInWords({ t, number }, run, action) {
+  const left = () => t('player.secondsLeft', { count: secondsLeft(run, run.seenAt) });
+  const reps = () => t('units.repsLong', { count: correctableReps(run) });
+  const rounds = () => t('units.rounds', { count: run.splitsMs.length });
+  const words = {
+    extendRest: left,
+    scaleRest: () => `${t('player.restScaleAt', { scale: number(run.restScale) })}. ${left()}`,
+    setReps: reps,
+    stepReps: reps,
+    countRound: rounds,
+    uncountRound: rounds,
+    pause: () => t('player.paused'),
+    resume: () => t('player.resumed'),
+  };
+  // A tap that opens a phase gets here only while paused, when no cue is played.
+  const openedPhase = run.phaseSerial === action.phaseSerial + 1;
+  return openedPhase ? spokenCue(t, phaseCue(run)) : words[action.type]?.();
+}
+
+function respond(before, after, action) {
+  if (after.seenAt < before.seenAt) cueOnlyFrom(after.seenAt);
+  if (action?.type === 'pause' || action?.type === 'end') stopCues();
+  const cue = cueBetween(before, after);
+  if (cue && cue.at >= foregroundSince) {
+    playCue(cue);
+    if (cue.kind !== 'countdown') return;
+  }
+  const words = action && tapInWords(useCopy.getState(), after, action);
+  if (words) acknowledgeTap(words, { firm: action.type === 'countRound' });
+}
+
+// React has queued its redraw by now, so the digits do not wait for sound or speech.
+const afterRedraw = (effect) => Promise.resolve().then(effect);
+
+/** Plays the one cue for a step of the run, or else acknowledges the tap that caused it. */
+export const giveFeedback = (before, after, action) => afterRedraw(() => respond(before, after, action));
+
+export const giveOpeningFeedback = (run) =>
+  afterRedraw(() => {
+    cueOnlyFrom(run.startedAt);
+    prepareCues();
+    playCue(phaseCue(run));
+  });

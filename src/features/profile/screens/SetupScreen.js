@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ProfileChoice, WeeklyGoalControl } from '../components/ProfileChoices';
+import { BELL_KG } from '../constants/choices';
+import { changeProfile, DEFAULT_SETUP } from '../services/profileStore';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { Field } from '@/shared/components/Field';
+import { Page } from '@/shared/components/Page';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { accent, color, flow } from '@/shared/theme';
+import { readNumber } from '@/shared/utils/typedInput';
+
+const STEPS = ['goal', 'level', 'week'];
+
+const finishSetup = (setup) => changeProfile({ ...setup, onboarded: true });
+
+export function SetupScreen() {
+  const { t } = useCopy();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [setup, setSetup] = useState(DEFAULT_SETUP);
+  const [weight, setWeight] = useState({ text: String(DEFAULT_SETUP.kbWeightKg) });
+  const step = STEPS[stepIndex];
+  const isLast = stepIndex === STEPS.length - 1;
+  const change = (changes) => setSetup({ ...setup, ...changes });
+
+  function finish() {
+    const { value, problem } = readNumber(weight.text, BELL_KG);
+    if (problem) setWeight({ ...weight, problem });
+    else finishSetup({ ...setup, kbWeightKg: value });
+  }
+
+  const footer = (
+    <View style={flow.row}>
+      {stepIndex > 0 && (
+        <ActionButton title={t('actions.back')} onPress={() => setStepIndex(stepIndex - 1)} />
+      )}
+      <ActionButton
+        title={t(isLast ? 'setup.finish' : 'setup.next')}
+        fill={accent.red}
+        style={flow.fill}
+        onPress={isLast ? finish : () => setStepIndex(stepIndex + 1)}
+      />
+    </View>
+  );
+
+  return (
+    <Page fullScreen hasFields footer={footer}>
+      <View style={flow.row}>
+        <Words preset="caps" style={flow.fill}>
+          {t('setup.step', { current: stepIndex + 1, total: STEPS.length })}
+        </Words>
+        <ActionButton
+          testID="onboarding-skip"
+          title={t('setup.skip')}
+          onPress={() => finishSetup(DEFAULT_SETUP)}
+        />
+      </View>
+      <ProgressBar fraction={(stepIndex + 1) / STEPS.length} tint={accent.red} />
+      <Words preset="pageTitle">{t(`setup.${step}Title`)}</Words>
+      {isLast ? (
+        <>
+          <Words tint={color.muted}>{t('setup.weekWhy')}</Words>
+          <WeeklyGoalControl profile={setup} onChange={change} />
+          <Field
+            label={t('you.bellWeight')}
+            inputMode="decimal"
+            value={weight.text}
+            problem={weight.problem}
+            onChangeText={(text) => setWeight({ text })}
+          />
+        </>
+      ) : (
+        <ProfileChoice field={step} explained profile={setup} onChange={change} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,21 @@
+import { getLocales } from 'expo-localization';
+import { useProfile } from './profileStore';
+import { LANGUAGES, setLanguage } from '@/shared/copy';
+import { onForegroundChange } from '@/shared/services/foreground';
+
+const systemLanguage = () =>
+  getLocales()
+    .map((locale) => locale.languageCode)
+    .find((code) => LANGUAGES.includes(code)) ?? 'en';
+
+function applyLanguage() {
+  const { language } = useProfile.getState();
+  setLanguage(language === 'system' ? systemLanguage() : language);
+}
+
+/** Keeps the app's words in the profile's language. Android changes its own without a restart. */
+export function followLanguage() {
+  applyLanguage();
+  useProfile.subscribe(applyLanguage);
+  onForegroundChange(applyLanguage);
+}

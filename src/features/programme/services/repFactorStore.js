@@ -1,0 +1,27 @@
+import { object, string } from 'valibot';
+import { factorAfterRating, REP_FACTOR } from '../utils/repTargets';
+import { workoutIdSchema } from './idSchemas';
+import { numberIn } from '@/storage/fieldSchemas';
+import { KEY } from '@/storage/keyRegistry';
+import { createStoredList } from '@/storage/storedState';
+
+const adjustmentSchema = object({
+  workoutId: workoutIdSchema,
+  factor: numberIn(REP_FACTOR),
+  // The last rated session and the factor before it, so that a changed rating replaces its effect.
+  sessionId: string(),
+  factorBefore: numberIn(REP_FACTOR),
+});
+
+export const useRepFactors = createStoredList(KEY.repFactors, adjustmentSchema, 'workoutId');
+
+const adjustmentOf = (items, workoutId) => items.find((item) => item.workoutId === workoutId);
+
+export const repFactorOf = (items, workoutId) => adjustmentOf(items, workoutId)?.factor ?? 1;
+
+export function adjustRepFactor({ id: sessionId, workoutId }, rating) {
+  const { items } = useRepFactors.getState();
+  const last = adjustmentOf(items, workoutId);
+  const factorBefore = last?.sessionId === sessionId ? last.factorBefore : repFactorOf(items, workoutId);
+  useRepFactors.put({ workoutId, sessionId, factorBefore, factor: factorAfterRating(factorBefore, rating) });
+}

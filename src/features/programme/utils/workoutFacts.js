@@ -1,0 +1,26 @@
+import { MOVEMENTS } from '../constants/movements';
+import { WORKOUT_BY_ID } from '../constants/workouts';
+import { accent } from '@/shared/theme';
+import { sumOf } from '@/shared/utils/lists';
+
+const movementsOf = (workout) => workout.blocks.map((block) => MOVEMENTS[block.exerciseId]);
+
+/** 'bw', 'kb' or 'mix'. */
+export function equipmentTag(workout) {
+  const kinds = new Set(movementsOf(workout).map((movement) => movement.equipment));
+  return kinds.size > 1 ? 'mix' : [...kinds][0];
+}
+
+/** Some of 'floor', 'bar' and 'bell'. */
+export function requiredEquipment(workout) {
+  const movements = movementsOf(workout);
+  const needsBar = movements.some((movement) => movement.needsBar);
+  const needsBell = movements.some((movement) => movement.equipment === 'kb');
+  const needsFloor = movements.some((movement) => !movement.needsBar);
+  return [needsFloor && 'floor', needsBar && 'bar', needsBell && 'bell'].filter(Boolean);
+}
+
+export const repsPerRound = (workout) => sumOf(workout.blocks, (block) => block.baseReps);
+
+/** Of a plan or a session. One from a saved timer has no workout. */
+export const accentOf = ({ workoutId }) => accent[WORKOUT_BY_ID[workoutId]?.accent ?? 'blue'];

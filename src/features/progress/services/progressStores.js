@@ -1,0 +1,45 @@
+import { object, optional, picklist, string } from 'valibot';
+import { ACHIEVEMENTS } from '../utils/achievements';
+import { findRecord, RECORD_KEYS } from '../utils/records';
+import { workoutIdSchema } from '@/features/programme/services/idSchemas';
+import { instant, wholeNumber } from '@/storage/fieldSchemas';
+import { KEY } from '@/storage/keyRegistry';
+import { createStoredList } from '@/storage/storedState';
+
+export const useRecords = createStoredList(
+  KEY.records,
+  object({
+    key: picklist(RECORD_KEYS),
+    value: wholeNumber(),
+    sessionId: string(),
+    date: instant,
+    totalReps: optional(wholeNumber()),
+  }),
+  'key',
+);
+
+export const useAchievements = createStoredList(
+  KEY.achievements,
+  object({ id: picklist(ACHIEVEMENTS.map(({ id }) => id)), unlockedAt: instant, sessionId: string() }),
+  'id',
+);
+
+export const useChallengeProgress = createStoredList(
+  KEY.challenges,
+  object({
+    workoutId: workoutIdSchema,
+    attempt: wholeNumber(1),
+    repsDone: wholeNumber(),
+    completedAt: optional(instant),
+  }),
+  'workoutId',
+);
+
+export const openedAttempt = (progress, workout) =>
+  progress.find(({ workoutId }) => workoutId === workout.id)?.attempt ?? 1;
+
+export const useRecordOf = (workout) => useRecords(({ items }) => findRecord(items, workout));
+
+/** "Start again": the attempt after `attempt` becomes the current one. */
+export const openNextAttempt = (workout, attempt) =>
+  useChallengeProgress.put({ workoutId: workout.id, attempt: attempt.number + 1, repsDone: 0 });

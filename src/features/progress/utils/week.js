@@ -1,0 +1,30 @@
+import { daysOfWeek } from '@/shared/utils/days';
+import { sumOf } from '@/shared/utils/lists';
+
+export const RING_MIN_SEC = 300;
+
+export const isCompleted = (session) => session.status === 'completed';
+
+export const fillsRing = (session) => isCompleted(session) && session.activeSec >= RING_MIN_SEC;
+
+/** `goals` is `{ weeklyGoal, pastGoals }`. A week keeps the goal that was in force when it ended. */
+export function goalOfWeek({ weeklyGoal, pastGoals }, monday) {
+  const later = pastGoals.filter((past) => past.before > monday);
+  return later.length === 0 ? weeklyGoal : later.reduce((a, b) => (a.before < b.before ? a : b)).goal;
+}
+
+/** The Monday-to-Sunday week around `today`. */
+export function weekSummary(sessions, today) {
+  const days = daysOfWeek(today);
+  const inWeek = sessions.filter(({ day }) => day >= days[0] && day <= days[6]);
+  const completed = inWeek.filter(isCompleted);
+  return {
+    ringCount: inWeek.filter(fillsRing).length,
+    sessionCount: completed.length,
+    minutes: Math.round(sumOf(inWeek, (session) => session.activeSec) / 60),
+    days: days.map((day) => ({ day, trained: completed.some((session) => session.day === day) })),
+  };
+}
+
+export const hasTrainedOn = (sessions, day) =>
+  sessions.findLast((session) => session.day === day && isCompleted(session)) !== undefined;

@@ -1,0 +1,39 @@
+import { reminderTimes } from '../utils/reminderTimes';
+import { useReminder } from './reminderStore';
+import { hasTrainedOn } from '@/features/progress/utils/week';
+import { useSessions } from '@/features/sessions/services/sessionStore';
+import { useCopy } from '@/shared/copy';
+import { onForegroundChange } from '@/shared/services/foreground';
+import { createNotificationGroup } from '@/shared/services/scheduler/notificationGroup';
+import { useNotificationPermission } from '@/shared/services/scheduler/permission';
+import { scheduler } from '@/shared/services/scheduler/scheduler';
+import { dayOf } from '@/shared/utils/days';
+import { isUnreadable } from '@/storage/health';
+
+const group = createNotificationGroup(scheduler, 'reminder.');
+
+function syncReminders() {
+  // The reminders on the phone are better than the defaults that stand in for unreadable ones.
+  if (isUnreadable(useReminder.key)) return;
+  const { t } = useCopy.getState();
+  const now = Date.now();
+  const content = {
+    title: t('reminders.alertTitle'),
+    body: t('reminders.alertBody'),
+    channel: { id: 'reminders-v1', name: t('reminders.title') },
+    sound: 'default',
+  };
+  const trainedToday = hasTrainedOn(useSessions.getState().sessions, dayOf(now));
+  group.sync(reminderTimes(useReminder.getState(), trainedToday, now).map((time) => ({ ...time, content })));
+}
+
+export function followReminders() {
+  syncReminders();
+  for (const store of [useReminder, useSessions, useCopy, useNotificationPermission])
+    store.subscribe(syncReminders);
+  onForegroundChange((inForeground) => {
+    if (!inForeground) return;
+    group.distrust();
+    syncReminders();
+  });
+}

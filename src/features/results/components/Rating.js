@@ -1,0 +1,24 @@
+import { rateSession } from '../services/rateSession';
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { adaptsToRatings, RATINGS } from '@/features/programme/utils/repTargets';
+import { Choices } from '@/shared/components/Choices';
+import { Section } from '@/shared/components/Section';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+
+export function Rating({ session }) {
+  const { t } = useCopy();
+  return (
+    <Section title={t('results.howWasIt')}>
+      <Choices
+        label={t('results.howWasIt')}
+        options={RATINGS.map((value) => ({ value, title: t(`ratings.${value}`) }))}
+        value={session.rating}
+        onChange={(rating) => rateSession(session, rating)}
+      />
+      {adaptsToRatings(WORKOUT_BY_ID[session.workoutId]) && (
+        <Words preset="detail">{t('results.ratingAdjusts')}</Words>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { nameOf } from '@/features/programme/utils/wording';
+import { accentOf } from '@/features/programme/utils/workoutFacts';
+import { Disc } from '@/shared/components/Disc';
+import { ListRow } from '@/shared/components/ListRow';
+import { Tag } from '@/shared/components/Tag';
+import { useCopy } from '@/shared/copy';
+import { accent } from '@/shared/theme';
+import { dateOf } from '@/shared/utils/days';
+import { minutesAndSeconds } from '@/shared/utils/durations';
+import { dotted } from '@/shared/utils/lists';
+
+export function UnfinishedTag({ session }) {
+  const { t } = useCopy();
+  return session.status === 'abandoned' && <Tag title={t('session.unfinished')} tint={accent.amber} />;
+}
+
+function amountOf(t, { rounds, extraReps, totalReps }) {
+  if (rounds === undefined) return totalReps > 0 && t('units.reps', { count: totalReps });
+  return t('units.rounds', { count: rounds }) + (extraReps > 0 ? ` + ${extraReps}` : '');
+}
+
+/** `titledByDay` is for lists of one workout. `dated` adds the day to the details. */
+export function SessionRow({ session, titledByDay, dated, ...rowProps }) {
+  const { t, date } = useCopy();
+  const day = (titledByDay || dated) && date(dateOf(session.day), 'shortDay');
+  return (
+    <ListRow
+      leading={<Disc fill={accentOf(session)} size={10} />}
+      title={titledByDay ? day : nameOf(t, session)}
+      detail={dotted(
+        dated && day,
+        minutesAndSeconds(session.activeSec),
+        amountOf(t, session),
+        session.rating && t(`ratings.${session.rating}`),
+      )}
+      below={<UnfinishedTag session={session} />}
+      {...rowProps}
+    />
+  );
+}

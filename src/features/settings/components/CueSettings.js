@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { signal } from '@/features/cues/services/foregroundCues';
+import { changeProfile } from '@/features/profile/services/profileStore';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { ListRow } from '@/shared/components/ListRow';
+import { NotificationsOff } from '@/shared/components/NotificationsOff';
+import { Section } from '@/shared/components/Section';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import {
+  requestNotificationPermission,
+  useNotificationPermission,
+} from '@/shared/services/scheduler/permission';
+import { flow, space, target } from '@/shared/theme';
+
+const SWITCHES = ['sound', 'voice', 'haptics'];
+const KINDS_TO_TRY = ['work', 'rest', 'notice', 'finish'];
+
+export function CueSettings({ profile }) {
+  const { t } = useCopy();
+  const permission = useNotificationPermission(({ status }) => status);
+  return (
+    <Section title={t('you.cues')}>
+      {SWITCHES.map((setting) => (
+        <SwitchRow
+          key={setting}
+          title={t(`you.${setting}`)}
+          value={profile[setting]}
+          onChange={(on) => changeProfile({ [setting]: on })}
+        />
+      ))}
+      <Words preset="detail">{t('you.tryCues')}</Words>
+      <View style={[flow.row, styles.tries]}>
+        {KINDS_TO_TRY.map((kind) => {
+          const name = t(`cues.kinds.${kind}`);
+          return (
+            <ActionButton
+              key={kind}
+              icon="play"
+              title={name}
+              label={t('you.tryCue', { name })}
+              style={styles.try}
+              onPress={() => signal(kind, name)}
+            />
+          );
+        })}
+      </View>
+      {permission === 'undetermined' && (
+        <ListRow
+          title={t('notifications.turnOn')}
+          detail={t('notifications.reason')}
+          onPress={requestNotificationPermission}
+        />
+      )}
+      {permission === 'denied' && <NotificationsOff message={t('notifications.cuesOff')} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tries: { flexWrap: 'wrap' },
+  try: { flexGrow: 1, flexBasis: '45%', minHeight: target.min, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,70 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+import { effectiveRestSec, WRITTEN_REST_BASE_SEC } from '@/features/engine';
+import { REST_SCALE } from '@/features/profile/constants/choices';
+import { changeProfile } from '@/features/profile/services/profileStore';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
+import { color, flow, surface, target } from '@/shared/theme';
+import { clamp } from '@/shared/utils/lists';
+
+const STEPS = { increment: 1, ArrowRight: 1, ArrowUp: 1, decrement: -1, ArrowLeft: -1, ArrowDown: -1 };
+
+function setScale(value) {
+  changeProfile({ restScale: clamp(Math.round(value / REST_SCALE.step) * REST_SCALE.step, REST_SCALE) });
+}
+
+export function RestScaleSlider({ profile: { restScale, restBaseSec } }) {
+  const { t, number } = useCopy();
+  const [focusHandlers, outline] = useFocusOutline();
+  const shown = `${number(restScale)}×`;
+  const stepBy = (name) => STEPS[name] && setScale(restScale + STEPS[name] * REST_SCALE.step);
+  return (
+    <View style={surface.card}>
+      <View style={flow.row}>
+        <Words preset="strong" style={flow.fill}>
+          {t('you.restScale')}
+        </Words>
+        <Words preset="number">{shown}</Words>
+      </View>
+      {/* The library's slider has no keys and no spoken value on the web, so its frame is the control. */}
+      <View
+        accessible
+        focusable
+        tabIndex={0}
+        role="slider"
+        aria-label={t('you.restScale')}
+        aria-valuetext={shown}
+        aria-valuemin={REST_SCALE.min * 100}
+        aria-valuemax={REST_SCALE.max * 100}
+        aria-valuenow={restScale * 100}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={(event) => stepBy(event.nativeEvent.actionName)}
+        onKeyDown={(event) => stepBy(event.key)}
+        style={outline}
+        {...focusHandlers}
+      >
+        <View aria-hidden>
+          <Slider
+            style={styles.slider}
+            value={restScale}
+            minimumValue={REST_SCALE.min}
+            maximumValue={REST_SCALE.max}
+            step={REST_SCALE.step}
+            tapToSeek
+            minimumTrackTintColor={color.text}
+            maximumTrackTintColor={color.fieldBorder}
+            thumbTintColor={color.text}
+            onValueChange={setScale}
+          />
+        </View>
+      </View>
+      <Words preset="detail">
+        {t('you.restExample', { seconds: effectiveRestSec(WRITTEN_REST_BASE_SEC, restBaseSec, restScale) })}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: target.min } });

@@ -1,0 +1,84 @@
+import { AchievementGrid } from '../components/AchievementGrid';
+import { CueSettings } from '../components/CueSettings';
+import { ResetButton } from '../components/ResetButton';
+import { RestScaleSlider } from '../components/RestScaleSlider';
+import { ProfileChoice, WeeklyGoalControl } from '@/features/profile/components/ProfileChoices';
+import { BELL_KG } from '@/features/profile/constants/choices';
+import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
+import { RecordRow } from '@/features/progress/components/RecordRow';
+import { useRecords } from '@/features/progress/services/progressStores';
+import { Choices } from '@/shared/components/Choices';
+import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
+import { Page } from '@/shared/components/Page';
+import { Section } from '@/shared/components/Section';
+import { SettingField } from '@/shared/components/SettingField';
+import { ShortList } from '@/shared/components/ShortList';
+import { Words } from '@/shared/components/Words';
+import { LANGUAGES, useCopy } from '@/shared/copy';
+import { readNumber } from '@/shared/utils/typedInput';
+
+const LINKS = [
+  { screen: 'Reminders', icon: 'bell', titleKey: 'reminders.title' },
+  { screen: 'Guide', icon: 'book-open', titleKey: 'guide.title' },
+  { screen: 'Privacy', icon: 'shield', titleKey: 'privacy.title' },
+];
+
+function Records() {
+  const { t } = useCopy();
+  const { items } = useRecords();
+  return (
+    <Section title={t('you.records')}>
+      {items.length === 0 && <Words preset="detail">{t('you.noRecords')}</Words>}
+      <ShortList items={items} renderItem={(record) => <RecordRow key={record.key} record={record} />} />
+    </Section>
+  );
+}
+
+export function YouScreen({ navigation }) {
+  const { t, number } = useCopy();
+  const profile = useProfile();
+  return (
+    <Page title={t('tabs.you')} hasFields>
+      <Section title={t('you.training')}>
+        <WeeklyGoalControl profile={profile} onChange={changeProfile} />
+        {['goal', 'level'].flatMap((field) => [
+          <Words key={`${field} label`} preset="detail">
+            {t(`you.${field}`)}
+          </Words>,
+          <ProfileChoice key={field} field={field} profile={profile} onChange={changeProfile} />,
+        ])}
+        <SettingField
+          label={t('you.bellWeight')}
+          inputMode="decimal"
+          shownValue={number(profile.kbWeightKg)}
+          read={(text) => readNumber(text, BELL_KG)}
+          onSave={(kbWeightKg) => changeProfile({ kbWeightKg })}
+        />
+        <RestScaleSlider profile={profile} />
+      </Section>
+      <CueSettings profile={profile} />
+      <Section title={t('you.language')}>
+        <Choices
+          label={t('you.language')}
+          options={['system', ...LANGUAGES].map((value) => ({ value, title: t(`languages.${value}`) }))}
+          value={profile.language}
+          onChange={(language) => changeProfile({ language })}
+        />
+      </Section>
+      <Section title={t('you.more')}>
+        {LINKS.map(({ screen, icon, titleKey }) => (
+          <ListRow
+            key={screen}
+            leading={<Icon name={icon} />}
+            title={t(titleKey)}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </Section>
+      <AchievementGrid />
+      <Records />
+      <ResetButton />
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { shareResult } from '../services/shareResult';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { Notice } from '@/shared/components/Notice';
+import { useCopy } from '@/shared/copy';
+import { logProblem } from '@/shared/services/problems';
+
+export function ShareButton({ session, highlight }) {
+  const { t } = useCopy();
+  const [status, setStatus] = useState('idle');
+
+  async function share() {
+    setStatus('sharing');
+    try {
+      await shareResult({ session, highlight });
+      setStatus('idle');
+    } catch (error) {
+      logProblem('share', error);
+      setStatus('failed');
+    }
+  }
+
+  return (
+    <>
+      <ActionButton icon="share" title={t('results.share')} disabled={status === 'sharing'} onPress={share} />
+      {status === 'failed' && <Notice message={t('results.shareFailed')} />}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { Asset } from 'expo-asset';
+import { resultPng } from '../utils/resultImage';
+import { sendImage } from './sendImage';
+import { useCopy } from '@/shared/copy';
+import { loadSkia } from '@/shared/drawing/loadSkia';
+import { FONT_FILES } from '@/shared/theme';
+
+// One name, so that the cache holds only the latest image.
+const FILE_NAME = 'workout-result.png';
+
+/** Draws `{ session, highlight }` and opens the share sheet with it. */
+export async function shareResult(result) {
+  const [Skia, asset] = await Promise.all([
+    loadSkia(),
+    Asset.fromModule(FONT_FILES.InterExtraBold).downloadAsync(),
+  ]);
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(await Skia.Data.fromURI(asset.localUri));
+  const font = Skia.Font(typeface, 1);
+  const png = resultPng(Skia, font, useCopy.getState(), result);
+  font.dispose();
+  typeface.dispose();
+  await sendImage(png, FILE_NAME);
+}

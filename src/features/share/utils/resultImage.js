@@ -1,0 +1,54 @@
+import { nameOf } from '@/features/programme/utils/wording';
+import { accentOf } from '@/features/programme/utils/workoutFacts';
+import { sessionStats } from '@/features/sessions/utils/sessionStats';
+import { drawBell } from '@/shared/drawing/bell';
+import { drawPng } from '@/shared/drawing/pen';
+import { color } from '@/shared/theme';
+import { dateOf } from '@/shared/utils/days';
+import { sumOf } from '@/shared/utils/lists';
+
+const SIZE = 1080;
+const MARGIN = 88;
+const WIDTH = SIZE - 2 * MARGIN;
+const TILE = { top: 560, height: 220, gap: 24 };
+
+/** Returns `write(pen, text, place)`, which shrinks text until it fits `place.width`. */
+function createWriter(font) {
+  // measureText is missing on the web.
+  const widthOf = (text) => sumOf(font.getGlyphWidths(font.getGlyphIDs(text)), (width) => width);
+  // The one bundled font has no fallback, and a missing character would be drawn as a box.
+  const drawable = (text) => [...text].filter((character) => font.getGlyphIDs(character)[0] !== 0).join('');
+
+  return (pen, wholeText, { x = MARGIN, baseline, size, width = WIDTH, tint = color.text, centred }) => {
+    const text = drawable(String(wholeText)).trim();
+    if (!text) return;
+    font.setSize(size);
+    font.setSize(size * Math.min(1, width / widthOf(text)));
+    pen.text(text, centred ? x + (width - widthOf(text)) / 2 : x, baseline, font, { color: tint });
+  };
+}
+
+/** The PNG of a session's result. `highlight` is a line on what it earned, if anything. */
+export function resultPng(Skia, font, { t, date, upper }, { session, highlight }) {
+  const write = createWriter(font);
+  const tint = accentOf(session);
+  const stats = sessionStats(t, session);
+  const tileWidth = (WIDTH - (stats.length - 1) * TILE.gap) / stats.length;
+
+  return drawPng(Skia, SIZE, SIZE, (pen) => {
+    pen.box(0, 0, SIZE, SIZE, 0, { color: color.ground });
+    pen.box(0, 0, SIZE, SIZE, 0, { color: tint, opacity: 0.08 });
+    pen.placed({ x: MARGIN + 40, y: MARGIN + 56, scale: 40 }, () => drawBell(pen, tint));
+    write(pen, t('appName'), { x: MARGIN + 112, baseline: MARGIN + 68, size: 40, width: WIDTH - 112 });
+    write(pen, date(dateOf(session.day), 'longDay'), { baseline: 340, size: 40, tint: color.muted });
+    write(pen, nameOf(t, session), { baseline: 470, size: 120, tint });
+    stats.forEach(({ value, label }, index) => {
+      const x = MARGIN + index * (tileWidth + TILE.gap);
+      const inside = { x: x + 20, width: tileWidth - 40, centred: true };
+      pen.box(x, TILE.top, tileWidth, TILE.height, 36, { color: color.inset });
+      write(pen, value, { ...inside, baseline: TILE.top + 118, size: 80 });
+      write(pen, upper(label), { ...inside, baseline: TILE.top + 176, size: 28, tint: color.muted });
+    });
+    if (highlight) write(pen, highlight, { baseline: 920, size: 52, tint: color.success });
+  });
+}

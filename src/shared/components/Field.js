@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useCopy } from '../copy';
+import { announce } from '../services/announce';
+import { color, lettering, space, surface, target } from '../theme';
+import { Words } from './Words';
+
+/** A labelled text input, with the `problem` from utils/typedInput beside it. */
+export function Field({ label, problem, onBlur, ...inputProps }) {
+  const { t } = useCopy();
+  const [focused, setFocused] = useState(false);
+  const message = problem && t(problem.key, problem.values);
+
+  useEffect(() => {
+    if (message) announce(`${label}: ${message}`);
+  }, [label, message]);
+
+  return (
+    <View style={styles.field}>
+      <Words preset="detail">{label}</Words>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(problem)}
+        style={[
+          surface.inset,
+          lettering.strong,
+          styles.input,
+          problem && styles.wrong,
+          focused && styles.focused,
+        ]}
+        placeholderTextColor={color.muted}
+        keyboardAppearance="dark"
+        returnKeyType="done"
+        autoCorrect={false}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
+        {...inputProps}
+      />
+      {message && (
+        <Words preset="detail" tint={color.danger}>
+          {message}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: target.button,
+    paddingHorizontal: space.md,
+    borderColor: color.fieldBorder,
+    fontFamily: lettering.body.fontFamily,
+  },
+  wrong: { borderColor: color.danger },
+  focused: { ...surface.focused, outlineWidth: 2, outlineOffset: 0 },
+});

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { announce } from '../services/announce';
+import { flow, space, surface, target } from '../theme';
+import { ActionButton } from './ActionButton';
+import { Words } from './Words';
+
+/** A message that does not block the screen. `actions` are the props of its buttons. */
+export function Notice({ message, actions = [], style }) {
+  useEffect(() => {
+    announce(message);
+  }, [message]);
+  return (
+    <View style={[surface.card, styles.notice, style]}>
+      <Words style={styles.message}>{message}</Words>
+      {actions.length > 0 && (
+        <View style={flow.row}>
+          {actions.map((action) => (
+            <ActionButton key={action.title} style={styles.action} {...action} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: 12 },
+  message: { fontSize: 14, lineHeight: 19 },
+  action: { flexGrow: 1, flexShrink: 1, minHeight: target.min, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { flow, space, surface } from '../theme';
+import { Words } from './Words';
+
+const MAX_TEXT_SCALE = 1.3;
+
+/** A row of `{ value, label, testID? }`. */
+export function StatTiles({ stats }) {
+  return (
+    <View style={styles.row}>
+      {stats.map(({ value, label, testID }) => (
+        <View key={label} style={[surface.row, flow.centred, styles.tile]} accessible>
+          <Words preset="number" style={styles.value} maxFontSizeMultiplier={MAX_TEXT_SCALE} testID={testID}>
+            {value}
+          </Words>
+          <Words preset="caps" centred style={styles.label} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {label}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  tile: { flex: 1, gap: 2, paddingVertical: 12, paddingHorizontal: space.xs },
+  value: { fontSize: 20 },
+  label: { fontSize: 10, letterSpacing: 0.6 },
+});

@@ -1,0 +1,3 @@
+import { createPhoneScheduler } from './phoneScheduler';
+
+export const scheduler = createPhoneScheduler();

@@ -1,0 +1,3 @@
+import { createMemoryScheduler } from './memoryScheduler';
+
+export const scheduler = createMemoryScheduler();

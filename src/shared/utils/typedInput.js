@@ -1,0 +1,45 @@
+// Readers return `{ value }`, or `{ problem: { key, values } }` with a copy key that names the cause.
+
+const problem = (name, values) => ({ problem: { key: `problems.${name}`, values } });
+
+const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
+// "1,000" is one to some and a thousand to others, and fits no field either way.
+const GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** A number within `min` and `max`, with a decimal point or comma. */
+export function readNumber(text, { min, max, whole }) {
+  const typed = text.normalize('NFKC').trim();
+  if (typed === '') return problem('empty');
+  if (!DECIMAL.test(typed)) return problem('notANumber');
+  if (GROUPED.test(typed)) return problem('outOfRange', { min, max });
+  const value = Number(typed.replace(',', '.')) || 0;
+  if (whole && !Number.isInteger(value)) return problem('notWhole');
+  return value < min || value > max ? problem('outOfRange', { min, max }) : { value };
+}
+
+export const characterCount = (text) => [...text].length;
+
+// Turkish pairs İ with i and I with ı, and no one case rule suits every language: all four count as one.
+const caseless = (name) =>
+  name
+    .toLowerCase()
+    .toUpperCase()
+    .replace(/I\u0307/g, 'I')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ');
+
+/** A trimmed name of up to `maxLength` characters that matches none of `taken`, whatever the case. */
+export function readName(text, { maxLength, taken }) {
+  const value = text.normalize('NFC').trim();
+  if (value === '') return problem('noName');
+  if (characterCount(value) > maxLength) return problem('nameTooLong', { max: maxLength });
+  return taken.some((name) => caseless(name) === caseless(value)) ? problem('nameTaken') : { value };
+}
+
+/** A 24-hour time as `HH:mm`, from "7:30", "07.30", "7,30", "730" or "7". */
+export function readTime(text) {
+  const match = /^(\d{1,2})(?:\s*[:., ]?\s*(\d\d))?$/.exec(text.normalize('NFKC').trim());
+  const [, hours, minutes = '00'] = match ?? [];
+  if (!match || Number(hours) > 23 || Number(minutes) > 59) return problem('notATime');
+  return { value: `${hours.padStart(2, '0')}:${minutes}` };
+}

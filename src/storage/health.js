@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+/** What the trainee is told about storage: the keys that could not be read, and those not yet written. */
+export const useStorageHealth = create(() => ({ unreadable: [], unsaved: [] }));
+
+export function markKey(list, key, marked) {
+  const keys = useStorageHealth.getState()[list];
+  if (keys.includes(key) === marked) return;
+  useStorageHealth.setState({ [list]: marked ? [...keys, key] : keys.filter((other) => other !== key) });
+}
+
+export const isUnreadable = (key) => useStorageHealth.getState().unreadable.includes(key);

@@ -1,0 +1,22 @@
+import { number, object, string } from 'valibot';
+import { KEY } from './keyRegistry';
+import { readRecords } from './reading';
+import { writeRecords } from './writing';
+import { addProblems, useProblems } from '@/shared/services/problems';
+
+const problemSchema = object({ at: number(), source: string(), detail: string() });
+
+const save = () => writeRecords(KEY.log, useProblems.getState().entries);
+
+/** Keeps the on-device log across launches. */
+export const storedProblemLog = {
+  key: KEY.log,
+  async load() {
+    const stored = (await readRecords(KEY.log, problemSchema)) ?? [];
+    addProblems(stored);
+    if (useProblems.getState().entries.length > stored.length) save();
+    // Subscribing the same function again changes nothing.
+    useProblems.subscribe(save);
+  },
+  forget: () => useProblems.setState({ entries: [] }),
+};

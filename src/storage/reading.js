@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { parse } from 'valibot';
+import { markKey } from './health';
+import { logProblem } from '@/shared/services/problems';
+
+/** Stands for the list of keys among the unreadable ones. */
+export const KEY_LIST = '(keys)';
+
+async function tryReading(key, read) {
+  try {
+    const value = await read();
+    markKey('unreadable', key, false);
+    return value;
+  } catch (error) {
+    logProblem(key, error);
+    markKey('unreadable', key, true);
+    return undefined;
+  }
+}
+
+export const listKeys = async () => (await tryReading(KEY_LIST, () => AsyncStorage.getAllKeys())) ?? [];
+
+function parseLine(key, line, schema) {
+  try {
+    return [parse(schema, JSON.parse(line))];
+  } catch (error) {
+    logProblem(key, `${error.message}: ${line}`);
+    return [];
+  }
+}
+
+/**
+ * The valid records under `key`, one per line. A damaged line is logged and left out.
+ * Undefined if the read failed, which is not the same as empty.
+ */
+export async function readRecords(key, schema) {
+  // One key at a time: on Android one bad row fails a whole multiGet.
+  const text = await tryReading(key, () => AsyncStorage.getItem(key));
+  if (text === undefined) return undefined;
+  return text ? text.split('\n').flatMap((line) => parseLine(key, line, schema)) : [];
+}

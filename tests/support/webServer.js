@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import puppeteer from 'puppeteer-core';
+import sirv from 'sirv';
+import { findBrowser } from '../../scripts/findBrowser';
+
+/** A page of the app's origin that does not start the app, for setting up its storage. */
+export const BLANK_PATH = '/blank';
+
+export async function serve(folder) {
+  const files = sirv(folder, { etag: true, maxAge: 3600 });
+  const server = createServer((request, response) =>
+    request.url === BLANK_PATH ? response.end('<!doctype html>') : files(request, response),
+  ).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    origin: `http://127.0.0.1:${server.address().port}`,
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}
+
+export const launchBrowser = () =>
+  puppeteer.launch({
+    executablePath: findBrowser(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-component-update',
+      '--mute-audio',
+      ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
+    ],
+  });
+
+export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 568 };
+
+/** A phone-sized page in a profile of its own, with `storage` in its localStorage. */
+export async function openProfile(browser, origin, { storage = {}, viewport = PHONE }) {
+  const context = await browser.createBrowserContext();
+  const page = await context.newPage();
+  await page.setViewport({ isMobile: true, hasTouch: true, ...viewport });
+  await page.goto(origin + BLANK_PATH);
+  await page.evaluate(
+    (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
+    Object.entries(storage),
+  );
+  return page;
+}

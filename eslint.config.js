@@ -43,7 +43,13 @@ module.exports = defineConfig([
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },

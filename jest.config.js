@@ -20,6 +20,7 @@ const phone = (platform) => ({
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+  transform: { '\\.(wav|ttf)$': '<rootDir>/tests/support/assetPath.js' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
 });
 
@@ -28,6 +29,10 @@ const desktop = (displayName, folder) => ({
   roots: [`<rootDir>/tests/${folder}`],
   moduleNameMapper,
   testEnvironment: 'node',
+  // Imports only: a function that is sent to the browser cannot take Babel's helpers along.
+  transform: {
+    '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+  },
 });
 
 module.exports = {

@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { PlatformFrame } from './PlatformFrame';
-import { RootNavigator } from './RootNavigator';
-import { finishOpening, openApp } from './startApp';
 import { Page } from '@/shared/components/Page';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
+import { PlatformFrame } from './PlatformFrame';
+import { RootNavigator } from './RootNavigator';
+import { finishOpening, openApp } from './startApp';
 
 // The web measures its insets only after a first render, and they are nearly always zero.
 const NO_INSETS = {

@@ -2,8 +2,6 @@ import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@reac
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
-import { RunRoute } from './RunRoute';
-import { TabNavigator } from './TabNavigator';
 import { useRun } from '@/features/player/services/runStore';
 import { SetupScreen } from '@/features/profile/screens/SetupScreen';
 import { useProfile } from '@/features/profile/services/profileStore';
@@ -11,6 +9,8 @@ import { StorageWarning } from '@/features/settings/components/StorageWarning';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color } from '@/shared/theme';
 import { useStorageHealth } from '@/storage/health';
+import { RunRoute } from './RunRoute';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { TABS } from './tabs';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { color, flow, space, target } from '@/shared/theme';
+import { TABS } from './tabs';
 
 /** The library's own bar has no focus state and clips long labels. */
 export function TabBar({ state, navigation, insets }) {

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
-import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();

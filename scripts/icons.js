@@ -1,10 +1,10 @@
 // Writes assets/images: a kettlebell inside a timer's ring.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { loadNodeSkia } from './nodeSkia';
 import { drawBell } from '@/shared/drawing/bell';
 import { drawPng } from '@/shared/drawing/pen';
 import { drawRing } from '@/shared/drawing/ring';
 import { color } from '@/shared/theme/tokens';
+import { loadNodeSkia } from './nodeSkia';
 
 const FOLDER = 'assets/images';
 

@@ -1,10 +1,10 @@
 // Writes build/poses.png: every key pose of the form guide, and the frame halfway to the second.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { loadNodeSkia } from './nodeSkia';
 import { FIGURES } from '@/features/guide/constants/poses';
 import { drawFigure } from '@/features/guide/utils/drawFigure';
 import { drawPng } from '@/shared/drawing/pen';
 import { color } from '@/shared/theme/tokens';
+import { loadNodeSkia } from './nodeSkia';
 
 const CELL = 150;
 const COLUMNS = 12;

@@ -1,8 +1,8 @@
 import { number, object, string } from 'valibot';
+import { addProblems, useProblems } from '@/shared/services/problems';
 import { KEY } from './keyRegistry';
 import { readRecords } from './reading';
 import { writeRecords } from './writing';
-import { addProblems, useProblems } from '@/shared/services/problems';
 
 const problemSchema = object({ at: number(), source: string(), detail: string() });
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { parse } from 'valibot';
-import { markKey } from './health';
 import { logProblem } from '@/shared/services/problems';
+import { markKey } from './health';
 
 /** Stands for the list of keys among the unreadable ones. */
 export const KEY_LIST = '(keys)';

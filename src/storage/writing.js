@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { logProblem } from '@/shared/services/problems';
 import { isUnreadable, markKey, useStorageHealth } from './health';
 import { isOwnKey, KEY } from './keyRegistry';
-import { logProblem } from '@/shared/services/problems';
 
 const RETRY_MS = 3_000;
 

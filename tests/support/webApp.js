@@ -1,5 +1,6 @@
 // Drives the web build as a trainee would, on a clock that moves only when told to.
 import { buildSync } from 'esbuild';
+import { findShown } from './findShown';
 import { sessionsIn, storageOf } from './history';
 import { NOON } from './runs';
 import { launchBrowser, openProfile, serve } from './webServer';
@@ -23,21 +24,8 @@ const startScript = (now, locale) => `${FAKE_TIMERS}
   navigator.vibrate = (pattern) => felt.push({ at: Date.now(), pattern }) > 0;
   speechSynthesis.speak = ({ text }) => spoken.push(text);
   HTMLMediaElement.prototype.play = async function () { heard.push(this.src.match(/cue_[a-z]+/)[0]); };
-  Object.defineProperty(navigator, 'languages', { value: ['${locale}'] });
+  Object.defineProperty(navigator, 'languages', { value: ['${locale}'], configurable: true });
   Object.defineProperty(navigator, 'language', { value: '${locale}' });`;
-
-/** Runs in the page: what is on screen for a test id, or for `=name`, a control with that text or label. */
-function findShown(target) {
-  const scope = [...document.querySelectorAll('[aria-modal=true]')].at(-1);
-  const isShown = (element) => element.checkVisibility();
-  if (!target.startsWith('='))
-    return [...document.querySelectorAll(`[data-testid="${target}"]`)].filter(isShown);
-  const name = target.slice(1);
-  const hasName = (element) => element.ariaLabel === name || element.innerText.split('\n').includes(name);
-  return [...(scope ?? document).querySelectorAll('button, input, [role][tabindex]:not([role=dialog])')]
-    .filter(isShown)
-    .filter(hasName);
-}
 
 async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
   const errors = [];

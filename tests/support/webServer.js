@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import puppeteer from 'puppeteer-core';
+import { launch } from 'puppeteer-core';
 import sirv from 'sirv';
 import { findBrowser } from '../../scripts/findBrowser';
 
@@ -23,7 +23,7 @@ export async function serve(folder) {
 }
 
 export const launchBrowser = () =>
-  puppeteer.launch({
+  launch({
     executablePath: findBrowser(),
     args: [
       '--disable-gpu',

@@ -50,7 +50,7 @@ export function Choice({ title, detail, chosen, style, ...tappableProps }) {
 const styles = StyleSheet.create({
   flowing: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   choice: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm },
-  roomy: { padding: space.md, gap: 2 },
+  roomy: { paddingHorizontal: space.md, paddingVertical: space.md, gap: 2 },
   chosen: { backgroundColor: color.text, borderColor: color.text },
   title: { fontSize: 14 },
 });

@@ -27,5 +27,5 @@ export function Notice({ message, actions = [], style }) {
 const styles = StyleSheet.create({
   notice: { padding: 12 },
   message: { fontSize: 14, lineHeight: 19 },
-  action: { flexGrow: 1, flexShrink: 1, minHeight: target.min, paddingHorizontal: space.sm },
+  action: { flex: 1, minHeight: target.min, paddingHorizontal: space.sm },
 });

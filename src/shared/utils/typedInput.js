@@ -10,7 +10,7 @@ const GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
 export function readNumber(text, { min, max, whole }) {
   const typed = text.normalize('NFKC').trim();
   if (typed === '') return problem('empty');
-  if (!DECIMAL.test(typed)) return problem('notANumber');
+  if (!DECIMAL.test(typed)) return problem(whole ? 'notDigits' : 'notANumber');
   if (GROUPED.test(typed)) return problem('outOfRange', { min, max });
   const value = Number(typed.replace(',', '.')) || 0;
   if (whole && !Number.isInteger(value)) return problem('notWhole');

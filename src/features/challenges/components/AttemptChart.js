@@ -1,9 +1,9 @@
-import { repsByDay } from '../utils/attemptFacts';
 import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
 import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/lists';
+import { repsByDay } from '../utils/attemptFacts';
 
 export function AttemptChart({ attempt, tint }) {
   const { t, date } = useCopy();

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { repsLeft, sessionsLeft } from '../utils/attemptFacts';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, color, surface } from '@/shared/theme';
 import { longDuration } from '@/shared/utils/durations';
+import { repsLeft, sessionsLeft } from '../utils/attemptFacts';
 
 /** Done and left in an attempt at a cumulative challenge. */
 export function AttemptProgress({ workout, attempt }) {

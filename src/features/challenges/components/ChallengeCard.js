@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useAttempts } from '../hooks/useAttempts';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/progressStores';
 import { AccentCard } from '@/shared/components/AccentCard';
@@ -9,6 +8,7 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, flow } from '@/shared/theme';
 import { dotted } from '@/shared/utils/lists';
+import { useAttempts } from '../hooks/useAttempts';
 
 function ProgressCard({ workout, screen, kind, fraction, progress, completed }) {
   const { t } = useCopy();

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { ChallengeSessions } from '../components/ChallengeSessions';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { StartButton } from '@/features/player/components/StartButton';
@@ -18,6 +17,7 @@ import { StatTiles } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
+import { ChallengeSessions } from '../components/ChallengeSessions';
 
 const TREND_ATTEMPTS = 12;
 

@@ -1,10 +1,4 @@
 import { useState } from 'react';
-import { AttemptChart } from '../components/AttemptChart';
-import { AttemptProgress } from '../components/AttemptProgress';
-import { ChallengeSessions } from '../components/ChallengeSessions';
-import { EarlierAttempts } from '../components/EarlierAttempts';
-import { useAttempts } from '../hooks/useAttempts';
-import { bestSet, repsOn } from '../utils/attemptFacts';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { StartButton } from '@/features/player/components/StartButton';
@@ -21,6 +15,12 @@ import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
 import { accent, color } from '@/shared/theme';
 import { longDuration } from '@/shared/utils/durations';
+import { AttemptChart } from '../components/AttemptChart';
+import { AttemptProgress } from '../components/AttemptProgress';
+import { ChallengeSessions } from '../components/ChallengeSessions';
+import { EarlierAttempts } from '../components/EarlierAttempts';
+import { useAttempts } from '../hooks/useAttempts';
+import { bestSet, repsOn } from '../utils/attemptFacts';
 
 export function CumulativeScreen({ navigation, route }) {
   const { t } = useCopy();

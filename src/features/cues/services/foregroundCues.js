@@ -1,12 +1,12 @@
+import { useProfile } from '@/features/profile/services/profileStore';
+import { useCopy } from '@/shared/copy';
+import { announce } from '@/shared/services/announce';
+import { quietly } from '@/shared/services/problems';
 import { CUES } from '../constants/cueTable';
 import { spokenCue } from '../utils/cueWording';
 import { playSound, prepareSounds } from './sound';
 import { hush, say } from './speech';
 import { firmTap, lightTap, stopVibrating, vibrate } from './vibration';
-import { useProfile } from '@/features/profile/services/profileStore';
-import { useCopy } from '@/shared/copy';
-import { announce } from '@/shared/services/announce';
-import { quietly } from '@/shared/services/problems';
 
 /** Runs `effect` if its switch in You is on. A failure means silence only. */
 function ifOn(setting, effect) {

@@ -1,12 +1,12 @@
-import { CHANNEL_VERSION, CUES } from '../constants/cueTable';
-import { cueWording } from '../utils/cueWording';
-import { comingCues } from '../utils/runCues';
-import { vibrationPattern } from '../utils/vibrationPattern';
 import { useProfile } from '@/features/profile/services/profileStore';
 import { useCopy } from '@/shared/copy';
 import { quietly } from '@/shared/services/problems';
 import { createNotificationGroup } from '@/shared/services/scheduler/notificationGroup';
 import { scheduler } from '@/shared/services/scheduler/scheduler';
+import { CHANNEL_VERSION, CUES } from '../constants/cueTable';
+import { cueWording } from '../utils/cueWording';
+import { comingCues } from '../utils/runCues';
+import { vibrationPattern } from '../utils/vibrationPattern';
 
 const PREFIX = 'cue.';
 

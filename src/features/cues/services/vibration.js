@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
-import { vibrationPattern } from '../utils/vibrationPattern';
 import { quietly } from '@/shared/services/problems';
+import { vibrationPattern } from '../utils/vibrationPattern';
 
 let turn = 0;
 

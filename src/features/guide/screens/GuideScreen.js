@@ -1,10 +1,10 @@
-import { WeightTable } from '../components/WeightTable';
 import { MOVEMENT_IDS, MOVEMENTS } from '@/features/programme/constants/movements';
 import { movementName } from '@/features/programme/utils/wording';
 import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
+import { WeightTable } from '../components/WeightTable';
 
 export function GuideScreen({ navigation }) {
   const { t } = useCopy();

@@ -1,6 +1,4 @@
 import { View } from 'react-native';
-import { Figure } from '../components/Figure';
-import { MUSCLES } from '../constants/muscles';
 import { movementName } from '@/features/programme/utils/wording';
 import { Disc } from '@/shared/components/Disc';
 import { Page } from '@/shared/components/Page';
@@ -9,6 +7,8 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { color, flow } from '@/shared/theme';
 import { dotted } from '@/shared/utils/lists';
+import { Figure } from '../components/Figure';
+import { MUSCLES } from '../constants/muscles';
 
 export function MovementScreen({ navigation, route }) {
   const { t } = useCopy();

@@ -1,9 +1,10 @@
-import { along, skeletonAt } from './skeleton';
 import { BELL_GRIP, drawBell } from '@/shared/drawing/bell';
 import { accent, color } from '@/shared/theme/tokens';
+import { along, skeletonAt } from './skeleton';
 
 const SCENE = 150;
 const FLOOR_MARGIN = 5;
+const HEADROOM = 16;
 const HEAD_RADIUS = 7;
 const BELL_RADIUS = 6;
 
@@ -63,4 +64,13 @@ export function drawFigure(pen, figure, position, size) {
   pen.placed({ x: size / 2, y: size - FLOOR_MARGIN * scale, scale }, () =>
     drawScene(pen, figure, skeletonAt(figure, position)),
   );
+}
+
+/** The share of the square, from the floor up, that a movement needs. */
+export function heightShare(figure) {
+  const tops = figure.poses.flatMap((_, position) => {
+    const { head, arms } = skeletonAt(figure, position);
+    return [head[1], ...arms.flat().map(([, y]) => y)];
+  });
+  return Math.min(1, (Math.max(...tops) + HEADROOM + FLOOR_MARGIN) / SCENE);
 }

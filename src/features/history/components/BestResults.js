@@ -4,18 +4,21 @@ import { describeRecord } from '@/features/progress/utils/recordWording';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
+import { useGutter } from '@/shared/hooks/useGutter';
 import { space, surface } from '@/shared/theme';
 
 /** The best of each challenge and workout, challenges first. */
 export function BestResults() {
   const { t } = useCopy();
+  const gutter = useGutter();
   const records = useRecords().items.filter(({ key }) => !key.startsWith('maxReps:'));
   if (records.length === 0) return null;
   return (
     <Section title={t('history.bests')}>
       <ScrollView
         horizontal
-        contentContainerStyle={styles.strip}
+        style={{ marginHorizontal: -gutter }}
+        contentContainerStyle={[styles.strip, { paddingHorizontal: gutter }]}
         showsHorizontalScrollIndicator={false}
         tabIndex={0}
       >

@@ -1,7 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BestResults } from '../components/BestResults';
 import { SessionRow } from '@/features/sessions/components/SessionRow';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -11,6 +10,7 @@ import { useGutter } from '@/shared/hooks/useGutter';
 import { useToday } from '@/shared/hooks/useToday';
 import { color, flow, space } from '@/shared/theme';
 import { dateOf, daysAfter } from '@/shared/utils/days';
+import { BestResults } from '../components/BestResults';
 
 const idOf = (session) => session.id;
 

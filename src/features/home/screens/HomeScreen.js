@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { WeekDays } from '../components/WeekDays';
 import { useGoals } from '@/features/progress/services/goals';
 import { replayStreak } from '@/features/progress/utils/streak';
 import { weekSummary } from '@/features/progress/utils/week';
@@ -15,6 +14,7 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
 import { accent, color, flow } from '@/shared/theme';
+import { WeekDays } from '../components/WeekDays';
 
 function GoalRing({ count, goal }) {
   const { t } = useCopy();
@@ -63,6 +63,7 @@ export function HomeScreen({ navigation }) {
         />
       }
     >
+      {!last && <Words tint={color.muted}>{t('home.empty')}</Words>}
       <GoalRing count={week.ringCount} goal={goals.weeklyGoal} />
       <StatTiles
         stats={[
@@ -72,13 +73,11 @@ export function HomeScreen({ navigation }) {
         ]}
       />
       <WeekDays days={week.days} today={today} />
-      <Section title={t('home.lastSession')}>
-        {last ? (
+      {last && (
+        <Section title={t('home.lastSession')}>
           <SessionRow session={last} dated onPress={openLast} />
-        ) : (
-          <Words tint={color.muted}>{t('home.empty')}</Words>
-        )}
-      </Section>
+        </Section>
+      )}
     </Page>
   );
 }

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useTemplates } from '../services/templateStore';
-import { describeTimer } from '../utils/timerWording';
 import { startRun } from '@/features/player/services/runControl';
 import { planOfTemplate } from '@/features/player/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -14,6 +12,8 @@ import { Question } from '@/shared/components/Question';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { useCopy } from '@/shared/copy';
 import { accent, color, flow } from '@/shared/theme';
+import { useTemplates } from '../services/templateStore';
+import { describeTimer } from '../utils/timerWording';
 
 function TemplateMenu({ template, onClose }) {
   const { t } = useCopy();

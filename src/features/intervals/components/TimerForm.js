@@ -1,13 +1,13 @@
 import { nanoid } from 'nanoid/non-secure';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useTemplates } from '../services/templateStore';
-import { readTimerForm, TIMER_RANGES } from '../utils/timerRules';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Field } from '@/shared/components/Field';
 import { useCopy } from '@/shared/copy';
 import { announce } from '@/shared/services/announce';
 import { accent, space, surface } from '@/shared/theme';
+import { useTemplates } from '../services/templateStore';
+import { readTimerForm, TIMER_RANGES } from '../utils/timerRules';
 
 const TEST_IDS = { name: 'timer-name', workSec: 'timer-work', restSec: 'timer-rest', rounds: 'timer-rounds' };
 const FIELDS = Object.keys(TEST_IDS);

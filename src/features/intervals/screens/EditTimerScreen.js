@@ -1,7 +1,7 @@
-import { TimerForm } from '../components/TimerForm';
-import { useTemplates } from '../services/templateStore';
 import { Page } from '@/shared/components/Page';
 import { useCopy } from '@/shared/copy';
+import { TimerForm } from '../components/TimerForm';
+import { useTemplates } from '../services/templateStore';
 
 export function EditTimerScreen({ navigation, route }) {
   const { t } = useCopy();

@@ -1,7 +1,3 @@
-import { TemplateRow } from '../components/TemplateRow';
-import { TimerForm } from '../components/TimerForm';
-import { useTemplates } from '../services/templateStore';
-import { describeTimer } from '../utils/timerWording';
 import { usePlannedWorkout } from '@/features/player/hooks/usePlannedWorkout';
 import { startRun } from '@/features/player/services/runControl';
 import { TABATA, WARM_UP } from '@/features/programme/constants/workouts';
@@ -11,6 +7,10 @@ import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent } from '@/shared/theme';
+import { TemplateRow } from '../components/TemplateRow';
+import { TimerForm } from '../components/TimerForm';
+import { useTemplates } from '../services/templateStore';
+import { describeTimer } from '../utils/timerWording';
 
 function OneTapTimer({ workout, ...cardProps }) {
   const { t } = useCopy();

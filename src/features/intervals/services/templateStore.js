@@ -1,9 +1,9 @@
 import { check, nonEmpty, object, pipe, string } from 'valibot';
-import { MAX_NAME_LENGTH, TIMER_RANGES } from '../utils/timerRules';
 import { characterCount } from '@/shared/utils/typedInput';
 import { wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
+import { MAX_NAME_LENGTH, TIMER_RANGES } from '../utils/timerRules';
 
 const templateSchema = object({
   id: string(),

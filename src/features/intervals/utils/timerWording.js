@@ -1,5 +1,5 @@
 import { expectedSec } from '@/features/engine';
-import { minutesAndSeconds } from '@/shared/utils/durations';
+import { longDuration } from '@/shared/utils/durations';
 import { dotted } from '@/shared/utils/lists';
 
 /** "20/10 s × 8 · 3:50". */
@@ -9,5 +9,5 @@ export function describeTimer(t, plan) {
     plan.blocks.length > 1
       ? t('timer.moves', { moves: plan.blocks.length, seconds: timeSec })
       : t('timer.shape', { work: timeSec, rest: restSec, rounds: plan.rounds });
-  return dotted(shape, minutesAndSeconds(expectedSec(plan, 1)));
+  return dotted(shape, longDuration(expectedSec(plan, 1)));
 }

@@ -1,4 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { movementName } from '@/features/programme/utils/wording';
+import { useCopy } from '@/shared/copy';
+import { flow, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { Countdown } from './Digits';
 import { PaceLine } from './PaceLine';
@@ -6,10 +10,6 @@ import { PauseButton } from './PauseButton';
 import { PlayerButton } from './PlayerButton';
 import { PlayerWords } from './PlayerWords';
 import { RoundCounter } from './RoundCounter';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { movementName } from '@/features/programme/utils/wording';
-import { useCopy } from '@/shared/copy';
-import { flow, target } from '@/shared/theme';
 
 /** The pace line lies between Undo and the counter, so that a stray slap takes no round away. */
 export function AmrapView() {

@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { usePlayer, useReadout } from '../hooks/usePlayer';
-import { clockText, showsPlainSeconds } from '../utils/clockFace';
-import { Countdown, Digits } from './Digits';
-import { PlayerWords } from './PlayerWords';
 import { awaitsTap, phaseLengthMs, secondsLeft } from '@/features/engine';
 import { Ring } from '@/shared/components/Ring';
 import { useCopy } from '@/shared/copy';
 import { useMeasuredSize } from '@/shared/hooks/useMeasuredSize';
 import { flow } from '@/shared/theme';
+import { usePlayer, useReadout } from '../hooks/usePlayer';
+import { clockText, showsPlainSeconds } from '../utils/clockFace';
+import { Countdown, Digits } from './Digits';
+import { PlayerWords } from './PlayerWords';
 
 // Text height as a share of the ring, by the number of characters that must fit inside it.
 const DIGIT_SHARE = { 1: 0.5, 2: 0.5, 3: 0.38, 4: 0.33, 5: 0.26 };
@@ -55,10 +55,16 @@ export function Dial() {
         ) : (
           <Countdown size={digitSize} />
         )}
-        <PlayerWords size={Math.round(size / 14)} allowFontScaling={false} style={{ marginTop: -size / 22 }}>
-          {run.pausedAt === null ? unit || ' ' : t('player.paused')}
+        <PlayerWords
+          size={Math.round(size / 14)}
+          allowFontScaling={false}
+          style={[styles.unit, { marginTop: digitSize / 2 }]}
+        >
+          {run.pausedAt === null ? unit : t('player.paused')}
         </PlayerWords>
       </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ unit: { position: 'absolute', top: '50%' } });

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { usePlayer } from '../hooks/usePlayer';
-import { PlayerButton } from './PlayerButton';
-import { PlayerWords } from './PlayerWords';
-import { RepButton } from './RepButton';
 import { canUndoSet, correctableReps } from '@/features/engine';
 import { movementName } from '@/features/programme/utils/wording';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { useCopy } from '@/shared/copy';
 import { flow, target } from '@/shared/theme';
 import { dotted } from '@/shared/utils/lists';
+import { usePlayer } from '../hooks/usePlayer';
+import { PlayerButton } from './PlayerButton';
+import { PlayerWords } from './PlayerWords';
+import { RepButton } from './RepButton';
 
 /** Undo for the last set and, in the rest after it, its count. Empty before the first, to hold its place. */
 export function LastSetRow() {

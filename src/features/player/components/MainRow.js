@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { usePlayer } from '../hooks/usePlayer';
-import { PauseButton } from './PauseButton';
-import { PlayerButton } from './PlayerButton';
 import { awaitsTap, EXTRA_REST_MS } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { flow, space, target } from '@/shared/theme';
+import { usePlayer } from '../hooks/usePlayer';
+import { afterThisSet } from '../utils/setCaption';
+import { PauseButton } from './PauseButton';
+import { PlayerButton } from './PlayerButton';
+import { PlayerWords } from './PlayerWords';
 
 const ROOMY_HEIGHT = 80;
 
@@ -22,7 +24,7 @@ export function MainRow() {
           <PlayerButton
             testID="rest-add"
             title={`+${t('units.seconds', { count: seconds })}`}
-            label={t('player.addRest', { seconds })}
+            accessibilityHint={t('player.addRest', { seconds })}
             style={flow.fill}
             onPress={() => act({ type: 'extendRest' })}
           />
@@ -34,6 +36,13 @@ export function MainRow() {
             onPress={() => act({ type: 'skipRest' })}
           />
         </>
+      )}
+      {run.phase === 'work' && !awaitsTap(run) && (
+        <View style={[flow.fill, flow.centred]}>
+          <PlayerWords size={compact ? 17 : 21} centred>
+            {afterThisSet(t, run)}
+          </PlayerWords>
+        </View>
       )}
       {awaitsTap(run) && (
         <PlayerButton

@@ -1,8 +1,5 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePlayer, useReadout } from '../hooks/usePlayer';
-import { leadSeconds, projectedRounds, splitsToBeat } from '../utils/amrapPace';
-import { PlayerWords } from './PlayerWords';
 import { activeMs } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { useRecordOf } from '@/features/progress/services/progressStores';
@@ -11,6 +8,9 @@ import { roundSeconds } from '@/features/sessions/utils/amrapScore';
 import { useCopy } from '@/shared/copy';
 import { flow } from '@/shared/theme';
 import { minutesAndSeconds } from '@/shared/utils/durations';
+import { usePlayer, useReadout } from '../hooks/usePlayer';
+import { leadSeconds, projectedRounds, splitsToBeat } from '../utils/amrapPace';
+import { PlayerWords } from './PlayerWords';
 
 const NOTHING_YET = '–';
 

@@ -1,6 +1,6 @@
+import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerButton } from './PlayerButton';
-import { useCopy } from '@/shared/copy';
 
 export function PauseButton(buttonProps) {
   const { t } = useCopy();

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { usePlayer } from '../hooks/usePlayer';
-import { PlayerWords } from './PlayerWords';
 import { counter } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
+import { usePlayer } from '../hooks/usePlayer';
+import { PlayerWords } from './PlayerWords';
 
 function countedThing({ type, rounds, blocks }) {
   if (type === 'emom') return 'minute';

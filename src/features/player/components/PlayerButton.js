@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { usePlayer } from '../hooks/usePlayer';
-import { PlayerWords } from './PlayerWords';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { color, corner, flow, space } from '@/shared/theme';
+import { usePlayer } from '../hooks/usePlayer';
+import { PlayerWords } from './PlayerWords';
 
 /** Shows its `title`, or else its `icon`. A `small` one is a secondary control. */
 export function PlayerButton({ title, icon, label = title, primary, small, style, ...tappableProps }) {

@@ -1,7 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { usePlayer, useReadout } from '../hooks/usePlayer';
-import { PlayerButton } from './PlayerButton';
-import { PlayerWords } from './PlayerWords';
 import {
   activeMs,
   canFinishForToday,
@@ -13,7 +10,10 @@ import { nameOf } from '@/features/programme/utils/wording';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { useCopy } from '@/shared/copy';
 import { flow } from '@/shared/theme';
-import { minutesAndSeconds } from '@/shared/utils/durations';
+import { longDuration } from '@/shared/utils/durations';
+import { usePlayer, useReadout } from '../hooks/usePlayer';
+import { PlayerButton } from './PlayerButton';
+import { PlayerWords } from './PlayerWords';
 
 function WorkoutTime() {
   const { t } = useCopy();
@@ -21,7 +21,7 @@ function WorkoutTime() {
   const seconds = useReadout(
     plan.challenge ? (run, now) => Math.floor(activeMs(run, now) / 1000) : workoutSecondsLeft,
   );
-  const time = minutesAndSeconds(seconds);
+  const time = longDuration(seconds);
   const left = isFullyTimed(plan) ? 'player.timeLeft' : 'player.aboutTimeLeft';
   return (
     <PlayerWords preset="detail" style={styles.time}>

@@ -1,7 +1,4 @@
 import { useEffect, useState } from 'react';
-import { usePlayer, useReadout } from '../hooks/usePlayer';
-import { useCueNotices } from '../services/cueNoticeStore';
-import { saveAsUnfinished } from '../services/runControl';
 import { hasWaitedLong } from '@/features/engine';
 import { Notice } from '@/shared/components/Notice';
 import { NotificationsOff } from '@/shared/components/NotificationsOff';
@@ -11,6 +8,9 @@ import {
   useNotificationPermission,
 } from '@/shared/services/scheduler/permission';
 import { color } from '@/shared/theme';
+import { usePlayer, useReadout } from '../hooks/usePlayer';
+import { useCueNotices } from '../services/cueNoticeStore';
+import { saveAsUnfinished } from '../services/runControl';
 
 const OFF_NOTICE_MS = 15_000;
 

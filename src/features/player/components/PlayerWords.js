@@ -1,5 +1,5 @@
-import { usePlayer } from '../hooks/usePlayer';
 import { Words } from '@/shared/components/Words';
+import { usePlayer } from '../hooks/usePlayer';
 
 // The player cannot scroll, and its text is large to begin with.
 const MAX_TEXT_SCALE = 1.2;

@@ -1,7 +1,7 @@
-import { usePlayer } from '../hooks/usePlayer';
-import { PlayerButton } from './PlayerButton';
 import { correctableReps, MAX_SET_REPS, minSetReps } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
+import { usePlayer } from '../hooks/usePlayer';
+import { PlayerButton } from './PlayerButton';
 
 /** − or +, for `by` of -1 or 1. */
 export function RepButton({ by, ...buttonProps }) {

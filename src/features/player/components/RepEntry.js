@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { usePlayer } from '../hooks/usePlayer';
 import { MAX_SET_REPS, minSetReps } from '@/features/engine';
 import { Field } from '@/shared/components/Field';
 import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
 import { color } from '@/shared/theme';
 import { readNumber } from '@/shared/utils/typedInput';
+import { usePlayer } from '../hooks/usePlayer';
 
 /** Direct entry of a big set's count. */
 export function RepEntry({ onClose }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { usePlayer } from '../hooks/usePlayer';
-import { Digits } from './Digits';
-import { PlayerWords } from './PlayerWords';
 import { useCopy } from '@/shared/copy';
 import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
 import { color, corner, flow } from '@/shared/theme';
+import { usePlayer } from '../hooks/usePlayer';
+import { Digits } from './Digits';
+import { PlayerWords } from './PlayerWords';
 
 // A tired hand lingers and slides.
 const LONGEST_TAP_MS = 10_000;
@@ -39,7 +39,6 @@ export function RoundCounter() {
           accessible
           focusable
           role="button"
-          aria-label={`${t('player.countRound')}. ${t('units.rounds', { count: run.splitsMs.length })}`}
           aria-disabled={ready}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={count}

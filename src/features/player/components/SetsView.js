@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useCopy } from '@/shared/copy';
+import { flow } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { setCaption } from '../utils/setCaption';
 import { Dial } from './Dial';
@@ -6,8 +8,6 @@ import { LastSetRow } from './LastSetRow';
 import { MainRow } from './MainRow';
 import { PlayerWords } from './PlayerWords';
 import { StepRow } from './StepRow';
-import { useCopy } from '@/shared/copy';
-import { flow } from '@/shared/theme';
 
 /** Everything that runs as sets and rests. Each row keeps its height, so no control moves between phases. */
 export function SetsView() {

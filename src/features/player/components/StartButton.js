@@ -1,7 +1,7 @@
-import { startRun } from '../services/runControl';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { useCopy } from '@/shared/copy';
+import { startRun } from '../services/runControl';
 
 export function StartButton({ plan }) {
   const { t } = useCopy();

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { REST_SCALE } from '@/features/profile/constants/choices';
+import { useCopy } from '@/shared/copy';
+import { flow, space, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { Digits } from './Digits';
 import { PlayerButton } from './PlayerButton';
 import { PlayerWords } from './PlayerWords';
 import { RepButton } from './RepButton';
 import { RepEntry } from './RepEntry';
-import { REST_SCALE } from '@/features/profile/constants/choices';
-import { useCopy } from '@/shared/copy';
-import { flow, space, target } from '@/shared/theme';
 
 const EMOM_REPS_SIZE = 72;
 

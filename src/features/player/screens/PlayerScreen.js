@@ -2,6 +2,12 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { accentOf } from '@/features/programme/utils/workoutFacts';
+import { Question } from '@/shared/components/Question';
+import { useCopy } from '@/shared/copy';
+import { useBackPress } from '@/shared/hooks/useBackPress';
+import { useGutter } from '@/shared/hooks/useGutter';
+import { color, flow, space } from '@/shared/theme';
 import { AmrapView } from '../components/AmrapView';
 import { PhaseLine } from '../components/PhaseLine';
 import { PlayerHeader } from '../components/PlayerHeader';
@@ -10,12 +16,6 @@ import { SetsView } from '../components/SetsView';
 import { PlayerContext } from '../hooks/usePlayer';
 import { answerIfFinished, dispatch } from '../services/runControl';
 import { useRun } from '../services/runStore';
-import { accentOf } from '@/features/programme/utils/workoutFacts';
-import { Question } from '@/shared/components/Question';
-import { useCopy } from '@/shared/copy';
-import { useBackPress } from '@/shared/hooks/useBackPress';
-import { useGutter } from '@/shared/hooks/useGutter';
-import { color, flow, space } from '@/shared/theme';
 
 const COMPACT_BELOW = 700;
 

@@ -1,12 +1,12 @@
-import { concludeRun, dispatch, noteRunSeen } from './runControl';
-import { cueOnlyFrom } from './runFeedback';
-import { useRun } from './runStore';
 import { prepareCues } from '@/features/cues/services/foregroundCues';
 import { syncLockedCues, takeOverFromLockedCues } from '@/features/cues/services/lockedCues';
 import { nextWakeAt } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { isInForeground, onForegroundChange } from '@/shared/services/foreground';
 import { useNotificationPermission } from '@/shared/services/scheduler/permission';
+import { concludeRun, dispatch, noteRunSeen } from './runControl';
+import { cueOnlyFrom } from './runFeedback';
+import { useRun } from './runStore';
 
 let wakeTimer;
 

@@ -1,15 +1,15 @@
 import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
-import { followsProfileRest } from '../utils/plans';
-import { giveFeedback, giveOpeningFeedback } from './runFeedback';
-import { clearRun, saveRun, saveSighting } from './runStorage';
-import { useRun } from './runStore';
 import { advance, catchUp, createRun, endedLongAgo, endWhereLeft, tryAction } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
 import { addSession } from '@/features/sessions/services/sessionStore';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { dayOf } from '@/shared/utils/days';
 import { flushWrites } from '@/storage/writing';
+import { followsProfileRest } from '../utils/plans';
+import { giveFeedback, giveOpeningFeedback } from './runFeedback';
+import { clearRun, saveRun, saveSighting } from './runStorage';
+import { useRun } from './runStore';
 
 const SIGHTING_EVERY_MS = 5_000;
 

@@ -1,5 +1,5 @@
 import { array, check, minLength, nullable, object, optional, picklist, pipe, string } from 'valibot';
-import { restScaleSchema } from '@/features/profile/services/profileStore';
+import { restScaleSchema } from '@/features/profile/services/profileSchemas';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { exerciseIdSchema, workoutIdSchema } from '@/features/programme/services/idSchemas';
 import { packedSetsSchema, statusSchema } from '@/features/sessions/services/sessionSchema';

@@ -1,8 +1,8 @@
-import { runSchema, sightingSchema } from './runSchema';
 import { packSets } from '@/features/sessions/services/sessionSchema';
 import { KEY, SESSIONS_PREFIX } from '@/storage/keyRegistry';
 import { readRecords } from '@/storage/reading';
 import { writeRecords } from '@/storage/writing';
+import { runSchema, sightingSchema } from './runSchema';
 
 // The stored run is the only copy of a workout until its session is stored, so each write waits for those.
 export const saveRun = (run) => writeRecords(KEY.run, [packSets(run)], SESSIONS_PREFIX);

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { clearRun, readRun } from './runStorage';
 import { findSession, useSessions } from '@/features/sessions/services/sessionStore';
 import { KEY } from '@/storage/keyRegistry';
+import { clearRun, readRun } from './runStorage';
 
 const IDLE = { run: null, seenAt: 0, askingIfFinished: false, resultsId: null };
 

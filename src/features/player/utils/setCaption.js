@@ -1,4 +1,5 @@
 import {
+  awaitsTap,
   blockOfSet,
   challengeReps,
   counterOfSet,
@@ -18,7 +19,8 @@ const setName = (t, plan, setNumber) => {
   return exerciseId ? movementName(t, exerciseId) : t('cues.round', counterOfSet(plan, setNumber));
 };
 
-function afterThisSet(t, { plan, sets, restScale }) {
+/** What follows the set being worked. */
+export function afterThisSet(t, { plan, sets, restScale }) {
   const next = sets.length + 1;
   if (next >= setCount(plan)) return t('player.lastSet');
   const restSec = restSecAfterSet(plan, sets.length, restScale);
@@ -54,10 +56,10 @@ export function setCaption(copy, run) {
     plan.type === 'circuit' && t('player.setOf', { current: sets.length + 1, total: setCount(plan) });
   if (run.phase === 'work') {
     const sides = MOVEMENTS[block.exerciseId]?.switchesSides && t('player.switchSides');
-    return { headline, detail: dotted(position, sides, afterThisSet(t, run)) };
+    return { headline, detail: dotted(position, sides, awaitsTap(run) && afterThisSet(t, run)) };
   }
   return {
-    headline,
-    detail: dotted(t('player.upNext'), setTarget(t, { ...block, reps: suggestedReps(run) }), position),
+    headline: t('cues.next', { what: headline }),
+    detail: dotted(setTarget(t, { ...block, reps: suggestedReps(run) }), position),
   };
 }

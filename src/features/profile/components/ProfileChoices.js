@@ -1,7 +1,7 @@
-import { GOALS, LEVELS, WEEKLY_GOAL } from '../constants/choices';
 import { Choices } from '@/shared/components/Choices';
 import { CountControl } from '@/shared/components/CountControl';
 import { useCopy } from '@/shared/copy';
+import { GOALS, LEVELS, WEEKLY_GOAL } from '../constants/choices';
 
 const OPTIONS = { goal: GOALS, level: LEVELS };
 

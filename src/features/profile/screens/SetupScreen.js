@@ -1,8 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ProfileChoice, WeeklyGoalControl } from '../components/ProfileChoices';
-import { BELL_KG } from '../constants/choices';
-import { changeProfile, DEFAULT_SETUP } from '../services/profileStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Field } from '@/shared/components/Field';
 import { Page } from '@/shared/components/Page';
@@ -11,6 +8,9 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, color, flow } from '@/shared/theme';
 import { readNumber } from '@/shared/utils/typedInput';
+import { ProfileChoice, WeeklyGoalControl } from '../components/ProfileChoices';
+import { BELL_KG } from '../constants/choices';
+import { changeProfile, DEFAULT_SETUP } from '../services/profileStore';
 
 const STEPS = ['goal', 'level', 'week'];
 

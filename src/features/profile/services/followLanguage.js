@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
-import { useProfile } from './profileStore';
 import { LANGUAGES, setLanguage } from '@/shared/copy';
 import { onForegroundChange } from '@/shared/services/foreground';
+import { useProfile } from './profileStore';
 
 const systemLanguage = () =>
   getLocales()

@@ -1,28 +1,8 @@
-import { boolean, multipleOf, object, picklist, pipe } from 'valibot';
-import { BELL_KG, GOALS, LEVELS, REST_SCALE, WEEKLY_GOAL } from '../constants/choices';
-import { restBaseSec } from '../utils/restBase';
-import { LANGUAGES } from '@/shared/copy';
 import { dayOf, mondayOf } from '@/shared/utils/days';
-import { localDay, numberIn, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList, createStoredValue } from '@/storage/storedState';
-
-const weeklyGoalSchema = wholeNumber(WEEKLY_GOAL.min, WEEKLY_GOAL.max);
-export const restScaleSchema = pipe(numberIn(REST_SCALE), multipleOf(REST_SCALE.step));
-
-const profileSchema = object({
-  goal: picklist(GOALS),
-  level: picklist(LEVELS),
-  weeklyGoal: weeklyGoalSchema,
-  kbWeightKg: numberIn(BELL_KG),
-  restScale: restScaleSchema,
-  restBaseSec: wholeNumber(1),
-  language: picklist(['system', ...LANGUAGES]),
-  sound: boolean(),
-  voice: boolean(),
-  haptics: boolean(),
-  onboarded: boolean(),
-});
+import { restBaseSec } from '../utils/restBase';
+import { pastGoalSchema, profileSchema } from './profileSchemas';
 
 export const DEFAULT_SETUP = { goal: 'general', level: 'intermediate', weeklyGoal: 3, kbWeightKg: 12 };
 
@@ -38,11 +18,7 @@ export const useProfile = createStoredValue(KEY.profile, profileSchema, {
 });
 
 /** Each entry holds the weekly goal that was in force until the Monday `before`. */
-export const usePastGoals = createStoredList(
-  KEY.pastGoals,
-  object({ before: localDay, goal: weeklyGoalSchema }),
-  'before',
-);
+export const usePastGoals = createStoredList(KEY.pastGoals, pastGoalSchema, 'before');
 
 // The weeks that have ended keep the goal that they ended with.
 function keepPastGoal(goal) {

@@ -1,9 +1,9 @@
 import { object, string } from 'valibot';
-import { factorAfterRating, REP_FACTOR } from '../utils/repTargets';
-import { workoutIdSchema } from './idSchemas';
 import { numberIn } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
+import { factorAfterRating, REP_FACTOR } from '../utils/repTargets';
+import { workoutIdSchema } from './idSchemas';
 
 const adjustmentSchema = object({
   workoutId: workoutIdSchema,

@@ -2,7 +2,7 @@
 export const nameOf = (t, { workoutId, name }) => name ?? t(`workouts.${workoutId}`);
 
 /** An interval's work has no movement. */
-export const movementName = (t, exerciseId) => t(exerciseId ? `movements.${exerciseId}` : 'phases.work');
+export const movementName = (t, exerciseId) => t(exerciseId ? `movements.${exerciseId}` : 'cues.kinds.work');
 
 /** "12 reps" or "30 s". */
 export const setTarget = (t, { reps, timeSec }) =>

@@ -1,7 +1,7 @@
-import { MOVEMENTS } from '../constants/movements';
-import { WORKOUT_BY_ID } from '../constants/workouts';
 import { accent } from '@/shared/theme';
 import { sumOf } from '@/shared/utils/lists';
+import { MOVEMENTS } from '../constants/movements';
+import { WORKOUT_BY_ID } from '../constants/workouts';
 
 const movementsOf = (workout) => workout.blocks.map((block) => MOVEMENTS[block.exerciseId]);
 

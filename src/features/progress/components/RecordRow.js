@@ -1,6 +1,6 @@
-import { describeRecord } from '../utils/recordWording';
 import { ListRow } from '@/shared/components/ListRow';
 import { useCopy } from '@/shared/copy';
+import { describeRecord } from '../utils/recordWording';
 
 export function RecordRow({ record }) {
   const { t } = useCopy();

@@ -1,10 +1,10 @@
 import { object, optional, picklist, string } from 'valibot';
-import { ACHIEVEMENTS } from '../utils/achievements';
-import { findRecord, RECORD_KEYS } from '../utils/records';
 import { workoutIdSchema } from '@/features/programme/services/idSchemas';
 import { instant, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
+import { ACHIEVEMENTS } from '../utils/achievements';
+import { findRecord, RECORD_KEYS } from '../utils/records';
 
 export const useRecords = createStoredList(
   KEY.records,

@@ -1,6 +1,6 @@
+import { CHALLENGES } from '@/features/programme/constants/workouts';
 import { firstCompletion } from './attempts';
 import { replayStreak } from './streak';
-import { CHALLENGES } from '@/features/programme/constants/workouts';
 
 // Each rule sees the history as it stood after one completed session.
 const RULES = [

@@ -1,6 +1,6 @@
 // A cumulative challenge is done in numbered attempts, and each of its sessions carries its attempt.
-import { isCompleted } from './week';
 import { sumOf } from '@/shared/utils/lists';
+import { isCompleted } from './week';
 
 export const sessionsOf = (sessions, workout) => sessions.filter(({ workoutId }) => workoutId === workout.id);
 

@@ -1,7 +1,7 @@
-import { attemptsAt } from './attempts';
-import { isCompleted } from './week';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
+import { attemptsAt } from './attempts';
+import { isCompleted } from './week';
 
 const REPS_KEY = Object.fromEntries(MOVEMENT_IDS.map((id) => [id, `maxReps:${id}`]));
 

@@ -1,6 +1,6 @@
 import { addWeeks } from 'date-fns/addWeeks';
-import { fillsRing, goalOfWeek, isCompleted } from './week';
 import { dateOf, dayOf, daysAfter, mondayOf } from '@/shared/utils/days';
+import { fillsRing, goalOfWeek, isCompleted } from './week';
 
 /**
  * Replays the history (oldest first) week by week, and returns the day streak on `today`.

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useReminder } from '../services/reminderStore';
 import { Choice } from '@/shared/components/Choices';
 import { Notice } from '@/shared/components/Notice';
 import { NotificationsOff } from '@/shared/components/NotificationsOff';
@@ -17,6 +16,7 @@ import {
 import { space } from '@/shared/theme';
 import { dateOf, daysOfWeek } from '@/shared/utils/days';
 import { readTime } from '@/shared/utils/typedInput';
+import { useReminder } from '../services/reminderStore';
 
 function switchReminders(enabled) {
   useReminder.update({ enabled });

@@ -1,5 +1,3 @@
-import { reminderTimes } from '../utils/reminderTimes';
-import { useReminder } from './reminderStore';
 import { hasTrainedOn } from '@/features/progress/utils/week';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
@@ -9,6 +7,8 @@ import { useNotificationPermission } from '@/shared/services/scheduler/permissio
 import { scheduler } from '@/shared/services/scheduler/scheduler';
 import { dayOf } from '@/shared/utils/days';
 import { isUnreadable } from '@/storage/health';
+import { reminderTimes } from '../utils/reminderTimes';
+import { useReminder } from './reminderStore';
 
 const group = createNotificationGroup(scheduler, 'reminder.');
 

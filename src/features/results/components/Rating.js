@@ -1,10 +1,10 @@
-import { rateSession } from '../services/rateSession';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { adaptsToRatings, RATINGS } from '@/features/programme/utils/repTargets';
 import { Choices } from '@/shared/components/Choices';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
+import { rateSession } from '../services/rateSession';
 
 export function Rating({ session }) {
   const { t } = useCopy();

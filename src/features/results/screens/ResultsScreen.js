@@ -1,9 +1,4 @@
 import { View } from 'react-native';
-import { AmrapScore } from '../components/AmrapScore';
-import { Confetti } from '../components/Confetti';
-import { Earned } from '../components/Earned';
-import { LateTapShield } from '../components/LateTapShield';
-import { Rating } from '../components/Rating';
 import { AttemptProgress } from '@/features/challenges/components/AttemptProgress';
 import { useAttempts } from '@/features/challenges/hooks/useAttempts';
 import { TAP_GUARD_MS } from '@/features/engine';
@@ -24,6 +19,12 @@ import { useCopy } from '@/shared/copy';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color, flow, wash } from '@/shared/theme';
+import { AmrapScore } from '../components/AmrapScore';
+import { Confetti } from '../components/Confetti';
+import { Earned } from '../components/Earned';
+import { LateTapShield } from '../components/LateTapShield';
+import { Rating } from '../components/Rating';
+import { Recap } from '../components/Recap';
 
 // A last round is often tapped in just after the bell, anywhere on the half where the counter was.
 const LATE_ROUND_MS = 2_000;
@@ -75,6 +76,7 @@ export function ResultsScreen({ sessionId }) {
         {workout?.type === 'challenge' && <ChallengeStanding workout={workout} />}
         <Rating session={session} />
         <Earned records={records} achievements={achievements} />
+        {!isAmrap && <Recap session={session} />}
         <ShareButton
           session={session}
           highlight={records.length > 0 && t('results.newRecords', { count: records.length })}

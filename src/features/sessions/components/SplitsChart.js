@@ -1,9 +1,9 @@
-import { countedSplitsMs, roundSeconds } from '../utils/amrapScore';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
 import { minutesAndSeconds } from '@/shared/utils/durations';
+import { countedSplitsMs, roundSeconds } from '../utils/amrapScore';
 
 /** The time of each round of an AMRAP. */
 export function SplitsChart({ session }) {

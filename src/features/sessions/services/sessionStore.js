@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { packSets, sessionSchema } from './sessionSchema';
 import { isUnreadable } from '@/storage/health';
 import { SESSIONS_PREFIX } from '@/storage/keyRegistry';
 import { KEY_LIST, readRecords } from '@/storage/reading';
 import { writeRecords } from '@/storage/writing';
+import { packSets, sessionSchema } from './sessionSchema';
 
 /** Every session, oldest first. `whole` is false while part of the history cannot be read. */
 export const useSessions = create(() => ({ sessions: [], whole: true }));

@@ -1,5 +1,5 @@
-import { withAmrapScore } from './amrapScore';
 import { sumReps } from '@/features/engine';
+import { withAmrapScore } from './amrapScore';
 
 /** The session that a finished run becomes. */
 export function sessionOfRun(run) {

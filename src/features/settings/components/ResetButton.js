@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { resetAppData } from '../services/appData';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Notice } from '@/shared/components/Notice';
 import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
 import { color } from '@/shared/theme';
+import { resetAppData } from '../services/appData';
 
 export function ResetButton() {
   const { t } = useCopy();

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { retryAppData } from '../services/appData';
 import { Notice } from '@/shared/components/Notice';
 import { useCopy } from '@/shared/copy';
 import { accent, flow, space } from '@/shared/theme';
 import { useStorageHealth } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
+import { retryAppData } from '../services/appData';
 
 function troubleOf({ unsaved, unreadable }) {
   if (unsaved.length > 0) return 'unsaved';

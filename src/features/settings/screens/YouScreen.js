@@ -1,7 +1,3 @@
-import { AchievementGrid } from '../components/AchievementGrid';
-import { CueSettings } from '../components/CueSettings';
-import { ResetButton } from '../components/ResetButton';
-import { RestScaleSlider } from '../components/RestScaleSlider';
 import { ProfileChoice, WeeklyGoalControl } from '@/features/profile/components/ProfileChoices';
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
@@ -17,6 +13,10 @@ import { ShortList } from '@/shared/components/ShortList';
 import { Words } from '@/shared/components/Words';
 import { LANGUAGES, useCopy } from '@/shared/copy';
 import { readNumber } from '@/shared/utils/typedInput';
+import { AchievementGrid } from '../components/AchievementGrid';
+import { CueSettings } from '../components/CueSettings';
+import { ResetButton } from '../components/ResetButton';
+import { RestScaleSlider } from '../components/RestScaleSlider';
 
 const LINKS = [
   { screen: 'Reminders', icon: 'bell', titleKey: 'reminders.title' },
@@ -42,12 +42,6 @@ export function YouScreen({ navigation }) {
     <Page title={t('tabs.you')} hasFields>
       <Section title={t('you.training')}>
         <WeeklyGoalControl profile={profile} onChange={changeProfile} />
-        {['goal', 'level'].flatMap((field) => [
-          <Words key={`${field} label`} preset="detail">
-            {t(`you.${field}`)}
-          </Words>,
-          <ProfileChoice key={field} field={field} profile={profile} onChange={changeProfile} />,
-        ])}
         <SettingField
           label={t('you.bellWeight')}
           inputMode="decimal"
@@ -55,8 +49,13 @@ export function YouScreen({ navigation }) {
           read={(text) => readNumber(text, BELL_KG)}
           onSave={(kbWeightKg) => changeProfile({ kbWeightKg })}
         />
-        <RestScaleSlider profile={profile} />
       </Section>
+      {['goal', 'level'].map((field) => (
+        <Section key={field} title={t(`you.${field}`)}>
+          <ProfileChoice field={field} profile={profile} onChange={changeProfile} />
+        </Section>
+      ))}
+      <RestScaleSlider profile={profile} />
       <CueSettings profile={profile} />
       <Section title={t('you.language')}>
         <Choices

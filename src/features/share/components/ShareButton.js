@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { shareResult } from '../services/shareResult';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Notice } from '@/shared/components/Notice';
 import { useCopy } from '@/shared/copy';
 import { logProblem } from '@/shared/services/problems';
+import { shareResult } from '../services/shareResult';
 
 export function ShareButton({ session, highlight }) {
   const { t } = useCopy();

@@ -1,9 +1,9 @@
 import { Asset } from 'expo-asset';
-import { resultPng } from '../utils/resultImage';
-import { sendImage } from './sendImage';
 import { useCopy } from '@/shared/copy';
 import { loadSkia } from '@/shared/drawing/loadSkia';
 import { FONT_FILES } from '@/shared/theme';
+import { resultPng } from '../utils/resultImage';
+import { sendImage } from './sendImage';
 
 // One name, so that the cache holds only the latest image.
 const FILE_NAME = 'workout-result.png';

@@ -1,5 +1,3 @@
-import { widgetData } from '../utils/widgetData';
-import { writeWidget } from './writeWidget';
 import { useProfile } from '@/features/profile/services/profileStore';
 import { currentGoals } from '@/features/progress/services/goals';
 import { useSessions } from '@/features/sessions/services/sessionStore';
@@ -7,6 +5,8 @@ import { useCopy } from '@/shared/copy';
 import { onForegroundChange } from '@/shared/services/foreground';
 import { quietly } from '@/shared/services/problems';
 import { dayOf } from '@/shared/utils/days';
+import { widgetData } from '../utils/widgetData';
+import { writeWidget } from './writeWidget';
 
 let timer;
 

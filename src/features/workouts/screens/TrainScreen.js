@@ -1,4 +1,3 @@
-import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 import { ChallengeCard } from '@/features/challenges/components/ChallengeCard';
 import { CHALLENGES, WORKOUTS } from '@/features/programme/constants/workouts';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
@@ -8,6 +7,7 @@ import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
 import { accent } from '@/shared/theme';
 import { dotted } from '@/shared/utils/lists';
+import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 
 function WorkoutCard({ workout, ...cardProps }) {
   const { t } = useCopy();

@@ -1,4 +1,3 @@
-import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 import { restSecAfterSet, setCount } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
@@ -12,6 +11,7 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
 import { dotted } from '@/shared/utils/lists';
+import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 
 export function WorkoutScreen({ navigation, route }) {
   const { t } = useCopy();

@@ -55,7 +55,8 @@ export const common = {
   },
   problems: {
     empty: 'Gib eine Zahl ein.',
-    notANumber: 'Das ist keine Zahl. Verwende nur Ziffern.',
+    notDigits: 'Das ist keine Zahl. Verwende nur Ziffern.',
+    notANumber: 'Das ist keine Zahl. Schreib etwa 12 oder 12,5.',
     notWhole: 'Gib eine ganze Zahl ein.',
     outOfRange: 'Erlaubt sind %{min} bis %{max}.',
     noName: 'Gib einen Namen ein.',

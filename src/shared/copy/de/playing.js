@@ -1,5 +1,5 @@
 export const playing = {
-  phases: { ready: 'Mach dich bereit', work: 'Los', rest: 'Pause' },
+  phases: { ready: 'Achtung', work: 'Los', rest: 'Pause' },
   player: {
     round: 'Runde',
     minute: 'Minute',
@@ -12,7 +12,6 @@ export const playing = {
     timeLeft: 'noch %{time}',
     aboutTimeLeft: 'noch etwa %{time}',
     secondsLeft: { one: 'Noch %{count} Sekunde', other: 'Noch %{count} Sekunden' },
-    upNext: 'Als Nächstes',
     lastSet: 'Zum Schluss',
     switchSides: 'je Seite die Hälfte',
     lastDone: 'Zuletzt: %{what}',
@@ -38,7 +37,6 @@ export const playing = {
     entryTitle: 'Wiederholungen in diesem Satz',
     entryLabel: 'Wiederholungen (%{min}–%{max})',
     finishForToday: 'Schluss für heute',
-    countRound: 'Eine Runde zählen',
     undoRound: 'Letzte Runde zurücknehmen',
     tapEachRound: 'Pro Runde tippen',
     lastRound: 'Letzte Runde',

@@ -55,7 +55,8 @@ export const common = {
   },
   problems: {
     empty: 'Enter a number.',
-    notANumber: 'That is not a number. Use digits only.',
+    notDigits: 'That is not a number. Use digits only.',
+    notANumber: 'That is not a number. Write it like 12 or 12.5.',
     notWhole: 'Use a whole number.',
     outOfRange: 'Must be between %{min} and %{max}.',
     noName: 'Enter a name.',

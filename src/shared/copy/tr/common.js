@@ -55,7 +55,8 @@ export const common = {
   },
   problems: {
     empty: 'Bir sayı gir.',
-    notANumber: 'Bu bir sayı değil. Yalnızca rakam kullan.',
+    notDigits: 'Bu bir sayı değil. Yalnızca rakam kullan.',
+    notANumber: 'Bu bir sayı değil. 12 ya da 12,5 gibi yaz.',
     notWhole: 'Tam sayı gir.',
     outOfRange: '%{min} ile %{max} arasında olmalı.',
     noName: 'Bir ad gir.',

@@ -5,7 +5,7 @@ export const settings = {
   setup: {
     step: 'Adım %{current}/%{total}',
     skip: 'Atla',
-    next: 'İleri',
+    next: 'Devam',
     finish: 'Bitir',
     goalTitle: 'Ne için çalışıyorsun?',
     levelTitle: 'Seviyen nedir?',

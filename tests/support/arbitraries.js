@@ -1,0 +1,46 @@
+import { array, constant, constantFrom, integer, oneof, record, tuple } from 'fast-check';
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { timerPlan, workoutPlan } from './runs';
+
+export const SEED = 20270106;
+
+export const anyPlan = oneof(
+  tuple(constantFrom(...Object.keys(WORKOUT_BY_ID)), integer({ min: 34, max: 113 })).map(
+    ([id, restBaseSec]) => workoutPlan(id, { restBaseSec }),
+  ),
+  tuple(integer({ min: 5, max: 60 }), integer({ min: 0, max: 30 }), integer({ min: 1, max: 99 })).map(
+    (numbers) => timerPlan(...numbers),
+  ),
+);
+
+const PLAIN_ACTIONS = [
+  'finishSet',
+  'skipRest',
+  'extendRest',
+  'undoSet',
+  'countRound',
+  'uncountRound',
+  'pause',
+  'resume',
+];
+
+export const anyAction = oneof(
+  { weight: 20, arbitrary: record({ type: constantFrom(...PLAIN_ACTIONS, 'finishSet', 'resume') }) },
+  {
+    weight: 3,
+    arbitrary: record({ type: constant('scaleRest'), restScale: constantFrom(0.5, 0.75, 1, 1.5, 2) }),
+  },
+  { weight: 3, arbitrary: record({ type: constant('stepReps'), by: constantFrom(-1, 1) }) },
+  { weight: 2, arbitrary: record({ type: constant('setReps'), reps: integer({ min: -1, max: 201 }) }) },
+  { weight: 1, arbitrary: record({ type: constantFrom('end', 'finishForToday', 'finishForToday') }) },
+);
+
+const anyGap = oneof(
+  integer({ min: 0, max: 600 }),
+  integer({ min: 0, max: 20_000 }),
+  integer({ min: 0, max: 90_000 }),
+);
+
+/** Actions, each with the milliseconds before it. */
+export const anySteps = (maxLength) =>
+  array(record({ afterMs: anyGap, action: anyAction }), { maxLength, size: 'max' });

@@ -1,0 +1,234 @@
+import { array, assert, constantFrom, integer, property, record } from 'fast-check';
+import { bestSet, repsByDay, repsOn, sessionsLeft } from '@/features/challenges/utils/attemptFacts';
+import { leadSeconds, projectedRounds, splitsToBeat } from '@/features/player/utils/amrapPace';
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { attemptsAt, challengeProgress } from '@/features/progress/utils/attempts';
+import { recordsFrom } from '@/features/progress/utils/records';
+import { withAmrapScore } from '@/features/sessions/utils/amrapScore';
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
+import { anySteps, SEED } from '../support/arbitraries';
+import { storageOf } from '../support/history';
+import { launchPhone } from '../support/phone';
+import {
+  amrapSession,
+  begin,
+  challengeSession,
+  DAY,
+  MINUTE,
+  NOON,
+  SECOND,
+  tap,
+  workoutPlan,
+  workoutSession,
+} from '../support/runs';
+
+const PULL_UPS = WORKOUT_BY_ID['pullups-500'];
+
+const recordOf = (records, key) => records.find((found) => found.key === key);
+const cindy = (rounds, daysLater = 0) =>
+  amrapSession('cindy', Array(rounds).fill(MINUTE), { now: NOON + daysLater * DAY });
+const pullUps = (sets, daysLater, options) =>
+  challengeSession('pullups-500', sets, { now: NOON + daysLater * DAY, ...options });
+
+describe('500 pull-ups', () => {
+  async function doSession(phone, sets, leave) {
+    const attempt = attemptsAt(PULL_UPS, phone.sessions()).at(-1);
+    await phone.start(workoutPlan('pullups-500', { attempt }));
+    for (const reps of sets) {
+      await phone.tap('skipRest');
+      await phone.tap({ type: 'setReps', reps });
+      await phone.tap('finishSet', 28 * SECOND);
+      await phone.relaunch();
+    }
+    if (leave) await phone.tap(leave, 10 * SECOND);
+    await phone.relaunch(DAY);
+  }
+
+  test('over days and restarts, with one session abandoned, every rep counts once and completion comes once', async () => {
+    const phone = await launchPhone();
+    await doSession(phone, [100, 50], 'finishForToday');
+    await doSession(phone, [200], 'end');
+    expect(phone.progress('useChallengeProgress')).toEqual([
+      { workoutId: 'pullups-500', attempt: 1, repsDone: 350 },
+    ]);
+    await doSession(phone, [100, 50]);
+
+    const sessions = phone.storedSessions();
+    expect(sessions.map(({ status, activeSec }) => [status, activeSec])).toEqual([
+      ['completed', 70],
+      ['abandoned', 40],
+      ['completed', 60],
+    ]);
+    const last = sessions.at(-1);
+    expect(phone.progress('useChallengeProgress')).toMatchObject([
+      { repsDone: 500, completedAt: last.endedAt },
+    ]);
+    expect(recordOf(phone.progress('useRecords'), 'bestTime:pullups-500')).toMatchObject({
+      value: 170,
+      sessionId: last.id,
+    });
+    expect(recordOf(phone.progress('useRecords'), 'maxReps:pull-up').value).toBe(100);
+    expect(phone.progress('useAchievements').filter(({ id }) => id === 'pullups-500')).toHaveLength(1);
+  });
+
+  test('abandoned reps at the target complete nothing until a session is completed', () => {
+    const abandoned = [0, 1, 2].map((day) => pullUps([200], day, { leave: 'end' }));
+    expect(challengeProgress(PULL_UPS, abandoned)).toMatchObject({ repsDone: 600, completedAt: undefined });
+    expect(recordsFrom(abandoned)).toEqual([]);
+    const next = pullUps([1], 3, { attempt: { number: 1, reps: 600 } });
+    expect(challengeProgress(PULL_UPS, [...abandoned, next]).completedAt).toBe(next.endedAt);
+  });
+
+  test('only its own sessions count', () => {
+    expect(challengeProgress(PULL_UPS, [workoutSession('full-body', NOON), cindy(5)]).repsDone).toBe(0);
+  });
+
+  test('Start again opens an empty attempt that survives a restart, and keeps what was earned', async () => {
+    const phone = await launchPhone({ storage: storageOf({ sessions: [pullUps([200, 200, 100], -1)] }) });
+    const earned = [phone.progress('useRecords'), phone.progress('useAchievements')];
+    await phone.step(() =>
+      phone.use('features/progress/services/progressStores').openNextAttempt(PULL_UPS, { number: 1 }),
+    );
+    await phone.relaunch();
+    expect(phone.progress('useChallengeProgress')).toEqual([
+      { workoutId: 'pullups-500', attempt: 2, repsDone: 0 },
+    ]);
+    expect([phone.progress('useRecords'), phone.progress('useAchievements')]).toEqual(earned);
+  });
+
+  test('its page has today’s reps, the best set, the days and, with a pace to go on, an estimate', () => {
+    const sessions = [pullUps([30, 20], -2), pullUps([25], 0), pullUps([15], 0.1)];
+    const [attempt] = attemptsAt(PULL_UPS, sessions);
+    expect([repsOn(attempt, '2027-01-06'), bestSet(attempt), sessionsLeft(attempt, 500)]).toEqual([
+      40, 30, 14,
+    ]);
+    expect(repsByDay(attempt).map(({ reps }) => reps)).toEqual([50, 0, 40]);
+    expect(sessionsLeft(attemptsAt(PULL_UPS, sessions.slice(0, 1))[0], 500)).toBeNull();
+  });
+
+  test('progress always equals the sum of the attempt’s logged reps', () => {
+    const anyDay = record({
+      steps: anySteps(25),
+      then: constantFrom('keep', 'keep', 'delete', 'startAgain'),
+      which: integer({ min: 0 }),
+    });
+    assert(
+      property(array(anyDay, { maxLength: 12, size: 'max' }), (days) => {
+        let sessions = [];
+        let opened = 1;
+        days.forEach(({ steps, then, which }, index) => {
+          const attempt = attemptsAt(PULL_UPS, sessions, opened).at(-1);
+          const start = begin(workoutPlan('pullups-500', { attempt }), { now: NOON + index * DAY });
+          const run = tap(
+            steps.reduce((next, { action, afterMs }) => tap(next, action, afterMs), start),
+            'end',
+          );
+          sessions = [...sessions, sessionOfRun(run)];
+          if (then === 'delete') sessions = sessions.toSpliced(which % sessions.length, 1);
+          if (then === 'startAgain') opened += 1;
+
+          const logged = sessions
+            .filter((session) => session.attempt === opened)
+            .flatMap((session) => session.sets);
+          expect(challengeProgress(PULL_UPS, sessions, opened).repsDone).toBe(
+            logged.reduce((sum, set) => sum + set.reps, 0),
+          );
+        });
+      }),
+      { seed: SEED, numRuns: 60 },
+    );
+  });
+});
+
+describe('an AMRAP', () => {
+  test('12 rounds and 7 reps is 367 reps and a record of 12, and no record for a set', () => {
+    const session = withAmrapScore(cindy(11), { rounds: 12, extraReps: 7 });
+    expect(session.totalReps).toBe(367);
+    expect(recordsFrom([session])).toMatchObject([{ key: 'maxRounds:cindy', value: 12 }]);
+  });
+
+  test('a tie is no record, whatever the part round', () => {
+    const first = cindy(12);
+    const tie = withAmrapScore(cindy(12, 1), { rounds: 12, extraReps: 29 });
+    expect(recordsFrom([first, tie])).toMatchObject([{ sessionId: first.id }]);
+  });
+
+  test('needs the full clock and a round', () => {
+    const sessions = [cindy(0), { ...cindy(9, 1), status: 'abandoned' }];
+    expect([recordsFrom(sessions), challengeProgress(WORKOUT_BY_ID.cindy, sessions).completedAt]).toEqual([
+      [],
+      undefined,
+    ]);
+  });
+
+  test('projects rounds from the pace, and lowers them in a slow round', () => {
+    const project = (elapsedSec) => projectedRounds([60_000, 120_000], elapsedSec * SECOND, 20 * MINUTE);
+    expect([projectedRounds([], 5000, 20 * MINUTE), project(120), project(179), project(300)]).toEqual([
+      null,
+      20,
+      20,
+      12,
+    ]);
+  });
+
+  test('compares with the record attempt at the same point', () => {
+    const lead = (splits, elapsed) =>
+      leadSeconds(
+        splits.map((s) => s * SECOND),
+        elapsed * SECOND,
+        [60_000, 130_000],
+      );
+    expect([
+      lead([], 30),
+      lead([], 70),
+      lead([50], 100),
+      lead([50], 140),
+      lead([50, 135], 400),
+      lead([1, 2, 3], 4),
+    ]).toEqual([null, -10, 10, -10, -5, Infinity]);
+    expect(splitsToBeat(withAmrapScore(cindy(1), { rounds: 2, extraReps: 0 }), 20 * MINUTE)).toEqual([
+      600_000, 1_200_000,
+    ]);
+  });
+});
+
+describe('records', () => {
+  test('a circuit’s best time needs a strictly shorter time and at least as many reps', () => {
+    const results = [
+      [900, 90],
+      [800, 89],
+      [900, 99],
+      [850, 90],
+    ];
+    const sessions = results.map(([activeSec, totalReps], day) =>
+      workoutSession('starter', NOON + day * DAY, { activeSec, totalReps }),
+    );
+    const best = (count) => recordOf(recordsFrom(sessions.slice(0, count)), 'bestTime:starter').sessionId;
+    expect([3, 4].map(best)).toEqual([sessions[0].id, sessions[3].id]);
+  });
+
+  test('deleting the record’s session brings back the one before, lowers progress and keeps achievements', async () => {
+    const sessions = [
+      cindy(10, -4),
+      cindy(12, -3),
+      pullUps([200, 200], -2),
+      pullUps([100], -1, { attempt: { number: 1, reps: 400 } }),
+    ];
+    const phone = await launchPhone({ storage: storageOf({ sessions }) });
+    const achievements = phone.progress('useAchievements');
+    for (const { id } of [sessions[1], sessions[3]]) {
+      await phone.step(() => phone.use('features/sessions/services/sessionStore').deleteSession(id));
+    }
+    await phone.relaunch();
+    expect(phone.progress('useRecords').map(({ key, value }) => [key, value])).toEqual([
+      ['maxRounds:cindy', 10],
+      ['maxReps:pull-up', 200],
+    ]);
+    expect(phone.progress('useChallengeProgress')[0]).toEqual({
+      workoutId: 'pullups-500',
+      attempt: 1,
+      repsDone: 400,
+    });
+    expect(phone.progress('useAchievements')).toEqual(achievements);
+  });
+});

@@ -1,0 +1,184 @@
+import { advance, quarterJustPassed, secondsLeft, workoutSecondsLeft } from '@/features/engine';
+import { restBaseSec } from '@/features/profile/utils/restBase';
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
+import { begin, MINUTE, NOON, SECOND, tap, wait, workoutPlan } from '../support/runs';
+
+const left = (run) => secondsLeft(run, run.seenAt);
+const scale = (restScale) => ({ type: 'scaleRest', restScale });
+const step = (by) => ({ type: 'stepReps', by });
+const reps = (count) => ({ type: 'setReps', reps: count });
+const inRest = (id = 'starter') => tap(begin(workoutPlan(id)), 'finishSet');
+
+describe('rest', () => {
+  // A 60 s rest at ½×, ¾× … 2×.
+  test.each([
+    ['beginner', 'strength', [57, 85, 113, 141, 170, 198, 226]],
+    ['beginner', 'general', [45, 68, 90, 113, 135, 158, 180]],
+    ['beginner', 'conditioning', [34, 51, 68, 85, 102, 119, 136]],
+    ['intermediate', 'strength', [38, 56, 75, 94, 113, 131, 150]],
+    ['intermediate', 'general', [30, 45, 60, 75, 90, 105, 120]],
+    ['intermediate', 'conditioning', [23, 34, 45, 56, 68, 79, 90]],
+    ['advanced', 'strength', [28, 42, 56, 70, 84, 98, 112]],
+    ['advanced', 'general', [23, 34, 45, 56, 68, 79, 90]],
+    ['advanced', 'conditioning', [17, 26, 34, 43, 51, 60, 68]],
+  ])('for %s and %s, at every scale', (level, goal, seconds) => {
+    const plan = workoutPlan('starter', { restBaseSec: restBaseSec({ level, goal }) });
+    const rests = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2].map((restScale) =>
+      left(tap(begin(plan, { restScale }), 'finishSet')),
+    );
+    expect(rests).toEqual(seconds);
+  });
+
+  test('is rounded once, after the base and the scale', () => {
+    const plan = workoutPlan('reps-circuit', { restBaseSec: 56 });
+    expect(left(tap(begin(plan, { restScale: 2 }), 'finishSet'))).toBe(37);
+  });
+
+  test('20 s into 60 s with one +15 s, 1.5× leaves 85 s, and the next such rest is 90 s', () => {
+    const scaled = tap(tap(inRest('pullups-500'), 'extendRest', 10 * SECOND), scale(1.5), 10 * SECOND);
+    expect(left(scaled)).toBe(85);
+    expect(left(tap(tap(scaled, 'skipRest'), 'finishSet'))).toBe(90);
+  });
+
+  test('a scale whose end has passed ends the rest now', () => {
+    const run = tap(inRest(), scale(0.5), 40 * SECOND);
+    expect(run).toMatchObject({ phase: 'work', phaseStartedAt: run.seenAt, activeMs: 41 * SECOND });
+  });
+
+  test('+15 s stacks however fast it is tapped, and adds to the time left in the workout', () => {
+    const rest = wait(inRest(), SECOND);
+    const extended = [0, 0, 0].reduce((run, ms) => tap(run, 'extendRest', ms), rest);
+    expect(left(extended)).toBe(104);
+    expect(workoutSecondsLeft(extended, rest.seenAt) - workoutSecondsLeft(rest, rest.seenAt)).toBe(45);
+  });
+
+  test('all three controls work while paused, and leave it paused', () => {
+    const paused = tap(inRest(), 'pause', 10 * SECOND);
+    const bent = tap(tap(paused, 'extendRest', MINUTE), scale(1.25), MINUTE);
+    expect([left(bent), left(tap(bent, 'resume', MINUTE))]).toEqual([80, 80]);
+    expect(tap(bent, 'skipRest')).toMatchObject({
+      phase: 'work',
+      pausedAt: paused.pausedAt,
+      activeMs: 11 * SECOND,
+    });
+  });
+
+  test.each(['ultra', 'cindy'])('the clock of %s cannot be skipped, extended or scaled', (id) => {
+    const run = wait(begin(workoutPlan(id), { restScale: 2 }), 10 * SECOND);
+    const after = ['skipRest', 'extendRest', scale(0.5), 'finishSet', 'undoSet'].reduce(
+      (next, action) => tap(next, action),
+      run,
+    );
+    expect(after).toEqual({ ...run, seenAt: after.seenAt });
+  });
+});
+
+describe('a tap meant for one phase', () => {
+  test('a double tap on Skip does not log the next set, nor one on Done skip the rest', () => {
+    expect(tap(tap(inRest(), 'skipRest'), 'finishSet', 399).sets).toHaveLength(1);
+    expect(tap(inRest(), 'skipRest', 399).phase).toBe('rest');
+    expect(tap(inRest(), 'skipRest', 400).phase).toBe('work');
+  });
+
+  test('is ignored just after the phase changed by itself', () => {
+    expect(tap(inRest(), 'finishSet', 60_200).sets).toHaveLength(1);
+  });
+
+  test('is ignored when the screen was behind', () => {
+    const rest = wait(begin(workoutPlan('tabata')), 26 * SECOND);
+    const run = advance(rest, { type: 'skipRest', phaseSerial: rest.phaseSerial }, NOON + 57 * SECOND);
+    expect([run.phase, left(run)]).toEqual(['rest', 8]);
+  });
+
+  test('a double tap on Skip while paused does one thing too', () => {
+    const skipped = tap(tap(inRest(), 'pause'), 'skipRest', MINUTE);
+    expect(tap(skipped, 'finishSet', 100).sets).toHaveLength(1);
+  });
+});
+
+describe('sets', () => {
+  test('the count can be corrected before the tap and in the rest after it', () => {
+    const logged = tap(tap(begin(workoutPlan('starter')), step(1)), 'finishSet');
+    expect(logged.sets[0].reps).toBe(11);
+    expect(tap(tap(logged, step(-1)), step(-1), 0).sets[0].reps).toBe(9);
+  });
+
+  test('undo reopens the last set with its count, also once the next has begun', () => {
+    const logged = tap(tap(begin(workoutPlan('starter')), reps(7)), 'finishSet');
+    for (const run of [logged, tap(logged, 'skipRest')]) {
+      expect(tap(run, 'undoSet')).toMatchObject({ phase: 'work', reps: 7, sets: [] });
+    }
+  });
+
+  test('an EMOM minute logs its count when it elapses, and ignores the rep factor', () => {
+    const run = tap(wait(begin(workoutPlan('ultra', { repFactor: 1.5 })), 5 * SECOND), step(-1), 30 * SECOND);
+    expect(wait(run, 29 * SECOND).sets).toEqual([]);
+    expect(wait(run, 90 * SECOND).sets.map((set) => set.reps)).toEqual([14, 12]);
+  });
+});
+
+describe('a cumulative challenge', () => {
+  const from = (done) => begin(workoutPlan('pullups-500', { attempt: { number: 1, reps: done } }));
+
+  test('suggests the last count, and never more than is left', () => {
+    const second = tap(tap(tap(from(470), reps(12)), 'finishSet'), 'skipRest');
+    expect([
+      from(0).reps,
+      second.reps,
+      tap(tap(second, 'finishSet'), 'skipRest').reps,
+      from(498).reps,
+    ]).toEqual([5, 12, 6, 2]);
+  });
+
+  test.each([0, 201, 2.5])('refuses a set of %d', (count) => {
+    expect(tap(from(0), reps(count)).reps).toBe(5);
+  });
+
+  test('reaching the target finishes the session, by a set or by a correction', () => {
+    expect(tap(from(495), 'finishSet').status).toBe('completed');
+    expect(tap(tap(from(494), 'finishSet'), step(1)).status).toBe('completed');
+  });
+
+  test('Finish for today needs a rep, and End keeps the reps', () => {
+    expect(tap(from(0), 'finishForToday').phase).toBe('work');
+    const oneSet = tap(from(0), 'finishSet');
+    expect(sessionOfRun(tap(oneSet, 'finishForToday'))).toMatchObject({ status: 'completed', totalReps: 5 });
+    expect(sessionOfRun(tap(oneSet, 'end'))).toMatchObject({ status: 'abandoned', totalReps: 5 });
+  });
+
+  test('has a milestone at each quarter', () => {
+    const quarters = [119, 120, 125, 247, 374].map((done) => quarterJustPassed(tap(from(done), 'finishSet')));
+    expect(quarters).toEqual([null, 1, null, 2, 3]);
+  });
+});
+
+describe('an AMRAP', () => {
+  const started = wait(begin(workoutPlan('cindy')), 5 * SECOND);
+
+  test('two taps within 400 ms are one', () => {
+    const once = tap(started, 'countRound', MINUTE);
+    expect(tap(once, 'countRound', 399).splitsMs).toEqual([60_000]);
+    expect(tap(once, 'countRound', 400).splitsMs).toEqual([60_000, 60_400]);
+  });
+
+  test('undo stops at zero, and a double tap on it takes one round', () => {
+    expect(tap(started, 'uncountRound').splitsMs).toEqual([]);
+    const two = tap(tap(started, 'countRound'), 'countRound');
+    expect(tap(tap(two, 'uncountRound'), 'uncountRound', 100).splitsMs).toHaveLength(1);
+  });
+
+  test('splits leave out pauses', () => {
+    const resumed = tap(tap(started, 'pause', 30 * SECOND), 'resume', 10 * MINUTE);
+    expect(tap(resumed, 'countRound', 30 * SECOND).splitsMs).toEqual([60_000]);
+  });
+
+  test('a tap before the start or after the end adds nothing', () => {
+    expect(tap(begin(workoutPlan('cindy')), 'countRound').splitsMs).toEqual([]);
+    const late = advance(
+      started,
+      { type: 'countRound', phaseSerial: started.phaseSerial },
+      started.phaseEndsAt,
+    );
+    expect(late).toMatchObject({ phase: 'done', splitsMs: [] });
+  });
+});

@@ -1,0 +1,61 @@
+import { array, assert, integer, property } from 'fast-check';
+import { parse } from 'valibot';
+import { advance, nextWakeAt, remainingMs } from '@/features/engine';
+import { runSchema } from '@/features/player/services/runSchema';
+import { packSets, sessionSchema } from '@/features/sessions/services/sessionSchema';
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
+import { anyPlan, anySteps, SEED } from '../support/arbitraries';
+import { begin, HOUR, tap, wait } from '../support/runs';
+
+const OPTIONS = { seed: SEED, numRuns: 150 };
+
+const throughStorage = (schema, record) => parse(schema, JSON.parse(JSON.stringify(packSets(record))));
+
+const play = (plan, steps, pass) =>
+  steps.reduce((run, { afterMs, action }) => tap(pass(run, afterMs), action, 0), begin(plan));
+
+function tickingOften(startRun, ms) {
+  const end = startRun.seenAt + ms;
+  let run = startRun;
+  while (run.seenAt < end) run = advance(run, null, Math.min(end, nextWakeAt(run, run.seenAt) ?? end));
+  return run;
+}
+
+const reloading = (run, ms) =>
+  wait(
+    throughStorage(runSchema, wait(throughStorage(runSchema, run), Math.floor(ms / 2))),
+    Math.ceil(ms / 2),
+  );
+
+test('ticking often, ticking once and reloading from storage at any point give the same run', () => {
+  assert(
+    property(anyPlan, anySteps(40), (plan, steps) => {
+      const once = play(plan, steps, wait);
+      expect(play(plan, steps, tickingOften)).toEqual(once);
+      expect(play(plan, steps, reloading)).toEqual(once);
+    }),
+    OPTIONS,
+  );
+});
+
+test('whatever the clock does, the time left never grows by itself and the session can be stored', () => {
+  const anyJumps = array(integer({ min: -2 * HOUR, max: 60_000 }), { minLength: 1 });
+  assert(
+    property(anyPlan, anySteps(30), anyJumps, (plan, steps, jumps) => {
+      let turn = 0;
+      const run = play(plan, steps, (before, ms) => {
+        const jumped = wait(before, jumps[(turn += 1) % jumps.length]);
+        if (jumped.phaseSerial === before.phaseSerial && before.phaseEndsAt !== null) {
+          expect(remainingMs(jumped, jumped.seenAt)).toBeLessThanOrEqual(remainingMs(before, before.seenAt));
+        }
+        return wait(throughStorage(runSchema, jumped), ms);
+      });
+      const session = sessionOfRun(tap(run, 'end'));
+      expect(throughStorage(sessionSchema, session)).toEqual(session);
+      expect(session.activeSec).toBeLessThanOrEqual(
+        Math.ceil((Date.parse(session.endedAt) - Date.parse(session.startedAt)) / 1000),
+      );
+    }),
+    OPTIONS,
+  );
+});

@@ -1,0 +1,55 @@
+import { MUSCLES } from '@/features/guide/constants/muscles';
+import { FIGURES } from '@/features/guide/constants/poses';
+import { skeletonAt } from '@/features/guide/utils/skeleton';
+import { MOVEMENT_IDS, MOVEMENTS } from '@/features/programme/constants/movements';
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { equipmentTag, requiredEquipment } from '@/features/programme/utils/workoutFacts';
+import { en } from '@/shared/copy/en';
+
+const framesOf = (figure) =>
+  Array.from({ length: figure.poses.length * 10 }, (_, frame) => skeletonAt(figure, frame / 10));
+
+test('the guide has exactly the movements of the programme', () => {
+  const used = Object.values(WORKOUT_BY_ID).flatMap(({ blocks }) =>
+    blocks.flatMap(({ exerciseId }) => exerciseId ?? []),
+  );
+  expect(new Set(used)).toEqual(new Set(MOVEMENT_IDS));
+});
+
+test('tags and equipment follow from the movements', () => {
+  const facts = (id) => [equipmentTag(WORKOUT_BY_ID[id]), ...requiredEquipment(WORKOUT_BY_ID[id])];
+  expect(['starter', 'full-body', 'kb-shoulders', 'ultra', 'pullups-500'].map(facts)).toEqual([
+    ['bw', 'floor'],
+    ['bw', 'floor', 'bar'],
+    ['kb', 'floor', 'bell'],
+    ['mix', 'floor', 'bar', 'bell'],
+    ['bw', 'bar'],
+  ]);
+});
+
+describe.each(MOVEMENT_IDS)('%s', (id) => {
+  test('has a name, muscles, three cues and a mistake', () => {
+    expect(en.movements[id]).toBeTruthy();
+    expect(Object.keys(en.muscles)).toEqual(expect.arrayContaining(MUSCLES[id]));
+    expect(Object.keys(en.form[id])).toEqual(['cue1', 'cue2', 'cue3', 'mistake']);
+  });
+
+  test('has a figure that moves, stays above the floor and has its equipment', () => {
+    const frames = framesOf(FIGURES[id]);
+    const heights = frames.flatMap(({ legs, arms, head }) =>
+      [...legs.flat(), ...arms.flat(), head].map(([, y]) => y),
+    );
+    expect(Math.min(...heights)).toBeGreaterThan(0);
+    expect(frames[10]).not.toEqual(frames[0]);
+    expect(frames.every(({ bellDegrees }) => bellDegrees !== null)).toBe(MOVEMENTS[id].equipment === 'kb');
+    const holdsBar = frames.every(({ arms }) => Math.abs(arms[0][2][1] - FIGURES[id].barY) < 1);
+    expect(holdsBar).toBe(Boolean(MOVEMENTS[id].needsBar));
+  });
+});
+
+test('a swing is a hinge and not a squat', () => {
+  const lowest = (id) => framesOf(FIGURES[id]).reduce((a, b) => (a.hip[1] < b.hip[1] ? a : b));
+  const hipAboveKnee = ({ hip, legs }) => hip[1] - legs[0][1][1];
+  expect(hipAboveKnee(lowest('swing'))).toBeGreaterThan(15);
+  expect(hipAboveKnee(lowest('goblet-squat'))).toBeLessThan(3);
+});

@@ -1,0 +1,174 @@
+import { KEY } from '@/storage/keyRegistry';
+import FORMAT_1 from '../fixtures/format-1.json';
+import { generateHistory, sessionsIn, storageOf } from '../support/history';
+import { createPhone, launchPhone } from '../support/phone';
+import { HOUR, MINUTE, NOON, timerPlan } from '../support/runs';
+
+// The sample was stored at this moment, in a paused rest.
+const SAMPLE = { storage: FORMAT_1, now: Date.parse('2027-01-06T12:10:00Z') };
+const THIS_MONTH = 'kb1.sessions.2027-01';
+const DERIVED = [KEY.records, KEY.achievements, KEY.challenges];
+
+const idsOf = (sessions) => sessions.map(({ id }) => id).sort();
+const linesOf = (key) => FORMAT_1[key].split('\n').map((line) => JSON.parse(line));
+const without = (entries, keys) =>
+  Object.fromEntries(Object.entries(entries).filter(([key]) => !keys.includes(key)));
+const appData = (phone) => phone.use('features/settings/services/appData');
+
+async function finishAWorkout(phone) {
+  if (phone.run()) await phone.tap('end');
+  await phone.start(timerPlan(5, 0, 1));
+  await phone.wait(MINUTE);
+}
+
+test('the sample of format 1 opens whole, and opening it changes nothing', async () => {
+  const phone = await launchPhone(SAMPLE);
+  const state = (path, store) => phone.use(`features/${path}`)[store].getState();
+  const unpacked = (record) => ({
+    ...record,
+    sets: record.sets.map(([exerciseId, reps, durationSec]) => ({ exerciseId, reps, durationSec })),
+  });
+
+  expect(Object.values(KEY).filter((key) => !(key in FORMAT_1))).toEqual([]);
+  expect(phone.sessions()).toEqual(sessionsIn(FORMAT_1).map(unpacked));
+  expect({
+    profile: [phone.profile()],
+    pastGoals: state('profile/services/profileStore', 'usePastGoals').items,
+    repFactors: state('programme/services/repFactorStore', 'useRepFactors').items,
+    templates: state('intervals/services/templateStore', 'useTemplates').items,
+    challenges: phone.progress('useChallengeProgress'),
+    records: phone.progress('useRecords'),
+    achievements: phone.progress('useAchievements'),
+    reminder: [state('reminders/services/reminderStore', 'useReminder')],
+    cueNotices: [state('player/services/cueNoticeStore', 'useCueNotices')],
+    log: phone.problems(),
+  }).toEqual(
+    Object.fromEntries(
+      Object.entries(without(KEY, ['run', 'runSeen'])).map(([name, key]) => [name, linesOf(key)]),
+    ),
+  );
+  expect(phone.run()).toEqual(unpacked(linesOf(KEY.run)[0]));
+  expect(without(phone.disk.copy(), [KEY.runSeen])).toEqual(without(FORMAT_1, [KEY.runSeen]));
+});
+
+test('data from a newer format is left untouched', async () => {
+  const storage = { ...FORMAT_1, 'kb2.profile': 'anything' };
+  const phone = createPhone({ storage });
+  expect(await phone.launch()).toBe('newerData');
+  await phone.lockFor(HOUR);
+  expect([phone.disk.writes, phone.disk.copy()]).toEqual([[], storage]);
+});
+
+test('one damaged record among 50 costs that one only, and is logged once', async () => {
+  const sessions = generateHistory(50, 3, NOON);
+  const storage = storageOf({ sessions });
+  const lines = storage[THIS_MONTH].split('\n');
+  const damagedId = JSON.parse(lines[1]).id;
+  const phone = await launchPhone({
+    storage: { ...storage, [THIS_MONTH]: lines.with(1, lines[1].slice(0, 40)).join('\n') },
+  });
+  await phone.relaunch();
+  expect(idsOf(phone.sessions())).toEqual(idsOf(sessions).filter((id) => id !== damagedId));
+  expect(phone.problems()).toMatchObject([
+    { source: THIS_MONTH, detail: expect.stringContaining(damagedId) },
+  ]);
+  await finishAWorkout(phone);
+  expect(phone.storedSessions()).toHaveLength(50);
+});
+
+describe.each(Object.keys(FORMAT_1))('%s', (key) => {
+  const [first, ...rest] = FORMAT_1[key].split('\n');
+  const sessionsLost = key.includes('sessions') ? 1 : 0;
+  const firstField = Object.keys(JSON.parse(first))[0];
+  const damages = [
+    ['cut short', first.slice(0, -7)],
+    ['of the wrong type', '[1,"two"]'],
+    ['with a field of the wrong type', JSON.stringify({ ...JSON.parse(first), [firstField]: {} })],
+    ['null', 'null'],
+    ['for an unknown workout', first.replace(/"workoutId":"[^"]+"/, '"workoutId":"yoga"')],
+  ].filter(([, line]) => line !== first);
+
+  test.each(damages)('with its first record %s loses only that', async (_, line) => {
+    const phone = await launchPhone({
+      ...SAMPLE,
+      storage: { ...FORMAT_1, [key]: [line, ...rest].join('\n') },
+    });
+    const mayChange = [key, KEY.log, KEY.runSeen, ...DERIVED];
+    expect(without(phone.disk.copy(), mayChange)).toEqual(without(FORMAT_1, mayChange));
+    expect(phone.disk.copy()[key].split('\n')).toEqual(expect.arrayContaining(rest));
+    expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length - sessionsLost);
+    expect(phone.problems().map(({ source }) => source)).toContain(key);
+  });
+
+  test('is never written over while it cannot be read, and nothing is lost once it can', async () => {
+    const phone = createPhone(SAMPLE);
+    phone.disk.fails = (call, read) => call === 'getItem' && read === key;
+    await phone.launch();
+    expect(phone.health().unreadable).toEqual([key]);
+    await finishAWorkout(phone);
+    await phone.changeProfile({ kbWeightKg: 20 });
+    expect(phone.disk.copy()[key]).toBe(FORMAT_1[key]);
+
+    phone.disk.fails = () => false;
+    await phone.step(appData(phone).retryAppData);
+    if (phone.run()) await phone.tap('end');
+    await phone.relaunch();
+    expect(phone.health()).toEqual({ unreadable: [], unsaved: [] });
+    expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length + 2);
+    expect(phone.profile()).toEqual({ ...linesOf(KEY.profile)[0], kbWeightKg: 20 });
+    expect(phone.progress('useAchievements')).toEqual(expect.arrayContaining(linesOf(KEY.achievements)));
+    expect(phone.progress('useChallengeProgress')).toEqual(linesOf(KEY.challenges));
+  });
+});
+
+test('when the keys cannot be listed, a new session goes beside the history and records stand', async () => {
+  const phone = createPhone(SAMPLE);
+  phone.disk.fails = (call) => call === 'getAllKeys';
+  await phone.launch();
+  await finishAWorkout(phone);
+  expect(phone.progress('useRecords')).toEqual(linesOf(KEY.records));
+  phone.disk.fails = () => false;
+  await phone.relaunch();
+  expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length + 2);
+});
+
+test('on a full disk the app runs on and says so, and saves everything once there is room', async () => {
+  const phone = await launchPhone(SAMPLE);
+  phone.disk.fails = (call) => call === 'setItem';
+  await finishAWorkout(phone);
+  await finishAWorkout(phone);
+  expect(phone.health().unsaved).toContain(THIS_MONTH);
+  expect(phone.disk.copy()[KEY.run]).toBe(FORMAT_1[KEY.run]);
+  phone.disk.fails = () => false;
+  await phone.wait(MINUTE);
+  expect(phone.health().unsaved).toEqual([]);
+  expect(phone.storedSessions()).toHaveLength(sessionsIn(FORMAT_1).length + 3);
+});
+
+describe('reset', () => {
+  test('clears storage, a running session, pending writes, notifications and the widget', async () => {
+    const phone = await launchPhone(SAMPLE);
+    await phone.tap('resume');
+    phone.disk.fails = (call) => call === 'setItem';
+    await phone.changeProfile({ kbWeightKg: 20 });
+    expect(phone.notifications.pending.size).toBeGreaterThan(3);
+
+    await phone.step(appData(phone).resetAppData);
+    phone.disk.fails = () => false;
+    await phone.wait(HOUR);
+    expect([phone.disk.copy(), phone.run(), phone.notifications.pending.size]).toEqual([{}, null, 0]);
+    expect([phone.sessions(), phone.progress('useAchievements'), phone.profile().onboarded]).toEqual([
+      [],
+      [],
+      false,
+    ]);
+    expect(phone.out.widget).toMatchObject({ sessions: 0, goal: 3, streak: 0 });
+  });
+
+  test('changes nothing if storage refuses', async () => {
+    const phone = await launchPhone(SAMPLE);
+    phone.disk.fails = (call) => call === 'multiRemove';
+    await expect(appData(phone).resetAppData()).rejects.toThrow('multiRemove failed');
+    expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length);
+  });
+});

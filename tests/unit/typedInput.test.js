@@ -1,0 +1,83 @@
+import { readTimerForm } from '@/features/intervals/utils/timerRules';
+import { BELL_KG } from '@/features/profile/constants/choices';
+import { createTranslator } from '@/shared/copy/translator';
+import { readNumber, readTime } from '@/shared/utils/typedInput';
+
+const { t } = createTranslator('en');
+const outcome = ({ value, problem }) => (problem ? t(problem.key, problem.values) : value);
+
+function timerField(field, text, taken = []) {
+  const { values, problems } = readTimerForm(
+    { name: 'Hill', workSec: '30', restSec: '15', rounds: '6', [field]: text },
+    taken,
+  );
+  return outcome({ value: values?.[field], problem: problems?.[field] });
+}
+
+test.each([
+  ['12,5', 12.5],
+  ['12.5', 12.5],
+  [' 16\u00a0', 16],
+  ['４８', 48],
+  ['12,5,1', 'That is not a number. Write it like 12 or 12.5.'],
+  ['1e1', 'That is not a number. Write it like 12 or 12.5.'],
+  ['3,9', 'Must be between 4 and 48.'],
+  ['', 'Enter a number.'],
+])('a weight of "%s"', (text, expected) => {
+  expect(outcome(readNumber(text, BELL_KG))).toBe(expected);
+});
+
+test.each([
+  ['workSec', ' 030 ', 30],
+  ['workSec', '30,0', 30],
+  ['workSec', '  ', 'Enter a number.'],
+  ['workSec', 'abc', 'That is not a number. Use digits only.'],
+  ['workSec', '0x20', 'That is not a number. Use digits only.'],
+  ['workSec', '30,5', 'Use a whole number.'],
+  ['workSec', '4', 'Must be between 5 and 600.'],
+  ['workSec', '601', 'Must be between 5 and 600.'],
+  ['restSec', '0', 0],
+  ['restSec', '-1', 'Must be between 0 and 600.'],
+  ['rounds', '1.000', 'Must be between 1 and 99.'],
+  ['rounds', '100', 'Must be between 1 and 99.'],
+  ['name', '  Hill 30/15 ', 'Hill 30/15'],
+  ['name', ' ', 'Enter a name.'],
+  ['name', '💪'.repeat(30), '💪'.repeat(30)],
+  ['name', 'x'.repeat(31), 'Too long. Use at most 30 characters.'],
+])('a timer’s %s of "%s"', (field, text, expected) => {
+  expect(timerField(field, text)).toBe(expected);
+});
+
+test.each([
+  ['Hill 30/15', ' hILL  30/15'],
+  ['İnterval', 'interval'],
+  ['ISINMA', 'ısınma'],
+  ['INTERVAL', 'İnterval'],
+  ['Straße', 'STRASSE'],
+  ['Hügel', 'hu\u0308gel'],
+])('the name "%s" is taken for "%s"', (taken, typed) => {
+  expect(timerField('name', typed, [taken])).toBe('Name already used');
+});
+
+test('names that differ by more than case are both allowed', () => {
+  expect(timerField('name', 'Hügel', ['Hugel'])).toBe('Hügel');
+});
+
+test.each([
+  ['18:30', '18:30'],
+  [' 7.05', '07:05'],
+  ['7,30', '07:30'],
+  ['730', '07:30'],
+  ['1830', '18:30'],
+  ['0', '00:00'],
+  ['24:00', undefined],
+  ['7:5', undefined],
+  ['7:60', undefined],
+  ['6 pm', undefined],
+])('a time of "%s"', (text, expected) => {
+  expect(readTime(text).value).toBe(expected);
+});
+
+test('a name that looks like a placeholder stays text', () => {
+  expect(t('timer.options', { name: '%{name} $& {{x}} $1' })).toBe('Edit or delete %{name} $& {{x}} $1');
+});

@@ -14,6 +14,9 @@ const NO_INSETS = {
   frame: { x: 0, y: 0, width: 0, height: 0 },
 };
 
+// Storage is read while React starts.
+const opening = openApp();
+
 function NewerData() {
   const { t } = useCopy();
   return (
@@ -28,7 +31,7 @@ export function App() {
   const [status, setStatus] = useState('opening');
 
   useEffect(() => {
-    openApp().then(setStatus);
+    opening.then(setStatus);
   }, []);
 
   useEffect(() => {

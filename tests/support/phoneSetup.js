@@ -4,3 +4,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Only Skia's native half is replaced: its JavaScript runs as on a phone, and draws with CanvasKit.
+jest.mock('@shopify/react-native-skia/src/specs/NativeSkiaModule', () => ({
+  install() {
+    global.SkiaApi = require('@shopify/react-native-skia/src/skia/web').JsiSkApi(global.CanvasKit);
+    global.SkiaViewApi = { setJsiProperty() {}, requestRedraw() {} };
+    return true;
+  },
+}));

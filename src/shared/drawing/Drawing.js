@@ -1,6 +1,6 @@
-import { createPicture, Skia, SkiaPictureView } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { drawWith } from './pen';
+import { createPicture, Skia, SkiaPictureView } from './phoneSkia';
 
 /** Shows `draw(pen)`, and redraws when `draw` changes. It is decoration: the caller gives the label. */
 export function Drawing({ width, height, draw, style }) {

@@ -1,3 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
+import { Skia } from './phoneSkia';
 
 export const loadSkia = async () => Skia;

@@ -1,12 +1,9 @@
-import { getLocales } from 'expo-localization';
 import { LANGUAGES, setLanguage } from '@/shared/copy';
 import { onForegroundChange } from '@/shared/services/foreground';
+import { phoneLanguages } from './phoneLanguages';
 import { useProfile } from './profileStore';
 
-const systemLanguage = () =>
-  getLocales()
-    .map((locale) => locale.languageCode)
-    .find((code) => LANGUAGES.includes(code)) ?? 'en';
+const systemLanguage = () => phoneLanguages().find((code) => LANGUAGES.includes(code)) ?? 'en';
 
 function applyLanguage() {
   const { language } = useProfile.getState();

@@ -1,6 +1,7 @@
-import { array, check, object, optional, picklist, pipe, string, transform, tuple } from 'valibot';
+import { array, check, custom, object, optional, picklist, pipe, string, transform } from 'valibot';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { exerciseIdSchema, workoutIdSchema } from '@/features/programme/services/idSchemas';
+import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
+import { workoutIdSchema } from '@/features/programme/services/idSchemas';
 import { RATINGS } from '@/features/programme/utils/repTargets';
 import { instant, localDay, wholeNumber } from '@/storage/fieldSchemas';
 
@@ -10,8 +11,14 @@ export const packSets = (record) => ({
   sets: record.sets.map(({ exerciseId, reps, durationSec }) => [exerciseId, reps, durationSec]),
 });
 
+const EXERCISE_IDS = new Set([null, ...MOVEMENT_IDS]);
+const isCount = (value) => Number.isSafeInteger(value) && value >= 0;
+const isPackedSet = (set) =>
+  Array.isArray(set) && EXERCISE_IDS.has(set[0]) && isCount(set[1]) && isCount(set[2]);
+
 export const packedSetsSchema = pipe(
-  array(tuple([exerciseIdSchema, wholeNumber(), wholeNumber()])),
+  // One check for the list: a schema for each of 100,000 sets would double the time to read them.
+  custom((sets) => Array.isArray(sets) && sets.every(isPackedSet), 'Invalid sets'),
   transform((sets) => sets.map(([exerciseId, reps, durationSec]) => ({ exerciseId, reps, durationSec }))),
 );
 

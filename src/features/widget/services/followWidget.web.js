@@ -1,2 +1,2 @@
 // A browser has no home screen to put a widget on.
-export function writeWidget() {}
+export function followWidget() {}

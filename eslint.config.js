@@ -41,6 +41,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
     rules: {
       'import/named': 'error',
+      'import/namespace': ['error', { allowComputed: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
       'import/order': [

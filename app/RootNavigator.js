@@ -9,10 +9,12 @@ import { StorageWarning } from '@/features/settings/components/StorageWarning';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color } from '@/shared/theme';
 import { useStorageHealth } from '@/storage/health';
-import { RunRoute } from './RunRoute';
+import { laterScreen } from './laterScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+const RunRoute = laterScreen('RunRoute');
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.ground, card: color.card } };
 
@@ -30,15 +32,17 @@ export function RootNavigator() {
   // A profile that cannot be read is not a new trainee.
   const profileUnknown = useStorageHealth(({ unreadable }) => unreadable.includes(useProfile.key));
   const base = onboarded || profileUnknown ? 'Tabs' : 'Setup';
-  const running = useRun(({ run, resultsId }) => Boolean(run ?? resultsId));
+  // The run's id, then 'results', then null.
+  const running = useRun(({ run, resultsId }) => run?.sessionId ?? (resultsId && 'results'));
   const [initialState] = useState(() =>
     running ? { routes: [{ name: base }, { name: 'Run' }] } : undefined,
   );
 
   // The modal is open exactly while there is a run or its results, so a tapped cue lands in the player.
   useEffect(() => {
-    const modalOpen = navigation.isReady() && navigation.getCurrentRoute().name === 'Run';
-    if (running && !modalOpen && navigation.isReady()) navigation.navigate('Run');
+    if (!navigation.isReady()) return;
+    const modalOpen = navigation.getCurrentRoute().name === 'Run';
+    if (running && !modalOpen) navigation.navigate('Run');
     if (!running && modalOpen) goHome(navigation);
   }, [running, navigation]);
 
@@ -63,7 +67,7 @@ export function RootNavigator() {
         )}
         <Stack.Screen
           name="Run"
-          getComponent={() => RunRoute}
+          component={RunRoute}
           options={{
             presentation: 'fullScreenModal',
             animation: reducedMotion ? 'none' : 'slide_from_bottom',

@@ -11,8 +11,8 @@ function TabPages({ route }) {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-      {Object.entries(TABS[route.name].pages).map(([name, getComponent]) => (
-        <Stack.Screen key={name} name={name} getComponent={getComponent} />
+      {Object.entries(TABS[route.name].pages).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>
   );

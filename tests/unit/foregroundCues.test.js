@@ -77,16 +77,17 @@ test('an AMRAP is cued at halfway and with one minute left', async () => {
   ]);
 });
 
-test.each(['sound', 'voice', 'haptics'])('%s works alone', async (only) => {
+test.each(['sound', 'voice', 'haptics'])('%s works alone, over the music', async (only) => {
   const phone = await playing('tabata', { sound: false, voice: false, haptics: false, [only]: true });
   await phone.wait(6 * SECOND);
   const { heard, spoken, haptics, vibrations } = phone.out;
   const given = { sound: heard.length, voice: spoken.length, haptics: haptics.length + vibrations.length };
   expect(Object.keys(given).filter((kind) => given[kind] > 0)).toEqual([only]);
+  expect(phone.out.musicStopped).toBe(false);
 });
 
 test.each(['expo-audio', 'expo-speech', 'expo-haptics'])(
-  'a failure of %s stops nothing else',
+  'a failure of %s stops neither the timer nor the vibration',
   async (module) => {
     const phone = await launchPhone();
     phone.out.broken = [module];

@@ -99,7 +99,9 @@ describe.each(Object.keys(FORMAT_1))('%s', (key) => {
     expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length - sessionsLost);
     expect(phone.problems().map(({ source }) => source)).toContain(key);
   });
+});
 
+describe.each(Object.keys(without(FORMAT_1, [KEY.runSeen])))('%s', (key) => {
   test('is never written over while it cannot be read, and nothing is lost once it can', async () => {
     const phone = createPhone(SAMPLE);
     phone.disk.fails = (call, read) => call === 'getItem' && read === key;
@@ -170,5 +172,21 @@ describe('reset', () => {
     phone.disk.fails = (call) => call === 'multiRemove';
     await expect(appData(phone).resetAppData()).rejects.toThrow('multiRemove failed');
     expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length);
+  });
+});
+
+test('a run that becomes readable during another is saved as unfinished', async () => {
+  const phone = createPhone(SAMPLE);
+  phone.disk.fails = (call, key) => call === 'getItem' && key === KEY.run;
+  await phone.launch();
+  await phone.start('tabata');
+  phone.disk.fails = () => false;
+  await phone.step(appData(phone).retryAppData);
+  await phone.relaunch();
+  expect(phone.run().plan.workoutId).toBe('tabata');
+  expect(phone.storedSessions().at(-1)).toMatchObject({
+    workoutId: 'starter',
+    status: 'abandoned',
+    totalReps: 10,
   });
 });

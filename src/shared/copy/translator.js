@@ -18,7 +18,8 @@ const SOURCES = {
 /** Everything that turns data into words in one language. */
 export function createTranslator(language) {
   const { messages, dates } = SOURCES[language]();
-  const i18n = new I18n({ [language]: messages }, { locale: language });
+  // The constructor would deep-copy the messages at every launch.
+  const i18n = Object.assign(new I18n({}, { locale: language }), { translations: { [language]: messages } });
   const t = (key, values) => i18n.t(key, values);
   const separators = { delimiter: t('formats.thousands'), separator: t('formats.decimal') };
   return {

@@ -121,6 +121,7 @@ export function createNotificationsDouble(platform) {
       return permission();
     }),
     setNotificationChannelAsync: late(([id, channel]) => {
+      if (channel.sound === 'default') throw new Error('A channel has no sound file called default');
       checkSound(channel.sound);
       channels.set(id, { ...channel, ...channels.get(id), name: channel.name });
     }),

@@ -39,13 +39,17 @@ export function createOutputDoubles(platform) {
       ]),
     );
 
+  function takeAudioSession() {
+    const isModeWhole = AUDIO_MODE_FIELDS.every((field) => field in audioMode);
+    if (!isModeWhole || audioMode.interruptionMode !== 'mixWithOthers') out.musicStopped = true;
+  }
+
   function createAudioPlayer(file) {
     let atStart = true;
     return {
       seekTo: async (seconds) => void (atStart = seconds === 0),
       play() {
-        const isModeWhole = AUDIO_MODE_FIELDS.every((field) => field in audioMode);
-        if (!isModeWhole || audioMode.interruptionMode !== 'mixWithOthers') out.musicStopped = true;
+        takeAudioSession();
         // play() never rewinds, and the silent switch is on.
         if (atStart && audioMode.playsInSilentMode) out.heard.push(file.match(/cue_[a-z]+/)[0]);
         atStart = false;
@@ -66,6 +70,7 @@ export function createOutputDoubles(platform) {
     'expo-speech': guarded('expo-speech', {
       stop: async () => void (queuedSpeech = 0),
       speak(text, { language }) {
+        takeAudioSession();
         queuedSpeech += 1;
         out.mostQueuedSpeech = Math.max(out.mostQueuedSpeech, queuedSpeech);
         out.spoken.push({ text, language });

@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { mixWithMusic } from './audioMode';
 
 let turn = 0;
 
@@ -11,6 +12,6 @@ export function hush() {
 export async function say(text, language) {
   const stopped = hush();
   const myTurn = turn;
-  await stopped;
+  await Promise.all([stopped, mixWithMusic()]);
   if (myTurn === turn) Speech.speak(text, { language });
 }

@@ -34,7 +34,7 @@ function GoalRing({ count, goal }) {
         <Words testID="home-ring" preset="number" allowFontScaling={false} style={{ fontSize: size / 4 }}>
           {`${count}/${goal}`}
         </Words>
-        <Words preset="detail" allowFontScaling={false}>
+        <Words preset="detail" allowFontScaling={false} style={{ fontSize: Math.min(14, size / 12) }}>
           {t(met ? 'home.goalMet' : 'home.weeklyGoal')}
         </Words>
       </Ring>

@@ -1,4 +1,5 @@
 import { packSets } from '@/features/sessions/services/sessionSchema';
+import { markKey } from '@/storage/health';
 import { KEY, SESSIONS_PREFIX } from '@/storage/keyRegistry';
 import { readRecords } from '@/storage/reading';
 import { writeRecords } from '@/storage/writing';
@@ -22,6 +23,8 @@ export async function readRun() {
     readRecords(KEY.run, runSchema),
     readRecords(KEY.runSeen, sightingSchema),
   ]);
+  // A sighting is worth a few seconds, too little to hold back the next ones for.
+  markKey('unreadable', KEY.runSeen, false);
   if (!run) return null;
   return { run, seenAt: sighting?.runSeenAt === run.seenAt ? sighting.seenAt : run.seenAt };
 }

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
-import { findSession, useSessions } from '@/features/sessions/services/sessionStore';
+import { advance } from '@/features/engine';
+import { addSession, findSession, useSessions } from '@/features/sessions/services/sessionStore';
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { KEY } from '@/storage/keyRegistry';
 import { clearRun, readRun } from './runStorage';
 
@@ -16,9 +18,11 @@ export const storedRun = {
   /** Needs the sessions loaded. */
   async load() {
     const stored = await readRun();
-    if (!stored || useRun.getState().run) return;
-    const isSaved = findSession(useSessions.getState().sessions, stored.run.sessionId);
-    if (isSaved && stored.run.phase !== 'done') clearRun();
+    if (!stored) return;
+    const { run, seenAt } = stored;
+    // It could not be read until now, and another run has begun meanwhile.
+    if (useRun.getState().run) addSession(sessionOfRun(advance(run, { type: 'end' }, seenAt)));
+    else if (run.phase !== 'done' && findSession(useSessions.getState().sessions, run.sessionId)) clearRun();
     else useRun.setState(stored);
   },
   forget: () => useRun.setState(IDLE),

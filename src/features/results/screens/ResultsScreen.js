@@ -74,8 +74,8 @@ export function ResultsScreen({ sessionId }) {
         )}
         {isAmrap && <AmrapScore session={session} workout={workout} />}
         {workout?.type === 'challenge' && <ChallengeStanding workout={workout} />}
-        <Rating session={session} />
         <Earned records={records} achievements={achievements} />
+        <Rating session={session} />
         {!isAmrap && <Recap session={session} />}
         <ShareButton
           session={session}

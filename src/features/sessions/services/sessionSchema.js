@@ -1,6 +1,6 @@
 import { array, check, custom, object, optional, picklist, pipe, string, transform } from 'valibot';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { workoutIdSchema } from '@/features/programme/services/idSchemas';
 import { RATINGS } from '@/features/programme/utils/repTargets';
 import { instant, localDay, wholeNumber } from '@/storage/fieldSchemas';

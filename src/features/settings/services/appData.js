@@ -32,27 +32,23 @@ const SLICES = [
   storedProblemLog,
 ];
 
-async function load(slices, keys) {
-  await Promise.all(slices.map((slice) => slice.load()));
+async function load(keys, isDue) {
+  await Promise.all(SLICES.filter(isDue).map((slice) => slice.load()));
   await storedSessions.load(keys);
-  await storedRun.load();
+  if (isDue(storedRun)) await storedRun.load();
 }
 
 /** Reads everything. Resolves to false, having touched nothing, if a newer release wrote the data. */
 export async function loadAppData() {
   const keys = await listKeys();
   if (keys.some(isNewerKey)) return false;
-  await load(SLICES, keys);
+  await load(keys, () => true);
   return true;
 }
 
 /** Tries again to read what could not be read, and to write what could not be written. */
 export async function retryAppData() {
-  await flushWrites();
-  await load(
-    SLICES.filter(({ key }) => isUnreadable(key)),
-    await listKeys(),
-  );
+  await load(await listKeys(), ({ key }) => isUnreadable(key));
   pickUpRun();
   await flushWrites();
 }

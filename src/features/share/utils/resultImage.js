@@ -40,7 +40,7 @@ export function resultPng(Skia, font, { t, date, upper }, { session, highlight }
     pen.box(0, 0, SIZE, SIZE, 0, { color: tint, opacity: 0.08 });
     pen.placed({ x: MARGIN + 40, y: MARGIN + 56, scale: 40 }, () => drawBell(pen, tint));
     write(pen, t('appName'), { x: MARGIN + 112, baseline: MARGIN + 68, size: 40, width: WIDTH - 112 });
-    write(pen, date(dateOf(session.day), 'longDay'), { baseline: 340, size: 40, tint: color.muted });
+    write(pen, date(dateOf(session.day), 'longDay'), { baseline: 324, size: 40, tint: color.muted });
     write(pen, nameOf(t, session), { baseline: 470, size: 120, tint });
     stats.forEach(({ value, label }, index) => {
       const x = MARGIN + index * (tileWidth + TILE.gap);

@@ -61,7 +61,7 @@ export const playing = {
     saveUnfinished: 'Yarım olarak kaydet',
   },
   cues: {
-    round: 'Tur %{current}, toplam %{total}',
+    round: 'Tur %{current}/%{total}',
     next: 'Sırada: %{what}',
     finish: 'Antrenman tamamlandı',
     halfway: 'Sürenin yarısı',

@@ -38,7 +38,8 @@ function toChannel({ channel, sound, vibration, urgent }) {
     importance: urgent ? AndroidImportance.HIGH : AndroidImportance.DEFAULT,
     lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
     showBadge: !urgent,
-    sound: sound ?? null,
+    // A channel takes the system's sound by having no such key.
+    ...(sound !== 'default' && { sound: sound ?? null }),
     enableVibrate: Boolean(vibration),
     vibrationPattern: vibration ?? null,
     audioAttributes: { usage: urgent ? AndroidAudioUsage.ALARM : AndroidAudioUsage.NOTIFICATION },

@@ -1,0 +1,2 @@
+// A browser always mixes.
+export async function mixWithMusic() {}

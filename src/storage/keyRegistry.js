@@ -1,4 +1,4 @@
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 // The version is part of every key, so no release can write over another format's data.
 const PREFIX = `kb${FORMAT_VERSION}.`;

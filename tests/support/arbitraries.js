@@ -24,7 +24,7 @@ const PLAIN_ACTIONS = [
   'resume',
 ];
 
-export const anyAction = oneof(
+const anyAction = oneof(
   { weight: 20, arbitrary: record({ type: constantFrom(...PLAIN_ACTIONS, 'finishSet', 'resume') }) },
   {
     weight: 3,

@@ -6,7 +6,7 @@ import { KEY, SESSIONS_PREFIX } from '@/storage/keyRegistry';
 import { amrapSession, begin, challengeSession, DAY, HOUR, playOut, SECOND, tap, workoutPlan } from './runs';
 import { seededRandom } from './seededRandom';
 
-export const PROFILE = {
+const PROFILE = {
   goal: 'general',
   level: 'intermediate',
   weeklyGoal: 3,

@@ -5,7 +5,7 @@ import sirv from 'sirv';
 import { findBrowser } from '../../scripts/findBrowser';
 
 /** A page of the app's origin that does not start the app, for setting up its storage. */
-export const BLANK_PATH = '/blank';
+const BLANK_PATH = '/blank';
 
 export async function serve(folder) {
   const files = sirv(folder, { etag: true, maxAge: 3600 });

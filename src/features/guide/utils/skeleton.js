@@ -7,7 +7,7 @@ const BONE = { legs: 24, arms: 16 };
 const HALF_WIDTH = { legs: 4, arms: 9 };
 const DEFAULT_BEAT_MS = 850;
 
-export const GROUNDED_Y = 3;
+const GROUNDED_Y = 3;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const mix = (from, to, share) => from + (to - from) * share;

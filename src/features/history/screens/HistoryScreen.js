@@ -12,6 +12,8 @@ import { color, flow, space } from '@/shared/theme';
 import { dateOf, daysAfter } from '@/shared/utils/days';
 import { BestResults } from '../components/BestResults';
 
+const SCREENFUL = 7;
+
 const idOf = (session) => session.id;
 
 function DayHeading({ day, today }) {
@@ -53,6 +55,7 @@ export function HistoryScreen({ navigation }) {
         data={newestFirst}
         keyExtractor={idOf}
         renderItem={renderItem}
+        initialNumToRender={SCREENFUL}
         windowSize={7}
         contentContainerStyle={[styles.list, { paddingHorizontal: gutter }]}
         ListHeaderComponent={

@@ -6,7 +6,7 @@ import { isCompleted } from './week';
 const REPS_KEY = Object.fromEntries(MOVEMENT_IDS.map((id) => [id, `maxReps:${id}`]));
 
 /** The key of a workout's own record: rounds for an AMRAP, and otherwise time. */
-export const recordKeyOf = ({ type, id }) => `${type === 'amrap' ? 'maxRounds' : 'bestTime'}:${id}`;
+const recordKeyOf = ({ type, id }) => `${type === 'amrap' ? 'maxRounds' : 'bestTime'}:${id}`;
 
 /** Every record there can be, in the order that they are listed. */
 export const RECORD_KEYS = [...[...CHALLENGES, ...WORKOUTS].map(recordKeyOf), ...Object.values(REPS_KEY)];

@@ -42,6 +42,14 @@ describe('reminders', () => {
     ]);
   });
 
+  test('a workout that finishes while locked skips today’s too', async () => {
+    const phone = await remindedOn([3]);
+    await phone.start('tabata');
+    await phone.lock();
+    await phone.wait(DAY);
+    expect(phone.notifications.delivered.at(-1).title).toBe('Workout complete');
+  });
+
   test('an abandoned session does not skip today’s', async () => {
     const phone = await remindedOn([3]);
     await phone.start('starter');

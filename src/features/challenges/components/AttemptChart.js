@@ -2,7 +2,7 @@ import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
 import { dateOf } from '@/shared/utils/days';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 import { repsByDay } from '../utils/attemptFacts';
 
 export function AttemptChart({ attempt, tint }) {

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, flow } from '@/shared/theme';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 import { useAttempts } from '../hooks/useAttempts';
 
 function ProgressCard({ workout, screen, kind, fraction, progress, completed }) {

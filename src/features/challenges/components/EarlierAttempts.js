@@ -3,8 +3,8 @@ import { Section } from '@/shared/components/Section';
 import { ShortList } from '@/shared/components/ShortList';
 import { useCopy } from '@/shared/copy';
 import { dateOf } from '@/shared/utils/days';
+import { dotted } from '@/shared/utils/dotted';
 import { longDuration } from '@/shared/utils/durations';
-import { dotted } from '@/shared/utils/lists';
 
 export function EarlierAttempts({ attempts, target }) {
   const { t, date } = useCopy();

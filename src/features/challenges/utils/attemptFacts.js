@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { sumOf } from '@/shared/utils/arithmetic';
 import { dateOf, daysAfter } from '@/shared/utils/days';
-import { sumOf } from '@/shared/utils/lists';
 
 const SESSIONS_FOR_A_PACE = 2;
 const CHART_DAYS = 30;

@@ -3,7 +3,7 @@ import { requiredEquipment } from '@/features/programme/utils/workoutFacts';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 
 export function EquipmentList({ workout }) {
   const { t, number } = useCopy();

@@ -6,7 +6,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 
 /** A workout's movements as numbered rows of `{ exerciseId, target }`, each a link to its form guide. */
 export function MovementList({ title, rows, tint }) {

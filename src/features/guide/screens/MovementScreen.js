@@ -6,7 +6,7 @@ import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { color, flow } from '@/shared/theme';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 import { Figure } from '../components/Figure';
 import { MUSCLES } from '../constants/muscles';
 

@@ -17,7 +17,7 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { color } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 
 function LoggedSets({ session }) {
   const { t } = useCopy();

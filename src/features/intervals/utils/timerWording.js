@@ -1,6 +1,6 @@
 import { expectedSec } from '@/features/engine';
+import { dotted } from '@/shared/utils/dotted';
 import { longDuration } from '@/shared/utils/durations';
-import { dotted } from '@/shared/utils/lists';
 
 /** "20/10 s × 8 · 3:50". */
 export function describeTimer(t, plan) {

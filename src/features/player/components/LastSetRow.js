@@ -4,7 +4,7 @@ import { movementName } from '@/features/programme/utils/wording';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { useCopy } from '@/shared/copy';
 import { flow, target } from '@/shared/theme';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerButton } from './PlayerButton';
 import { PlayerWords } from './PlayerWords';

@@ -12,7 +12,7 @@ import {
 } from '@/features/engine';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { movementName, setTarget } from '@/features/programme/utils/wording';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 
 const setName = (t, plan, setNumber) => {
   const { exerciseId } = blockOfSet(plan, setNumber);

@@ -1,4 +1,4 @@
-import { clamp } from '@/shared/utils/lists';
+import { clamp } from '@/shared/utils/arithmetic';
 
 export const RATINGS = ['easy', 'right', 'hard'];
 export const REP_FACTOR = { min: 0.7, max: 1.5 };

@@ -1,5 +1,5 @@
 import { accent } from '@/shared/theme';
-import { sumOf } from '@/shared/utils/lists';
+import { sumOf } from '@/shared/utils/arithmetic';
 import { MOVEMENTS } from '../constants/movements';
 import { WORKOUT_BY_ID } from '../constants/workouts';
 

@@ -1,5 +1,5 @@
 // A cumulative challenge is done in numbered attempts, and each of its sessions carries its attempt.
-import { sumOf } from '@/shared/utils/lists';
+import { sumOf } from '@/shared/utils/arithmetic';
 import { isCompleted } from './week';
 
 export const sessionsOf = (sessions, workout) => sessions.filter(({ workoutId }) => workoutId === workout.id);

@@ -1,5 +1,5 @@
+import { sumOf } from '@/shared/utils/arithmetic';
 import { daysOfWeek } from '@/shared/utils/days';
-import { sumOf } from '@/shared/utils/lists';
 
 export const RING_MIN_SEC = 300;
 

@@ -1,3 +1,4 @@
+import { useRun } from '@/features/player/services/runStore';
 import { hasTrainedOn } from '@/features/progress/utils/week';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
@@ -23,7 +24,9 @@ function syncReminders() {
     channel: { id: 'reminders-v1', name: t('reminders.title') },
     sound: 'default',
   };
-  const trainedToday = hasTrainedOn(useSessions.getState().sessions, dayOf(now));
+  // A run under way counts, since it may well finish in a pocket before the app is next opened.
+  const trainedToday =
+    useRun.getState().run?.day === dayOf(now) || hasTrainedOn(useSessions.getState().sessions, dayOf(now));
   group.sync(reminderTimes(useReminder.getState(), trainedToday, now).map((time) => ({ ...time, content })));
 }
 
@@ -31,6 +34,7 @@ export function followReminders() {
   syncReminders();
   for (const store of [useReminder, useSessions, useCopy, useNotificationPermission])
     store.subscribe(syncReminders);
+  useRun.subscribe(({ run }, before) => run?.sessionId !== before.run?.sessionId && syncReminders());
   onForegroundChange((inForeground) => {
     if (!inForeground) return;
     group.distrust();

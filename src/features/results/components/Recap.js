@@ -5,7 +5,7 @@ import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { flow, surface } from '@/shared/theme';
-import { sumOf } from '@/shared/utils/lists';
+import { sumOf } from '@/shared/utils/arithmetic';
 
 function totalsByMovement(sets) {
   return [...new Set(sets.map((set) => set.exerciseId))].map((exerciseId) => {

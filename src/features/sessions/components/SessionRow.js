@@ -6,8 +6,8 @@ import { Tag } from '@/shared/components/Tag';
 import { useCopy } from '@/shared/copy';
 import { accent } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
+import { dotted } from '@/shared/utils/dotted';
 import { minutesAndSeconds } from '@/shared/utils/durations';
-import { dotted } from '@/shared/utils/lists';
 
 export function UnfinishedTag({ session }) {
   const { t } = useCopy();

@@ -7,7 +7,7 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
 import { color, flow, surface, target } from '@/shared/theme';
-import { clamp } from '@/shared/utils/lists';
+import { clamp } from '@/shared/utils/arithmetic';
 
 const STEPS = { increment: 1, ArrowRight: 1, ArrowUp: 1, decrement: -1, ArrowLeft: -1, ArrowDown: -1 };
 

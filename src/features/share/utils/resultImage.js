@@ -4,8 +4,8 @@ import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { drawBell } from '@/shared/drawing/bell';
 import { drawPng } from '@/shared/drawing/pen';
 import { color } from '@/shared/theme';
+import { sumOf } from '@/shared/utils/arithmetic';
 import { dateOf } from '@/shared/utils/days';
-import { sumOf } from '@/shared/utils/lists';
 
 const SIZE = 1080;
 const MARGIN = 88;

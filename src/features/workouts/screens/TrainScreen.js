@@ -6,7 +6,7 @@ import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
 import { accent } from '@/shared/theme';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 
 function WorkoutCard({ workout, ...cardProps }) {

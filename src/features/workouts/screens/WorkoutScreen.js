@@ -10,7 +10,7 @@ import { StatTiles } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
-import { dotted } from '@/shared/utils/lists';
+import { dotted } from '@/shared/utils/dotted';
 import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 
 export function WorkoutScreen({ navigation, route }) {

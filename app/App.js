@@ -35,7 +35,8 @@ export function App() {
   }, []);
 
   useEffect(() => {
-    if (status === 'ready') finishOpening();
+    // A timeout set in a frame runs after that frame is painted.
+    if (status === 'ready') requestAnimationFrame(() => setTimeout(finishOpening, 0));
   }, [status]);
 
   return (

@@ -25,8 +25,8 @@ async function tryWrite(key, write) {
     markKey('unsaved', key, false);
     return true;
   } catch (error) {
-    // The log's own failure is neither logged nor worth alarming anyone.
-    if (key !== KEY.log) {
+    // Logging is a write too, so only a key's first failure is logged, and never the log's own.
+    if (key !== KEY.log && !useStorageHealth.getState().unsaved.includes(key)) {
       logProblem(key, error);
       markKey('unsaved', key, true);
     }

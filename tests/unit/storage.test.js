@@ -140,6 +140,7 @@ test('on a full disk the app runs on and says so, and saves everything once ther
   await finishAWorkout(phone);
   await finishAWorkout(phone);
   expect(phone.health().unsaved).toContain(THIS_MONTH);
+  expect(phone.problems().filter(({ source }) => source === THIS_MONTH)).toHaveLength(1);
   expect(phone.disk.copy()[KEY.run]).toBe(FORMAT_1[KEY.run]);
   phone.disk.fails = () => false;
   await phone.wait(MINUTE);

@@ -8,6 +8,7 @@ export function createStorageDouble(entries = {}) {
   const disk = {
     entries: new Map(Object.entries(entries)),
     fails: () => false,
+    failures: 0,
     writesLeft: Infinity,
     writes: [],
     copy: () => Object.fromEntries(disk.entries),
@@ -15,7 +16,8 @@ export function createStorageDouble(entries = {}) {
 
   async function call(name, key, effect) {
     await null;
-    if (disk.fails(name, key)) throw new Error(`${name} failed`);
+    // No two messages are alike: those of iOS hold memory addresses.
+    if (disk.fails(name, key)) throw new Error(`${name} failed, error ${(disk.failures += 1)}`);
     return effect();
   }
 

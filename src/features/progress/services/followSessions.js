@@ -27,8 +27,7 @@ function rebuildProgress() {
 
 /** Keeps records, challenge progress and achievements in step with the sessions. */
 export function followSessions() {
-  // The stored results serve until the first screen is up; a rebuild then mends any that are damaged.
-  setTimeout(rebuildProgress, 0);
+  rebuildProgress();
   useSessions.subscribe(rebuildProgress);
   useProfile.subscribe((profile, before) => profile.weeklyGoal !== before.weeklyGoal && rebuildProgress());
 }

@@ -42,7 +42,7 @@ export function Page({ title, tint, onBack, footer, hasFields, fullScreen, child
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.ground },
-  bar: { paddingTop: space.sm },
+  bar: { paddingTop: space.sm, paddingBottom: space.xs },
   content: { paddingTop: space.md, paddingBottom: space.lg, gap: space.md },
   footer: { paddingVertical: space.sm, gap: space.sm, borderTopWidth: 1, borderTopColor: color.border },
 });

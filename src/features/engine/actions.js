@@ -1,13 +1,13 @@
 // Each action takes a run that is caught up to `now`, and returns the same object if it does not apply.
 import { waitingSince } from './absence';
 import { shift } from './clock';
-import { EXTRA_REST_MS, MAX_SET_REPS, TAP_GUARD_MS } from './limits';
+import { EXTRA_REST_MS, TAP_GUARD_MS } from './limits';
 import { challengeRepsLeft, closePhase, finish, openWork, restMs, runClock } from './phases';
-import { blockOfSet, minSetReps } from './plan';
+import { allowsReps, allowsUndo, blockOfSet } from './plan';
 
 export const awaitsTap = (run) => run.phase === 'work' && run.phaseEndsAt === null;
 
-export const canUndoSet = (run) => ['circuit', 'challenge'].includes(run.plan.type) && run.sets.length > 0;
+export const canUndoSet = (run) => allowsUndo(run.plan) && run.sets.length > 0;
 
 export const canFinishForToday = (run) => run.plan.type === 'challenge' && run.sets.length > 0;
 
@@ -18,8 +18,7 @@ export function correctableReps(run) {
 }
 
 function setReps(run, reps, now) {
-  const allowed = Number.isInteger(reps) && reps >= minSetReps(run.plan) && reps <= MAX_SET_REPS;
-  if (!allowed || correctableReps(run) === null) return run;
+  if (!allowsReps(run.plan, reps) || correctableReps(run) === null) return run;
   if (run.phase === 'work') return { ...run, reps };
   const corrected = { ...run, sets: [...run.sets.slice(0, -1), { ...run.sets.at(-1), reps }] };
   return challengeRepsLeft(corrected) > 0 ? corrected : finish(corrected, runClock(run, now), 'completed');

@@ -4,6 +4,8 @@ export { catchUp, comingPhases, isCountingDown } from './clock';
 export { EXTRA_REST_MS, MAX_SET_REPS, TAP_GUARD_MS, WRITTEN_REST_BASE_SEC } from './limits';
 export { challengeReps, suggestedReps } from './phases';
 export {
+  allowsReps,
+  allowsUndo,
   blockOfSet,
   counterOfSet,
   effectiveRestSec,

@@ -1,5 +1,5 @@
 // A plan is a list of blocks, taken one set of each per round. Sets are numbered from 0 across rounds.
-import { WRITTEN_REST_BASE_SEC } from './limits';
+import { MAX_SET_REPS, WRITTEN_REST_BASE_SEC } from './limits';
 
 const ESTIMATED_SEC_PER_REP = 3;
 
@@ -40,3 +40,9 @@ export const sumReps = (sets) => sets.reduce((sum, set) => sum + set.reps, 0);
 
 /** A circuit's set may fail at zero reps; a challenge has no such set. */
 export const minSetReps = (plan) => (plan.type === 'challenge' ? 1 : 0);
+
+export const allowsReps = (plan, reps) =>
+  Number.isInteger(reps) && reps >= minSetReps(plan) && reps <= MAX_SET_REPS;
+
+/** The plans whose pace the trainee sets. A running clock's sets cannot be taken back. */
+export const allowsUndo = (plan) => ['circuit', 'challenge'].includes(plan.type);

@@ -1,4 +1,4 @@
-import { correctableReps, MAX_SET_REPS, minSetReps } from '@/features/engine';
+import { allowsReps, correctableReps } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerButton } from './PlayerButton';
@@ -7,12 +7,11 @@ import { PlayerButton } from './PlayerButton';
 export function RepButton({ by, ...buttonProps }) {
   const { t } = useCopy();
   const { run, act } = usePlayer();
-  const stepped = correctableReps(run) + by;
   return (
     <PlayerButton
       icon={by < 0 ? 'minus' : 'plus'}
       label={t(by < 0 ? 'player.oneRepLess' : 'player.oneRepMore')}
-      disabled={stepped < minSetReps(run.plan) || stepped > MAX_SET_REPS}
+      disabled={!allowsReps(run.plan, correctableReps(run) + by)}
       onPress={() => act({ type: 'stepReps', by })}
       {...buttonProps}
     />

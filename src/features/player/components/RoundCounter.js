@@ -32,7 +32,7 @@ export function RoundCounter() {
     .onStart(count);
 
   return (
-    <GestureHandlerRootView style={styles.frame}>
+    <GestureHandlerRootView style={flow.fill}>
       <GestureDetector gesture={tap}>
         <View
           testID="amrap-add"
@@ -65,7 +65,6 @@ export function RoundCounter() {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
   button: { flex: 1, borderRadius: corner.sheet, overflow: 'hidden' },
   pressed: { opacity: 0.75 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { allowsUndo } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { flow } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
@@ -24,7 +25,7 @@ export function SetsView() {
           {detail}
         </PlayerWords>
       </View>
-      {['circuit', 'challenge'].includes(run.plan.type) && <LastSetRow />}
+      {allowsUndo(run.plan) && <LastSetRow />}
       <StepRow />
       <MainRow />
     </>

@@ -32,6 +32,8 @@ export function withEarnedAchievements(unlocked, sessions, goals, today) {
     const history = { ...standing, count, workoutId: session.workoutId };
     for (const { id, met } of openRules) if (met(history)) unlock(id, session);
   });
-  for (const workout of CHALLENGES) unlock(workout.id, firstCompletion(workout, sessions));
+  for (const workout of CHALLENGES.filter(({ id }) => !all.has(id))) {
+    unlock(workout.id, firstCompletion(workout, sessions));
+  }
   return [...all.values()];
 }

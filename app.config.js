@@ -38,6 +38,8 @@ module.exports = {
     './plugins/withAndroidPrivacy',
     './plugins/withWidget',
     './plugins/withRoomForHistory',
+    // An app built with the iOS 27 SDK does not launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: image('notification-icon'), color: WORK_RED, sounds }],
     [
       'expo-audio',

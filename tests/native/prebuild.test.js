@@ -48,6 +48,14 @@ describe('iOS', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(scheme);
   });
 
+  test('starts React from a scene', () => {
+    const { UISceneConfigurations } = plistOf(`${APP}/Info.plist`).UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: expect.stringContaining('SceneDelegate') },
+    ]);
+    expect(read(`ios/${APP}/AppDelegate.swift`)).not.toContain('startReactNative');
+  });
+
   test.each(SOUNDS)('bundles %s', (sound) => {
     expect(xcodeProject()).toContain(`${sound} in Resources`);
   });

@@ -6,6 +6,7 @@ import { useRun } from '@/features/player/services/runStore';
 import { SetupScreen } from '@/features/profile/screens/SetupScreen';
 import { useProfile } from '@/features/profile/services/profileStore';
 import { StorageWarning } from '@/features/settings/components/StorageWarning';
+import { DialogHost } from '@/shared/components/DialogHost';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color } from '@/shared/theme';
 import { useStorageHealth } from '@/storage/health';
@@ -18,7 +19,11 @@ const RunRoute = laterScreen('RunRoute');
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.ground, card: color.card } };
 
-const withStorageWarning = ({ children }) => <StorageWarning>{children}</StorageWarning>;
+const screenLayout = ({ children }) => (
+  <DialogHost>
+    <StorageWarning>{children}</StorageWarning>
+  </DialogHost>
+);
 
 function goHome(navigation) {
   const [{ name }] = navigation.getRootState().routes;
@@ -59,7 +64,7 @@ export function RootNavigator() {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withStorageWarning}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         {base === 'Tabs' ? (
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
         ) : (

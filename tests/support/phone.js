@@ -50,6 +50,7 @@ export function createPhone({
   const timers = trackAppTimers(() => !notifications.inForeground);
   let appState;
   let appStateListeners;
+  let backListeners;
   let around = (step) => step();
 
   function installDoubles() {
@@ -70,7 +71,12 @@ export function createPhone({
     };
     for (const [name, double] of Object.entries(modules)) jest.doMock(name, () => double);
 
-    const { AccessibilityInfo, AppState, Vibration } = require('react-native');
+    const { AccessibilityInfo, AppState, BackHandler, Vibration } = require('react-native');
+    backListeners = new Set();
+    BackHandler.addEventListener = (_, listener) => {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    };
     appStateListeners = new Set();
     appState = Object.assign(AppState, {
       currentState: 'active',
@@ -136,6 +142,8 @@ export function createPhone({
       await phone.wait(awayMs);
       return phone.launch();
     },
+    /** Android asks the newest listener first. */
+    pressBack: () => phone.step(() => [...backListeners].reverse().some((listener) => listener())),
     lock: () => setAppState('background'),
     unlock: () => setAppState('active'),
     async lockFor(ms) {

@@ -13,3 +13,6 @@ jest.mock('@shopify/react-native-skia/src/specs/NativeSkiaModule', () => ({
     return true;
   },
 }));
+
+// On import, Testing Library would otherwise reinstall the fake timers, and lose the phone's clock.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';

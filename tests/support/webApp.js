@@ -118,10 +118,7 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
       ),
     text: async (target) => (await app.texts(target))[0],
     shows: async (target) => (await app.texts(target)).length > 0,
-    screenText: () =>
-      page.evaluate(() =>
-        [...document.querySelectorAll('#root, [aria-modal]')].map((part) => part.innerText).join('\n'),
-      ),
+    screenText: () => page.evaluate(() => document.querySelector('#root').innerText),
     /** The player's phase, round and clock. */
     player: () => Promise.all(['player-phase', 'player-count', 'player-clock'].map(app.text)),
     storage: () => page.evaluate(() => ({ ...localStorage })),

@@ -1,31 +1,20 @@
 // The real screens under each phone's preset, for what the web build cannot show.
 import { Platform } from 'react-native';
-import { createPhone } from '../support/phone';
-import { MINUTE, SECOND, timerPlan } from '../support/runs';
+import { phoneScreens } from '../support/phoneScreens';
+import { HOUR, MINUTE, SECOND, timerPlan } from '../support/runs';
 
 const PNG_SIGNATURE = '89504e470d0a1a0a';
 
+const openScreens = phoneScreens();
+
 let phone;
-let library;
 
 async function open(options) {
-  phone = createPhone(options);
-  library = await phone.launchWithScreen();
+  phone = await openScreens(options);
 }
 
-const screen = () => library.screen;
-
-async function press(...targets) {
-  for (const target of targets) {
-    await phone.wait(SECOND);
-    const element = target.startsWith('=')
-      ? screen().getByText(target.slice(1))
-      : screen().getByTestId(target);
-    await phone.step(() => library.fireEvent.press(element));
-  }
-}
-
-afterEach(() => library.cleanupAsync());
+const screen = () => phone.screen();
+const press = (...targets) => phone.press(...targets);
 
 test('a first launch leads through a workout to History, with the screen awake only in the player', async () => {
   await open({ storage: {} });
@@ -55,10 +44,7 @@ test('every page opens', async () => {
 test('a relaunch, as from a tapped cue, goes straight into the player, and Back asks before ending', async () => {
   await open();
   await phone.start('tabata');
-  await library.cleanupAsync();
-  phone.kill();
-  await phone.wait(40 * SECOND);
-  library = await phone.launchWithScreen();
+  await phone.relaunch(40 * SECOND);
   expect(screen().getByTestId('player-count')).toHaveTextContent('2/8');
 
   const [modal] = screen().UNSAFE_root.findAll(
@@ -69,6 +55,28 @@ test('a relaunch, as from a tapped cue, goes straight into the player, and Back 
   await press('cancel');
   expect(screen().getByTestId('player-phase')).toHaveTextContent('Work');
 });
+
+test('"Did you finish?" is drawn inside the player, with no second modal for iOS to drop', async () => {
+  await open();
+  await phone.start('tabata');
+  await phone.relaunch(2 * HOUR);
+  expect(screen().UNSAFE_queryAllByType(require('react-native').Modal)).toHaveLength(0);
+  await phone.pressBack();
+  await press('=Yes, I finished');
+  expect(phone.find('results-duration')).toHaveTextContent('3:50');
+});
+
+if (Platform.OS === 'android') {
+  test('Back goes to the previous step of setup, and closes a dialog', async () => {
+    await open({ storage: {} });
+    await press('=Next', '=Next');
+    await phone.pressBack();
+    expect(phone.shows('=What is your level?')).toBe(true);
+    await press('onboarding-skip', 'tab-you', '=Reset app data');
+    await phone.pressBack();
+    expect([phone.shows('confirm'), phone.shows('=Reset app data')]).toEqual([false, true]);
+  });
+}
 
 test('a tick redraws the clock and not the controls', async () => {
   await open();
@@ -88,11 +96,7 @@ test('the AMRAP counter takes a gesture and a screen reader’s activation, each
   const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
   await phone.step(() => fireGestureHandler(getByGestureTestId('count-round')));
   await phone.wait(MINUTE);
-  await phone.step(() =>
-    library.fireEvent(screen().getByTestId('amrap-add'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'activate' },
-    }),
-  );
+  await phone.fire('amrap-add', 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   expect(screen().getByTestId('amrap-rounds')).toHaveTextContent('2');
   expect([phone.out.haptics, phone.out.announced.at(-1)]).toEqual([['heavy', 'heavy'], '2 rounds']);
 });

@@ -1,35 +1,44 @@
+import { View } from 'react-native';
 import { useCopy } from '../copy';
+import { useDialog } from '../hooks/useDialog';
 import { color } from '../theme';
 import { ActionButton } from './ActionButton';
 import { Dialog } from './Dialog';
 
-/**
- * A yes-or-no dialog. `swapped` puts the buttons the other way round, so that a double tap cannot answer
- * two questions in a row.
- */
+/** A yes-or-no dialog. An answer closes it, unless `staysOpen` leaves that to `onConfirm`. */
 export function Question({
   confirmTitle,
   cancelTitle,
   fill = color.danger,
+  staysOpen,
   swapped,
   onConfirm,
   onCancel,
+  children,
   ...dialog
 }) {
   const { t } = useCopy();
-  const buttons = [
-    <ActionButton key="confirm" testID="confirm" title={confirmTitle} fill={fill} onPress={onConfirm} />,
-    <ActionButton
-      key="cancel"
-      testID="cancel"
-      title={cancelTitle ?? t('actions.cancel')}
-      onPress={onCancel}
-    />,
-  ];
+  const { close } = useDialog();
+  const closing = (answer) => () => {
+    close();
+    answer?.();
+  };
   return (
-    <Dialog onDismiss={onCancel} {...dialog}>
-      {dialog.children}
-      {swapped ? buttons.reverse() : buttons}
+    <Dialog {...dialog}>
+      {children}
+      <View style={{ gap: 12, flexDirection: swapped ? 'column-reverse' : 'column' }}>
+        <ActionButton
+          testID="confirm"
+          title={confirmTitle}
+          fill={fill}
+          onPress={staysOpen ? onConfirm : closing(onConfirm)}
+        />
+        <ActionButton
+          testID="cancel"
+          title={cancelTitle ?? t('actions.cancel')}
+          onPress={closing(onCancel)}
+        />
+      </View>
     </Dialog>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { StartButton } from '@/features/player/components/StartButton';
@@ -12,6 +11,7 @@ import { Question } from '@/shared/components/Question';
 import { StatTiles } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
 import { useToday } from '@/shared/hooks/useToday';
 import { accent, color } from '@/shared/theme';
 import { longDuration } from '@/shared/utils/durations';
@@ -30,14 +30,20 @@ export function CumulativeScreen({ navigation, route }) {
   const attempt = attempts.at(-1);
   const plan = usePlannedWorkout(workout, attempt);
   const record = useRecordOf(workout);
-  const [restarting, setRestarting] = useState(false);
+  const dialog = useDialog();
   const tint = accent[workout.accent];
   const startAgain = { title: t('challenge.startAgain'), icon: 'refresh-cw' };
 
-  function restart() {
-    setRestarting(false);
-    openNextAttempt(workout, attempt);
-  }
+  const restart = () => openNextAttempt(workout, attempt);
+  const askToRestart = () =>
+    dialog.show(
+      <Question
+        title={t('challenge.startAgainQuestion')}
+        message={t('challenge.startAgainKeeps')}
+        confirmTitle={startAgain.title}
+        onConfirm={restart}
+      />,
+    );
 
   return (
     <Page
@@ -68,16 +74,7 @@ export function CumulativeScreen({ navigation, route }) {
       <ChallengeSessions title={t('challenge.sessions')} sessions={attempt.sessions} />
       <EarlierAttempts attempts={attempts.slice(0, -1)} target={workout.target} />
       {!attempt.completion && attempt.sessions.length > 0 && (
-        <ActionButton {...startAgain} onPress={() => setRestarting(true)} />
-      )}
-      {restarting && (
-        <Question
-          title={t('challenge.startAgainQuestion')}
-          message={t('challenge.startAgainKeeps')}
-          confirmTitle={startAgain.title}
-          onConfirm={restart}
-          onCancel={() => setRestarting(false)}
-        />
+        <ActionButton {...startAgain} onPress={askToRestart} />
       )}
     </Page>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { movementName, nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { UnfinishedTag } from '@/features/sessions/components/SessionRow';
@@ -15,6 +14,7 @@ import { Section } from '@/shared/components/Section';
 import { StatTiles } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/dotted';
@@ -44,7 +44,7 @@ function LoggedSets({ session }) {
 export function SessionScreen({ navigation, route }) {
   const { t, date } = useCopy();
   const session = useSessions(({ sessions }) => findSession(sessions, route.params.sessionId));
-  const [deleting, setDeleting] = useState(false);
+  const dialog = useDialog();
   if (!session) return <Page onBack={navigation.goBack} />;
 
   function remove() {
@@ -65,17 +65,17 @@ export function SessionScreen({ navigation, route }) {
         icon="trash-2"
         title={t('history.delete')}
         tint={color.danger}
-        onPress={() => setDeleting(true)}
+        onPress={() =>
+          dialog.show(
+            <Question
+              title={t('history.deleteQuestion')}
+              message={t('history.deleteEffect')}
+              confirmTitle={t('actions.delete')}
+              onConfirm={remove}
+            />,
+          )
+        }
       />
-      {deleting && (
-        <Question
-          title={t('history.deleteQuestion')}
-          message={t('history.deleteEffect')}
-          confirmTitle={t('actions.delete')}
-          onConfirm={remove}
-          onCancel={() => setDeleting(false)}
-        />
-      )}
     </Page>
   );
 }

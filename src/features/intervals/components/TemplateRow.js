@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { startRun } from '@/features/player/services/runControl';
@@ -11,42 +10,36 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Question } from '@/shared/components/Question';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
 import { accent, color, flow } from '@/shared/theme';
 import { useTemplates } from '../services/templateStore';
 import { describeTimer } from '../utils/timerWording';
 
-function TemplateMenu({ template, onClose }) {
+function TemplateMenu({ template, onEdit }) {
   const { t } = useCopy();
-  const navigation = useNavigation();
-  const [deleting, setDeleting] = useState(false);
+  const dialog = useDialog();
 
   function edit() {
-    onClose();
-    navigation.navigate('EditTimer', { templateId: template.id });
+    dialog.close();
+    onEdit();
   }
 
-  if (deleting) {
-    return (
+  const askToDelete = () =>
+    dialog.show(
       <Question
         title={t('timer.deleteQuestion')}
         message={template.name}
         confirmTitle={t('actions.delete')}
         swapped
         onConfirm={() => useTemplates.remove(template.id)}
-        onCancel={onClose}
-      />
+      />,
     );
-  }
+
   return (
-    <Dialog title={template.name} onDismiss={onClose}>
+    <Dialog title={template.name}>
       <ActionButton icon="edit-2" title={t('actions.edit')} onPress={edit} />
-      <ActionButton
-        icon="trash-2"
-        title={t('actions.delete')}
-        tint={color.danger}
-        onPress={() => setDeleting(true)}
-      />
-      <ActionButton testID="cancel" title={t('actions.cancel')} onPress={onClose} />
+      <ActionButton icon="trash-2" title={t('actions.delete')} tint={color.danger} onPress={askToDelete} />
+      <ActionButton testID="cancel" title={t('actions.cancel')} onPress={dialog.close} />
     </Dialog>
   );
 }
@@ -54,9 +47,11 @@ function TemplateMenu({ template, onClose }) {
 /** A tap runs it. A long press opens its menu, as does the button beside it. */
 export function TemplateRow({ template }) {
   const { t } = useCopy();
-  const [menuOpen, setMenuOpen] = useState(false);
+  const navigation = useNavigation();
+  const dialog = useDialog();
   const plan = planOfTemplate(template);
-  const openMenu = () => setMenuOpen(true);
+  const edit = () => navigation.navigate('EditTimer', { templateId: template.id });
+  const openMenu = () => dialog.show(<TemplateMenu template={template} onEdit={edit} />);
   return (
     <GestureHandlerRootView style={flow.row}>
       <GestureDetector gesture={Gesture.LongPress().runOnJS(true).onStart(openMenu)} touchAction="pan-y">
@@ -77,7 +72,6 @@ export function TemplateRow({ template }) {
         label={t('timer.options', { name: template.name })}
         onPress={openMenu}
       />
-      {menuOpen && <TemplateMenu template={template} onClose={() => setMenuOpen(false)} />}
     </GestureHandlerRootView>
   );
 }

@@ -3,6 +3,7 @@ import { hasWaitedLong } from '@/features/engine';
 import { Notice } from '@/shared/components/Notice';
 import { NotificationsOff } from '@/shared/components/NotificationsOff';
 import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
 import {
   requestNotificationPermission,
   useNotificationPermission,
@@ -64,9 +65,10 @@ function CuesOffOnce() {
 /** At most one message, beside the running clock and never in front of it. */
 export function PlayerNotice() {
   const waitedLong = useReadout(hasWaitedLong);
+  const dialog = useDialog();
   const permission = useNotificationPermission(({ status }) => status);
   const asked = useCueNotices((notices) => notices.asked);
-  if (waitedLong) return <WaitedLong />;
+  if (waitedLong) return !dialog.isOpen && <WaitedLong />;
   if (permission === 'undetermined' && !asked) return <AskForCues />;
   return permission === 'denied' && <CuesOffOnce />;
 }

@@ -3,12 +3,14 @@ import { MAX_SET_REPS, minSetReps } from '@/features/engine';
 import { Field } from '@/shared/components/Field';
 import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
 import { readNumber } from '@/shared/utils/typedInput';
 import { usePlayer } from '../hooks/usePlayer';
 
 /** Direct entry of a big set's count. */
-export function RepEntry({ onClose }) {
+export function RepEntry() {
+  const dialog = useDialog();
   const { t } = useCopy();
   const { run, act } = usePlayer();
   const [text, setText] = useState('');
@@ -20,7 +22,7 @@ export function RepEntry({ onClose }) {
     setProblem(typed.problem);
     if (typed.problem) return;
     act({ type: 'setReps', reps: typed.value });
-    onClose();
+    dialog.close();
   }
 
   return (
@@ -29,8 +31,8 @@ export function RepEntry({ onClose }) {
       title={t('player.entryTitle')}
       confirmTitle={t('actions.ok')}
       fill={color.text}
+      staysOpen
       onConfirm={submit}
-      onCancel={onClose}
     >
       <Field
         autoFocus

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { REST_SCALE } from '@/features/profile/constants/choices';
 import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
 import { flow, space, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { Digits } from './Digits';
@@ -45,7 +45,7 @@ function RestScale() {
 function RepCount() {
   const { t } = useCopy();
   const { run } = usePlayer();
-  const [entering, setEntering] = useState(false);
+  const dialog = useDialog();
   return (
     <>
       <RepButton by={-1} style={flow.fill} />
@@ -59,11 +59,10 @@ function RepCount() {
           small
           title={t('player.enterReps')}
           style={flow.fill}
-          onPress={() => setEntering(true)}
+          onPress={() => dialog.show(<RepEntry />)}
         />
       )}
       <RepButton by={1} style={flow.fill} />
-      {entering && <RepEntry onClose={() => setEntering(false)} />}
     </>
   );
 }

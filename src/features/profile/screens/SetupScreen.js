@@ -6,6 +6,7 @@ import { Page } from '@/shared/components/Page';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import { accent, color, flow } from '@/shared/theme';
 import { readNumber } from '@/shared/utils/typedInput';
 import { ProfileChoice, WeeklyGoalControl } from '../components/ProfileChoices';
@@ -24,6 +25,8 @@ export function SetupScreen() {
   const step = STEPS[stepIndex];
   const isLast = stepIndex === STEPS.length - 1;
   const change = (changes) => setSetup({ ...setup, ...changes });
+  const stepBack = () => setStepIndex(stepIndex - 1);
+  useBackButton(stepBack, stepIndex > 0);
 
   function finish() {
     const { value, problem } = readNumber(weight.text, BELL_KG);
@@ -33,9 +36,7 @@ export function SetupScreen() {
 
   const footer = (
     <View style={flow.row}>
-      {stepIndex > 0 && (
-        <ActionButton title={t('actions.back')} onPress={() => setStepIndex(stepIndex - 1)} />
-      )}
+      {stepIndex > 0 && <ActionButton title={t('actions.back')} onPress={stepBack} />}
       <ActionButton
         title={t(isLast ? 'setup.finish' : 'setup.next')}
         fill={accent.red}

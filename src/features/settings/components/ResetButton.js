@@ -1,39 +1,44 @@
-import { useState } from 'react';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { Notice } from '@/shared/components/Notice';
 import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
 import { resetAppData } from '../services/appData';
 
+function ResetQuestion({ stage, onConfirm }) {
+  const { t } = useCopy();
+  return (
+    <Question
+      title={t(`reset.${stage}Question`)}
+      message={t(`reset.${stage}Warning`)}
+      confirmTitle={t(`reset.${stage}Confirm`)}
+      swapped={stage === 'second'}
+      onConfirm={onConfirm}
+    />
+  );
+}
+
 export function ResetButton() {
   const { t } = useCopy();
-  const [stage, setStage] = useState('idle');
-
-  function reset() {
-    setStage('idle');
-    resetAppData().catch(() => setStage('failed'));
-  }
-
-  return (
-    <>
-      <ActionButton
-        icon="trash-2"
-        title={t('reset.title')}
-        tint={color.danger}
-        onPress={() => setStage('first')}
-      />
-      {stage === 'failed' && <Notice message={t('reset.failed')} />}
-      {['first', 'second'].includes(stage) && (
+  const { show } = useDialog();
+  const reset = () =>
+    resetAppData().catch(() =>
+      show(
         <Question
-          title={t(`reset.${stage}Question`)}
-          message={t(`reset.${stage}Warning`)}
-          confirmTitle={t(`reset.${stage}Confirm`)}
-          swapped={stage === 'second'}
-          onConfirm={stage === 'first' ? () => setStage('second') : reset}
-          onCancel={() => setStage('idle')}
-        />
-      )}
-    </>
+          title={t('reset.title')}
+          message={t('reset.failed')}
+          confirmTitle={t('actions.tryAgain')}
+          onConfirm={reset}
+        />,
+      ),
+    );
+  const askAgain = () => show(<ResetQuestion key="second" stage="second" onConfirm={reset} />);
+  return (
+    <ActionButton
+      icon="trash-2"
+      title={t('reset.title')}
+      tint={color.danger}
+      onPress={() => show(<ResetQuestion stage="first" onConfirm={askAgain} />)}
+    />
   );
 }

@@ -1,0 +1,21 @@
+import { Question } from '@/shared/components/Question';
+import { useCopy } from '@/shared/copy';
+import { color } from '@/shared/theme';
+import { answerIfFinished } from '../services/runControl';
+
+export function DidYouFinish() {
+  const { t } = useCopy();
+  return (
+    <Question
+      title={t('player.didYouFinish')}
+      message={t('player.didYouFinishWhy')}
+      confirmTitle={t('player.yesFinished')}
+      cancelTitle={t('player.notFinished')}
+      fill={color.success}
+      onConfirm={() => answerIfFinished(true)}
+      onCancel={() => answerIfFinished(false)}
+      // Back is not an answer.
+      onDismiss={() => {}}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { createPhone } from './phone';
+import { SECOND } from './runs';
+
+/** The real screens on a made-up phone. A target is a test id, or `=` and a control's text or label. */
+export function phoneScreens() {
+  let library;
+  afterEach(() => library?.cleanupAsync());
+
+  function findAll(target) {
+    const { screen } = library;
+    if (!target.startsWith('=')) return screen.queryAllByTestId(target);
+    return [...screen.queryAllByLabelText(target.slice(1)), ...screen.queryAllByText(target.slice(1))];
+  }
+
+  const screenText = () =>
+    library.screen
+      .queryAllByText(/./)
+      .map(({ children }) => children.filter((child) => typeof child === 'string').join(''))
+      .join('\n');
+
+  function find(target) {
+    const [element] = findAll(target);
+    if (!element) throw new Error(`No "${target}" on screen, which reads:\n${screenText()}`);
+    return element;
+  }
+
+  return async function open(options, prepare) {
+    const phone = createPhone(options);
+    prepare?.(phone);
+    library = await phone.launchWithScreen();
+    return Object.assign(phone, {
+      find,
+      screenText,
+      screen: () => library.screen,
+      shows: (target) => findAll(target).length > 0,
+      fire: (target, ...event) => phone.step(() => library.fireEvent(find(target), ...event)),
+      async press(...targets) {
+        for (const target of targets) {
+          await phone.wait(SECOND);
+          await phone.fire(target, 'press');
+        }
+      },
+      async relaunch(awayMs = 0) {
+        phone.kill();
+        await library.cleanupAsync();
+        await phone.wait(awayMs);
+        library = await phone.launchWithScreen();
+      },
+    });
+  };
+}

@@ -11,6 +11,7 @@ const FEATURE_ORDER = [
   'sessions',
   'progress',
   'cues',
+  'run',
   'player',
   'challenges',
   'workouts',

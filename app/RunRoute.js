@@ -1,6 +1,6 @@
 import { PlayerScreen } from '@/features/player/screens/PlayerScreen';
-import { useRun } from '@/features/player/services/runStore';
 import { ResultsScreen } from '@/features/results/screens/ResultsScreen';
+import { useRun } from '@/features/run/services/runStore';
 
 /** The modal's contents: the player, and then its results. */
 export function RunRoute() {

@@ -152,11 +152,11 @@ export function createPhone({
       await phone.unlock();
     },
 
-    player: () => phone.use('features/player/services/runStore').useRun.getState(),
+    player: () => phone.use('features/run/services/runStore').useRun.getState(),
     run: () => phone.player().run,
     secondsLeft: () => phone.use('features/engine').secondsLeft(phone.run(), Date.now()),
     control: (name, ...args) =>
-      phone.step(() => phone.use('features/player/services/runControl')[name](...args)),
+      phone.step(() => phone.use('features/run/services/runControl')[name](...args)),
     /** Starts a plan, or a workout by its id. */
     start: (plan) => phone.control('startRun', typeof plan === 'string' ? workoutPlan(plan) : plan),
     async tap(action, afterMs = SECOND) {

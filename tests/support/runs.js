@@ -1,6 +1,6 @@
 import { advance, awaitsTap, createRun } from '@/features/engine';
-import { planOfTemplate, planOfWorkout } from '@/features/player/utils/plans';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { planOfTemplate, planOfWorkout } from '@/features/run/utils/plans';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { dayOf } from '@/shared/utils/days';
 

@@ -1,7 +1,7 @@
 import { array, assert, integer, property } from 'fast-check';
 import { parse } from 'valibot';
 import { advance, nextWakeAt, remainingMs } from '@/features/engine';
-import { runSchema } from '@/features/player/services/runSchema';
+import { runSchema } from '@/features/run/services/runSchema';
 import { packSets, sessionSchema } from '@/features/sessions/services/sessionSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { anyPlan, anySteps, SEED } from '../support/arbitraries';

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
-import { StartButton } from '@/features/player/components/StartButton';
-import { usePlannedWorkout } from '@/features/player/hooks/usePlannedWorkout';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { setTarget } from '@/features/programme/utils/wording';
 import { repsPerRound } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/progressStores';
 import { sessionsOf } from '@/features/progress/utils/attempts';
 import { isCompleted } from '@/features/progress/utils/week';
+import { StartButton } from '@/features/run/components/StartButton';
+import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Page } from '@/shared/components/Page';

@@ -1,10 +1,10 @@
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
-import { StartButton } from '@/features/player/components/StartButton';
-import { usePlannedWorkout } from '@/features/player/hooks/usePlannedWorkout';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { RecordRow } from '@/features/progress/components/RecordRow';
 import { openNextAttempt, useRecordOf } from '@/features/progress/services/progressStores';
+import { StartButton } from '@/features/run/components/StartButton';
+import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { Question } from '@/shared/components/Question';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { startRun } from '@/features/player/services/runControl';
-import { planOfTemplate } from '@/features/player/utils/plans';
+import { startRun } from '@/features/run/services/runControl';
+import { planOfTemplate } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Dialog } from '@/shared/components/Dialog';
 import { Icon } from '@/shared/components/Icon';

@@ -1,6 +1,6 @@
-import { usePlannedWorkout } from '@/features/player/hooks/usePlannedWorkout';
-import { startRun } from '@/features/player/services/runControl';
 import { TABATA, WARM_UP } from '@/features/programme/constants/workouts';
+import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
+import { startRun } from '@/features/run/services/runControl';
 import { AccentCard } from '@/shared/components/AccentCard';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';

@@ -1,7 +1,7 @@
+import { answerIfFinished } from '@/features/run/services/runControl';
 import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
 import { color } from '@/shared/theme';
-import { answerIfFinished } from '../services/runControl';
 
 export function DidYouFinish() {
   const { t } = useCopy();

@@ -1,12 +1,12 @@
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRun } from '@/features/run/services/runStore';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useGutter } from '@/shared/hooks/useGutter';
 import { flow, space } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
-import { useRun } from '../services/runStore';
 import { AmrapView } from './AmrapView';
 import { DidYouFinish } from './DidYouFinish';
 import { EndQuestion } from './EndQuestion';

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { hasWaitedLong } from '@/features/engine';
+import { saveAsUnfinished } from '@/features/run/services/runControl';
 import { Notice } from '@/shared/components/Notice';
 import { NotificationsOff } from '@/shared/components/NotificationsOff';
 import { useCopy } from '@/shared/copy';
@@ -11,7 +12,6 @@ import {
 import { color } from '@/shared/theme';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { useCueNotices } from '../services/cueNoticeStore';
-import { saveAsUnfinished } from '../services/runControl';
 
 const OFF_NOTICE_MS = 15_000;
 

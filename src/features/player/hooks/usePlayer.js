@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useRun } from '../services/runStore';
+import { useRun } from '@/features/run/services/runStore';
 
 export const PlayerContext = createContext(null);
 

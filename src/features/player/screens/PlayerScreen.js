@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
+import { dispatch } from '@/features/run/services/runControl';
 import { DialogHost } from '@/shared/components/DialogHost';
 import { color } from '@/shared/theme';
 import { PlayerLayout } from '../components/PlayerLayout';
 import { PlayerContext } from '../hooks/usePlayer';
-import { dispatch } from '../services/runControl';
 
 const COMPACT_BELOW = 700;
 

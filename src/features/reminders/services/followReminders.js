@@ -1,5 +1,5 @@
-import { useRun } from '@/features/player/services/runStore';
 import { hasTrainedOn } from '@/features/progress/utils/week';
+import { useRun } from '@/features/run/services/runStore';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { onForegroundChange } from '@/shared/services/foreground';

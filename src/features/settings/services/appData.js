@@ -1,7 +1,5 @@
 import { useTemplates } from '@/features/intervals/services/templateStore';
 import { useCueNotices } from '@/features/player/services/cueNoticeStore';
-import { pickUpRun } from '@/features/player/services/followRun';
-import { storedRun } from '@/features/player/services/runStore';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { useRepFactors } from '@/features/programme/services/repFactorStore';
 import {
@@ -10,6 +8,8 @@ import {
   useRecords,
 } from '@/features/progress/services/progressStores';
 import { useReminder } from '@/features/reminders/services/reminderStore';
+import { pickUpRun } from '@/features/run/services/followRun';
+import { storedRun } from '@/features/run/services/runStore';
 import { storedSessions } from '@/features/sessions/services/sessionStore';
 import { quietly } from '@/shared/services/problems';
 import { scheduler } from '@/shared/services/scheduler/scheduler';

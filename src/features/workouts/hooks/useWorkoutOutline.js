@@ -1,6 +1,6 @@
 import { expectedSec, isFullyTimed } from '@/features/engine';
-import { usePlannedWorkout } from '@/features/player/hooks/usePlannedWorkout';
 import { useProfile } from '@/features/profile/services/profileStore';
+import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 
 /** A workout's plan and its length in minutes, which is marked with ~ where it is a guess. */
 export function useWorkoutOutline(workout) {

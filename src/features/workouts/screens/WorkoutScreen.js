@@ -1,10 +1,10 @@
 import { restSecAfterSet, setCount } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
-import { StartButton } from '@/features/player/components/StartButton';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { setTarget } from '@/features/programme/utils/wording';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
+import { StartButton } from '@/features/run/components/StartButton';
 import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';

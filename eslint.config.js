@@ -22,6 +22,7 @@ const FEATURE_ORDER = [
   'home',
   'reminders',
   'widget',
+  'appData',
   'settings',
 ];
 

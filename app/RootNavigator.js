@@ -2,10 +2,10 @@ import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@reac
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
+import { StorageWarning } from '@/features/appData/components/StorageWarning';
 import { SetupScreen } from '@/features/profile/screens/SetupScreen';
 import { useProfile } from '@/features/profile/services/profileStore';
 import { useRun } from '@/features/run/services/runStore';
-import { StorageWarning } from '@/features/settings/components/StorageWarning';
 import { DialogHost } from '@/shared/components/DialogHost';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color } from '@/shared/theme';

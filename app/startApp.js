@@ -1,10 +1,10 @@
 import { loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
+import { loadAppData } from '@/features/appData/services/appData';
 import { followLanguage } from '@/features/profile/services/followLanguage';
 import { followSessions } from '@/features/progress/services/followSessions';
 import { followReminders } from '@/features/reminders/services/followReminders';
 import { followRun } from '@/features/run/services/followRun';
-import { loadAppData } from '@/features/settings/services/appData';
 import { followWidget } from '@/features/widget/services/followWidget';
 import { ICON_FONT } from '@/shared/components/Icon';
 import { onForegroundChange } from '@/shared/services/foreground';

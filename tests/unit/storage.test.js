@@ -13,7 +13,7 @@ const idsOf = (sessions) => sessions.map(({ id }) => id).sort();
 const linesOf = (key) => FORMAT_1[key].split('\n').map((line) => JSON.parse(line));
 const without = (entries, keys) =>
   Object.fromEntries(Object.entries(entries).filter(([key]) => !keys.includes(key)));
-const appData = (phone) => phone.use('features/settings/services/appData');
+const appData = (phone) => phone.use('features/appData/services/appData');
 
 async function finishAWorkout(phone) {
   if (phone.run()) await phone.tap('end');

@@ -1,9 +1,9 @@
+import { resetAppData } from '@/features/appData/services/appData';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
-import { resetAppData } from '../services/appData';
 
 function ResetQuestion({ stage, onConfirm }) {
   const { t } = useCopy();

@@ -1,4 +1,4 @@
-import { advance, awaitsTap, createRun } from '@/features/engine';
+import { advance, awaitsTap, createRun, TICK } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { planOfTemplate, planOfWorkout } from '@/features/run/utils/plans';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
@@ -25,7 +25,7 @@ export const timerPlan = (workSec, restSec, rounds) =>
 export const begin = (plan, { now = NOON, restScale = 1, sessionId = `s${now}` } = {}) =>
   createRun(plan, { sessionId, day: dayOf(now), restScale }, now);
 
-export const wait = (run, ms) => advance(run, null, run.seenAt + ms);
+export const wait = (run, ms) => advance(run, TICK, run.seenAt + ms);
 
 /** Waits, looks at the screen, and taps. */
 export function tap(run, action, afterMs = SECOND) {
@@ -38,7 +38,7 @@ export function tap(run, action, afterMs = SECOND) {
 export function playOut(startedRun, setMs = () => 20 * SECOND) {
   let run = startedRun;
   while (run.phase !== 'done') {
-    run = awaitsTap(run) ? tap(run, 'finishSet', setMs()) : advance(run, null, run.phaseEndsAt);
+    run = awaitsTap(run) ? tap(run, 'finishSet', setMs()) : advance(run, TICK, run.phaseEndsAt);
   }
   return run;
 }

@@ -2,10 +2,10 @@ import {
   advance,
   counter,
   endedLongAgo,
-  endWhereLeft,
   hasWaitedLong,
   nextWakeAt,
   secondsLeft,
+  TICK,
   workoutSecondsLeft,
 } from '@/features/engine';
 import { clockText } from '@/features/player/utils/clockFace';
@@ -127,7 +127,7 @@ describe('active time', () => {
   test('a run that has waited over 30 minutes can be saved without the wait, or resumed', () => {
     const waiting = wait(tap(begin(workoutPlan('starter')), 'finishSet', 20 * SECOND), 3 * HOUR);
     expect(hasWaitedLong(waiting, waiting.seenAt)).toBe(true);
-    expect(sessionOfRun(endWhereLeft(waiting))).toMatchObject({
+    expect(sessionOfRun(tap(waiting, 'endWhereLeft'))).toMatchObject({
       status: 'abandoned',
       activeSec: 80,
       totalReps: 10,
@@ -140,7 +140,7 @@ describe('active time', () => {
 
 test('with the clock set back, the time left does not grow and no duration is negative', () => {
   const run = wait(begin(workoutPlan('tabata')), 12 * SECOND);
-  const setBack = advance(run, null, NOON - HOUR);
+  const setBack = advance(run, TICK, NOON - HOUR);
   expect(left(setBack)).toBe(13);
   const session = sessionOfRun(playOut(setBack));
   expect(session.activeSec).toBe(230);

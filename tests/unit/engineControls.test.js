@@ -182,3 +182,7 @@ describe('an AMRAP', () => {
     expect(late).toMatchObject({ phase: 'done', splitsMs: [] });
   });
 });
+
+test.each(['skipRests', 'toString', undefined])('the unknown action %s throws', (type) => {
+  expect(() => advance(inRest(), { type }, NOON + MINUTE)).toThrow(`Unknown action: ${type}`);
+});

@@ -1,6 +1,6 @@
 import { array, assert, integer, property } from 'fast-check';
 import { parse } from 'valibot';
-import { advance, nextWakeAt, remainingMs } from '@/features/engine';
+import { advance, nextWakeAt, remainingMs, TICK } from '@/features/engine';
 import { runSchema } from '@/features/run/services/runSchema';
 import { packSets, sessionSchema } from '@/features/sessions/services/sessionSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
@@ -17,7 +17,7 @@ const play = (plan, steps, pass) =>
 function tickingOften(startRun, ms) {
   const end = startRun.seenAt + ms;
   let run = startRun;
-  while (run.seenAt < end) run = advance(run, null, Math.min(end, nextWakeAt(run, run.seenAt) ?? end));
+  while (run.seenAt < end) run = advance(run, TICK, Math.min(end, nextWakeAt(run, run.seenAt) ?? end));
   return run;
 }
 

@@ -1,6 +1,6 @@
 import { assert, asyncProperty, integer } from 'fast-check';
 import { Platform } from 'react-native';
-import { advance } from '@/features/engine';
+import { advance, TICK } from '@/features/engine';
 import { createMemoryScheduler } from '@/shared/services/scheduler/memoryScheduler';
 import { createNotificationGroup } from '@/shared/services/scheduler/notificationGroup';
 import { anyPlan, anySteps, SEED } from '../support/arbitraries';
@@ -114,7 +114,7 @@ function comingDeadlines(startRun) {
   for (
     let run = startRun;
     run?.phaseEndsAt && run.pausedAt === null;
-    run = advance(run, null, run.phaseEndsAt)
+    run = advance(run, TICK, run.phaseEndsAt)
   ) {
     const isAmrapClock = run.plan.type === 'amrap' && run.phase === 'work';
     if (isAmrapClock) deadlines.push((run.phaseStartedAt + run.phaseEndsAt) / 2, run.phaseEndsAt - MINUTE);

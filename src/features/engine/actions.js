@@ -79,13 +79,12 @@ export const PHASE_ACTIONS = {
 
 /** The controls that mean the same in every phase. */
 export const RUN_ACTIONS = {
+  tick: (run) => run,
   pause: (run, _, now) => (run.pausedAt === null ? { ...run, pausedAt: now } : run),
   resume: (run, _, now) => resume(run, now),
   end: (run, _, now) => finish(run, runClock(run, now), 'abandoned'),
+  endWhereLeft: (run) => ({
+    ...finish(run, runClock(run, waitingSince(run)), 'abandoned'),
+    phaseOpenedAt: waitingSince(run),
+  }),
 };
-
-/** Saves a run that has waited long as unfinished, without counting the wait. */
-export const endWhereLeft = (run) => ({
-  ...finish(run, runClock(run, waitingSince(run)), 'abandoned'),
-  phaseOpenedAt: waitingSince(run),
-});

@@ -23,7 +23,7 @@ export const isCountingDown = (run) => run.phaseEndsAt !== null && run.pausedAt 
 export function catchUp(seenRun, now) {
   let run = now < seenRun.seenAt ? shift(seenRun, TIMESTAMPS, now - seenRun.seenAt) : seenRun;
   while (isCountingDown(run) && run.phaseEndsAt <= now) run = closePhase(run, run.phaseEndsAt);
-  return { ...run, seenAt: now };
+  return run.seenAt === now ? run : { ...run, seenAt: now };
 }
 
 /** The run as it will be at each coming deadline, up to its end or the first set that needs a tap. */

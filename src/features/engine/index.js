@@ -1,6 +1,6 @@
 export { endedLongAgo, hasWaitedLong } from './absence';
-export { awaitsTap, canFinishForToday, canUndoSet, correctableReps, endWhereLeft } from './actions';
-export { catchUp, comingPhases, isCountingDown } from './clock';
+export { awaitsTap, canFinishForToday, canUndoSet, correctableReps } from './actions';
+export { comingPhases, isCountingDown } from './clock';
 export { EXTRA_REST_MS, MAX_SET_REPS, TAP_GUARD_MS, WRITTEN_REST_BASE_SEC } from './limits';
 export { challengeReps, suggestedReps } from './phases';
 export {
@@ -28,4 +28,4 @@ export {
   secondsLeft,
   workoutSecondsLeft,
 } from './readouts';
-export { advance, createRun, tryAction } from './run';
+export { advance, createRun, TICK } from './run';

@@ -31,19 +31,20 @@ export function createRun(plan, { sessionId, day, restScale }, now) {
 const isMeantFor = (run, action, now) =>
   action.phaseSerial === run.phaseSerial && now - run.phaseOpenedAt >= TAP_GUARD_MS;
 
-/** The run after `action` at `now`, or null if the action does not apply. `run` is caught up already. */
-export function tryAction(run, action, now) {
-  if (run.phase === 'done') return null;
-  const apply = RUN_ACTIONS[action.type] ?? (isMeantFor(run, action, now) && PHASE_ACTIONS[action.type]);
-  const next = apply ? apply(run, action, now) : run;
-  if (next === run) return null;
-  // While paused the run's clock is behind, but the tap guard and the end go by the real one.
-  const phaseOpenedAt = next.phaseSerial === run.phaseSerial ? next.phaseOpenedAt : now;
-  return { ...next, phaseOpenedAt, touchedAt: now };
-}
+/** The action that only lets time pass. */
+export const TICK = { type: 'tick' };
 
-/** The engine: the next run from a run, an action (null for a tick) and the time. */
-export function advance(run, action, now) {
-  const current = catchUp(run, now);
-  return (action && tryAction(current, action, now)) ?? current;
+const ACTIONS = new Map(Object.entries({ ...PHASE_ACTIONS, ...RUN_ACTIONS }));
+
+/** The engine: the next run from a run, an action and the time. The same object if nothing changes. */
+export function advance(seenRun, action, now) {
+  const apply = ACTIONS.get(action.type);
+  if (!apply) throw new Error(`Unknown action: ${action.type}`);
+  const run = catchUp(seenRun, now);
+  if (run.phase === 'done' || (action.type in PHASE_ACTIONS && !isMeantFor(run, action, now))) return run;
+  const next = apply(run, action, now);
+  if (next === run) return run;
+  // While paused the run's clock is behind, but the tap guard and the end go by the real one.
+  const opensNow = next.phaseSerial !== run.phaseSerial && action.type !== 'endWhereLeft';
+  return { ...next, phaseOpenedAt: opensNow ? now : next.phaseOpenedAt, touchedAt: now };
 }

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { hasWaitedLong } from '@/features/engine';
-import { saveAsUnfinished } from '@/features/run/services/runControl';
 import { Notice } from '@/shared/components/Notice';
 import { NotificationsOff } from '@/shared/components/NotificationsOff';
 import { useCopy } from '@/shared/copy';
@@ -28,7 +27,7 @@ function WaitedLong() {
           fill: color.text,
           onPress: () => act({ type: 'resume' }),
         },
-        { testID: 'cancel', title: t('player.saveUnfinished'), onPress: saveAsUnfinished },
+        { testID: 'cancel', title: t('player.saveUnfinished'), onPress: () => act({ type: 'endWhereLeft' }) },
       ]}
     />
   );

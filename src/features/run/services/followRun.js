@@ -1,6 +1,6 @@
 import { prepareCues } from '@/features/cues/services/foregroundCues';
 import { syncLockedCues, takeOverFromLockedCues } from '@/features/cues/services/lockedCues';
-import { nextWakeAt } from '@/features/engine';
+import { nextWakeAt, TICK } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { isInForeground, onForegroundChange } from '@/shared/services/foreground';
 import { useNotificationPermission } from '@/shared/services/scheduler/permission';
@@ -15,7 +15,7 @@ function scheduleWake() {
   const { run, seenAt, askingIfFinished } = useRun.getState();
   const wakeAt = run && !askingIfFinished && isInForeground() ? nextWakeAt(run, seenAt) : null;
   // Capped at the wait from the last tick, in case the clock has just been set back.
-  if (wakeAt !== null) wakeTimer = setTimeout(() => dispatch(), wakeAt - Math.max(seenAt, Date.now()));
+  if (wakeAt !== null) wakeTimer = setTimeout(() => dispatch(TICK), wakeAt - Math.max(seenAt, Date.now()));
 }
 
 // After React's redraw, which is queued first: wording 49 notifications must not hold up the digits.
@@ -29,12 +29,12 @@ export function pickUpRun() {
   takeOverFromLockedCues();
   if (run) prepareCues();
   if (run?.phase === 'done') concludeRun(run);
-  else dispatch();
+  else dispatch(TICK);
   scheduleLockedCues();
 }
 
 function putDownRun() {
-  dispatch();
+  dispatch(TICK);
   noteRunSeen();
 }
 

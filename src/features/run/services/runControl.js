@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
-import { advance, catchUp, createRun, endedLongAgo, endWhereLeft, tryAction } from '@/features/engine';
+import { advance, createRun, endedLongAgo, TICK } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
 import { addSession } from '@/features/sessions/services/sessionStore';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
@@ -48,7 +48,7 @@ function commit(before, after) {
   if (after.phase === 'done') concludeRun(after);
 }
 
-/** Applies an action to the run at the present time. With none, it is a tick. */
+/** Applies an action to the run at the present time. */
 export function dispatch(action) {
   const before = lastSeenRun();
   if (!before || before.phase === 'done') return;
@@ -57,13 +57,14 @@ export function dispatch(action) {
     useRun.setState({ askingIfFinished: true });
     return;
   }
-  const current = catchUp(before, now);
-  const acted = action && tryAction(current, action, now);
-  commit(before, acted ?? current);
-  if (acted && action.type === 'scaleRest' && followsProfileRest(acted.plan)) {
-    changeProfile({ restScale: acted.restScale });
+  const ticked = advance(before, TICK, now);
+  const after = advance(ticked, action, now);
+  const tap = after === ticked ? null : action;
+  commit(before, after);
+  if (after.restScale !== before.restScale && followsProfileRest(after.plan)) {
+    changeProfile({ restScale: after.restScale });
   }
-  giveFeedback(before, acted ?? current, acted && action);
+  giveFeedback(before, after, tap);
 }
 
 export function startRun(plan) {
@@ -82,13 +83,8 @@ export function answerIfFinished(finished) {
   const before = lastSeenRun();
   commit(
     before,
-    finished ? advance(before, null, Date.now()) : advance(before, { type: 'end' }, before.seenAt),
+    finished ? advance(before, TICK, Date.now()) : advance(before, { type: 'end' }, before.seenAt),
   );
-}
-
-export function saveAsUnfinished() {
-  const before = lastSeenRun();
-  if (before && before.phase !== 'done') commit(before, endWhereLeft(before));
 }
 
 export const closeResults = () => useRun.setState({ resultsId: null });

@@ -32,7 +32,7 @@ function tapInWords({ t, number }, run, action) {
 
 function respond(before, after, action) {
   if (after.seenAt < before.seenAt) cueOnlyFrom(after.seenAt);
-  if (action?.type === 'pause' || action?.type === 'end') stopCues();
+  if (action?.type === 'pause' || after.status === 'abandoned') stopCues();
   const cue = cueBetween(before, after);
   if (cue && cue.at >= foregroundSince) {
     playCue(cue);

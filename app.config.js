@@ -21,6 +21,8 @@ module.exports = {
     bundleIdentifier: bundleId,
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
+    // expo-audio's own option for this would add an Android media service too.
+    infoPlist: { UIBackgroundModes: ['audio'] },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
@@ -44,6 +46,17 @@ module.exports = {
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          foregroundService: {
+            types: ['specialUse'],
+            specialUseSubtype: 'Workout interval timer that cues and takes input while the screen is off',
+          },
+        },
+      },
     ],
     ['expo-localization', { supportedLocales: ['en', 'de', 'tr'] }],
     ['expo-splash-screen', { image: image('splash'), imageWidth: 240, backgroundColor: GROUND }],

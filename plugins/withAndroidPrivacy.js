@@ -6,7 +6,11 @@ const system = (...names) => names.map((name) => `android.permission.${name}`);
 
 const EXACT_ALARMS = [
   { 'android:name': 'android.permission.USE_EXACT_ALARM' },
-  { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM', 'android:maxSdkVersion': '32' },
+  {
+    'android:name': 'android.permission.SCHEDULE_EXACT_ALARM',
+    'android:maxSdkVersion': '32',
+    'tools:node': 'replace',
+  },
 ];
 
 // Libraries bring these along, for storage, overlays, push, install tracking and launcher badges.
@@ -17,6 +21,9 @@ const NEVER = [
     'SYSTEM_ALERT_WINDOW',
     'RECORD_AUDIO',
     'READ_APP_BADGE',
+    'ACCESS_NOTIFICATION_POLICY',
+    // With this, setting the audio mode would turn the speakerphone on.
+    'MODIFY_AUDIO_SETTINGS',
   ),
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',

@@ -17,3 +17,16 @@ test('speech outlives the Activity, and is compiled from the patched source', ()
   ]);
   expect(autolinking('resolve', 'android').configuration.buildFromSource).toContain('expo-speech');
 });
+
+test('a playlist has no MediaSession to take the earbuds’ buttons, as a player has', () => {
+  const hasSession = (file) => /MediaSession/i.test(kotlinOf('audio', file));
+  expect(['AudioPlayer', 'AudioPlaylist', 'BaseAudioPlayer', 'Playable'].filter(hasSession)).toEqual([
+    'AudioPlayer',
+  ]);
+});
+
+test('the service’s library is linked on Android only, since on iOS it takes the notification delegate', () => {
+  const isLinked = (platform) =>
+    'react-native-notify-kit' in autolinking('react-native-config', platform).dependencies;
+  expect(['android', 'ios'].map(isLinked)).toEqual([true, false]);
+});

@@ -40,10 +40,10 @@ describe('iOS', () => {
     expect(plistOf(`${WIDGET}/${WIDGET}.entitlements`)).toEqual(appGroup);
   });
 
-  test('asks for no microphone and no background mode, and lists the three languages', () => {
+  test('asks for background audio and no microphone, and lists the three languages', () => {
     const info = plistOf(`${APP}/Info.plist`);
     expect(info.NSMicrophoneUsageDescription).toBeUndefined();
-    expect(info.UIBackgroundModes ?? []).toEqual([]);
+    expect(info.UIBackgroundModes).toEqual(['audio']);
     expect(info.CFBundleLocalizations).toEqual(['en', 'de', 'tr']);
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(scheme);
   });
@@ -102,15 +102,22 @@ describe('Android', () => {
 
   test('a release asks only for permissions that the Privacy page explains', () => {
     const explanations = {
-      MODIFY_AUDIO_SETTINGS: 'Audio settings',
+      FOREGROUND_SERVICE: 'foreground service',
+      FOREGROUND_SERVICE_SPECIAL_USE: 'foreground service',
       POST_NOTIFICATIONS: 'Notifications',
       RECEIVE_BOOT_COMPLETED: 'reboot',
       SCHEDULE_EXACT_ALARM: 'exact alarms',
       USE_EXACT_ALARM: 'exact alarms',
       VIBRATE: 'Vibration',
+      WAKE_LOCK: 'wake lock',
     };
     expect(releasePermissions()).toEqual(Object.keys(explanations));
     for (const words of Object.values(explanations)) expect(en.privacy.permissions).toContain(words);
+  });
+
+  test('has one foreground service, with its type and purpose', () => {
+    expect(manifest().match(/foregroundServiceType="\w+"/g)).toEqual(['foregroundServiceType="specialUse"']);
+    expect(manifest()).toMatch(/PROPERTY_SPECIAL_USE_FGS_SUBTYPE" android:value="Workout interval timer/);
   });
 
   test('a debug build keeps the network, for Metro', () => {

@@ -39,6 +39,9 @@ export const settings = {
     unlocked: 'freigeschaltet',
     records: 'Persönliche Rekorde',
     noRecords: 'Schließe ein Workout ab, um den ersten aufzustellen.',
+    liveCues: 'Bei Sperre weiterlaufen',
+    liveCuesHow:
+      'Ansagen, 3-2-1 und Tasten auf dem Sperrbildschirm. Ausgeschaltet gibt es nur Mitteilungen, was Akku spart.',
   },
   reminders: {
     title: 'Erinnerungen',
@@ -71,7 +74,7 @@ export const settings = {
       'Ein Ergebnisbild verlässt die App nur, wenn du auf Teilen tippst, und geht nur dorthin, wohin du es sendest.',
     permissionsTitle: 'Berechtigungen',
     permissions:
-      'Mitteilungen, auch dringliche, bringen Erinnerungen und die Signale bei gesperrtem Handy. Unter Android machen exakte Alarme und ein Wakelock sie pünktlich, und der Start nach einem Neustart stellt Erinnerungen wieder her. Vibration lässt dich jeden Wechsel spüren. Audioeinstellungen lassen Signale über deiner Musik spielen.',
+      'Mitteilungen, auch dringliche, bringen Erinnerungen, Signale und die Tasten auf dem Sperrbildschirm. Vibration lässt dich jeden Wechsel spüren. Nur während eines Workouts halten Hintergrund-Audio unter iOS und ein Vordergrunddienst unter Android die Signale bei gesperrtem Handy am Laufen; aufgenommen wird nichts. Unter Android machen exakte Alarme und ein Wakelock die Signale pünktlich, und der Start nach einem Neustart stellt Erinnerungen wieder her.',
     erasingTitle: 'Löschen',
     erasing: '„App-Daten zurücksetzen“ unter Du löscht alles, ebenso das Entfernen der App.',
     logTitle: 'Fehlerprotokoll',

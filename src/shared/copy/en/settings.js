@@ -39,6 +39,9 @@ export const settings = {
     unlocked: 'unlocked',
     records: 'Personal records',
     noRecords: 'Complete a workout to set your first.',
+    liveCues: 'Keep running while locked',
+    liveCuesHow:
+      'Voice, 3-2-1 and buttons on the lock screen. Off, only notifications cue you, which uses less battery.',
   },
   reminders: {
     title: 'Reminders',
@@ -69,7 +72,7 @@ export const settings = {
     sharing: 'A result image leaves the app only when you tap Share, and goes only where you send it.',
     permissionsTitle: 'Permissions',
     permissions:
-      'Notifications, also time-sensitive ones, bring reminders and the cues while the phone is locked. On Android, exact alarms and a wake lock make them punctual, and starting after a reboot puts reminders back. Vibration lets you feel each change. Audio settings let cues play over your music.',
+      'Notifications, also time-sensitive ones, bring reminders, cues and the buttons on the lock screen. Vibration lets you feel each change. During a workout only, background audio on iOS and a foreground service on Android keep the cues playing while the phone is locked; nothing is recorded. On Android, exact alarms and a wake lock make cues punctual, and starting after a reboot puts reminders back.',
     erasingTitle: 'Erasing',
     erasing: '“Reset app data” in You erases everything, and so does removing the app.',
     logTitle: 'Problem log',

@@ -39,6 +39,9 @@ export const settings = {
     unlocked: 'açıldı',
     records: 'Kişisel rekorlar',
     noRecords: 'İlk rekorun için bir antrenman tamamla.',
+    liveCues: 'Kilitliyken çalışmayı sürdür',
+    liveCuesHow:
+      'Anons, 3-2-1 ve kilit ekranında düğmeler. Kapalıyken yalnızca bildirim gelir ve daha az pil harcanır.',
   },
   reminders: {
     title: 'Hatırlatıcılar',
@@ -69,7 +72,7 @@ export const settings = {
     sharing: 'Sonuç görseli yalnızca Paylaş’a dokunduğunda ve yalnızca gönderdiğin yere gider.',
     permissionsTitle: 'İzinler',
     permissions:
-      'Bildirimler (zamana duyarlı olanlar dahil) hatırlatıcıları ve telefon kilitliyken uyarıları getirir. Android’de tam zamanlı alarmlar ve uyanık tutma bunları dakik kılar; yeniden başlatma sonrası çalışma hatırlatıcıları geri kurar. Titreşim her geçişi hissettirir. Ses ayarları uyarıların müziğinin üstünde çalmasını sağlar.',
+      'Bildirimler (zamana duyarlı olanlar dahil) hatırlatıcıları, uyarıları ve kilit ekranındaki düğmeleri getirir. Titreşim her geçişi hissettirir. Yalnızca antrenman sırasında, iOS’ta arka plan sesi ve Android’de bir ön plan hizmeti telefon kilitliyken uyarıları sürdürür; hiçbir şey kaydedilmez. Android’de tam zamanlı alarmlar ve uyanık tutma uyarıları dakik kılar; yeniden başlatma sonrası çalışma hatırlatıcıları geri kurar.',
     erasingTitle: 'Silme',
     erasing: 'Sen bölümündeki “Uygulama verilerini sıfırla” her şeyi siler; uygulamayı kaldırmak da öyle.',
     logTitle: 'Sorun günlüğü',

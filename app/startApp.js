@@ -5,6 +5,7 @@ import { followLanguage } from '@/features/profile/services/followLanguage';
 import { followSessions } from '@/features/progress/services/followSessions';
 import { followReminders } from '@/features/reminders/services/followReminders';
 import { followRun } from '@/features/run/services/followRun';
+import { followLockScreenButtons } from '@/features/run/services/lockScreenButtons';
 import { followWidget } from '@/features/widget/services/followWidget';
 import { ICON_FONT } from '@/shared/components/Icon';
 import { onForegroundChange } from '@/shared/services/foreground';
@@ -21,13 +22,19 @@ function loadFonts() {
   return Platform.OS === 'web' ? null : loading;
 }
 
+async function openRun() {
+  const isReadable = await loadAppData();
+  followLanguage();
+  if (isReadable) followRun();
+  return isReadable;
+}
+
 /** What the first screen needs. Resolves to 'ready', or to 'newerData' if this release must not run. */
 export async function openApp() {
-  const [isReadable] = await Promise.all([loadAppData(), loadFonts()]);
-  followLanguage();
-  if (!isReadable) return 'newerData';
-  followRun();
-  return 'ready';
+  const runLoaded = openRun();
+  followLockScreenButtons(runLoaded);
+  const [isReadable] = await Promise.all([runLoaded, loadFonts()]);
+  return isReadable ? 'ready' : 'newerData';
 }
 
 /** What can wait until the first screen is showing. */

@@ -2,39 +2,11 @@
 import { Platform } from 'react-native';
 import { createNotificationsDouble } from './doubles/notificationsDouble';
 import { createOutputDoubles } from './doubles/outputDoubles';
+import { createProcessDouble } from './doubles/processDouble';
+import { createServiceDouble } from './doubles/serviceDouble';
 import { createStorageDouble } from './doubles/storageDouble';
 import { sessionsIn, storageOf } from './history';
 import { NOON, SECOND, workoutPlan } from './runs';
-
-const OWN_TIMER = /[\\/](src|app)[\\/]/;
-
-/** The app's own timeouts, which stop while it is locked and die when it is killed. */
-function trackAppTimers(isAsleep) {
-  const { setTimeout: schedule, clearTimeout: cancel } = global;
-  const timers = new Map();
-  global.setTimeout = Object.assign((callback, ms) => {
-    if (!OWN_TIMER.test(new Error().stack.split('\n')[2].replace(/.*node_modules.*/, '')))
-      return schedule(callback, ms);
-    const timer = schedule(() => {
-      if (isAsleep()) return void timers.set(timer, callback);
-      timers.delete(timer);
-      return callback();
-    }, ms);
-    timers.set(timer, null);
-    return timer;
-  }, schedule);
-  global.clearTimeout = Object.assign((timer) => {
-    timers.delete(timer);
-    cancel(timer);
-  }, cancel);
-  return {
-    fireOverdue: () =>
-      [...timers]
-        .filter(([timer, overdue]) => overdue && timers.delete(timer))
-        .forEach(([, overdue]) => overdue()),
-    dropAll: () => [...timers.keys()].forEach(global.clearTimeout),
-  };
-}
 
 export function createPhone({
   storage = storageOf(),
@@ -45,15 +17,16 @@ export function createPhone({
   jest.useRealTimers();
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
   const disk = createStorageDouble(storage);
-  const notifications = Object.assign(createNotificationsDouble(Platform.OS), { permission });
-  const out = createOutputDoubles(Platform.OS);
-  const timers = trackAppTimers(() => !notifications.inForeground);
+  const app = createProcessDouble();
+  const service = createServiceDouble(app);
+  const notifications = Object.assign(createNotificationsDouble(Platform.OS, app), { permission });
+  const out = createOutputDoubles(Platform.OS, app, service);
   let appState;
   let appStateListeners;
   let backListeners;
   let around = (step) => step();
 
-  function installDoubles() {
+  function installDoubles(state = 'active') {
     jest.resetModules();
     const modules = {
       ...out.modules,
@@ -70,6 +43,10 @@ export function createPhone({
       },
     };
     for (const [name, double] of Object.entries(modules)) jest.doMock(name, () => double);
+    jest.doMock('react-native-notify-kit', () => {
+      if (Platform.OS !== 'android') throw new Error('react-native-notify-kit is not linked on iOS');
+      return service.createModule();
+    });
 
     const { AccessibilityInfo, AppState, BackHandler, Vibration } = require('react-native');
     backListeners = new Set();
@@ -79,28 +56,52 @@ export function createPhone({
     };
     appStateListeners = new Set();
     appState = Object.assign(AppState, {
-      currentState: 'active',
+      currentState: state,
       addEventListener(_, listener) {
         appStateListeners.add(listener);
         return { remove: () => appStateListeners.delete(listener) };
       },
     });
-    Vibration.vibrate = (pattern) => notifications.inForeground && out.vibrations.push(pattern);
-    Vibration.cancel = () => {};
+    Object.assign(Vibration, out.vibration);
     AccessibilityInfo.announceForAccessibility = (words) => out.announced.push(words);
     global.fetch = out.fetchFile;
-    notifications.inForeground = true;
+    app.become(state);
   }
 
   const setAppState = (state) =>
     phone.step(() => {
       appState.currentState = state;
-      notifications.inForeground = state === 'active';
-      if (state === 'active') timers.fireOverdue();
+      app.become(state);
+      if (app.isVisible()) app.fireOverdueTimers();
       [...appStateListeners].forEach((listener) => listener(state));
     });
 
+  /** `opensApp` buttons ask for an unlock first. Otherwise a dead app is booted with no screen, or on iOS not at all. */
+  async function pressButton(opensApp, send) {
+    if (app.state === 'dead' && !opensApp && Platform.OS === 'ios') return;
+    if (app.state === 'dead') await phone.launch({ state: opensApp ? 'active' : 'background', onBoot: send });
+    else await phone.step(send).then(() => opensApp && phone.unlock());
+  }
+
+  const cardOfService = (shown) => ({
+    ...shown,
+    buttons: shown.actions.map(({ title, pressAction }) => ({
+      title,
+      press: () => pressButton(Boolean(pressAction.launchActivity), () => service.press(pressAction)),
+    })),
+  });
+
+  const cardOfNotification = (shown) => ({
+    ...shown,
+    buttons: shown.actions.map(({ buttonTitle, identifier, options }) => ({
+      title: buttonTitle,
+      press: () => pressButton(options.opensAppToForeground, () => notifications.respond(shown, identifier)),
+    })),
+  });
+
   const phone = {
+    app,
+    service,
     disk,
     notifications,
     out,
@@ -112,10 +113,12 @@ export function createPhone({
       await around(async () => void effect());
       await phone.wait(0);
     },
-    async launch() {
-      installDoubles();
+    async launch({ state, onBoot } = {}) {
+      installDoubles(state);
       const { finishOpening, openApp } = require('../../app/startApp');
-      const status = await openApp();
+      const opening = openApp();
+      onBoot?.();
+      const status = await opening;
       if (status === 'ready') finishOpening();
       await phone.wait(0);
       return status;
@@ -133,8 +136,7 @@ export function createPhone({
       return library;
     },
     kill() {
-      timers.dropAll();
-      Object.assign(notifications, { inForeground: false, handler: null });
+      app.become('dead');
       disk.writesLeft = Infinity;
     },
     async relaunch(awayMs = 0) {
@@ -145,6 +147,21 @@ export function createPhone({
     /** Android asks the newest listener first. */
     pressBack: () => phone.step(() => [...backListeners].reverse().some((listener) => listener())),
     lock: () => setAppState('background'),
+    /** iOS under Control Centre or a system prompt. */
+    cover: () => setAppState('inactive'),
+    /** The notifications that are showing, each with its `buttons`. */
+    lockScreen: () => [
+      ...[...notifications.tray.values()].map(cardOfNotification),
+      ...[...service.shown.values()].map(cardOfService),
+    ],
+    async pressLocked(title, afterMs = SECOND) {
+      await phone.wait(afterMs);
+      await phone
+        .lockScreen()
+        .at(-1)
+        .buttons.find((button) => button.title === title)
+        .press();
+    },
     unlock: () => setAppState('active'),
     async lockFor(ms) {
       await phone.lock();

@@ -99,7 +99,7 @@ test.each(['expo-audio', 'expo-speech', 'expo-haptics'])(
 );
 
 test('a stall in the foreground gives one cue, and a return from the lock none', async () => {
-  const phone = await playing('tabata');
+  const phone = await playing('tabata', { liveCues: false });
   jest.setSystemTime(Date.now() + 70 * SECOND);
   await phone.wait(SECOND);
   expect(changesHeard(phone)).toEqual(['cue_work']);
@@ -112,7 +112,7 @@ test.each(['pause', 'end'])('nothing is cued after %s, in the foreground or lock
   await phone.tap(action);
   await phone.wait(MINUTE);
   await phone.lockFor(5 * MINUTE);
-  expect([phone.out.heard, phone.out.vibrations, phone.notifications.delivered]).toEqual([[], [], []]);
+  expect([phone.out.heard, phone.out.vibrations, phone.notifications.cues()]).toEqual([[], [], []]);
 });
 
 test('each rest control answers with a haptic and an announcement', async () => {

@@ -118,14 +118,21 @@ describe('notification permission', () => {
   test('if denied, is mentioned once with a link to settings, and in Reminders', async () => {
     await open({ permission: 'undetermined' });
     const openSettings = jest.spyOn(require('react-native').Linking, 'openSettings').mockResolvedValue();
-    phone.notifications.answerToPrompt = 'denied';
+    phone.notifications.answerToPrompt = Platform.OS === 'android' ? 'refused' : 'denied';
     await press('tab-timer', 'timer-tabata', '=Allow', '=Open settings');
     expect(openSettings).toHaveBeenCalledTimes(1);
+    await phone.lockFor(SECOND);
     await press('end', 'confirm', 'tab-timer', 'timer-tabata');
     expect(screen().queryByText(/otifications/)).toBeNull();
     await press('end', 'confirm', 'tab-you', '=Reminders', '=Remind me');
     expect(screen().getByText('Notifications are off in system settings')).toBeOnTheScreen();
   });
+});
+
+test('one switch in You returns to notifications alone', async () => {
+  await open();
+  await press('tab-you', '=Keep running while locked', 'tab-timer', 'timer-tabata');
+  expect([phone.out.audio.isLooping(), phone.service.running]).toEqual([false, false]);
 });
 
 test('"try it" plays a pattern', async () => {

@@ -11,12 +11,15 @@ import { seededRandom } from '../support/seededRandom';
 
 // Seven reminder days, with today's swapped for dated ones: the most that reminders can take.
 const BUSIEST_REMINDERS = storageOf({
+  profile: { liveCues: false },
   sessions: [workoutSession('starter', NOON - 3 * HOUR)],
   reminder: [{ enabled: true, weekdays: [1, 2, 3, 4, 5, 6, 7], time: '23:00' }],
 });
 
+const notificationsAlone = (profile) => storageOf({ profile: { liveCues: false, ...profile } });
+
 async function playedLocked(plan, ms, profile) {
-  const phone = await launchPhone({ storage: storageOf({ profile }) });
+  const phone = await launchPhone({ storage: notificationsAlone(profile) });
   await phone.start(plan);
   await phone.lock();
   await phone.wait(ms);
@@ -26,7 +29,7 @@ async function playedLocked(plan, ms, profile) {
 const secondsDelivered = ({ notifications }) => notifications.delivered.map(({ at }) => (at - NOON) / SECOND);
 
 test('a locked Tabata has a cue on the millisecond of every change, saying what comes next', async () => {
-  const phone = await launchPhone({ now: NOON + 437 });
+  const phone = await launchPhone({ storage: notificationsAlone(), now: NOON + 437 });
   await phone.start('tabata');
   await phone.lock();
   await phone.wait(5 * MINUTE);
@@ -35,7 +38,7 @@ test('a locked Tabata has a cue on the millisecond of every change, saying what 
     changes.map((second) => NOON + 437 + second * SECOND),
   );
   expect([0, 1, 15].map((index) => phone.notifications.delivered[index])).toMatchObject([
-    { title: 'Round 1 of 8', body: '20 seconds', sound: 'cue_work.wav' },
+    { title: 'Round 1 of 8', body: '20 seconds', sound: 'cue_work.wav', urgent: true },
     { title: 'Rest, 10 seconds', body: 'Next: Round 2 of 8', sound: 'cue_rest.wav' },
     { title: 'Workout complete', sound: 'cue_finish.wav' },
   ]);
@@ -60,7 +63,7 @@ test.each([
   ['a timed', 2, { title: 'Work', body: 'Jumping jacks, 45 seconds' }, 25],
   ['an untimed', 1, { title: 'Work', body: 'Knee push-up, 8 reps' }, null],
 ])('acceptance check 4, with %s next phase', async (_, setsDone, cue, secondsLeft) => {
-  const phone = await launchPhone({ storage: storageOf({ profile: { restScale: 2 } }) });
+  const phone = await launchPhone({ storage: notificationsAlone({ restScale: 2 }) });
   await phone.start('starter');
   await phone.tap('finishSet');
   if (setsDone === 2) for (const action of ['skipRest', 'finishSet']) await phone.tap(action);
@@ -135,7 +138,8 @@ test('after any actions, with late and disordered answers, the pending cues are 
 
       await phone.start(plan);
       for (const { action, afterMs } of steps) await phone.tap(action, afterMs);
-      await phone.wait(2 * SECOND);
+      // Past any alarm that Android has had to delay.
+      await phone.wait(6 * SECOND);
       notifications.delayMs = () => 0;
       await phone.wait(100);
 
@@ -147,6 +151,22 @@ test('after any actions, with late and disordered answers, the pending cues are 
     }),
     { seed: SEED, numRuns: 20 },
   );
+});
+
+test('a change within 700 ms of locking is cued, and one just after a glance at the app is not made late', async () => {
+  const phone = await launchPhone({ storage: notificationsAlone() });
+  await phone.start('tabata');
+  await phone.wait(4700);
+  await phone.lockFor(19 * SECOND);
+  await phone.lockFor(6 * SECOND);
+  expect(secondsDelivered(phone)).toEqual([5, 25]);
+});
+
+test('the open app plays each cue itself, and silences its notification', async () => {
+  const phone = await launchPhone({ storage: notificationsAlone() });
+  await phone.start('tabata');
+  await phone.wait(4 * MINUTE);
+  expect([phone.out.vibrations.length, phone.notifications.delivered]).toEqual([16, []]);
 });
 
 test('a relaunch clears the cues of a run that is gone', async () => {

@@ -112,7 +112,7 @@ describe('a run that ended over 30 minutes ago', () => {
 
 describe('finishing', () => {
   async function aboutToFinish() {
-    const phone = await launchPhone();
+    const phone = await launchPhone({ storage: storageOf({ profile: { liveCues: false } }) });
     await phone.start('cindy');
     await phone.tap('countRound', MINUTE);
     await phone.lock();

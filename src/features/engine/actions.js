@@ -43,17 +43,17 @@ function scaleRest(run, restScale, now) {
   return phaseEndsAt > at ? { ...scaled, phaseEndsAt } : closePhase(scaled, at);
 }
 
-const isCounting = (run) => run.plan.type === 'amrap' && run.phase === 'work';
+export const isCountingRounds = (run) => run.plan.type === 'amrap' && run.phase === 'work';
 
 const isRepeatTap = (lastAt, now) => lastAt !== null && now - lastAt < TAP_GUARD_MS;
 
 function countRound(run, now) {
-  if (!isCounting(run) || isRepeatTap(run.countedAt, now)) return run;
+  if (!isCountingRounds(run) || isRepeatTap(run.countedAt, now)) return run;
   return { ...run, splitsMs: [...run.splitsMs, runClock(run, now) - run.phaseStartedAt], countedAt: now };
 }
 
 function uncountRound(run, now) {
-  if (!isCounting(run) || run.splitsMs.length === 0 || isRepeatTap(run.uncountedAt, now)) return run;
+  if (!isCountingRounds(run) || run.splitsMs.length === 0 || isRepeatTap(run.uncountedAt, now)) return run;
   return { ...run, splitsMs: run.splitsMs.slice(0, -1), uncountedAt: now };
 }
 

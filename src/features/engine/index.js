@@ -1,5 +1,5 @@
 export { endedLongAgo, hasWaitedLong } from './absence';
-export { awaitsTap, canFinishForToday, canUndoSet, correctableReps } from './actions';
+export { awaitsTap, canFinishForToday, canUndoSet, correctableReps, isCountingRounds } from './actions';
 export { comingPhases, isCountingDown } from './clock';
 export { EXTRA_REST_MS, MAX_SET_REPS, TAP_GUARD_MS, WRITTEN_REST_BASE_SEC } from './limits';
 export { challengeReps, suggestedReps } from './phases';

@@ -2,6 +2,8 @@ import { existsSync } from 'node:fs';
 import { addDays, set } from 'date-fns';
 
 const IOS_MAX_PENDING = 64;
+const ANDROID_MIN_ALARM_MS = 5_000;
+const ANDROID_FOREGROUND_LAG_MS = 700;
 
 function nextWeekly({ weekday, hour, minute }, after) {
   const candidates = [0, 1, 2, 3, 4, 5, 6, 7].map((days) =>
@@ -19,28 +21,36 @@ function checkSound(sound) {
  * expo-notifications as each system behaves (docs/cues.md lists the limits). It outlives the app, as the
  * system does. `delayMs()` makes calls land late and out of order, and `broken` makes them throw.
  */
-export function createNotificationsDouble(platform) {
+export function createNotificationsDouble(platform, app) {
   const channels = new Map();
+  const categories = new Map();
+  let handler = null;
+  let responseListener = null;
+  let lastResponse = null;
+  app.watchers.push((state) => state === 'dead' && ([handler, responseListener, lastResponse] = []));
+
   const system = {
+    /** 'refused' is Android's first refusal, after which it may be asked again. */
     permission: 'granted',
     answerToPrompt: 'granted',
     prompts: 0,
     broken: false,
     delayMs: () => 0,
-    inForeground: false,
-    handler: null,
+
     pending: new Map(),
     mostPending: 0,
     /** Every notification that was shown, with whether it sounded and vibrated. */
     delivered: [],
-    tray: new Set(),
+    tray: new Map(),
   };
 
   // An interval counts from the call, however late the answer comes.
   function firstFiring(trigger, calledAt) {
     if (trigger.type === 'weekly') return nextWeekly(trigger, calledAt);
     if (platform === 'android') {
-      return trigger.type === 'date' ? Number(trigger.date) : calledAt + Math.trunc(trigger.seconds) * 1000;
+      const at =
+        trigger.type === 'date' ? Number(trigger.date) : calledAt + Math.trunc(trigger.seconds) * 1000;
+      return at <= calledAt ? at : Math.max(at, Date.now() + ANDROID_MIN_ALARM_MS);
     }
     const at =
       trigger.type === 'date' ? Math.floor(trigger.date / 1000) * 1000 : calledAt + trigger.seconds * 1000;
@@ -51,7 +61,11 @@ export function createNotificationsDouble(platform) {
   function effectsOf({ content, trigger }) {
     if (platform === 'ios') {
       const sound = content.sound ?? 'default';
-      return { sound: sound === 'silent.wav' ? false : sound, vibrates: sound !== false };
+      return {
+        sound: sound === 'silent.wav' ? false : sound,
+        vibrates: sound !== false,
+        urgent: content.interruptionLevel === 'timeSensitive',
+      };
     }
     const channel = channels.get(trigger.channelId);
     if (!channel) throw new Error(`No channel ${trigger.channelId}`);
@@ -59,6 +73,7 @@ export function createNotificationsDouble(platform) {
     return {
       sound: !silenced && (channel.sound === undefined ? 'default' : (channel.sound ?? false)),
       vibrates: !silenced && channel.enableVibrate && channel.vibrationPattern,
+      urgent: channel.importance === system.api.AndroidImportance.HIGH,
     };
   }
 
@@ -67,14 +82,27 @@ export function createNotificationsDouble(platform) {
     system.pending.delete(id);
   }
 
+  // An inactive iOS app may not be asked, and Android's library is slow to notice that the app has gone.
+  const asksTheApp = () =>
+    app.state === 'active' ||
+    (platform === 'android' &&
+      app.state === 'background' &&
+      Date.now() - app.changedAt < ANDROID_FOREGROUND_LAG_MS);
+
   async function deliver(request, at) {
     const { identifier, content, trigger } = request;
     system.pending.delete(identifier);
-    if (trigger.type === 'weekly') hold(request, nextWeekly(trigger, at));
-    if (system.inForeground && !(await system.handler?.handleNotification({ request }))?.shouldShowBanner)
-      return;
-    system.delivered.push({ id: identifier, at, ...content, ...effectsOf(request) });
-    system.tray.add(identifier);
+    if (trigger?.type === 'weekly') hold(request, nextWeekly(trigger, at));
+    if (system.permission !== 'granted') return;
+    if (asksTheApp() && !(await handler?.handleNotification({ request }))?.shouldShowBanner) return;
+    const shown = { id: identifier, at, ...content, ...effectsOf(request) };
+    system.delivered.push(shown);
+    system.tray.delete(identifier);
+    system.tray.set(identifier, {
+      ...shown,
+      request,
+      actions: categories.get(content.categoryIdentifier) ?? [],
+    });
   }
 
   function hold(request, at) {
@@ -114,7 +142,7 @@ export function createNotificationsDouble(platform) {
     AndroidNotificationVisibility: { PUBLIC: 1 },
     getPermissionsAsync: late(permission),
     requestPermissionsAsync: late(async () => {
-      if (system.permission === 'undetermined') {
+      if (['undetermined', 'refused'].includes(system.permission)) {
         system.prompts += 1;
         system.permission = await system.answerToPrompt;
       }
@@ -128,21 +156,34 @@ export function createNotificationsDouble(platform) {
     scheduleNotificationAsync: late(([request], calledAt) => {
       checkSound(request.content.sound);
       effectsOf(request);
-      hold(request, firstFiring(request.trigger, calledAt));
+      if (request.trigger) hold(request, firstFiring(request.trigger, calledAt));
+      else deliver(request, Date.now());
       return request.identifier;
     }),
     cancelScheduledNotificationAsync: late(([id]) => cancel(id)),
     cancelAllScheduledNotificationsAsync: late(() => [...system.pending.keys()].forEach(cancel)),
     getAllScheduledNotificationsAsync: late(() => [...system.pending.values()].map(({ request }) => request)),
-    getPresentedNotificationsAsync: late(() =>
-      [...system.tray].map((identifier) => ({ request: { identifier } })),
-    ),
+    getPresentedNotificationsAsync: late(() => [...system.tray.values()]),
     dismissNotificationAsync: late(([id]) => void system.tray.delete(id)),
     dismissAllNotificationsAsync: late(() => system.tray.clear()),
-    setNotificationHandler(handler) {
-      system.handler = handler;
-    },
+    setNotificationCategoryAsync: late(([id, actions]) => {
+      if (/[:-]/.test(id) || actions.length === 0) throw new Error(`Invalid category ${id}`);
+      categories.set(id, actions);
+    }),
+    setNotificationHandler: (wanted) => void (handler = wanted),
+    addNotificationResponseReceivedListener: (listener) => void (responseListener = listener),
+    getLastNotificationResponse: () => lastResponse ?? null,
+    clearLastNotificationResponse: () => void (lastResponse = null),
+    DEFAULT_ACTION_IDENTIFIER: 'default',
   };
+
+  system.respond = ({ request }, actionIdentifier) => {
+    if (platform === 'ios') system.tray.delete(request.identifier);
+    lastResponse = { actionIdentifier, notification: { request } };
+    responseListener?.(lastResponse);
+  };
+
+  system.cues = () => system.delivered.filter(({ id }) => id.startsWith('cue.'));
 
   system.pendingTimes = (prefix) =>
     [...system.pending]

@@ -1,20 +1,23 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-
-const AUDIO_MODE_FIELDS = [
-  'interruptionMode',
-  'playsInSilentMode',
-  'shouldPlayInBackground',
-  'shouldRouteThroughEarpiece',
-];
+import { createAudioDouble } from './audioDouble';
 
 /** Sound, speech, touch, sharing and the widget: what came out of the phone, and the modules that feed it. */
-export function createOutputDoubles(platform) {
+export function createOutputDoubles(platform, app, service) {
   const out = {
     heard: [],
     spoken: [],
     haptics: [],
     vibrations: [],
+    hushed: [],
+    /** Vibrations that were cancelled. */
+    stilled: [],
+    /** Each entry of the lists above as `{ kind, value, at }`, in order. */
+    log: [],
+    note(kind, value) {
+      out[kind].push(value);
+      out.log.push({ kind, value, at: Date.now() });
+    },
     announced: [],
     shared: [],
     widget: null,
@@ -25,8 +28,10 @@ export function createOutputDoubles(platform) {
     broken: [],
   };
   const files = new Map();
-  let audioMode = {};
-  let queuedSpeech = 0;
+  out.audio = createAudioDouble(platform, { app, service, out });
+
+  const feel = (kind, value) => void ((app.isVisible() || service.running) && out.note(kind, value));
+  out.vibration = { vibrate: (pattern) => feel('vibrations', pattern), cancel: () => out.note('stilled') };
 
   const guarded = (name, calls) =>
     Object.fromEntries(
@@ -39,46 +44,18 @@ export function createOutputDoubles(platform) {
       ]),
     );
 
-  function takeAudioSession() {
-    const isModeWhole = AUDIO_MODE_FIELDS.every((field) => field in audioMode);
-    if (!isModeWhole || audioMode.interruptionMode !== 'mixWithOthers') out.musicStopped = true;
-  }
-
-  function createAudioPlayer(file) {
-    let atStart = true;
-    return {
-      seekTo: async (seconds) => void (atStart = seconds === 0),
-      play() {
-        takeAudioSession();
-        // play() never rewinds, and the silent switch is on.
-        if (atStart && audioMode.playsInSilentMode) out.heard.push(file.match(/cue_[a-z]+/)[0]);
-        atStart = false;
-      },
-    };
-  }
-
   // Skia reads its font through fetch here, and nothing but a local file can be fetched.
   out.fetchFile = async (uri) => ({
     arrayBuffer: async () => new Uint8Array(readFileSync(fileURLToPath(uri))).buffer,
   });
 
   out.modules = {
-    'expo-audio': guarded('expo-audio', {
-      createAudioPlayer,
-      setAudioModeAsync: async (mode) => void (audioMode = mode),
-    }),
-    'expo-speech': guarded('expo-speech', {
-      stop: async () => void (queuedSpeech = 0),
-      speak(text, { language }) {
-        takeAudioSession();
-        queuedSpeech += 1;
-        out.mostQueuedSpeech = Math.max(out.mostQueuedSpeech, queuedSpeech);
-        out.spoken.push({ text, language });
-      },
-    }),
+    ...Object.fromEntries(
+      Object.entries(out.audio.modules).map(([name, calls]) => [name, guarded(name, calls)]),
+    ),
     'expo-haptics': {
       ImpactFeedbackStyle: { Light: 'light', Heavy: 'heavy' },
-      ...guarded('expo-haptics', { impactAsync: async (style) => void out.haptics.push(style) }),
+      ...guarded('expo-haptics', { impactAsync: async (style) => feel('haptics', style) }),
     },
     'expo-sharing': guarded('expo-sharing', {
       shareAsync: async (uri, { mimeType }) => void out.shared.push({ mimeType, bytes: files.get(uri) }),

@@ -9,7 +9,8 @@ export async function mixWithMusic() {
   await setAudioModeAsync({
     interruptionMode: 'mixWithOthers',
     playsInSilentMode: true,
-    shouldPlayInBackground: false,
+    // Otherwise a beep that locking cuts off is finished on unlocking.
+    shouldPlayInBackground: true,
     shouldRouteThroughEarpiece: false,
     allowsRecording: false,
     allowsBackgroundRecording: false,

@@ -1,38 +1,52 @@
 import { useProfile } from '@/features/profile/services/profileStore';
 import { useCopy } from '@/shared/copy';
 import { announce } from '@/shared/services/announce';
+import { isInForeground } from '@/shared/services/foreground';
 import { quietly } from '@/shared/services/problems';
 import { CUES } from '../constants/cueTable';
 import { spokenCue } from '../utils/cueWording';
+import { canVibrateInBackground } from './lockScreen';
 import { playSound, prepareSounds } from './sound';
 import { hush, say } from './speech';
+import { repostCard } from './stayLive';
 import { firmTap, lightTap, stopVibrating, vibrate } from './vibration';
 
-/** Runs `effect` if its switch in You is on. A failure means silence only. */
-function ifOn(setting, effect) {
-  if (useProfile.getState()[setting]) quietly(setting, effect);
+/** Runs `effect` if its switch in You is on. Never throws, and resolves to something falsy if it failed. */
+const ifOn = (setting, effect) =>
+  quietly(setting, async () => {
+    if (useProfile.getState()[setting]) await effect();
+    return true;
+  });
+
+const canVibrate = () => isInForeground() || canVibrateInBackground();
+
+const speak = (words) => ifOn('voice', () => say(words, useCopy.getState().language));
+
+function buzz(pulsesMs) {
+  if (pulsesMs.length === 0) return canVibrate() && lightTap();
+  return canVibrate() ? vibrate(pulsesMs) : repostCard({ buzzing: true });
 }
 
-/** Plays a row of the cue table and says `words`, as far as the three switches allow. */
-export function signal(kind, words) {
+/** Plays a row of the cue table and says `words`, as far as the switches allow. Falsy if its sound failed. */
+export async function playCueKind(kind, words) {
   const cue = CUES[kind];
-  if (cue) {
-    ifOn('haptics', () => (cue.pulsesMs.length > 0 ? vibrate(cue.pulsesMs) : lightTap()));
-    ifOn('sound', () => playSound(cue.sound));
-  }
-  if (words) ifOn('voice', () => say(words, useCopy.getState().language));
+  if (cue) ifOn('haptics', () => buzz(cue.pulsesMs));
+  const sounded = !cue || ifOn('sound', () => playSound(cue.sound));
+  if (words) speak(words);
+  return sounded;
 }
 
 export function playCue(cue) {
   const words = spokenCue(useCopy.getState().t, cue);
-  signal(cue.kind, words);
   if (words) announce(words);
+  return playCueKind(cue.kind, words);
 }
 
-/** Answers a tap that changed no phase, and tells a screen reader what it did. */
+/** Answers a tap that changed no phase. A screen reader says what it did, or on the lock screen the voice. */
 export function acknowledgeTap(words, { firm } = {}) {
-  ifOn('haptics', firm ? firmTap : lightTap);
-  announce(words);
+  if (canVibrate()) ifOn('haptics', firm ? firmTap : lightTap);
+  if (isInForeground()) announce(words);
+  else speak(words);
 }
 
 export const prepareCues = () => ifOn('sound', prepareSounds);

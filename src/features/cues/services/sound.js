@@ -1,20 +1,21 @@
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlaylist } from 'expo-audio';
 import { SOUND_FILES } from '../constants/soundFiles';
 import { mixWithMusic } from './audioMode';
 
-const players = new Map();
+// One-track playlists, because on Android a player's MediaSession takes the earbuds' buttons from the music.
+const playlists = new Map();
 
 export async function prepareSounds() {
   await mixWithMusic();
   for (const [name, file] of Object.entries(SOUND_FILES)) {
-    // Closing the audio session after a beep would cut off the speech that follows it.
-    if (!players.has(name)) players.set(name, createAudioPlayer(file, { keepAudioSessionActive: true }));
+    if (!playlists.has(name)) playlists.set(name, createAudioPlaylist({ sources: [file] }));
   }
 }
 
 export async function playSound(name) {
   await prepareSounds();
-  const player = players.get(name);
-  await player.seekTo(0);
-  player.play();
+  const playlist = playlists.get(name);
+  // Not seekTo: iOS drops a finished track from its queue.
+  playlist.skipTo(0);
+  playlist.play();
 }

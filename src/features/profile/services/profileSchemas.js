@@ -1,4 +1,4 @@
-import { boolean, multipleOf, object, picklist, pipe } from 'valibot';
+import { boolean, multipleOf, object, optional, picklist, pipe } from 'valibot';
 import { LANGUAGES } from '@/shared/copy';
 import { localDay, numberIn, wholeNumber } from '@/storage/fieldSchemas';
 import { BELL_KG, GOALS, LEVELS, REST_SCALE, WEEKLY_GOAL } from '../constants/choices';
@@ -17,6 +17,7 @@ export const profileSchema = object({
   sound: boolean(),
   voice: boolean(),
   haptics: boolean(),
+  liveCues: optional(boolean(), true),
   onboarded: boolean(),
 });
 

@@ -14,6 +14,7 @@ export const useProfile = createStoredValue(KEY.profile, profileSchema, {
   sound: true,
   voice: true,
   haptics: true,
+  liveCues: true,
   onboarded: false,
 });
 

@@ -37,7 +37,7 @@ export function followReminders() {
   useRun.subscribe(({ run }, before) => run?.sessionId !== before.run?.sessionId && syncReminders());
   onForegroundChange((inForeground) => {
     if (!inForeground) return;
-    group.distrust();
+    group.rescheduleOnNextSync();
     syncReminders();
   });
 }

@@ -1,51 +1,84 @@
-import { prepareCues } from '@/features/cues/services/foregroundCues';
-import { syncLockedCues, takeOverFromLockedCues } from '@/features/cues/services/lockedCues';
+import { prepareCues } from '@/features/cues/services/cuePlayback';
+import { startHandOver } from '@/features/cues/services/handOver';
+import { onHeartbeat } from '@/features/cues/services/heartbeat';
+import { useLiveStatus } from '@/features/cues/services/liveStatus';
+import {
+  dismissDeliveredCues,
+  recheckScheduledCues,
+  syncScheduledCues,
+} from '@/features/cues/services/scheduledCues';
+import { forgetFailedService, letGoIfIdle, stayLiveFor } from '@/features/cues/services/stayLive';
 import { nextWakeAt, TICK } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { isInForeground, onForegroundChange } from '@/shared/services/foreground';
 import { useNotificationPermission } from '@/shared/services/scheduler/permission';
 import { concludeRun, dispatch, noteRunSeen } from './runControl';
-import { cueOnlyFrom } from './runFeedback';
+import { feedbackGiven } from './runFeedback';
 import { useRun } from './runStore';
 
+let wakeAt = null;
 let wakeTimer;
+
+const tick = () => dispatch(TICK);
 
 function scheduleWake() {
   clearTimeout(wakeTimer);
   const { run, seenAt, askingIfFinished } = useRun.getState();
-  const wakeAt = run && !askingIfFinished && isInForeground() ? nextWakeAt(run, seenAt) : null;
+  wakeAt = run && !askingIfFinished ? nextWakeAt(run, seenAt) : null;
   // Capped at the wait from the last tick, in case the clock has just been set back.
-  if (wakeAt !== null) wakeTimer = setTimeout(() => dispatch(TICK), wakeAt - Math.max(seenAt, Date.now()));
+  if (wakeAt !== null && isInForeground())
+    wakeTimer = setTimeout(tick, wakeAt - Math.max(seenAt, Date.now()));
 }
 
-// After React's redraw, which is queued first: wording 49 notifications must not hold up the digits.
-const scheduleLockedCues = () =>
-  Promise.resolve().then(() => syncLockedCues(useRun.getState().run, Date.now()));
+function onBeat() {
+  const now = Date.now();
+  if (wakeAt !== null && (now >= wakeAt || now < useRun.getState().seenAt)) tick();
+  letGoIfIdle(now);
+}
+
+/** Brings the heartbeat, the lock screen and the scheduled cues into step with the run. */
+export async function syncWithPhone() {
+  // The digits and the cue come first: wording 49 notifications must hold up neither.
+  await feedbackGiven();
+  const { run, seenAt, askingIfFinished } = useRun.getState();
+  const running = run?.phase === 'done' || askingIfFinished ? null : run;
+  await Promise.all([stayLiveFor(running), syncScheduledCues(running, running ? seenAt : Date.now())]);
+}
 
 /** Picks the run up after a launch or a spell in the background. */
 export function pickUpRun() {
-  const { run } = useRun.getState();
-  cueOnlyFrom(Date.now());
-  takeOverFromLockedCues();
+  const { run, seenAt } = useRun.getState();
+  dismissDeliveredCues();
+  recheckScheduledCues();
+  forgetFailedService();
   if (run) prepareCues();
   if (run?.phase === 'done') concludeRun(run);
-  else dispatch(TICK);
-  scheduleLockedCues();
+  else if (run) {
+    // From where it was last seen, so that a notification about to fire is known and kept.
+    syncScheduledCues(run, seenAt);
+    tick();
+  }
+  syncWithPhone();
 }
 
 function putDownRun() {
-  dispatch(TICK);
+  tick();
   noteRunSeen();
+  syncWithPhone();
 }
 
-/** Keeps the run ticking, and the cues for a locked phone in step with it. */
+/** Keeps the run ticking, on screen or off, and the phone in step with it. */
 export function followRun() {
   useRun.subscribe((state, before) => {
     scheduleWake();
-    if (state.run !== before.run) scheduleLockedCues();
+    if (state.run !== before.run || state.askingIfFinished !== before.askingIfFinished) syncWithPhone();
   });
-  useCopy.subscribe(scheduleLockedCues);
-  useNotificationPermission.subscribe(scheduleLockedCues);
+  for (const store of [useCopy, useNotificationPermission, useLiveStatus]) store.subscribe(syncWithPhone);
+  startHandOver(() => {
+    tick();
+    return feedbackGiven();
+  });
+  onHeartbeat(onBeat);
   onForegroundChange((inForeground) => (inForeground ? pickUpRun() : putDownRun()));
   pickUpRun();
 }

@@ -1,15 +1,10 @@
-import { acknowledgeTap, playCue, prepareCues, stopCues } from '@/features/cues/services/foregroundCues';
+import { acknowledgeTap, playCue, prepareCues, stopCues } from '@/features/cues/services/cuePlayback';
+import { giveCue, noteClockSetBack } from '@/features/cues/services/handOver';
 import { spokenCue } from '@/features/cues/utils/cueWording';
 import { cueBetween, phaseCue } from '@/features/cues/utils/runCues';
 import { correctableReps, secondsLeft } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
-
-let foregroundSince = 0;
-
-/** What fell due before now was a notification's to cue, and is not played again. */
-export function cueOnlyFrom(now) {
-  foregroundSince = now;
-}
+import { quietly } from '@/shared/services/problems';
 
 function tapInWords({ t, number }, run, action) {
   const left = () => t('player.secondsLeft', { count: secondsLeft(run, run.seenAt) });
@@ -31,26 +26,30 @@ function tapInWords({ t, number }, run, action) {
 }
 
 function respond(before, after, action) {
-  if (after.seenAt < before.seenAt) cueOnlyFrom(after.seenAt);
+  if (after.seenAt < before.seenAt) noteClockSetBack(after.seenAt);
   if (action?.type === 'pause' || after.status === 'abandoned') stopCues();
   const cue = cueBetween(before, after);
-  if (cue && cue.at >= foregroundSince) {
-    playCue(cue);
-    if (cue.kind !== 'countdown') return;
-  }
+  if (cue && giveCue(cue, after.seenAt) && cue.kind !== 'countdown') return;
   const words = action && tapInWords(useCopy.getState(), after, action);
   if (words) acknowledgeTap(words, { firm: action.type === 'countRound' });
 }
 
+let latestFeedback;
+
 // React has queued its redraw by now, so the digits do not wait for sound or speech.
-const afterRedraw = (effect) => Promise.resolve().then(effect);
+function afterRedraw(effect) {
+  latestFeedback = Promise.resolve().then(() => quietly('cues', effect));
+}
+
+/** Resolves once the step that is being taken has had its feedback. */
+export const feedbackGiven = () => Promise.resolve().then(() => latestFeedback);
 
 /** Plays the one cue for a step of the run, or else acknowledges the tap that caused it. */
 export const giveFeedback = (before, after, action) => afterRedraw(() => respond(before, after, action));
 
 export const giveOpeningFeedback = (run) =>
   afterRedraw(() => {
-    cueOnlyFrom(run.startedAt);
+    noteClockSetBack(run.startedAt);
     prepareCues();
     playCue(phaseCue(run));
   });

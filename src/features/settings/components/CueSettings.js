@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { signal } from '@/features/cues/services/foregroundCues';
+import { playCueKind } from '@/features/cues/services/cuePlayback';
 import { changeProfile } from '@/features/profile/services/profileStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ListRow } from '@/shared/components/ListRow';
@@ -30,6 +30,14 @@ export function CueSettings({ profile }) {
           onChange={(on) => changeProfile({ [setting]: on })}
         />
       ))}
+      {permission !== 'unavailable' && (
+        <SwitchRow
+          title={t('you.liveCues')}
+          detail={t('you.liveCuesHow')}
+          value={profile.liveCues}
+          onChange={(liveCues) => changeProfile({ liveCues })}
+        />
+      )}
       <Words preset="detail">{t('you.tryCues')}</Words>
       <View style={[flow.row, styles.tries]}>
         {KINDS_TO_TRY.map((kind) => {
@@ -41,7 +49,7 @@ export function CueSettings({ profile }) {
               title={name}
               label={t('you.tryCue', { name })}
               style={styles.try}
-              onPress={() => signal(kind, name)}
+              onPress={() => playCueKind(kind, name)}
             />
           );
         })}

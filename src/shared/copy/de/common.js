@@ -65,13 +65,12 @@ export const common = {
     notATime: 'Gib eine Uhrzeit von 00:00 bis 23:59 ein, etwa 18:30.',
   },
   notifications: {
-    reason: 'Erlaube Mitteilungen, um jeden Wechsel auch bei gesperrtem Handy zu hören und zu spüren.',
+    reason: 'Erlaube Mitteilungen für Tasten und Signale bei gesperrtem Handy.',
     allow: 'Erlauben',
     notNow: 'Nicht jetzt',
     turnOn: 'Signale bei Sperre einschalten',
     off: 'Mitteilungen sind in den Systemeinstellungen aus',
-    cuesOff:
-      'Mitteilungen sind aus, daher gibt es bei gesperrtem Handy keine Signale. Der Timer läuft weiter.',
+    cuesOff: 'Mitteilungen sind aus: Bei Sperre fehlen Tasten und vielleicht Signale.',
     unavailable: 'Ein Browser kann keine Erinnerungen senden. In der Handy-App funktionieren sie.',
   },
   storage: {

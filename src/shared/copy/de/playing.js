@@ -60,6 +60,7 @@ export const playing = {
     notFinished: 'Nein, unvollendet speichern',
     waitedLong: 'Dieses Workout wartet seit über 30 Minuten.',
     saveUnfinished: 'Unvollendet speichern',
+    addRound: '+1 Runde',
   },
   cues: {
     round: 'Runde %{current} von %{total}',
@@ -75,5 +76,6 @@ export const playing = {
       'mute-vibrate': 'nur Vibration',
       'mute-still': 'lautlos',
     },
+    controlsChannel: 'Workout-Steuerung',
   },
 };

@@ -65,12 +65,12 @@ export const common = {
     notATime: 'Enter a time from 00:00 to 23:59, such as 18:30.',
   },
   notifications: {
-    reason: 'Allow notifications to hear and feel each change while the phone is locked.',
+    reason: 'Allow notifications for buttons and cues while the phone is locked.',
     allow: 'Allow',
     notNow: 'Not now',
     turnOn: 'Turn on cues while locked',
     off: 'Notifications are off in system settings',
-    cuesOff: 'Notifications are off, so there are no cues while the phone is locked. The timer still runs.',
+    cuesOff: 'Notifications are off, so a locked phone has no buttons and may miss cues.',
     unavailable: 'A browser cannot send reminders. They work in the phone app.',
   },
   storage: {

@@ -59,6 +59,7 @@ export const playing = {
     notFinished: 'No, save as unfinished',
     waitedLong: 'This workout has been waiting for over 30 minutes.',
     saveUnfinished: 'Save as unfinished',
+    addRound: '+1 round',
   },
   cues: {
     round: 'Round %{current} of %{total}',
@@ -74,5 +75,6 @@ export const playing = {
       'mute-vibrate': 'vibration only',
       'mute-still': 'silent',
     },
+    controlsChannel: 'Workout controls',
   },
 };

@@ -65,12 +65,12 @@ export const common = {
     notATime: '00:00 ile 23:59 arasında bir saat gir, örneğin 18:30.',
   },
   notifications: {
-    reason: 'Telefon kilitliyken de her geçişi duymak ve hissetmek için bildirimlere izin ver.',
+    reason: 'Telefon kilitliyken düğmeler ve uyarılar için bildirimlere izin ver.',
     allow: 'İzin ver',
     notNow: 'Şimdi değil',
     turnOn: 'Kilitliyken uyarıları aç',
     off: 'Bildirimler sistem ayarlarında kapalı',
-    cuesOff: 'Bildirimler kapalı, bu yüzden telefon kilitliyken uyarı gelmez. Sayaç yine de çalışır.',
+    cuesOff: 'Bildirimler kapalı: kilitliyken düğme olmaz, uyarılar da kaçabilir.',
     unavailable: 'Tarayıcı hatırlatıcı gönderemez. Hatırlatıcılar telefon uygulamasında çalışır.',
   },
   storage: {

@@ -59,6 +59,7 @@ export const playing = {
     notFinished: 'Hayır, yarım olarak kaydet',
     waitedLong: 'Bu antrenman 30 dakikadan uzun süredir bekliyor.',
     saveUnfinished: 'Yarım olarak kaydet',
+    addRound: '+1 tur',
   },
   cues: {
     round: 'Tur %{current}/%{total}',
@@ -74,5 +75,6 @@ export const playing = {
       'mute-vibrate': 'yalnızca titreşim',
       'mute-still': 'sessiz',
     },
+    controlsChannel: 'Antrenman denetimleri',
   },
 };

@@ -8,42 +8,52 @@ import { quietly } from '../problems';
 export function createNotificationGroup(scheduler, prefix) {
   let queue = Promise.resolve();
   let latest;
-  // Id → what it was scheduled with. A pending id that is not here, or differs, is scheduled again.
-  let scheduled = new Map();
+  // Id → the `at` and `description` that it was scheduled with, where these are known.
+  const scheduled = new Map();
 
-  const describe = ({ when, content }) => JSON.stringify([when, content]);
+  // Scheduling it again this close to its time would make it late, or make it come twice.
+  const isTooCloseToMove = (id, when) =>
+    scheduled.has(id) &&
+    Math.min(scheduled.get(id).at ?? Infinity, when.at) - Date.now() <= scheduler.minLeadMs;
 
   async function reconcile(wanted) {
-    if (wanted !== latest) return;
+    if (wanted !== latest) return true;
     const wantedById = new Map(wanted.map((notification) => [prefix + notification.id, notification]));
-    const pending = new Set((await scheduler.pendingIds()).filter((id) => id.startsWith(prefix)));
-    const stale = [...pending].filter((id) => !wantedById.has(id));
+    const pending = (await scheduler.pendingIds()).filter((id) => id.startsWith(prefix));
     // Cancelling first keeps the total within what iOS allows.
+    const stale = pending.filter((id) => !wantedById.has(id));
     await Promise.all(stale.map((id) => quietly(prefix, () => scheduler.cancel(id))));
-    const kept = new Map([...scheduled].filter(([id]) => pending.has(id) && wantedById.has(id)));
-    scheduled = kept;
+    for (const id of pending) if (!scheduled.has(id)) scheduled.set(id, {});
+    for (const id of scheduled.keys()) if (!wantedById.has(id)) scheduled.delete(id);
 
-    for (const [id, notification] of wantedById) {
-      if (wanted !== latest) return;
-      if (kept.get(id) === describe(notification)) continue;
-      const outcome = await quietly(prefix, () =>
-        scheduler.schedule(id, notification.when, notification.content),
-      );
-      if (outcome === 'denied') return;
-      if (outcome === 'scheduled') kept.set(id, describe(notification));
+    let worked = true;
+    for (const [id, { when, content }] of wantedById) {
+      if (wanted !== latest) break;
+      const description = JSON.stringify([when, content]);
+      const isInPlace = pending.includes(id) && scheduled.get(id).description === description;
+      if (isInPlace || isTooCloseToMove(id, when)) continue;
+      const outcome = await quietly(prefix, () => scheduler.schedule(id, when, content));
+      if (outcome === 'denied') break;
+      if (outcome === 'scheduled') scheduled.set(id, { at: when.at, description });
+      worked &&= outcome !== undefined;
     }
+    return worked;
   }
 
   return {
-    /** `wanted` is a list of `{ id, when, content }`, the most pressing first. */
+    /** `wanted` is a list of `{ id, when, content }`, the most pressing first. Truthy unless a call failed. */
     sync(wanted) {
       latest = wanted;
       queue = queue.then(() => quietly(prefix, () => reconcile(wanted)));
       return queue;
     },
-    /** Has the next sync schedule everything anew, for when the clock or the zone may have changed. */
-    distrust() {
-      scheduled = new Map();
+    /** `{ at? }` if the system was given this notification. `at` is unknown for one from before this launch. */
+    find: (id) => scheduled.get(prefix + id),
+    /** Ahead of the queue. */
+    cancelNow: (id) => quietly(prefix, () => scheduler.cancel(prefix + id)),
+    /** For when the clock or the zone may have changed. */
+    rescheduleOnNextSync() {
+      for (const [id, { at }] of scheduled) scheduled.set(id, { at });
     },
   };
 }

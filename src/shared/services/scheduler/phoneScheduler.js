@@ -49,16 +49,32 @@ function toChannel({ channel, sound, vibration, urgent }) {
 /** The scheduler interface (see memoryScheduler.js) on expo-notifications. */
 export function createPhoneScheduler() {
   const channelNames = new Map();
+  const categories = new Map();
   const permission = async () => toPermission(await Notifications.getPermissionsAsync());
 
   async function ensureChannel(content) {
+    if (Platform.OS !== 'android') return;
     const { id, name } = content.channel;
-    if (Platform.OS !== 'android' || channelNames.get(id) === name) return;
+    if (channelNames.get(id) === name) return;
     await Notifications.setNotificationChannelAsync(id, toChannel(content));
     channelNames.set(id, name);
   }
 
+  async function registerButtons({ buttons, target, opensApp }) {
+    const id = [opensApp ? 'open' : 'locked', ...buttons.map(({ type }) => type)].join('_');
+    const actions = buttons.map(({ type, title }) => ({
+      identifier: type,
+      buttonTitle: title,
+      options: { opensAppToForeground: opensApp },
+    }));
+    if (categories.get(id) !== JSON.stringify(actions))
+      await Notifications.setNotificationCategoryAsync(id, actions);
+    categories.set(id, JSON.stringify(actions));
+    return { categoryIdentifier: id, data: { target } };
+  }
+
   return {
+    minLeadMs: Platform.OS === 'android' ? 5_000 : 0,
     permission,
     async requestPermission() {
       const { granted } = await Notifications.requestPermissionsAsync({
@@ -69,11 +85,12 @@ export function createPhoneScheduler() {
     async schedule(id, when, content) {
       if ((await permission()) !== 'granted') return 'denied';
       await ensureChannel(content);
-      if (when.at <= Date.now()) return 'past';
+      const buttons = content.controls?.buttons.length > 0 && (await registerButtons(content.controls));
+      if (when?.at <= Date.now()) return 'past';
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: toContent(content),
-        trigger: { ...toTrigger(when), channelId: content.channel.id },
+        content: { ...toContent(content), ...buttons },
+        trigger: when && { ...toTrigger(when), channelId: content.channel.id },
       });
       return 'scheduled';
     },
@@ -93,10 +110,20 @@ export function createPhoneScheduler() {
         ids.filter((id) => id.startsWith(idPrefix)).map((id) => Notifications.dismissNotificationAsync(id)),
       );
     },
-    silenceInForeground(idPrefix) {
+    onButtonPress(listener) {
+      function handle({ actionIdentifier, notification }) {
+        Notifications.clearLastNotificationResponse();
+        if (actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER) return;
+        listener(actionIdentifier, notification.request.content.data?.target);
+      }
+      const launchedBy = Notifications.getLastNotificationResponse();
+      if (launchedBy) handle(launchedBy);
+      Notifications.addNotificationResponseReceivedListener(handle);
+    },
+    silenceInForeground(isSilenced) {
       Notifications.setNotificationHandler({
         async handleNotification({ request }) {
-          const shown = !request.identifier.startsWith(idPrefix);
+          const shown = !(await isSilenced(request.identifier));
           return {
             shouldShowBanner: shown,
             shouldShowList: shown,

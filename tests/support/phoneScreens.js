@@ -40,6 +40,16 @@ export function phoneScreens() {
           await phone.fire(target, 'press');
         }
       },
+      /** A finger at `x`, in the order that a phone reports it. `press` is a screen reader's action. */
+      async touch(target, { afterMs = 0, forMs = 50, x = 100 } = {}) {
+        const event = { nativeEvent: { pageX: x, pageY: 700, changedTouches: [{}] } };
+        await phone.wait(afterMs);
+        const [frame] = library.screen.UNSAFE_root.findAll(({ props }) => props.onTouchStart);
+        frame.props.onTouchStart(event);
+        await phone.wait(forMs);
+        await phone.fire(target, 'press', event);
+        frame.props.onTouchEnd(event);
+      },
       async relaunch(awayMs = 0) {
         phone.kill();
         await library.cleanupAsync();

@@ -1,7 +1,7 @@
 // Each action takes a run that is caught up to `now`, and returns the same object if it does not apply.
 import { waitingSince } from './absence';
 import { shift } from './clock';
-import { EXTRA_REST_MS, TAP_GUARD_MS } from './limits';
+import { EXTRA_REST_MS } from './limits';
 import { challengeRepsLeft, closePhase, finish, openWork, restMs, runClock } from './phases';
 import { allowsReps, allowsUndo, blockOfSet } from './plan';
 
@@ -45,36 +45,34 @@ function scaleRest(run, restScale, now) {
 
 export const isCountingRounds = (run) => run.plan.type === 'amrap' && run.phase === 'work';
 
-const isRepeatTap = (lastAt, now) => lastAt !== null && now - lastAt < TAP_GUARD_MS;
-
 function countRound(run, now) {
-  if (!isCountingRounds(run) || isRepeatTap(run.countedAt, now)) return run;
-  return { ...run, splitsMs: [...run.splitsMs, runClock(run, now) - run.phaseStartedAt], countedAt: now };
+  if (!isCountingRounds(run)) return run;
+  return { ...run, splitsMs: [...run.splitsMs, runClock(run, now) - run.phaseStartedAt] };
 }
 
-function uncountRound(run, now) {
-  if (!isCountingRounds(run) || run.splitsMs.length === 0 || isRepeatTap(run.uncountedAt, now)) return run;
-  return { ...run, splitsMs: run.splitsMs.slice(0, -1), uncountedAt: now };
-}
+const uncountRound = (run) =>
+  run.splitsMs.length > 0 ? { ...run, splitsMs: run.splitsMs.slice(0, -1) } : run;
 
 function resume(run, now) {
   const pausedMs = now - runClock(run, now);
   return { ...shift(run, ['phaseStartedAt', 'phaseEndsAt'], pausedMs), pausedAt: null };
 }
 
-/** The controls of one phase. Their actions carry the `phaseSerial` that the trainee saw. */
-export const PHASE_ACTIONS = {
+/** The controls that change what is logged. Their actions carry the `phaseSerial` that the trainee saw. */
+export const SET_ACTIONS = {
   finishSet: (run, _, now) => (awaitsTap(run) ? closePhase(run, runClock(run, now)) : run),
   setReps: (run, { reps }, now) => setReps(run, reps, now),
   stepReps: (run, { by }, now) => setReps(run, correctableReps(run) + by, now),
   undoSet: (run, _, now) => undoSet(run, now),
+  countRound: (run, _, now) => countRound(run, now),
+  uncountRound,
+};
+
+/** These carry the `phaseSerial` too. */
+export const REST_ACTIONS = {
   skipRest: (run, _, now) => (run.phase === 'rest' ? closePhase(run, runClock(run, now)) : run),
   extendRest,
   scaleRest: (run, { restScale }, now) => scaleRest(run, restScale, now),
-  countRound: (run, _, now) => countRound(run, now),
-  uncountRound: (run, _, now) => uncountRound(run, now),
-  finishForToday: (run, _, now) =>
-    canFinishForToday(run) ? finish(run, runClock(run, now), 'completed') : run,
 };
 
 /** The controls that mean the same in every phase. */
@@ -82,6 +80,8 @@ export const RUN_ACTIONS = {
   tick: (run) => run,
   pause: (run, _, now) => (run.pausedAt === null ? { ...run, pausedAt: now } : run),
   resume: (run, _, now) => resume(run, now),
+  finishForToday: (run, _, now) =>
+    canFinishForToday(run) ? finish(run, runClock(run, now), 'completed') : run,
   end: (run, _, now) => finish(run, runClock(run, now), 'abandoned'),
   endWhereLeft: (run) => ({
     ...finish(run, runClock(run, waitingSince(run)), 'abandoned'),

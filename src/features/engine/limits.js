@@ -1,8 +1,8 @@
 export const GET_READY_MS = 5_000;
 export const EXTRA_REST_MS = 15_000;
 
-/** A new phase ignores its controls this long, and two counter taps this close are one. */
-export const TAP_GUARD_MS = 400;
+/** After a phase opens by itself, nothing logs or ends a set for this long: the tap was meant for the last. */
+export const SETTLING_MS = 1_000;
 
 /** The most active time that one untimed set can count. */
 export const UNTIMED_SET_CAP_MS = 10 * 60_000;

@@ -30,6 +30,7 @@ export function openPhase(run, phase, at, lengthMs) {
     phase,
     phaseSerial: run.phaseSerial + 1,
     phaseOpenedAt: at,
+    openedByClock: false,
     phaseStartedAt: at,
     phaseEndsAt: lengthMs === null ? null : at + lengthMs,
     activeMs: run.activeMs + activeMsOfPhase(run, at),

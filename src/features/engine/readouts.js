@@ -1,5 +1,6 @@
 import { waitingSince } from './absence';
-import { ABSENCE_MS } from './limits';
+import { isSettling } from './clock';
+import { ABSENCE_MS, SETTLING_MS } from './limits';
 import { activeMsOfPhase, challengeReps, runClock } from './phases';
 import { blockOfSet, counterOfSet, expectedSec, expectedSetSec, restSecAfterSet, setCount } from './plan';
 
@@ -44,12 +45,19 @@ export function quarterJustPassed(run) {
   return quarter < 4 && quarter > quarterAt(challengeReps(run) - run.sets.at(-1).reps) ? quarter : null;
 }
 
-/** When the display next changes: on the deadline's own second boundaries. Null if it never will. */
+/** When the display next changes. Null if it never will. */
 export function nextWakeAt(run, now) {
   if (run.phase === 'done') return null;
+  const settledAt = isSettling(run, now) ? run.phaseOpenedAt + SETTLING_MS : Infinity;
+  const wakeAt = Math.min(settledAt, nextTickAt(run, now));
+  return wakeAt === Infinity ? null : wakeAt;
+}
+
+// A countdown ticks on the second boundaries of its own deadline.
+function nextTickAt(run, now) {
   if (run.pausedAt !== null) {
     const offerAt = waitingSince(run) + ABSENCE_MS + 1;
-    return offerAt > now ? offerAt : null;
+    return offerAt > now ? offerAt : Infinity;
   }
   if (run.phaseEndsAt === null) return now + 1000 - (activeMs(run, now) % 1000);
   return run.phaseEndsAt - (secondsLeft(run, now) - 1) * 1000;

@@ -1,6 +1,6 @@
-import { PHASE_ACTIONS, RUN_ACTIONS } from './actions';
-import { catchUp } from './clock';
-import { GET_READY_MS, TAP_GUARD_MS } from './limits';
+import { REST_ACTIONS, RUN_ACTIONS, SET_ACTIONS } from './actions';
+import { catchUp, isSettling } from './clock';
+import { GET_READY_MS } from './limits';
 import { openPhase, openWork } from './phases';
 
 /** `day` is the local date, which the engine carries but never works out. */
@@ -19,8 +19,7 @@ export function createRun(plan, { sessionId, day, restScale }, now) {
     activeMs: 0,
     sets: [],
     splitsMs: [],
-    countedAt: null,
-    uncountedAt: null,
+
     status: null,
   };
   return plan.blocks[0].timeSec === null
@@ -28,20 +27,23 @@ export function createRun(plan, { sessionId, day, restScale }, now) {
     : openPhase(unopened, 'ready', now, GET_READY_MS);
 }
 
-const isMeantFor = (run, action, now) =>
-  action.phaseSerial === run.phaseSerial && now - run.phaseOpenedAt >= TAP_GUARD_MS;
+function isAllowed(run, { type, phaseSerial }, now) {
+  if (run.phase === 'done') return false;
+  if (type in RUN_ACTIONS) return true;
+  return phaseSerial === run.phaseSerial && (type in REST_ACTIONS || !isSettling(run, now));
+}
 
 /** The action that only lets time pass. */
 export const TICK = { type: 'tick' };
 
-const ACTIONS = new Map(Object.entries({ ...PHASE_ACTIONS, ...RUN_ACTIONS }));
+const ACTIONS = new Map(Object.entries({ ...SET_ACTIONS, ...REST_ACTIONS, ...RUN_ACTIONS }));
 
 /** The engine: the next run from a run, an action and the time. The same object if nothing changes. */
 export function advance(seenRun, action, now) {
   const apply = ACTIONS.get(action.type);
   if (!apply) throw new Error(`Unknown action: ${action.type}`);
   const run = catchUp(seenRun, now);
-  if (run.phase === 'done' || (action.type in PHASE_ACTIONS && !isMeantFor(run, action, now))) return run;
+  if (!isAllowed(run, action, now)) return run;
   const next = apply(run, action, now);
   if (next === run) return run;
   // While paused the run's clock is behind, but the tap guard and the end go by the real one.

@@ -18,6 +18,7 @@ export function CountControl({ label, value, min, max, onChange }) {
         {label}
       </Words>
       <RoundButton
+        repeats
         icon="minus"
         label={t('actions.less', { what: label })}
         disabled={value <= min}
@@ -27,6 +28,7 @@ export function CountControl({ label, value, min, max, onChange }) {
         {value}
       </Words>
       <RoundButton
+        repeats
         icon="plus"
         label={t('actions.more', { what: label })}
         disabled={value >= max}

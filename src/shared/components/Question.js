@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useCopy } from '../copy';
 import { useDialog } from '../hooks/useDialog';
 import { color } from '../theme';
@@ -11,7 +10,6 @@ export function Question({
   cancelTitle,
   fill = color.danger,
   staysOpen,
-  swapped,
   onConfirm,
   onCancel,
   children,
@@ -26,19 +24,14 @@ export function Question({
   return (
     <Dialog {...dialog}>
       {children}
-      <View style={{ gap: 12, flexDirection: swapped ? 'column-reverse' : 'column' }}>
-        <ActionButton
-          testID="confirm"
-          title={confirmTitle}
-          fill={fill}
-          onPress={staysOpen ? onConfirm : closing(onConfirm)}
-        />
-        <ActionButton
-          testID="cancel"
-          title={cancelTitle ?? t('actions.cancel')}
-          onPress={closing(onCancel)}
-        />
-      </View>
+
+      <ActionButton
+        testID="confirm"
+        title={confirmTitle}
+        fill={fill}
+        onPress={staysOpen ? onConfirm : closing(onConfirm)}
+      />
+      <ActionButton testID="cancel" title={cancelTitle ?? t('actions.cancel')} onPress={closing(onCancel)} />
     </Dialog>
   );
 }

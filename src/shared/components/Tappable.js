@@ -1,22 +1,52 @@
+import { createContext, use, useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useFocusOutline } from '../hooks/useFocusOutline';
+import { screenPresses } from '../services/presses';
 import { target } from '../theme';
 
-/** The base of every control: a role, a thumb-sized target, and pressed and focused states. */
-export function Tappable({ role = 'button', label, disabled, style, children, ...pressableProps }) {
+/** While true, every control inside is inactive and looks it. */
+export const ControlsHeld = createContext(false);
+
+/** Rather than from a key or a screen reader, which cannot slip. */
+export const isFromPointer = (event) =>
+  Boolean(event?.nativeEvent?.changedTouches ?? event?.nativeEvent?.detail);
+
+/**
+ * The base of every control: a role, a thumb-sized target, pressed and focused states, and the rule for
+ * double taps. One that `repeats` takes quick taps one after another.
+ */
+export function Tappable({
+  role = 'button',
+  label,
+  disabled,
+  repeats,
+  onPress,
+  style,
+  children,
+  ...pressableProps
+}) {
+  const id = useId();
   const [focusHandlers, outline] = useFocusOutline();
+  const inactive = use(ControlsHeld) || disabled;
+
+  function press(event) {
+    if (isFromPointer(event) && !screenPresses.admits({ id, repeats })) return;
+    onPress();
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      disabled={inactive}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        inactive && styles.disabled,
         outline,
       ]}
+      onPress={press}
       {...focusHandlers}
       {...pressableProps}
     >

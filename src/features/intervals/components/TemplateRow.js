@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { startRun } from '@/features/run/services/runControl';
 import { planOfTemplate } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -30,7 +30,7 @@ function TemplateMenu({ template, onEdit }) {
         title={t('timer.deleteQuestion')}
         message={template.name}
         confirmTitle={t('actions.delete')}
-        swapped
+
         onConfirm={() => useTemplates.remove(template.id)}
       />,
     );
@@ -53,7 +53,7 @@ export function TemplateRow({ template }) {
   const edit = () => navigation.navigate('EditTimer', { templateId: template.id });
   const openMenu = () => dialog.show(<TemplateMenu template={template} onEdit={edit} />);
   return (
-    <GestureHandlerRootView style={flow.row}>
+    <View style={flow.row}>
       <GestureDetector gesture={Gesture.LongPress().runOnJS(true).onStart(openMenu)} touchAction="pan-y">
         <View style={flow.fill} collapsable={false}>
           <ListRow
@@ -72,6 +72,6 @@ export function TemplateRow({ template }) {
         label={t('timer.options', { name: template.name })}
         onPress={openMenu}
       />
-    </GestureHandlerRootView>
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import { afterThisSet } from '../utils/setCaption';
 import { PauseButton } from './PauseButton';
 import { PlayerButton } from './PlayerButton';
 import { PlayerWords } from './PlayerWords';
+import { SetControls } from './SetControls';
 
 const ROOMY_HEIGHT = 80;
 
@@ -23,6 +24,7 @@ export function MainRow() {
         <>
           <PlayerButton
             testID="rest-add"
+            repeats
             title={`+${t('units.seconds', { count: seconds })}`}
             accessibilityHint={t('player.addRest', { seconds })}
             style={flow.fill}
@@ -45,13 +47,15 @@ export function MainRow() {
         </View>
       )}
       {awaitsTap(run) && (
-        <PlayerButton
-          testID="set-done"
-          title={t('player.done')}
-          primary={running}
-          style={flow.fill}
-          onPress={() => act({ type: 'finishSet' })}
-        />
+        <SetControls>
+          <PlayerButton
+            testID="set-done"
+            title={t('player.done')}
+            primary={running}
+            style={flow.fill}
+            onPress={() => act({ type: 'finishSet' })}
+          />
+        </SetControls>
       )}
     </View>
   );

@@ -9,6 +9,7 @@ export function RepButton({ by, ...buttonProps }) {
   const { run, act } = usePlayer();
   return (
     <PlayerButton
+      repeats
       icon={by < 0 ? 'minus' : 'plus'}
       label={t(by < 0 ? 'player.oneRepLess' : 'player.oneRepMore')}
       disabled={!allowsReps(run.plan, correctableReps(run) + by)}

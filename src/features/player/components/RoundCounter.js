@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { isSettling } from '@/features/engine';
+import { isFromPointer } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
 import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
+import { screenPresses } from '@/shared/services/presses';
 import { color, corner, flow } from '@/shared/theme';
-import { usePlayer } from '../hooks/usePlayer';
+import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { Digits } from './Digits';
 import { PlayerWords } from './PlayerWords';
 
 // A tired hand lingers and slides.
 const LONGEST_TAP_MS = 10_000;
 
-/** The AMRAP's tap-to-count button. A tap that arrives by two routes is one to the engine. */
+/** The AMRAP's tap-to-count button. A finger reaches it by the gesture, and a key by its click. */
 export function RoundCounter() {
   const { t } = useCopy();
   const { run, act, palette } = usePlayer();
@@ -19,7 +22,7 @@ export function RoundCounter() {
   const [pressed, setPressed] = useState(false);
   const [focusHandlers, outline] = useFocusOutline();
   const count = () => act({ type: 'countRound' });
-  const ready = run.phase === 'ready';
+  const ready = useReadout(isSettling) || run.phase === 'ready';
   const ink = ready ? palette.ink : color.onAccent;
 
   const tap = Gesture.Tap()
@@ -29,7 +32,7 @@ export function RoundCounter() {
     .shouldCancelWhenOutside(false)
     .onBegin(() => setPressed(true))
     .onFinalize(() => setPressed(false))
-    .onStart(count);
+    .onStart(() => screenPresses.admits({ id: 'count-round' }) && count());
 
   return (
     <GestureHandlerRootView style={flow.fill}>
@@ -42,7 +45,7 @@ export function RoundCounter() {
           aria-disabled={ready}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={count}
-          onClick={count}
+          onClick={(event) => isFromPointer(event) || count()}
           {...focusHandlers}
           style={[
             flow.centred,

@@ -8,6 +8,7 @@ import { Dial } from './Dial';
 import { LastSetRow } from './LastSetRow';
 import { MainRow } from './MainRow';
 import { PlayerWords } from './PlayerWords';
+import { SetControls } from './SetControls';
 import { StepRow } from './StepRow';
 
 /** Everything that runs as sets and rests. Each row keeps its height, so no control moves between phases. */
@@ -25,7 +26,11 @@ export function SetsView() {
           {detail}
         </PlayerWords>
       </View>
-      {allowsUndo(run.plan) && <LastSetRow />}
+      {allowsUndo(run.plan) && (
+        <SetControls>
+          <LastSetRow />
+        </SetControls>
+      )}
       <StepRow />
       <MainRow />
     </>

@@ -9,6 +9,7 @@ import { PlayerButton } from './PlayerButton';
 import { PlayerWords } from './PlayerWords';
 import { RepButton } from './RepButton';
 import { RepEntry } from './RepEntry';
+import { SetControls } from './SetControls';
 
 const EMOM_REPS_SIZE = 72;
 
@@ -17,6 +18,7 @@ function ScaleButton({ direction, ...buttonProps }) {
   const restScale = run.restScale + direction * REST_SCALE.step;
   return (
     <PlayerButton
+      repeats
       disabled={restScale < REST_SCALE.min || restScale > REST_SCALE.max}
       style={flow.fill}
       onPress={() => act({ type: 'scaleRest', restScale })}
@@ -73,7 +75,11 @@ export function StepRow() {
   return (
     <View style={[styles.row, run.plan.type === 'emom' && styles.emomRow]}>
       {run.phase === 'rest' && <RestScale />}
-      {run.reps !== null && <RepCount />}
+      {run.reps !== null && (
+        <SetControls>
+          <RepCount />
+        </SetControls>
+      )}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { AttemptProgress } from '@/features/challenges/components/AttemptProgress';
 import { useAttempts } from '@/features/challenges/hooks/useAttempts';
-import { TAP_GUARD_MS } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
 import { useAchievements, useRecords } from '@/features/progress/services/progressStores';
@@ -14,6 +13,7 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { Disc } from '@/shared/components/Disc';
 import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
+import { ControlsHeld } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { useBackPress } from '@/shared/hooks/useBackPress';
@@ -22,12 +22,9 @@ import { color, flow, wash } from '@/shared/theme';
 import { AmrapScore } from '../components/AmrapScore';
 import { Confetti } from '../components/Confetti';
 import { Earned } from '../components/Earned';
-import { LateTapShield } from '../components/LateTapShield';
 import { Rating } from '../components/Rating';
 import { Recap } from '../components/Recap';
-
-// A last round is often tapped in just after the bell, anywhere on the half where the counter was.
-const LATE_ROUND_MS = 2_000;
+import { useJustRanOut } from '../hooks/useJustRanOut';
 
 function ChallengeStanding({ workout }) {
   return <AttemptProgress workout={workout} attempt={useAttempts(workout).at(-1)} />;
@@ -44,7 +41,7 @@ export function ResultsScreen({ sessionId }) {
 
   const workout = WORKOUT_BY_ID[session.workoutId];
   const isAmrap = workout?.type === 'amrap';
-  const endedAt = Date.parse(session.endedAt);
+  const justRanOut = useJustRanOut();
   const [duration, reps, count] = sessionStats(t, session);
   const done = (
     <ActionButton
@@ -57,34 +54,34 @@ export function ResultsScreen({ sessionId }) {
 
   return (
     <View style={flow.fill}>
-      <Page fullScreen footer={!isAmrap && done}>
-        <View style={flow.row}>
-          <Disc icon="check" fill={wash(color.success)} tint={color.success} size={56} />
-          <Words preset="caps" tint={color.success} style={flow.fill}>
-            {t('results.complete')}
-          </Words>
-          {isAmrap && done}
-        </View>
-        <Words preset="pageTitle">{nameOf(t, session)}</Words>
-        <StatTiles
-          stats={[{ ...duration, testID: 'results-duration' }, { ...reps, testID: 'results-reps' }, count]}
-        />
-        {!fillsRing(session) && (
-          <Words preset="detail">{t('results.tooShort', { minutes: RING_MIN_SEC / 60 })}</Words>
-        )}
-        {isAmrap && <AmrapScore session={session} workout={workout} />}
-        {workout?.type === 'challenge' && <ChallengeStanding workout={workout} />}
-        <Earned records={records} achievements={achievements} />
-        <Rating session={session} />
-        {!isAmrap && <Recap session={session} />}
-        <ShareButton
-          session={session}
-          highlight={records.length > 0 && t('results.newRecords', { count: records.length })}
-        />
-      </Page>
+      <ControlsHeld value={justRanOut}>
+        <Page fullScreen footer={!isAmrap && done}>
+          <View style={flow.row}>
+            <Disc icon="check" fill={wash(color.success)} tint={color.success} size={56} />
+            <Words preset="caps" tint={color.success} style={flow.fill}>
+              {t('results.complete')}
+            </Words>
+            {isAmrap && done}
+          </View>
+          <Words preset="pageTitle">{nameOf(t, session)}</Words>
+          <StatTiles
+            stats={[{ ...duration, testID: 'results-duration' }, { ...reps, testID: 'results-reps' }, count]}
+          />
+          {!fillsRing(session) && (
+            <Words preset="detail">{t('results.tooShort', { minutes: RING_MIN_SEC / 60 })}</Words>
+          )}
+          {isAmrap && <AmrapScore session={session} workout={workout} />}
+          {workout?.type === 'challenge' && <ChallengeStanding workout={workout} />}
+          <Earned records={records} achievements={achievements} />
+          <Rating session={session} />
+          {!isAmrap && <Recap session={session} />}
+          <ShareButton
+            session={session}
+            highlight={records.length > 0 && t('results.newRecords', { count: records.length })}
+          />
+        </Page>
+      </ControlsHeld>
       {records.length + achievements.length > 0 && !reducedMotion && <Confetti />}
-      <LateTapShield since={endedAt} forMs={TAP_GUARD_MS} />
-      {isAmrap && <LateTapShield since={endedAt} forMs={LATE_ROUND_MS} top="40%" />}
     </View>
   );
 }

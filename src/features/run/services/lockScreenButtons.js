@@ -3,17 +3,27 @@ import { dismissDeliveredCues } from '@/features/cues/services/scheduledCues';
 import { repostCard } from '@/features/cues/services/stayLive';
 import { buttonsOf, targetOf } from '@/features/cues/utils/lockScreenCard';
 import { TICK } from '@/features/engine';
+import { createPressTracker } from '@/shared/services/presses';
 import { quietly } from '@/shared/services/problems';
 import { flushWrites } from '@/storage/writing';
 import { syncWithPhone } from './followRun';
 import { dispatch } from './runControl';
 import { useRun } from './runStore';
 
+const presses = createPressTracker();
+
+// The system does not say where a press fell, and its buttons change places with the phase.
+function isIntended(type, target) {
+  presses.begin({ x: 0, y: 0 });
+  return presses.admits({ id: `${type} ${target}`, repeats: type === 'extendRest' });
+}
+
 async function press(type, target) {
   dispatch(TICK);
   const { run } = useRun.getState();
-  if (run && target === targetOf(run) && buttonsOf(run).includes(type))
+  if (isIntended(type, target) && run && target === targetOf(run) && buttonsOf(run).includes(type)) {
     dispatch({ type, phaseSerial: run.phaseSerial });
+  }
   // Android may end a process that it started for this press as soon as it is handled.
   await Promise.all([flushWrites(), dismissDeliveredCues(), syncWithPhone().then(() => repostCard())]);
 }

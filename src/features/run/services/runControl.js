@@ -26,7 +26,11 @@ export async function concludeRun(run) {
   if (useRun.getState().run !== run) return;
   addSession(sessionOfRun(run));
   clearRun();
-  useRun.setState({ run: null, resultsId: run.status === 'completed' ? run.sessionId : null });
+  useRun.setState({
+    run: null,
+    resultsId: run.status === 'completed' ? run.sessionId : null,
+    ranOutAt: run.openedByClock ? run.phaseOpenedAt : 0,
+  });
 }
 
 export function noteRunSeen() {

@@ -1,4 +1,15 @@
-import { array, check, minLength, nullable, object, optional, picklist, pipe, string } from 'valibot';
+import {
+  array,
+  boolean,
+  check,
+  minLength,
+  nullable,
+  object,
+  optional,
+  picklist,
+  pipe,
+  string,
+} from 'valibot';
 import { restScaleSchema } from '@/features/profile/services/profileSchemas';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { exerciseIdSchema, workoutIdSchema } from '@/features/programme/services/idSchemas';
@@ -54,6 +65,7 @@ export const runSchema = pipe(
     phase: picklist(['ready', 'work', 'rest', 'done']),
     phaseSerial: wholeNumber(),
     phaseOpenedAt: time,
+    openedByClock: optional(boolean(), false),
     phaseStartedAt: time,
     phaseEndsAt: nullable(time),
     pausedAt: nullable(time),
@@ -62,8 +74,7 @@ export const runSchema = pipe(
     reps: nullable(wholeNumber()),
     sets: packedSetsSchema,
     splitsMs: array(wholeNumber()),
-    countedAt: nullable(time),
-    uncountedAt: nullable(time),
+
     status: nullable(statusSchema),
   }),
   check(isCoherentRun, 'The run does not fit its phase'),

@@ -5,11 +5,11 @@ import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { KEY } from '@/storage/keyRegistry';
 import { clearRun, readRun } from './runStorage';
 
-const IDLE = { run: null, seenAt: 0, askingIfFinished: false, resultsId: null };
+const IDLE = { run: null, seenAt: 0, askingIfFinished: false, resultsId: null, ranOutAt: 0 };
 
 /**
  * `run` changes only when something happens; a tick moves `seenAt` alone, so only the clock redraws.
- * `resultsId` is the session whose results are showing.
+ * `resultsId` is the session whose results are showing, and `ranOutAt` when its clock ended it.
  */
 export const useRun = create(() => IDLE);
 

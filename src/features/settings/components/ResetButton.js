@@ -12,7 +12,7 @@ function ResetQuestion({ stage, onConfirm }) {
       title={t(`reset.${stage}Question`)}
       message={t(`reset.${stage}Warning`)}
       confirmTitle={t(`reset.${stage}Confirm`)}
-      swapped={stage === 'second'}
+
       onConfirm={onConfirm}
     />
   );

@@ -21,12 +21,12 @@ function setReps(run, reps, now) {
   if (!allowsReps(run.plan, reps) || correctableReps(run) === null) return run;
   if (run.phase === 'work') return { ...run, reps };
   const corrected = { ...run, sets: [...run.sets.slice(0, -1), { ...run.sets.at(-1), reps }] };
-  return challengeRepsLeft(corrected) > 0 ? corrected : finish(corrected, runClock(run, now), 'completed');
+  return challengeRepsLeft(corrected) > 0 ? corrected : finish(corrected, now, 'completed');
 }
 
 function undoSet(run, now) {
   if (!canUndoSet(run)) return run;
-  const reopened = openWork({ ...run, sets: run.sets.slice(0, -1) }, runClock(run, now));
+  const reopened = openWork({ ...run, sets: run.sets.slice(0, -1) }, now);
   return reopened.reps === null ? reopened : { ...reopened, reps: run.sets.at(-1).reps };
 }
 
@@ -47,7 +47,7 @@ export const isCountingRounds = (run) => run.plan.type === 'amrap' && run.phase 
 
 function countRound(run, now) {
   if (!isCountingRounds(run)) return run;
-  return { ...run, splitsMs: [...run.splitsMs, runClock(run, now) - run.phaseStartedAt] };
+  return { ...run, splitsMs: [...run.splitsMs, now - run.phaseStartedAt] };
 }
 
 const uncountRound = (run) =>
@@ -60,7 +60,7 @@ function resume(run, now) {
 
 /** The controls that change what is logged. Their actions carry the `phaseSerial` that the trainee saw. */
 export const SET_ACTIONS = {
-  finishSet: (run, _, now) => (awaitsTap(run) ? closePhase(run, runClock(run, now)) : run),
+  finishSet: (run, _, now) => (awaitsTap(run) ? closePhase(run, now) : run),
   setReps: (run, { reps }, now) => setReps(run, reps, now),
   stepReps: (run, { by }, now) => setReps(run, correctableReps(run) + by, now),
   undoSet: (run, _, now) => undoSet(run, now),

@@ -15,6 +15,9 @@ const passDeadline = (run) => ({ ...closePhase(run, run.phaseEndsAt), openedByCl
 
 export const isSettling = (run, now) => run.openedByClock && now - run.phaseOpenedAt < SETTLING_MS;
 
+/** Whether the controls that log or end a set are refused. */
+export const holdsSets = (run, now) => run.pausedAt !== null || isSettling(run, now);
+
 /** Brings a run to `now`: through every deadline that has passed, or back with a clock that was set back. */
 export function catchUp(seenRun, now) {
   let run = now < seenRun.seenAt ? shift(seenRun, TIMESTAMPS, now - seenRun.seenAt) : seenRun;

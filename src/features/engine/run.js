@@ -1,5 +1,5 @@
 import { REST_ACTIONS, RUN_ACTIONS, SET_ACTIONS } from './actions';
-import { catchUp, isSettling } from './clock';
+import { catchUp, holdsSets } from './clock';
 import { GET_READY_MS } from './limits';
 import { openPhase, openWork } from './phases';
 
@@ -30,7 +30,7 @@ export function createRun(plan, { sessionId, day, restScale }, now) {
 function isAllowed(run, { type, phaseSerial }, now) {
   if (run.phase === 'done') return false;
   if (type in RUN_ACTIONS) return true;
-  return phaseSerial === run.phaseSerial && (type in REST_ACTIONS || !isSettling(run, now));
+  return phaseSerial === run.phaseSerial && (type in REST_ACTIONS || !holdsSets(run, now));
 }
 
 /** The action that only lets time pass. */

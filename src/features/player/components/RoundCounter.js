@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { isSettling } from '@/features/engine';
+import { holdsSets } from '@/features/engine';
 import { isFromPointer } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
 import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
@@ -22,7 +22,7 @@ export function RoundCounter() {
   const [pressed, setPressed] = useState(false);
   const [focusHandlers, outline] = useFocusOutline();
   const count = () => act({ type: 'countRound' });
-  const ready = useReadout(isSettling) || run.phase === 'ready';
+  const ready = useReadout(holdsSets) || run.phase === 'ready';
   const ink = ready ? palette.ink : color.onAccent;
 
   const tap = Gesture.Tap()

@@ -1,4 +1,4 @@
-import { isSettling } from '@/features/engine';
+import { holdsSets } from '@/features/engine';
 import { ControlsHeld } from '@/shared/components/Tappable';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 
@@ -7,7 +7,7 @@ export function SetControls({ children }) {
   const { run } = usePlayer();
   return (
     // The key makes them new controls in each phase, so a press that began in the last one is lost.
-    <ControlsHeld key={run.phaseSerial} value={useReadout(isSettling)}>
+    <ControlsHeld key={run.phaseSerial} value={useReadout(holdsSets)}>
       {children}
     </ControlsHeld>
   );

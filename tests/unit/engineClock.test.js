@@ -118,16 +118,16 @@ describe('active time', () => {
     expect([resumed.phase, left(resumed)]).toEqual([phase, left(run) - 1]);
   });
 
-  test('one untimed set counts for 10 minutes at most, and not while paused', () => {
+  test('an untimed set does not count its pauses', () => {
     const run = begin(workoutPlan('starter'));
-    expect(tap(run, 'finishSet', 25 * MINUTE).sets[0].durationSec).toBe(600);
+
     expect(tap(tap(tap(run, 'pause', 7 * SECOND), 'resume', HOUR), 'finishSet').sets[0].durationSec).toBe(8);
   });
 
   test('a run that has waited over 30 minutes can be saved without the wait, or resumed', () => {
     const waiting = wait(tap(begin(workoutPlan('starter')), 'finishSet', 20 * SECOND), 3 * HOUR);
     expect(hasWaitedLong(waiting, waiting.seenAt)).toBe(true);
-    expect(sessionOfRun(tap(waiting, 'endWhereLeft'))).toMatchObject({
+    expect(sessionOfRun(tap(waiting, 'end'))).toMatchObject({
       status: 'abandoned',
       activeSec: 80,
       totalReps: 10,

@@ -1,4 +1,7 @@
-import { begin, MINUTE, SECOND, tap, workoutPlan } from '../support/runs';
+import { nextWakeAt } from '@/features/engine';
+import { recordsFrom } from '@/features/progress/utils/records';
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
+import { begin, HOUR, MINUTE, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
 
 describe('while paused', () => {
   test('Skip and Done for 16 minutes log nothing in REPS HYBRID', () => {
@@ -11,5 +14,40 @@ describe('while paused', () => {
   test('CINDY counts no round', () => {
     const paused = tap(begin(workoutPlan('cindy')), 'pause', MINUTE);
     expect([1, 2, 3].reduce((run) => tap(run, 'countRound', MINUTE), paused).splitsMs).toEqual([]);
+  });
+});
+
+describe('waiting', () => {
+  const starter = begin(workoutPlan('starter'));
+
+  test('STARTER, left after 3 s and ended 3 hours later, has no time', () => {
+    expect(sessionOfRun(tap(wait(starter, 3 * SECOND), 'end', 3 * HOUR)).activeSec).toBe(0);
+  });
+
+  test.each([3 * HOUR, 5 * MINUTE])(
+    'one 30 s challenge set, finished for today %d ms later, is 1:30',
+    (ms) => {
+      const oneSet = tap(begin(workoutPlan('pullups-500')), 'finishSet', 30 * SECOND);
+      expect(sessionOfRun(tap(oneSet, 'finishForToday', ms))).toMatchObject({
+        activeSec: 90,
+        status: 'completed',
+      });
+    },
+  );
+
+  test.each([
+    [10 * MINUTE, 600, true],
+    [10 * MINUTE + 1, 30, false],
+  ])('a set of 10 logged after %d ms counts %d s, and a best time is %s', (ms, seconds, setsBestTime) => {
+    const run = tap(starter, 'finishSet', ms);
+    expect([run.sets[0].durationSec, run.activeMs]).toEqual([seconds, seconds * SECOND]);
+    const records = recordsFrom([sessionOfRun(playOut(run))]);
+    expect(records.some(({ key }) => key === 'bestTime:starter')).toBe(setsBestTime);
+  });
+
+  test('after 10 minutes in a set of reps, the app still ticks once a second', () => {
+    const run = wait(tap(starter, 'finishSet', 20_990), 15 * MINUTE);
+    const wakeAt = nextWakeAt(run, run.seenAt);
+    expect(nextWakeAt(run, wakeAt) - wakeAt).toBe(SECOND);
   });
 });

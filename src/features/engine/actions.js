@@ -1,11 +1,9 @@
 // Each action takes a run that is caught up to `now`, and returns the same object if it does not apply.
-import { waitingSince } from './absence';
+import { hasWaitedLong, waitingSince } from './absence';
 import { shift } from './clock';
 import { EXTRA_REST_MS } from './limits';
-import { challengeRepsLeft, closePhase, finish, openWork, restMs, runClock } from './phases';
+import { awaitsTap, challengeRepsLeft, closePhase, finish, openWork, restMs, runClock } from './phases';
 import { allowsReps, allowsUndo, blockOfSet } from './plan';
-
-export const awaitsTap = (run) => run.phase === 'work' && run.phaseEndsAt === null;
 
 export const canUndoSet = (run) => allowsUndo(run.plan) && run.sets.length > 0;
 
@@ -35,12 +33,14 @@ function extendRest(run) {
   return { ...shift(run, ['phaseEndsAt'], EXTRA_REST_MS), extraRestMs: run.extraRestMs + EXTRA_REST_MS };
 }
 
+// While paused the run's own clock is behind the real one.
+const endRest = (run, now) => ({ ...closePhase(run, runClock(run, now)), phaseOpenedAt: now });
+
 function scaleRest(run, restScale, now) {
   if (run.phase !== 'rest' || restScale === run.restScale) return run;
   const scaled = { ...run, restScale };
   const phaseEndsAt = run.phaseStartedAt + restMs(scaled) + run.extraRestMs;
-  const at = runClock(run, now);
-  return phaseEndsAt > at ? { ...scaled, phaseEndsAt } : closePhase(scaled, at);
+  return phaseEndsAt > runClock(run, now) ? { ...scaled, phaseEndsAt } : endRest(scaled, now);
 }
 
 export const isCountingRounds = (run) => run.plan.type === 'amrap' && run.phase === 'work';
@@ -58,6 +58,17 @@ function resume(run, now) {
   return { ...shift(run, ['phaseStartedAt', 'phaseEndsAt'], pausedMs), pausedAt: null };
 }
 
+/** A run that has waited long ended when it was left. Its phase counts as active up to `activeUntil`. */
+const leave = (run, now, status, activeUntil = runClock(run, now)) => ({
+  ...finish(run, activeUntil, status),
+  phaseOpenedAt: hasWaitedLong(run, now) ? waitingSince(run) : now,
+});
+
+function finishForToday(run, now) {
+  if (!canFinishForToday(run)) return run;
+  return leave(run, now, 'completed', awaitsTap(run) ? run.phaseStartedAt : undefined);
+}
+
 /** The controls that change what is logged. Their actions carry the `phaseSerial` that the trainee saw. */
 export const SET_ACTIONS = {
   finishSet: (run, _, now) => (awaitsTap(run) ? closePhase(run, now) : run),
@@ -70,7 +81,7 @@ export const SET_ACTIONS = {
 
 /** These carry the `phaseSerial` too. */
 export const REST_ACTIONS = {
-  skipRest: (run, _, now) => (run.phase === 'rest' ? closePhase(run, runClock(run, now)) : run),
+  skipRest: (run, _, now) => (run.phase === 'rest' ? endRest(run, now) : run),
   extendRest,
   scaleRest: (run, { restScale }, now) => scaleRest(run, restScale, now),
 };
@@ -80,11 +91,6 @@ export const RUN_ACTIONS = {
   tick: (run) => run,
   pause: (run, _, now) => (run.pausedAt === null ? { ...run, pausedAt: now } : run),
   resume: (run, _, now) => resume(run, now),
-  finishForToday: (run, _, now) =>
-    canFinishForToday(run) ? finish(run, runClock(run, now), 'completed') : run,
-  end: (run, _, now) => finish(run, runClock(run, now), 'abandoned'),
-  endWhereLeft: (run) => ({
-    ...finish(run, runClock(run, waitingSince(run)), 'abandoned'),
-    phaseOpenedAt: waitingSince(run),
-  }),
+  finishForToday: (run, _, now) => finishForToday(run, now),
+  end: (run, _, now) => leave(run, now, 'abandoned'),
 };

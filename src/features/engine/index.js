@@ -1,8 +1,8 @@
 export { endedLongAgo, hasWaitedLong } from './absence';
-export { awaitsTap, canFinishForToday, canUndoSet, correctableReps, isCountingRounds } from './actions';
+export { canFinishForToday, canUndoSet, correctableReps, isCountingRounds } from './actions';
 export { comingPhases, holdsSets, isCountingDown } from './clock';
 export { EXTRA_REST_MS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
-export { challengeReps, suggestedReps } from './phases';
+export { awaitsTap, challengeReps, suggestedReps } from './phases';
 export {
   allowsReps,
   allowsUndo,

@@ -4,8 +4,11 @@ export const EXTRA_REST_MS = 15_000;
 /** After a phase opens by itself, nothing logs or ends a set for this long: the tap was meant for the last. */
 export const SETTLING_MS = 1_000;
 
-/** The most active time that one untimed set can count. */
-export const UNTIMED_SET_CAP_MS = 10 * 60_000;
+/** An untimed set that stands open for longer than this was waited through, not trained. */
+export const LONGEST_SET_MS = 10 * 60_000;
+
+/** A run that ends after the app has been dead for longer than this may have been given up. */
+export const LONGEST_DEAD_MS = 2 * 60_000;
 
 /** After this long without the trainee, the app asks before it assumes. */
 export const ABSENCE_MS = 30 * 60_000;

@@ -1,14 +1,18 @@
 // Moves a run from one phase to the next. Each work phase logs one set, so `sets.length` is the position.
 // `at` is on the run's own clock, which stands still at `pausedAt`.
-import { UNTIMED_SET_CAP_MS } from './limits';
-import { blockOfSet, restSecAfterSet, setCount, sumReps } from './plan';
+import { LONGEST_SET_MS } from './limits';
+import { blockOfSet, ESTIMATED_SEC_PER_REP, restSecAfterSet, setCount, sumReps } from './plan';
 
 export const runClock = (run, now) => run.pausedAt ?? now;
 
+export const awaitsTap = (run) => run.phase === 'work' && run.phaseEndsAt === null;
+
+export const isWaitedThrough = (run, at) => awaitsTap(run) && at - run.phaseStartedAt > LONGEST_SET_MS;
+
 export function activeMsOfPhase(run, at) {
-  if (run.phase === 'ready' || run.phase === 'done') return 0;
-  const elapsed = at - run.phaseStartedAt;
-  return run.phaseEndsAt === null ? Math.min(elapsed, UNTIMED_SET_CAP_MS) : elapsed;
+  return run.phase === 'ready' || run.phase === 'done' || isWaitedThrough(run, at)
+    ? 0
+    : at - run.phaseStartedAt;
 }
 
 /** A cumulative challenge's reps so far, earlier sessions of the attempt included. */
@@ -34,6 +38,7 @@ export function openPhase(run, phase, at, lengthMs) {
     phaseStartedAt: at,
     phaseEndsAt: lengthMs === null ? null : at + lengthMs,
     activeMs: run.activeMs + activeMsOfPhase(run, at),
+    waited: run.waited || isWaitedThrough(run, at),
     reps: null,
     extraRestMs: 0,
   };
@@ -52,12 +57,13 @@ export const finish = (run, at, status) => ({ ...openPhase(run, 'done', at, null
 export const restMs = (run) => restSecAfterSet(run.plan, run.sets.length - 1, run.restScale) * 1000;
 
 function closeWork(run, at) {
+  const estimatedMs = isWaitedThrough(run, at) ? run.reps * ESTIMATED_SEC_PER_REP * 1000 : 0;
   const set = {
     exerciseId: blockOfSet(run.plan, run.sets.length).exerciseId,
     reps: run.reps ?? 0,
-    durationSec: Math.round(activeMsOfPhase(run, at) / 1000),
+    durationSec: Math.round((activeMsOfPhase(run, at) + estimatedMs) / 1000),
   };
-  const logged = { ...run, sets: [...run.sets, set] };
+  const logged = { ...run, sets: [...run.sets, set], activeMs: run.activeMs + estimatedMs };
   if (logged.sets.length >= setCount(run.plan) || challengeRepsLeft(logged) <= 0) {
     return finish(logged, at, 'completed');
   }

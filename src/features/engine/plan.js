@@ -1,7 +1,7 @@
 // A plan is a list of blocks, taken one set of each per round. Sets are numbered from 0 across rounds.
 import { MAX_SET_REPS, WRITTEN_REST_BASE_SEC } from './limits';
 
-const ESTIMATED_SEC_PER_REP = 3;
+export const ESTIMATED_SEC_PER_REP = 3;
 
 export const blockOfSet = (plan, setNumber) => plan.blocks[setNumber % plan.blocks.length];
 

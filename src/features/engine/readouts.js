@@ -59,6 +59,6 @@ function nextTickAt(run, now) {
     const offerAt = waitingSince(run) + ABSENCE_MS + 1;
     return offerAt > now ? offerAt : Infinity;
   }
-  if (run.phaseEndsAt === null) return now + 1000 - (activeMs(run, now) % 1000);
+  if (run.phaseEndsAt === null) return now + 1000 - ((now - run.phaseStartedAt + run.activeMs) % 1000);
   return run.phaseEndsAt - (secondsLeft(run, now) - 1) * 1000;
 }

@@ -17,6 +17,7 @@ export function createRun(plan, { sessionId, day, restScale }, now) {
     phaseSerial: 0,
     pausedAt: null,
     activeMs: 0,
+    waited: false,
     sets: [],
     splitsMs: [],
 
@@ -45,8 +46,5 @@ export function advance(seenRun, action, now) {
   const run = catchUp(seenRun, now);
   if (!isAllowed(run, action, now)) return run;
   const next = apply(run, action, now);
-  if (next === run) return run;
-  // While paused the run's clock is behind, but the tap guard and the end go by the real one.
-  const opensNow = next.phaseSerial !== run.phaseSerial && action.type !== 'endWhereLeft';
-  return { ...next, phaseOpenedAt: opensNow ? now : next.phaseOpenedAt, touchedAt: now };
+  return next === run ? run : { ...next, touchedAt: now };
 }

@@ -27,7 +27,7 @@ function WaitedLong() {
           fill: color.text,
           onPress: () => act({ type: 'resume' }),
         },
-        { testID: 'cancel', title: t('player.saveUnfinished'), onPress: () => act({ type: 'endWhereLeft' }) },
+        { testID: 'cancel', title: t('player.saveUnfinished'), onPress: () => act({ type: 'end' }) },
       ]}
     />
   );

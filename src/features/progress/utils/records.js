@@ -36,7 +36,8 @@ export function recordsFrom(sessions, standing = []) {
       offerMost(recordKeyOf(workout), session.rounds, session);
       continue;
     }
-    if (workout?.type === 'circuit') offerTime(workout, session.activeSec, session, session.totalReps);
+    if (workout?.type === 'circuit' && !session.noBestTime)
+      offerTime(workout, session.activeSec, session, session.totalReps);
     for (const { exerciseId, reps } of session.sets) offerMost(REPS_KEY[exerciseId], reps, session);
   }
 

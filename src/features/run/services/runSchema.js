@@ -71,6 +71,7 @@ export const runSchema = pipe(
     pausedAt: nullable(time),
     extraRestMs: wholeNumber(),
     activeMs: wholeNumber(),
+    waited: optional(boolean(), false),
     reps: nullable(wholeNumber()),
     sets: packedSetsSchema,
     splitsMs: array(wholeNumber()),

@@ -1,4 +1,4 @@
-import { array, check, custom, object, optional, picklist, pipe, string, transform } from 'valibot';
+import { array, boolean, check, custom, object, optional, picklist, pipe, string, transform } from 'valibot';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { workoutIdSchema } from '@/features/programme/services/idSchemas';
@@ -49,6 +49,7 @@ export const sessionSchema = pipe(
     sets: packedSetsSchema,
     totalReps: wholeNumber(),
     rating: optional(picklist(RATINGS)),
+    noBestTime: optional(boolean()),
     attempt: optional(wholeNumber(1)),
     rounds: optional(wholeNumber()),
     extraReps: optional(wholeNumber()),

@@ -14,6 +14,7 @@ export function sessionOfRun(run) {
     status: run.status,
     sets: run.sets,
     totalReps: sumReps(run.sets),
+    ...(run.waited && type === 'circuit' && { noBestTime: true }),
     ...(challenge && { attempt: challenge.attempt }),
   };
   if (type !== 'amrap') return session;

@@ -163,6 +163,10 @@ export function createPhone({
         .press();
     },
     unlock: () => setAppState('active'),
+    async moveClock(ms) {
+      jest.setSystemTime(Date.now() + ms);
+      await phone.wait(SECOND);
+    },
     async lockFor(ms) {
       await phone.lock();
       await phone.wait(ms);

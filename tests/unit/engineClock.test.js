@@ -1,8 +1,8 @@
 import {
   advance,
   counter,
-  endedLongAgo,
   hasWaitedLong,
+  isFinishInDoubt,
   nextWakeAt,
   secondsLeft,
   TICK,
@@ -99,7 +99,7 @@ describe('catching up', () => {
     const run = wait(begin(workoutPlan('tabata')), 10 * SECOND);
     const end = NOON + 235 * SECOND;
     expect(sessionOfRun(wait(run, HOUR)).endedAt).toBe(new Date(end).toISOString());
-    expect([0, 1].map((ms) => endedLongAgo(run, end + 30 * MINUTE + ms))).toEqual([false, true]);
+    expect([0, 1].map((ms) => isFinishInDoubt(run, end + 30 * MINUTE + ms, 0))).toEqual([false, true]);
   });
 });
 

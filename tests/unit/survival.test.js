@@ -115,8 +115,9 @@ describe('finishing', () => {
     const phone = await launchPhone({ storage: storageOf({ profile: { liveCues: false } }) });
     await phone.start('cindy');
     await phone.tap('countRound', MINUTE);
+    await phone.lockFor(18 * MINUTE);
     await phone.lock();
-    await phone.wait(20 * MINUTE);
+    await phone.wait(2 * MINUTE);
     phone.disk.writes.length = 0;
     return phone;
   }

@@ -1,7 +1,8 @@
 import { nextWakeAt } from '@/features/engine';
 import { recordsFrom } from '@/features/progress/utils/records';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
-import { begin, HOUR, MINUTE, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
+import { launchPhone } from '../support/phone';
+import { begin, DAY, HOUR, MINUTE, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
 
 describe('while paused', () => {
   test('Skip and Done for 16 minutes log nothing in REPS HYBRID', () => {
@@ -49,5 +50,30 @@ describe('waiting', () => {
     const run = wait(tap(starter, 'finishSet', 20_990), 15 * MINUTE);
     const wakeAt = nextWakeAt(run, run.seenAt);
     expect(nextWakeAt(run, wakeAt) - wakeAt).toBe(SECOND);
+  });
+});
+
+describe('"Did you finish?"', () => {
+  test.each([
+    ['in Get ready', 0, true],
+    ['over 2 minutes before its end', 43 * MINUTE, true],
+    ['2 minutes before its end', 43 * MINUTE + 5 * SECOND, false],
+  ])('ULTRA killed %s and reopened after 50 minutes', async (_, killedAfterMs, asks) => {
+    const phone = await launchPhone();
+    await phone.start('ultra');
+    await phone.wait(killedAfterMs);
+    await phone.relaunch(50 * MINUTE - killedAfterMs);
+    expect([phone.player().askingIfFinished, phone.storedSessions().length]).toEqual([asks, asks ? 0 : 1]);
+  });
+
+  test('goes when a clock that ran a day ahead is corrected, and CINDY goes on with its cues', async () => {
+    const phone = await launchPhone();
+    await phone.start('cindy');
+    await phone.wait(65 * SECOND);
+    await phone.moveClock(DAY);
+    expect(phone.player().askingIfFinished).toBe(true);
+    await phone.moveClock(-DAY);
+    expect([phone.player().askingIfFinished, phone.secondsLeft()]).toEqual([false, 1138]);
+    expect(phone.notifications.pendingTimes('cue.')).toHaveLength(3);
   });
 });

@@ -1,6 +1,6 @@
 // Each action takes a run that is caught up to `now`, and returns the same object if it does not apply.
-import { hasWaitedLong, waitingSince } from './absence';
-import { shift } from './clock';
+import { hasWaitedLong } from './absence';
+import { shift, waitingSince } from './clock';
 import { EXTRA_REST_MS } from './limits';
 import { awaitsTap, challengeRepsLeft, closePhase, finish, openWork, restMs, runClock } from './phases';
 import { allowsReps, allowsUndo, blockOfSet } from './plan';

@@ -1,5 +1,6 @@
 import { SETTLING_MS } from './limits';
-import { closePhase } from './phases';
+import { closePhase, isWaitedThrough } from './phases';
+import { blockOfSet, restSecAfterSet, setCount } from './plan';
 
 const TIMESTAMPS = ['startedAt', 'touchedAt', 'phaseOpenedAt', 'phaseStartedAt', 'phaseEndsAt', 'pausedAt'];
 
@@ -18,9 +19,17 @@ export const isSettling = (run, now) => run.openedByClock && now - run.phaseOpen
 /** Whether the controls that log or end a set are refused. */
 export const holdsSets = (run, now) => run.pausedAt !== null || isSettling(run, now);
 
+/** Since when a paused or waiting run has needed the trainee. */
+export const waitingSince = (run) => Math.max(run.phaseOpenedAt, run.touchedAt);
+
+// Time that counts for nothing is given up first, so a clock that strays forward and back moves nothing.
+const lastCountedAt = (run) =>
+  run.pausedAt !== null || isWaitedThrough(run, run.seenAt) ? waitingSince(run) : run.seenAt;
+
 /** Brings a run to `now`: through every deadline that has passed, or back with a clock that was set back. */
 export function catchUp(seenRun, now) {
-  let run = now < seenRun.seenAt ? shift(seenRun, TIMESTAMPS, now - seenRun.seenAt) : seenRun;
+  const setBackMs = lastCountedAt(seenRun) - now;
+  let run = setBackMs > 0 ? shift(seenRun, TIMESTAMPS, -setBackMs) : seenRun;
   while (isCountingDown(run) && run.phaseEndsAt <= now) run = passDeadline(run);
   return run.seenAt === now ? run : { ...run, seenAt: now };
 }
@@ -30,4 +39,17 @@ export function comingPhases(run) {
   const coming = [];
   for (let next = run; isCountingDown(next); coming.push(next)) next = passDeadline(next);
   return coming;
+}
+
+/** When a run that is left alone stops changing, and whether that `finishes` it. */
+export function clockRunsUntil(run) {
+  if (!isCountingDown(run)) return { at: waitingSince(run), finishes: false };
+  const { plan, restScale } = run;
+  const working = run.phase === 'work';
+  let set = run.sets.length + (working ? 1 : 0);
+  let seconds = working ? restSecAfterSet(plan, set - 1, restScale) : 0;
+  for (; set < setCount(plan) && blockOfSet(plan, set).timeSec !== null; set += 1) {
+    seconds += blockOfSet(plan, set).timeSec + restSecAfterSet(plan, set, restScale);
+  }
+  return { at: run.phaseEndsAt + seconds * 1000, finishes: set >= setCount(plan) };
 }

@@ -1,6 +1,6 @@
-export { endedLongAgo, hasWaitedLong } from './absence';
+export { hasWaitedLong, isFinishInDoubt } from './absence';
 export { canFinishForToday, canUndoSet, correctableReps, isCountingRounds } from './actions';
-export { comingPhases, holdsSets, isCountingDown } from './clock';
+export { clockRunsUntil, comingPhases, holdsSets, isCountingDown } from './clock';
 export { EXTRA_REST_MS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
 export { awaitsTap, challengeReps, suggestedReps } from './phases';
 export {

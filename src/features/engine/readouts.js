@@ -1,5 +1,4 @@
-import { waitingSince } from './absence';
-import { isSettling } from './clock';
+import { isSettling, waitingSince } from './clock';
 import { ABSENCE_MS, SETTLING_MS } from './limits';
 import { activeMsOfPhase, challengeReps, runClock } from './phases';
 import { blockOfSet, counterOfSet, expectedSec, expectedSetSec, restSecAfterSet, setCount } from './plan';

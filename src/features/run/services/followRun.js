@@ -16,6 +16,9 @@ import { concludeRun, dispatch, noteRunSeen } from './runControl';
 import { feedbackGiven } from './runFeedback';
 import { useRun } from './runStore';
 
+// The question goes away if it came of a wrong clock that is then corrected.
+const RECHECK_QUESTION_MS = 1_000;
+
 let wakeAt = null;
 let wakeTimer;
 
@@ -24,7 +27,7 @@ const tick = () => dispatch(TICK);
 function scheduleWake() {
   clearTimeout(wakeTimer);
   const { run, seenAt, askingIfFinished } = useRun.getState();
-  wakeAt = run && !askingIfFinished ? nextWakeAt(run, seenAt) : null;
+  wakeAt = run && (askingIfFinished ? Date.now() + RECHECK_QUESTION_MS : nextWakeAt(run, seenAt));
   // Capped at the wait from the last tick, in case the clock has just been set back.
   if (wakeAt !== null && isInForeground())
     wakeTimer = setTimeout(tick, wakeAt - Math.max(seenAt, Date.now()));

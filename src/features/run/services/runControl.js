@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
-import { advance, createRun, endedLongAgo, TICK } from '@/features/engine';
+import { advance, createRun, isFinishInDoubt, TICK } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
 import { addSession } from '@/features/sessions/services/sessionStore';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
@@ -43,7 +43,7 @@ export function noteRunSeen() {
 function commit(before, after) {
   const { seenAt } = after;
   if (shallow({ ...before, seenAt }, after)) {
-    useRun.setState({ seenAt });
+    useRun.setState({ seenAt, askingIfFinished: false });
     if (Math.abs(seenAt - sightingSavedAt) >= SIGHTING_EVERY_MS) noteRunSeen();
     return;
   }
@@ -57,7 +57,7 @@ export function dispatch(action) {
   const before = lastSeenRun();
   if (!before || before.phase === 'done') return;
   const now = Date.now();
-  if (endedLongAgo(before, now)) {
+  if (isFinishInDoubt(before, now, useRun.getState().restoredAt)) {
     useRun.setState({ askingIfFinished: true });
     return;
   }
@@ -76,7 +76,7 @@ export function startRun(plan) {
   const now = Date.now();
   const restScale = followsProfileRest(plan) ? useProfile.getState().restScale : 1;
   const run = createRun(plan, { sessionId: nanoid(12), day: dayOf(now), restScale }, now);
-  useRun.setState({ run, seenAt: now, resultsId: null });
+  useRun.setState({ run, seenAt: now, restoredAt: 0, resultsId: null });
   saveRun(run);
   giveOpeningFeedback(run);
 }

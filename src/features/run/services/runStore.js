@@ -5,7 +5,7 @@ import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { KEY } from '@/storage/keyRegistry';
 import { clearRun, readRun } from './runStorage';
 
-const IDLE = { run: null, seenAt: 0, askingIfFinished: false, resultsId: null, ranOutAt: 0 };
+const IDLE = { run: null, seenAt: 0, restoredAt: 0, askingIfFinished: false, resultsId: null, ranOutAt: 0 };
 
 /**
  * `run` changes only when something happens; a tick moves `seenAt` alone, so only the clock redraws.
@@ -23,7 +23,7 @@ export const storedRun = {
     // It could not be read until now, and another run has begun meanwhile.
     if (useRun.getState().run) addSession(sessionOfRun(advance(run, { type: 'end' }, seenAt)));
     else if (run.phase !== 'done' && findSession(useSessions.getState().sessions, run.sessionId)) clearRun();
-    else useRun.setState(stored);
+    else useRun.setState({ ...stored, restoredAt: Date.now() });
   },
   forget: () => useRun.setState(IDLE),
 };

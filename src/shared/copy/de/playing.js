@@ -55,7 +55,7 @@ export const playing = {
     endConfirm: 'Workout beenden',
     keepGoing: 'Weitermachen',
     didYouFinish: 'Hast du dieses Workout geschafft?',
-    didYouFinishWhy: 'Der Timer ist vor über 30 Minuten abgelaufen, während die App nicht zu sehen war.',
+    didYouFinishWhy: 'Der Timer ist abgelaufen, während die App geschlossen oder nicht zu sehen war.',
     yesFinished: 'Ja, geschafft',
     notFinished: 'Nein, unvollendet speichern',
     waitedLong: 'Dieses Workout wartet seit über 30 Minuten.',

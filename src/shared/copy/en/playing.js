@@ -54,7 +54,7 @@ export const playing = {
     endConfirm: 'End workout',
     keepGoing: 'Keep going',
     didYouFinish: 'Did you finish this workout?',
-    didYouFinishWhy: 'Its timer ran out more than 30 minutes ago, while the app was out of sight.',
+    didYouFinishWhy: 'Its timer ran out while the app was closed or out of sight.',
     yesFinished: 'Yes, I finished',
     notFinished: 'No, save as unfinished',
     waitedLong: 'This workout has been waiting for over 30 minutes.',

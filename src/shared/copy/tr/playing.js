@@ -54,7 +54,7 @@ export const playing = {
     endConfirm: 'Antrenmanı bitir',
     keepGoing: 'Devam et',
     didYouFinish: 'Bu antrenmanı bitirdin mi?',
-    didYouFinishWhy: 'Sayaç, uygulama kapalıyken 30 dakikadan uzun süre önce bitti.',
+    didYouFinishWhy: 'Sayaç, uygulama kapalıyken ya da ekranda değilken bitti.',
     yesFinished: 'Evet, bitirdim',
     notFinished: 'Hayır, yarım olarak kaydet',
     waitedLong: 'Bu antrenman 30 dakikadan uzun süredir bekliyor.',

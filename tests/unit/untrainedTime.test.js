@@ -2,7 +2,7 @@ import { nextWakeAt } from '@/features/engine';
 import { recordsFrom } from '@/features/progress/utils/records';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { launchPhone } from '../support/phone';
-import { begin, DAY, HOUR, MINUTE, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
+import { begin, DAY, HOUR, MINUTE, NOON, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
 
 describe('while paused', () => {
   test('Skip and Done for 16 minutes log nothing in REPS HYBRID', () => {
@@ -75,5 +75,36 @@ describe('"Did you finish?"', () => {
     await phone.moveClock(-DAY);
     expect([phone.player().askingIfFinished, phone.secondsLeft()]).toEqual([false, 1138]);
     expect(phone.notifications.pendingTimes('cue.')).toHaveLength(3);
+  });
+});
+
+describe('a run’s date', () => {
+  const SUNDAY_EVENING = new Date(2027, 0, 10, 20).getTime();
+
+  test.each([
+    [
+      'moves to Monday if it is taken up then',
+      ['resume', 'finishSet', 'end'],
+      { day: '2027-01-11', activeSec: 31 },
+    ],
+    ['stays on Sunday if it is only put away on Monday', ['end'], { day: '2027-01-10', activeSec: 0 }],
+  ])('%s', async (_, actions, session) => {
+    const phone = await launchPhone({ now: SUNDAY_EVENING });
+    await phone.start('starter');
+    await phone.relaunch(14 * HOUR);
+    for (const action of actions) await phone.tap(action);
+    expect(phone.storedSessions()).toMatchObject([session]);
+  });
+
+  test.each([
+    ['started a day ahead', NOON + DAY, [-DAY]],
+    ['started a day behind', NOON - DAY, [DAY]],
+    ['that strayed a day ahead', NOON, [DAY, -DAY]],
+  ])('follows a corrected clock %s', async (_, now, moves) => {
+    const phone = await launchPhone({ now });
+    await phone.start('starter');
+    for (const ms of moves) await phone.moveClock(ms);
+    for (const action of ['finishSet', 'end']) await phone.tap(action);
+    expect(phone.storedSessions()).toMatchObject([{ day: '2027-01-06', totalReps: 10 }]);
   });
 });

@@ -7,6 +7,7 @@ import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { dayOf } from '@/shared/utils/days';
 import { flushWrites } from '@/storage/writing';
 import { followsProfileRest } from '../utils/plans';
+import { withRightDate } from '../utils/runDate';
 import { giveFeedback, giveOpeningFeedback } from './runFeedback';
 import { clearRun, saveRun, saveSighting } from './runStorage';
 import { useRun } from './runStore';
@@ -52,6 +53,8 @@ function commit(before, after) {
   if (after.phase === 'done') concludeRun(after);
 }
 
+const step = (run, action, now) => withRightDate(run, advance(run, action, now));
+
 /** Applies an action to the run at the present time. */
 export function dispatch(action) {
   const before = lastSeenRun();
@@ -61,8 +64,8 @@ export function dispatch(action) {
     useRun.setState({ askingIfFinished: true });
     return;
   }
-  const ticked = advance(before, TICK, now);
-  const after = advance(ticked, action, now);
+  const ticked = step(before, TICK, now);
+  const after = step(ticked, action, now);
   const tap = after === ticked ? null : action;
   commit(before, after);
   if (after.restScale !== before.restScale && followsProfileRest(after.plan)) {

@@ -50,6 +50,16 @@ describe('reminders', () => {
     expect(phone.notifications.delivered.map(({ title }) => title)).not.toContain('Time to train');
   });
 
+  test.each([
+    ['paused', 'tabata', 'pause'],
+    ['waiting', 'starter', 'finishSet'],
+  ])('a run left %s does not skip today’s', async (_, id, action) => {
+    const phone = await remindedOn([3]);
+    await phone.start(id);
+    await phone.tap(action);
+    expect((await remindersOver(phone, 1)).at(-1)).toBe('Wed 6 Jan 18:30');
+  });
+
   test('an abandoned session does not skip today’s', async () => {
     const phone = await remindedOn([3]);
     await phone.start('starter');

@@ -24,17 +24,20 @@ function syncReminders() {
     channel: { id: 'reminders-v1', name: t('reminders.title') },
     sound: 'default',
   };
-  // A run under way counts, since it may well finish in a pocket before the app is next opened.
-  const trainedToday =
-    useRun.getState().run?.day === dayOf(now) || hasTrainedOn(useSessions.getState().sessions, dayOf(now));
-  group.sync(reminderTimes(useReminder.getState(), trainedToday, now).map((time) => ({ ...time, content })));
+  const training = {
+    trainedToday: hasTrainedOn(useSessions.getState().sessions, dayOf(now)),
+    run: useRun.getState().run,
+  };
+  group.sync(reminderTimes(useReminder.getState(), training, now).map((time) => ({ ...time, content })));
 }
 
 export function followReminders() {
   syncReminders();
   for (const store of [useReminder, useSessions, useCopy, useNotificationPermission])
     store.subscribe(syncReminders);
-  useRun.subscribe(({ run }, before) => run?.sessionId !== before.run?.sessionId && syncReminders());
+  useRun.subscribe(
+    ({ run }, before) => run !== before.run && useReminder.getState().enabled && syncReminders(),
+  );
   onForegroundChange((inForeground) => {
     if (!inForeground) return;
     group.rescheduleOnNextSync();

@@ -4,10 +4,10 @@ const globals = require('globals');
 
 // A feature may import only those listed before it.
 const FEATURE_ORDER = [
+  'engine',
   'profile',
   'programme',
   'guide',
-  'engine',
   'sessions',
   'progress',
   'cues',

@@ -1,7 +1,39 @@
-import { check, integer, maxValue, minValue, number, pipe, regex, string } from 'valibot';
+import {
+  array,
+  check,
+  fallback,
+  integer,
+  maxLength,
+  maxValue,
+  minLength,
+  minValue,
+  nonEmpty,
+  number,
+  pipe,
+  regex,
+  string,
+} from 'valibot';
+import { logProblem } from '@/shared/services/problems';
 
-export const wholeNumber = (min = 0, max = Number.MAX_SAFE_INTEGER) =>
+/** A field that is worth less than its record: if it is missing or damaged, `standIn` takes its place. */
+export const orElse = (schema, standIn) =>
+  fallback(schema, (failed) => {
+    if (failed) logProblem('stored field', failed.issues[0].message);
+    return standIn;
+  });
+
+/** An id or a name. */
+export const shortText = pipe(string(), nonEmpty(), maxLength(100));
+
+export const listOf = (schema, min, max) => pipe(array(schema), minLength(min), maxLength(max));
+
+export const MAX_COUNT = 10_000_000;
+
+export const wholeNumber = (min = 0, max = MAX_COUNT) =>
   pipe(number(), integer(), minValue(min), maxValue(max));
+
+/** Milliseconds, up to the end of the year 9999. */
+export const milliseconds = wholeNumber(0, 253_402_300_799_999);
 
 export const numberIn = ({ min, max }) => pipe(number(), minValue(min), maxValue(max));
 

@@ -1,10 +1,11 @@
-import { number, object, string } from 'valibot';
+import { object, string } from 'valibot';
 import { addProblems, useProblems } from '@/shared/services/problems';
+import { milliseconds } from './fieldSchemas';
 import { KEY } from './keyRegistry';
 import { readRecords } from './reading';
 import { writeRecords } from './writing';
 
-const problemSchema = object({ at: number(), source: string(), detail: string() });
+const problemSchema = object({ at: milliseconds, source: string(), detail: string() });
 
 const save = () => writeRecords(KEY.log, useProblems.getState().entries);
 

@@ -1,6 +1,7 @@
 import { advance, awaitsTap, createRun, TICK } from '@/features/engine';
+import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { planOfTemplate, planOfWorkout } from '@/features/run/utils/plans';
+import { planOfWorkout } from '@/features/run/utils/plans';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { dayOf } from '@/shared/utils/days';
 

@@ -59,3 +59,15 @@ test('whatever the clock does, the time left never grows by itself and the sessi
     OPTIONS,
   );
 });
+
+test('the engine’s README describes every stored field', () => {
+  const fieldsOf = (schema) => {
+    const inner = schema.wrapped ?? schema.item;
+    return inner
+      ? fieldsOf(inner)
+      : Object.entries(schema.entries ?? {}).flatMap(([name, field]) => [name, ...fieldsOf(field)]);
+  };
+  const readme = require('node:fs').readFileSync('src/features/engine/README.md', 'utf8');
+  expect(fieldsOf(runSchema).length).toBeGreaterThan(30);
+  expect(fieldsOf(runSchema).filter((name) => !readme.includes(`\`${name}\``))).toEqual([]);
+});

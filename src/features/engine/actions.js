@@ -1,13 +1,14 @@
 // Each action takes a run that is caught up to `now`, and returns the same object if it does not apply.
 import { hasWaitedLong } from './absence';
 import { shift, waitingSince } from './clock';
-import { EXTRA_REST_MS } from './limits';
+import { EXTRA_REST_MS, MAX_AMRAP_ROUNDS } from './limits';
 import { awaitsTap, challengeRepsLeft, closePhase, finish, openWork, restMs, runClock } from './phases';
-import { allowsReps, allowsUndo, blockOfSet } from './plan';
+import { allowsReps, blockOfSet } from './plan';
+import { traitsOf } from './workoutTypes';
 
-export const canUndoSet = (run) => allowsUndo(run.plan) && run.sets.length > 0;
+export const canUndoSet = (run) => traitsOf(run.plan).allowsUndo && run.sets.length > 0;
 
-export const canFinishForToday = (run) => run.plan.type === 'challenge' && run.sets.length > 0;
+export const canFinishForToday = (run) => traitsOf(run.plan).cumulative && run.sets.length > 0;
 
 /** The count that − and + change: the running set's, or in a rest that of the set before. Null if none. */
 export function correctableReps(run) {
@@ -43,10 +44,10 @@ function scaleRest(run, restScale, now) {
   return phaseEndsAt > runClock(run, now) ? { ...scaled, phaseEndsAt } : endRest(scaled, now);
 }
 
-export const isCountingRounds = (run) => run.plan.type === 'amrap' && run.phase === 'work';
+export const isCountingRounds = (run) => traitsOf(run.plan).countsRounds && run.phase === 'work';
 
 function countRound(run, now) {
-  if (!isCountingRounds(run)) return run;
+  if (!isCountingRounds(run) || run.splitsMs.length >= MAX_AMRAP_ROUNDS) return run;
   return { ...run, splitsMs: [...run.splitsMs, now - run.phaseStartedAt] };
 }
 

@@ -1,11 +1,10 @@
 export { hasWaitedLong, isFinishInDoubt } from './absence';
 export { canFinishForToday, canUndoSet, correctableReps, isCountingRounds } from './actions';
 export { clockRunsUntil, comingPhases, holdsSets, isCountingDown } from './clock';
-export { EXTRA_REST_MS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
+export { EXTRA_REST_MS, MAX_AMRAP_ROUNDS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
 export { awaitsTap, challengeReps, suggestedReps } from './phases';
 export {
   allowsReps,
-  allowsUndo,
   blockOfSet,
   counterOfSet,
   effectiveRestSec,
@@ -14,6 +13,7 @@ export {
   minSetReps,
   restSecAfterSet,
   setCount,
+  setsPerRound,
   sumReps,
 } from './plan';
 export {
@@ -29,3 +29,4 @@ export {
   workoutSecondsLeft,
 } from './readouts';
 export { advance, createRun, TICK } from './run';
+export { adaptsToRatings, followsProfileRest, traitsOf, WORKOUT_TYPES } from './workoutTypes';

@@ -14,6 +14,7 @@ export const LONGEST_DEAD_MS = 2 * 60_000;
 export const ABSENCE_MS = 30 * 60_000;
 
 export const MAX_SET_REPS = 200;
+export const MAX_AMRAP_ROUNDS = 999;
 
 /** The rest base that the programme's rests are written for. */
 export const WRITTEN_REST_BASE_SEC = 60;

@@ -58,10 +58,13 @@ export const restMs = (run) => restSecAfterSet(run.plan, run.sets.length - 1, ru
 
 function closeWork(run, at) {
   const estimatedMs = isWaitedThrough(run, at) ? run.reps * ESTIMATED_SEC_PER_REP * 1000 : 0;
+  const { exerciseId, name, holdSec } = blockOfSet(run.plan, run.sets.length);
   const set = {
-    exerciseId: blockOfSet(run.plan, run.sets.length).exerciseId,
+    exerciseId,
+    name,
     reps: run.reps ?? 0,
-    durationSec: Math.round((activeMsOfPhase(run, at) + estimatedMs) / 1000),
+    durationSec: holdSec ?? Math.round((activeMsOfPhase(run, at) + estimatedMs) / 1000),
+    outcome: run.reps === 0 ? 'failed' : undefined,
   };
   const logged = { ...run, sets: [...run.sets, set], activeMs: run.activeMs + estimatedMs };
   if (logged.sets.length >= setCount(run.plan) || challengeRepsLeft(logged) <= 0) {

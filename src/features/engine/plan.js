@@ -1,19 +1,36 @@
-// A plan is a list of blocks, taken one set of each per round. Sets are numbered from 0 across rounds.
+// A plan is a list of blocks, gone through once per round. Sets are numbered from 0 across rounds.
 import { MAX_SET_REPS, WRITTEN_REST_BASE_SEC } from './limits';
+import { traitsOf } from './workoutTypes';
 
 export const ESTIMATED_SEC_PER_REP = 3;
 
-export const blockOfSet = (plan, setNumber) => plan.blocks[setNumber % plan.blocks.length];
+const roundsByBlocks = new WeakMap();
+
+/** The block of each set of one round. It is kept, since every tick walks the sets that are left. */
+function roundOf({ blocks }) {
+  if (!roundsByBlocks.has(blocks))
+    roundsByBlocks.set(
+      blocks,
+      blocks.flatMap((block) => Array(block.sets ?? 1).fill(block)),
+    );
+  return roundsByBlocks.get(blocks);
+}
+
+export const setsPerRound = (plan) => roundOf(plan).length;
+
+export const blockOfSet = (plan, setNumber) => roundOf(plan)[setNumber % setsPerRound(plan)];
 
 /** Infinity for a cumulative challenge, which has no rounds. */
-export const setCount = (plan) => (plan.rounds ?? Infinity) * plan.blocks.length;
+export const setCount = (plan) => plan.setLimit ?? (plan.rounds ?? Infinity) * setsPerRound(plan);
 
 export const effectiveRestSec = (writtenSec, restBaseSec, restScale) =>
   Math.round((writtenSec * restBaseSec * restScale) / WRITTEN_REST_BASE_SEC);
 
 export function restSecAfterSet(plan, setNumber, restScale) {
   if (setNumber + 1 >= setCount(plan)) return 0;
-  return effectiveRestSec(blockOfSet(plan, setNumber).restSec, plan.restBaseSec, restScale);
+  const endsRound = (setNumber + 1) % setsPerRound(plan) === 0;
+  const writtenSec = (endsRound ? plan.roundRestSec : null) ?? blockOfSet(plan, setNumber).restSec;
+  return effectiveRestSec(writtenSec, plan.restBaseSec, restScale);
 }
 
 /** Exact for a timed set, and a guess from its reps otherwise. */
@@ -32,17 +49,14 @@ export const isFullyTimed = (plan) => plan.blocks.every((block) => block.timeSec
 
 /** An EMOM counts minutes and the warm-up its moves; everything else counts rounds. */
 export function counterOfSet(plan, setNumber) {
-  const setsPerCount = plan.type === 'emom' || plan.rounds === 1 ? 1 : plan.blocks.length;
+  const setsPerCount = traitsOf(plan).onTheClock || plan.rounds === 1 ? 1 : setsPerRound(plan);
   return { current: Math.floor(setNumber / setsPerCount) + 1, total: setCount(plan) / setsPerCount };
 }
 
 export const sumReps = (sets) => sets.reduce((sum, set) => sum + set.reps, 0);
 
 /** A circuit's set may fail at zero reps; a challenge has no such set. */
-export const minSetReps = (plan) => (plan.type === 'challenge' ? 1 : 0);
+export const minSetReps = (plan) => (traitsOf(plan).cumulative ? 1 : 0);
 
 export const allowsReps = (plan, reps) =>
   Number.isInteger(reps) && reps >= minSetReps(plan) && reps <= MAX_SET_REPS;
-
-/** The plans whose pace the trainee sets. A running clock's sets cannot be taken back. */
-export const allowsUndo = (plan) => ['circuit', 'challenge'].includes(plan.type);

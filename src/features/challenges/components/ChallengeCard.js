@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { traitsOf } from '@/features/engine';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/progressStores';
 import { AccentCard } from '@/shared/components/AccentCard';
@@ -27,7 +28,7 @@ function ProgressCard({ workout, screen, kind, fraction, progress, completed }) 
         <Words preset="detail" tint={tint} testID={`challenge-progress-${workout.id}`}>
           {dotted(progress, completed && t('challenge.completed'))}
         </Words>
-        <ProgressBar fraction={fraction} tint={tint} quarters={workout.type === 'challenge'} />
+        <ProgressBar fraction={fraction} tint={tint} quarters={traitsOf(workout).cumulative} />
       </View>
     </AccentCard>
   );
@@ -69,5 +70,9 @@ function AmrapCard({ workout }) {
 }
 
 export function ChallengeCard({ workout }) {
-  return workout.type === 'amrap' ? <AmrapCard workout={workout} /> : <CumulativeCard workout={workout} />;
+  return traitsOf(workout).countsRounds ? (
+    <AmrapCard workout={workout} />
+  ) : (
+    <CumulativeCard workout={workout} />
+  );
 }

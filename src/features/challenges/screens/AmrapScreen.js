@@ -49,10 +49,7 @@ export function AmrapScreen({ navigation, route }) {
   const plan = usePlannedWorkout(workout);
   const record = useRecordOf(workout);
   const tint = accent[workout.accent];
-  const rows = workout.blocks.map(({ exerciseId, baseReps }) => ({
-    exerciseId,
-    target: setTarget(t, { reps: baseReps }),
-  }));
+  const rows = plan.movements.map((movement) => ({ ...movement, target: setTarget(t, movement) }));
   return (
     <Page
       title={t(`workouts.${workout.id}`)}
@@ -64,7 +61,7 @@ export function AmrapScreen({ navigation, route }) {
       <StatTiles
         stats={[
           { value: workout.minutes, label: t('stats.minutes') },
-          { value: repsPerRound(workout), label: t('stats.repsPerRound') },
+          { value: repsPerRound(plan), label: t('stats.repsPerRound') },
           { value: record?.value ?? '–', label: t('stats.bestRounds') },
         ]}
       />

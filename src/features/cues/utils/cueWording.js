@@ -6,16 +6,17 @@ import {
   phaseLengthMs,
   quarterJustPassed,
   suggestedReps,
+  traitsOf,
 } from '@/features/engine';
 import { movementName, nameOf } from '@/features/programme/utils/wording';
 
 /** The set being worked or about to be, in words that can be read aloud. */
 function setInWords(t, run) {
   const { exerciseId, timeSec } = currentBlock(run);
-  if (run.plan.type === 'amrap') return t('units.minutesLong', { count: timeSec / 60 });
+  if (traitsOf(run.plan).countsRounds) return t('units.minutesLong', { count: timeSec / 60 });
   const reps = run.reps ?? suggestedReps(run);
   const amount = reps ? t('units.repsLong', { count: reps }) : t('units.secondsLong', { count: timeSec });
-  return exerciseId ? `${movementName(t, exerciseId)}, ${amount}` : amount;
+  return exerciseId ? `${movementName(t, { exerciseId })}, ${amount}` : amount;
 }
 
 function nextInWords(t, run) {
@@ -25,7 +26,7 @@ function nextInWords(t, run) {
 }
 
 function workTitle(t, run) {
-  if (run.plan.type === 'emom') return t('player.minuteNumber', { number: counter(run).current });
+  if (traitsOf(run.plan).onTheClock) return t('player.minuteNumber', { number: counter(run).current });
   return run.plan.type === 'interval' && run.plan.rounds > 1
     ? t('cues.round', counter(run))
     : t('phases.work');

@@ -1,5 +1,5 @@
 // A cue is `{ kind, at, run, notice? }`: its row of the cue table, its time, and the run just after it.
-import { comingPhases, isCountingDown, secondsLeft } from '@/features/engine';
+import { comingPhases, isCountingDown, secondsLeft, traitsOf } from '@/features/engine';
 
 const COUNTDOWN_FROM = 3;
 
@@ -11,7 +11,7 @@ const KIND_OF_PHASE = { ready: 'ready', work: 'work', rest: 'rest', done: 'finis
 export const phaseCue = (run) => ({ kind: KIND_OF_PHASE[run.phase], at: run.phaseOpenedAt, run });
 
 function amrapNotices(run) {
-  if (run.plan.type !== 'amrap' || run.phase !== 'work' || !isCountingDown(run)) return [];
+  if (!traitsOf(run.plan).countsRounds || run.phase !== 'work' || !isCountingDown(run)) return [];
   return [
     { kind: 'notice', notice: 'halfway', at: (run.phaseStartedAt + run.phaseEndsAt) / 2, run },
     { kind: 'notice', notice: 'lastMinute', at: run.phaseEndsAt - 60_000, run },

@@ -25,7 +25,7 @@ export function Figure({ exerciseId }) {
       style={[surface.card, flow.centred]}
       accessible
       role="img"
-      aria-label={t('guide.figure', { name: movementName(t, exerciseId) })}
+      aria-label={t('guide.figure', { name: movementName(t, { exerciseId }) })}
     >
       <Drawing width={SIZE} height={height} draw={draw} />
     </View>

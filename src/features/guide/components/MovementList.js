@@ -18,7 +18,7 @@ export function MovementList({ title, rows, tint }) {
         <ListRow
           key={exerciseId}
           leading={<Disc number={index + 1} fill={tint} size={28} />}
-          title={movementName(t, exerciseId)}
+          title={movementName(t, { exerciseId })}
           detail={dotted(target, MOVEMENTS[exerciseId].switchesSides && t('player.switchSides'))}
           accessibilityHint={t('guide.title')}
           onPress={() => navigation.navigate('Movement', { exerciseId })}

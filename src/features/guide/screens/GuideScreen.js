@@ -16,7 +16,7 @@ export function GuideScreen({ navigation }) {
           {MOVEMENT_IDS.filter((id) => MOVEMENTS[id].equipment === equipment).map((exerciseId) => (
             <ListRow
               key={exerciseId}
-              title={movementName(t, exerciseId)}
+              title={movementName(t, { exerciseId })}
               onPress={() => navigation.navigate('Movement', { exerciseId })}
             />
           ))}

@@ -14,7 +14,7 @@ export function MovementScreen({ navigation, route }) {
   const { t } = useCopy();
   const { exerciseId } = route.params;
   return (
-    <Page title={movementName(t, exerciseId)} onBack={navigation.goBack}>
+    <Page title={movementName(t, { exerciseId })} onBack={navigation.goBack}>
       <Figure exerciseId={exerciseId} />
       <Section title={t('guide.muscles')}>
         <Words>{dotted(...MUSCLES[exerciseId].map((muscle) => t(`muscles.${muscle}`)))}</Words>

@@ -30,8 +30,8 @@ function LoggedSets({ session }) {
           key={index}
           accessible
           leading={<Disc number={index + 1} fill={accentOf(session)} size={28} />}
-          title={movementName(t, set.exerciseId)}
-          value={loggedAmount(t, session.workoutId, set)}
+          title={movementName(t, set)}
+          value={loggedAmount(t, set)}
         />
       ))}
       {session.extraReps > 0 && (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { startRun } from '@/features/run/services/runControl';
-import { planOfTemplate } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Dialog } from '@/shared/components/Dialog';
 import { Icon } from '@/shared/components/Icon';
@@ -13,6 +12,7 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { accent, color, flow } from '@/shared/theme';
 import { useTemplates } from '../services/templateStore';
+import { planOfTemplate } from '../utils/templatePlan';
 import { describeTimer } from '../utils/timerWording';
 
 function TemplateMenu({ template, onEdit }) {

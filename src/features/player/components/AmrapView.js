@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { movementName } from '@/features/programme/utils/wording';
 import { useCopy } from '@/shared/copy';
 import { flow, target } from '@/shared/theme';
@@ -22,9 +21,9 @@ export function AmrapView() {
       <View style={flow.row}>
         <PauseButton small={compact} style={side} />
         <View style={flow.fill} accessible>
-          {WORKOUT_BY_ID[run.plan.workoutId].blocks.map(({ exerciseId, baseReps }) => (
-            <PlayerWords key={exerciseId} size={compact ? 14 : 18} centred>
-              {baseReps} × {movementName(t, exerciseId)}
+          {run.plan.movements.map((movement, index) => (
+            <PlayerWords key={index} size={compact ? 14 : 18} centred>
+              {movement.reps} × {movementName(t, movement)}
             </PlayerWords>
           ))}
         </View>

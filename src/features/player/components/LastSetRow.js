@@ -17,7 +17,7 @@ export function LastSetRow() {
   if (!canUndoSet(run)) return <View style={styles.row} />;
   const set = run.sets.at(-1);
   const correctable = run.phase === 'rest' && correctableReps(run) !== null;
-  const amount = !correctable && loggedAmount(t, run.plan.workoutId, set);
+  const amount = !correctable && loggedAmount(t, set);
   return (
     <View style={[flow.row, styles.row]}>
       <PlayerButton
@@ -27,7 +27,7 @@ export function LastSetRow() {
         onPress={() => act({ type: 'undoSet' })}
       />
       <PlayerWords preset="detail" size={13} numberOfLines={3} style={flow.fill}>
-        {dotted(t('player.lastDone', { what: movementName(t, set.exerciseId) }), amount)}
+        {dotted(t('player.lastDone', { what: movementName(t, set) }), amount)}
       </PlayerWords>
       {correctable && (
         <>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { counter } from '@/features/engine';
+import { counter, traitsOf } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerWords } from './PlayerWords';
@@ -29,7 +29,7 @@ export function PhaseLine() {
   const { t } = useCopy();
   const { run, compact } = usePlayer();
   const size = compact ? 24 : 34;
-  const isAmrap = run.plan.type === 'amrap';
+  const isAmrap = traitsOf(run.plan).countsRounds;
   return (
     <View style={styles.line}>
       <PlayerWords testID="player-phase" size={size}>

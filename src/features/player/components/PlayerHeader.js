@@ -4,6 +4,7 @@ import {
   canFinishForToday,
   fractionDone,
   isFullyTimed,
+  traitsOf,
   workoutSecondsLeft,
 } from '@/features/engine';
 import { nameOf } from '@/features/programme/utils/wording';
@@ -54,7 +55,7 @@ export function PlayerHeader({ onEnd }) {
           <PlayerWords size={14} role="heading" numberOfLines={2}>
             {nameOf(t, run.plan)}
           </PlayerWords>
-          {run.plan.type !== 'amrap' && <WorkoutTime />}
+          {!traitsOf(run.plan).countsRounds && <WorkoutTime />}
         </View>
         {run.plan.challenge && (
           <PlayerButton

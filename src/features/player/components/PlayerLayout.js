@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { traitsOf } from '@/features/engine';
 import { useRun } from '@/features/run/services/runStore';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useDialog } from '@/shared/hooks/useDialog';
@@ -42,7 +43,7 @@ export function PlayerLayout() {
       <PlayerHeader onEnd={askToEnd} />
       <PlayerNotice />
       <PhaseLine />
-      {run.plan.type === 'amrap' ? <AmrapView /> : <SetsView />}
+      {traitsOf(run.plan).countsRounds ? <AmrapView /> : <SetsView />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { allowsUndo } from '@/features/engine';
+import { traitsOf } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { flow } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
@@ -26,7 +26,7 @@ export function SetsView() {
           {detail}
         </PlayerWords>
       </View>
-      {allowsUndo(run.plan) && (
+      {traitsOf(run.plan).allowsUndo && (
         <SetControls>
           <LastSetRow />
         </SetControls>

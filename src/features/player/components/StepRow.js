@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { traitsOf } from '@/features/engine';
 import { REST_SCALE } from '@/features/profile/constants/choices';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
@@ -51,7 +52,7 @@ function RepCount() {
   return (
     <>
       <RepButton by={-1} style={flow.fill} />
-      {run.plan.type === 'emom' && (
+      {traitsOf(run.plan).onTheClock && (
         <Digits testID="set-reps" size={EMOM_REPS_SIZE} style={styles.emomReps}>
           {run.reps}
         </Digits>
@@ -73,7 +74,7 @@ function RepCount() {
 export function StepRow() {
   const { run } = usePlayer();
   return (
-    <View style={[styles.row, run.plan.type === 'emom' && styles.emomRow]}>
+    <View style={[styles.row, traitsOf(run.plan).onTheClock && styles.emomRow]}>
       {run.phase === 'rest' && <RestScale />}
       {run.reps !== null && (
         <SetControls>

@@ -16,7 +16,7 @@ import { dotted } from '@/shared/utils/dotted';
 
 const setName = (t, plan, setNumber) => {
   const { exerciseId } = blockOfSet(plan, setNumber);
-  return exerciseId ? movementName(t, exerciseId) : t('cues.round', counterOfSet(plan, setNumber));
+  return exerciseId ? movementName(t, { exerciseId }) : t('cues.round', counterOfSet(plan, setNumber));
 };
 
 /** What follows the set being worked. */
@@ -38,10 +38,7 @@ function challengeCaption({ t, number }, run) {
     headline: `${total}/${run.plan.challenge.target}`,
     detail: quarter
       ? t(`player.quarter${quarter}`, { reps: number(total) })
-      : dotted(
-          movementName(t, currentBlock(run).exerciseId),
-          t('player.thisSession', { reps: sumReps(run.sets) }),
-        ),
+      : dotted(movementName(t, currentBlock(run)), t('player.thisSession', { reps: sumReps(run.sets) })),
   };
 }
 

@@ -106,7 +106,8 @@ export const WORKOUTS = [
     type: 'emom',
     difficulty: 'hard',
     accent: 'violet',
-    rounds: 9,
+    intervalSec: 60,
+    intervals: 45,
     blocks: [
       reps('swing', 15),
       reps('push-up', 12),

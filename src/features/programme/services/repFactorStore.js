@@ -1,12 +1,11 @@
 import { object, string } from 'valibot';
-import { numberIn } from '@/storage/fieldSchemas';
+import { numberIn, shortText } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
 import { factorAfterRating, REP_FACTOR } from '../utils/repTargets';
-import { workoutIdSchema } from './idSchemas';
 
 const adjustmentSchema = object({
-  workoutId: workoutIdSchema,
+  workoutId: shortText,
   factor: numberIn(REP_FACTOR),
   // The last rated session and the factor before it, so that a changed rating replaces its effect.
   sessionId: string(),

@@ -8,6 +8,3 @@ const RATING_EFFECT = { easy: 1.1, right: 1, hard: 0.9 };
 export const factorAfterRating = (factor, rating) => clamp(factor * RATING_EFFECT[rating], REP_FACTOR);
 
 export const targetReps = (baseReps, factor) => Math.max(1, Math.round(baseReps * factor));
-
-/** Ratings leave timers, EMOM minutes and challenges as they are written. */
-export const adaptsToRatings = (workout) => workout?.type === 'circuit';

@@ -20,7 +20,8 @@ export function requiredEquipment(workout) {
   return [needsFloor && 'floor', needsBar && 'bar', needsBell && 'bell'].filter(Boolean);
 }
 
-export const repsPerRound = (workout) => sumOf(workout.blocks, (block) => block.baseReps);
+/** Of an AMRAP's plan or session. */
+export const repsPerRound = ({ movements }) => sumOf(movements, ({ reps }) => reps ?? 0);
 
 /** Of a plan or a session. One from a saved timer has no workout. */
 export const accentOf = ({ workoutId }) => accent[WORKOUT_BY_ID[workoutId]?.accent ?? 'blue'];

@@ -1,6 +1,5 @@
 import { object, optional, picklist, string } from 'valibot';
-import { workoutIdSchema } from '@/features/programme/services/idSchemas';
-import { instant, wholeNumber } from '@/storage/fieldSchemas';
+import { instant, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
 import { ACHIEVEMENTS } from '../utils/achievements';
@@ -27,7 +26,7 @@ export const useAchievements = createStoredList(
 export const useChallengeProgress = createStoredList(
   KEY.challenges,
   object({
-    workoutId: workoutIdSchema,
+    workoutId: shortText,
     attempt: wholeNumber(1),
     repsDone: wholeNumber(),
     completedAt: optional(instant),

@@ -1,4 +1,5 @@
 // A cumulative challenge is done in numbered attempts, and each of its sessions carries its attempt.
+import { traitsOf } from '@/features/engine';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { isCompleted } from './week';
 
@@ -33,13 +34,13 @@ export const completesAmrap = (session) => isCompleted(session) && session.round
 
 /** The session that first completed a challenge of either kind, if any has. */
 export function firstCompletion(workout, sessions) {
-  if (workout.type === 'amrap') return sessionsOf(sessions, workout).find(completesAmrap);
+  if (traitsOf(workout).countsRounds) return sessionsOf(sessions, workout).find(completesAmrap);
   return attemptsAt(workout, sessions).find((attempt) => attempt.completion)?.completion.session;
 }
 
 /** The ChallengeProgress record of a challenge: for a cumulative one, of its latest attempt. */
 export function challengeProgress(workout, sessions, opened) {
-  if (workout.type === 'amrap') {
+  if (traitsOf(workout).countsRounds) {
     return {
       workoutId: workout.id,
       attempt: 1,

@@ -1,3 +1,4 @@
+import { traitsOf } from '@/features/engine';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
 import { attemptsAt } from './attempts';
@@ -6,7 +7,7 @@ import { isCompleted } from './week';
 const REPS_KEY = Object.fromEntries(MOVEMENT_IDS.map((id) => [id, `maxReps:${id}`]));
 
 /** The key of a workout's own record: rounds for an AMRAP, and otherwise time. */
-const recordKeyOf = ({ type, id }) => `${type === 'amrap' ? 'maxRounds' : 'bestTime'}:${id}`;
+const recordKeyOf = (workout) => `${traitsOf(workout).record}:${workout.id}`;
 
 /** Every record there can be, in the order that they are listed. */
 export const RECORD_KEYS = [...[...CHALLENGES, ...WORKOUTS].map(recordKeyOf), ...Object.values(REPS_KEY)];

@@ -42,7 +42,7 @@ export function AmrapScore({ session, workout }) {
           label={t('results.partRound')}
           value={session.extraReps}
           min={0}
-          max={repsPerRound(workout) - 1}
+          max={repsPerRound(session) - 1}
           onChange={(extraReps) => correct({ extraReps })}
         />
       </Section>

@@ -1,5 +1,5 @@
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { adaptsToRatings, RATINGS } from '@/features/programme/utils/repTargets';
+import { adaptsToRatings } from '@/features/engine';
+import { RATINGS } from '@/features/programme/utils/repTargets';
 import { Choices } from '@/shared/components/Choices';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
@@ -16,9 +16,7 @@ export function Rating({ session }) {
         value={session.rating}
         onChange={(rating) => rateSession(session, rating)}
       />
-      {adaptsToRatings(WORKOUT_BY_ID[session.workoutId]) && (
-        <Words preset="detail">{t('results.ratingAdjusts')}</Words>
-      )}
+      {adaptsToRatings(session) && <Words preset="detail">{t('results.ratingAdjusts')}</Words>}
     </Section>
   );
 }

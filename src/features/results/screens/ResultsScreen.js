@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AttemptProgress } from '@/features/challenges/components/AttemptProgress';
 import { useAttempts } from '@/features/challenges/hooks/useAttempts';
+import { traitsOf } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
 import { useAchievements, useRecords } from '@/features/progress/services/progressStores';
@@ -40,7 +41,7 @@ export function ResultsScreen({ sessionId }) {
   useBackPress(closeResults);
 
   const workout = WORKOUT_BY_ID[session.workoutId];
-  const isAmrap = workout?.type === 'amrap';
+  const isAmrap = traitsOf(session).countsRounds;
   const justRanOut = useJustRanOut();
   const [duration, reps, count] = sessionStats(t, session);
   const done = (
@@ -71,7 +72,7 @@ export function ResultsScreen({ sessionId }) {
             <Words preset="detail">{t('results.tooShort', { minutes: RING_MIN_SEC / 60 })}</Words>
           )}
           {isAmrap && <AmrapScore session={session} workout={workout} />}
-          {workout?.type === 'challenge' && <ChallengeStanding workout={workout} />}
+          {workout && traitsOf(session).cumulative && <ChallengeStanding workout={workout} />}
           <Earned records={records} achievements={achievements} />
           <Rating session={session} />
           {!isAmrap && <Recap session={session} />}

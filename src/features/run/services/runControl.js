@@ -1,12 +1,11 @@
 import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
-import { advance, createRun, isFinishInDoubt, TICK } from '@/features/engine';
+import { advance, createRun, followsProfileRest, isFinishInDoubt, TICK } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
 import { addSession } from '@/features/sessions/services/sessionStore';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { dayOf } from '@/shared/utils/days';
 import { flushWrites } from '@/storage/writing';
-import { followsProfileRest } from '../utils/plans';
 import { withRightDate } from '../utils/runDate';
 import { giveFeedback, giveOpeningFeedback } from './runFeedback';
 import { clearRun, saveRun, saveSighting } from './runStorage';

@@ -1,56 +1,64 @@
-import {
-  array,
-  boolean,
-  check,
-  minLength,
-  nullable,
-  object,
-  optional,
-  picklist,
-  pipe,
-  string,
-} from 'valibot';
+import { boolean, check, nullable, object, optional, picklist, pipe, string, transform } from 'valibot';
+import { isFullyTimed, setCount, traitsOf } from '@/features/engine';
 import { restScaleSchema } from '@/features/profile/services/profileSchemas';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { exerciseIdSchema, workoutIdSchema } from '@/features/programme/services/idSchemas';
-import { packedSetsSchema, statusSchema } from '@/features/sessions/services/sessionSchema';
-import { localDay, wholeNumber } from '@/storage/fieldSchemas';
+import {
+  MOVEMENT_FIELDS,
+  packedSetsSchema,
+  splitsSchema,
+  statusSchema,
+  typeSchema,
+} from '@/features/sessions/services/sessionSchema';
+import { FIRST_AMRAP_ROUNDS } from '@/features/sessions/utils/firstRelease';
+import { listOf, localDay, milliseconds, shortText, wholeNumber } from '@/storage/fieldSchemas';
 
-// The latest time that a Date can hold.
-const time = wholeNumber(0, 8.64e15);
+// The engine's README.md describes each field.
 
-const blockSchema = object({
-  exerciseId: exerciseIdSchema,
-  reps: nullable(wholeNumber(1)),
-  timeSec: nullable(wholeNumber(1)),
-  restSec: wholeNumber(),
-});
+const blockSchema = pipe(
+  object({
+    ...MOVEMENT_FIELDS,
+    holdSec: optional(wholeNumber(1, 600)),
+    sets: optional(wholeNumber(1, 20)),
+    restSec: wholeNumber(0, 600),
+  }),
+  check(({ reps, timeSec }) => reps !== null || timeSec !== null, 'A block has no reps and no time'),
+);
 
-function isCoherentPlan({ type, workoutId, templateId, name, rounds, challenge }) {
-  const knownType = workoutId ? WORKOUT_BY_ID[workoutId]?.type : templateId && name && 'interval';
-  const isOpenEnded = type === 'challenge';
-  return type === knownType && isOpenEnded === Boolean(challenge) && isOpenEnded === (rounds === null);
+function isCoherentPlan(plan) {
+  const { cumulative = false, countsRounds = false } = traitsOf(plan);
+  return (
+    Boolean(plan.workoutId ?? plan.name) &&
+    cumulative === Boolean(plan.challenge) &&
+    cumulative === (plan.rounds === null) &&
+    !(cumulative && isFullyTimed(plan)) &&
+    countsRounds === Boolean(plan.movements)
+  );
 }
 
 const planSchema = pipe(
   object({
-    type: string(),
-    workoutId: optional(workoutIdSchema),
-    templateId: optional(string()),
-    name: optional(string()),
+    type: typeSchema,
+    workoutId: optional(shortText),
+    templateId: optional(shortText),
+    name: optional(shortText),
     rounds: nullable(wholeNumber(1, 99)),
-    restBaseSec: wholeNumber(1),
-    blocks: pipe(array(blockSchema), minLength(1)),
+    setLimit: optional(wholeNumber(1, 99)),
+    roundRestSec: optional(wholeNumber(0, 600)),
+    restBaseSec: wholeNumber(1, 600),
+    blocks: listOf(blockSchema, 1, 30),
+    movements: optional(listOf(object(MOVEMENT_FIELDS), 1, 30)),
     challenge: optional(
       object({ attempt: wholeNumber(1), repsBefore: wholeNumber(), target: wholeNumber(1) }),
     ),
   }),
+  transform((plan) => ({ movements: FIRST_AMRAP_ROUNDS[plan.workoutId], ...plan })),
   check(isCoherentPlan, 'The plan does not fit its type'),
 );
 
-function isCoherentRun({ phase, phaseEndsAt, sets, status }) {
+function isCoherentRun({ plan, phase, phaseEndsAt, reps, sets, status }) {
   if (phase === 'done') return status !== null;
-  return phase === 'work' || (phaseEndsAt !== null && (phase === 'ready' || sets.length > 0));
+  if (sets.length >= setCount(plan)) return false;
+  if (phase === 'work') return phaseEndsAt !== null || reps !== null;
+  return phaseEndsAt !== null && (phase === 'ready' || sets.length > 0);
 }
 
 export const runSchema = pipe(
@@ -59,26 +67,26 @@ export const runSchema = pipe(
     plan: planSchema,
     day: localDay,
     restScale: restScaleSchema,
-    startedAt: time,
-    seenAt: time,
-    touchedAt: time,
+    startedAt: milliseconds,
+    seenAt: milliseconds,
+    touchedAt: milliseconds,
     phase: picklist(['ready', 'work', 'rest', 'done']),
     phaseSerial: wholeNumber(),
-    phaseOpenedAt: time,
+    phaseOpenedAt: milliseconds,
     openedByClock: optional(boolean(), false),
-    phaseStartedAt: time,
-    phaseEndsAt: nullable(time),
-    pausedAt: nullable(time),
-    extraRestMs: wholeNumber(),
-    activeMs: wholeNumber(),
+    phaseStartedAt: milliseconds,
+    phaseEndsAt: nullable(milliseconds),
+    pausedAt: nullable(milliseconds),
+    extraRestMs: milliseconds,
+    activeMs: milliseconds,
     waited: optional(boolean(), false),
     reps: nullable(wholeNumber()),
     sets: packedSetsSchema,
-    splitsMs: array(wholeNumber()),
+    splitsMs: splitsSchema,
 
     status: nullable(statusSchema),
   }),
   check(isCoherentRun, 'The run does not fit its phase'),
 );
 
-export const sightingSchema = object({ runSeenAt: time, seenAt: time });
+export const sightingSchema = object({ runSeenAt: milliseconds, seenAt: milliseconds });

@@ -1,46 +1,77 @@
-import { array, boolean, check, custom, object, optional, picklist, pipe, string, transform } from 'valibot';
-import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { workoutIdSchema } from '@/features/programme/services/idSchemas';
+import { boolean, check, custom, nullable, object, optional, picklist, pipe, transform } from 'valibot';
+import { MAX_AMRAP_ROUNDS, MAX_SET_REPS, traitsOf, WORKOUT_TYPES } from '@/features/engine';
 import { RATINGS } from '@/features/programme/utils/repTargets';
-import { instant, localDay, wholeNumber } from '@/storage/fieldSchemas';
+import {
+  instant,
+  listOf,
+  localDay,
+  MAX_COUNT,
+  milliseconds,
+  orElse,
+  shortText,
+  wholeNumber,
+} from '@/storage/fieldSchemas';
+import { upgradeSession } from '../utils/firstRelease';
 
-// Sets are most of the history, so each is stored as [exerciseId, reps, durationSec].
-export const packSets = (record) => ({
-  ...record,
-  sets: record.sets.map(({ exerciseId, reps, durationSec }) => [exerciseId, reps, durationSec]),
-});
+const MAX_SETS = 10_000;
+const OUTCOMES = [undefined, 'failed', 'passed', 'stopped'];
 
-const EXERCISE_IDS = new Set([null, ...MOVEMENT_IDS]);
-const isCount = (value) => Number.isSafeInteger(value) && value >= 0;
+function packSet({ exerciseId, reps, durationSec, name, outcome }) {
+  return name || outcome
+    ? [exerciseId, reps, durationSec, { name, outcome }]
+    : [exerciseId, reps, durationSec];
+}
+
+// Sets are most of the history, so each is stored as a short list.
+export const packSets = (record) => ({ ...record, sets: record.sets.map(packSet) });
+
+const unpackSet = ([exerciseId, reps, durationSec, extras]) =>
+  extras
+    ? { exerciseId, reps, durationSec, name: extras.name, outcome: extras.outcome }
+    : { exerciseId, reps, durationSec };
+
+const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT;
 const isPackedSet = (set) =>
-  Array.isArray(set) && EXERCISE_IDS.has(set[0]) && isCount(set[1]) && isCount(set[2]);
+  Array.isArray(set) &&
+  (set[0] === null || typeof set[0] === 'string') &&
+  isCount(set[1]) &&
+  isCount(set[2]) &&
+  typeof (set[3]?.name ?? '') === 'string' &&
+  OUTCOMES.includes(set[3]?.outcome);
 
 export const packedSetsSchema = pipe(
   // One check for the list: a schema for each of 100,000 sets would double the time to read them.
-  custom((sets) => Array.isArray(sets) && sets.every(isPackedSet), 'Invalid sets'),
-  transform((sets) => sets.map(([exerciseId, reps, durationSec]) => ({ exerciseId, reps, durationSec }))),
+  custom((sets) => Array.isArray(sets) && sets.length <= MAX_SETS && sets.every(isPackedSet), 'Invalid sets'),
+  transform((sets) => sets.map(unpackSet)),
 );
 
 export const statusSchema = picklist(['completed', 'abandoned']);
 
-const FIELDS_OF_TYPE = {
-  savedTimer: ['templateId', 'name'],
-  challenge: ['attempt'],
-  amrap: ['rounds', 'extraReps', 'splitsMs'],
+export const typeSchema = picklist(Object.keys(WORKOUT_TYPES));
+
+export const splitsSchema = listOf(milliseconds, 0, MAX_AMRAP_ROUNDS);
+
+export const MOVEMENT_FIELDS = {
+  exerciseId: nullable(shortText),
+  name: optional(shortText),
+  reps: nullable(wholeNumber(1, 2 * MAX_SET_REPS)),
+  timeSec: nullable(wholeNumber(1, 90 * 60)),
 };
 
-function hasFieldsOfItsType(session) {
-  const type = session.workoutId ? WORKOUT_BY_ID[session.workoutId]?.type : 'savedTimer';
-  return FIELDS_OF_TYPE[type]?.every((field) => session[field] !== undefined) ?? true;
+function withDefaults(stored) {
+  const session = stored.type ? stored : upgradeSession(stored);
+  if (!session.movements) return session;
+  const { splitsMs = [], rounds = splitsMs.length, extraReps = 0 } = session;
+  return { ...session, splitsMs, rounds, extraReps };
 }
 
 export const sessionSchema = pipe(
   object({
-    id: string(),
-    workoutId: optional(workoutIdSchema),
-    templateId: optional(string()),
-    name: optional(string()),
+    id: shortText,
+    type: orElse(typeSchema),
+    workoutId: orElse(shortText),
+    templateId: orElse(shortText),
+    name: orElse(shortText),
     day: localDay,
     startedAt: instant,
     endedAt: instant,
@@ -48,12 +79,19 @@ export const sessionSchema = pipe(
     status: statusSchema,
     sets: packedSetsSchema,
     totalReps: wholeNumber(),
-    rating: optional(picklist(RATINGS)),
-    noBestTime: optional(boolean()),
-    attempt: optional(wholeNumber(1)),
-    rounds: optional(wholeNumber()),
-    extraReps: optional(wholeNumber()),
-    splitsMs: optional(array(wholeNumber())),
+    roundSizes: orElse(listOf(wholeNumber(0, MAX_SETS), 1, 99)),
+    rating: orElse(picklist(RATINGS)),
+    noBestTime: orElse(boolean()),
+    attempt: orElse(wholeNumber(1)),
+    movements: orElse(listOf(object(MOVEMENT_FIELDS), 1, 30)),
+    rounds: orElse(wholeNumber(0, MAX_AMRAP_ROUNDS)),
+    extraReps: orElse(wholeNumber()),
+    splitsMs: orElse(splitsSchema),
   }),
-  check(hasFieldsOfItsType, 'A field of its workout type is missing'),
+  transform(withDefaults),
+  check((session) => Boolean(session.workoutId ?? session.name), 'It has no workout and no name'),
+  check(
+    (session) => Boolean(session.movements) === Boolean(traitsOf(session).countsRounds),
+    'Its round is missing',
+  ),
 );

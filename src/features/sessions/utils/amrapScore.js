@@ -1,12 +1,13 @@
 import { sumReps } from '@/features/engine';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 
 /** An AMRAP session with this score. Its sets are each movement's total over the whole rounds. */
 export function withAmrapScore(session, { rounds, extraReps }) {
-  const sets = WORKOUT_BY_ID[session.workoutId].blocks.map(({ exerciseId, baseReps }) => ({
+  const sets = session.movements.map(({ exerciseId, name, reps, timeSec }) => ({
     exerciseId,
-    reps: baseReps * rounds,
-    durationSec: 0,
+    name,
+    reps: (reps ?? 0) * rounds,
+    durationSec: (timeSec ?? 0) * rounds,
+    outcome: reps && rounds === 0 ? 'failed' : undefined,
   }));
   return { ...session, rounds, extraReps, sets, totalReps: sumReps(sets) + extraReps };
 }

@@ -1,9 +1,5 @@
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+export const isSetOfReps = ({ reps, outcome }) => reps > 0 || outcome === 'failed' || outcome === 'passed';
 
-/** A logged set of a session or run as "8 reps" or "30 s". A failed set of reps is "0 reps", not its time. */
-export function loggedAmount(t, workoutId, { exerciseId, reps, durationSec }) {
-  const block = WORKOUT_BY_ID[workoutId]?.blocks.find((written) => written.exerciseId === exerciseId);
-  return reps > 0 || block?.baseReps
-    ? t('units.reps', { count: reps })
-    : t('units.seconds', { count: durationSec });
-}
+/** A logged set as "8 reps" or "30 s". */
+export const loggedAmount = (t, set) =>
+  isSetOfReps(set) ? t('units.reps', { count: set.reps }) : t('units.seconds', { count: set.durationSec });

@@ -1,11 +1,13 @@
-import { sumReps } from '@/features/engine';
+import { setsPerRound, sumReps } from '@/features/engine';
 import { withAmrapScore } from './amrapScore';
+import { roundSizesOf } from './rounds';
 
 /** The session that a finished run becomes. */
 export function sessionOfRun(run) {
-  const { type, workoutId, templateId, name, challenge } = run.plan;
+  const { type, workoutId, templateId, name, challenge, movements } = run.plan;
   const session = {
     id: run.sessionId,
+    type,
     ...(workoutId ? { workoutId } : { templateId, name }),
     day: run.day,
     startedAt: new Date(run.startedAt).toISOString(),
@@ -14,12 +16,13 @@ export function sessionOfRun(run) {
     status: run.status,
     sets: run.sets,
     totalReps: sumReps(run.sets),
-    ...(run.waited && type === 'circuit' && { noBestTime: true }),
+    roundSizes: roundSizesOf(run.sets.length, setsPerRound(run.plan)),
+    ...(run.waited && { noBestTime: true }),
     ...(challenge && { attempt: challenge.attempt }),
   };
-  if (type !== 'amrap') return session;
+  if (!movements) return session;
   return withAmrapScore(
-    { ...session, splitsMs: run.splitsMs },
+    { ...session, movements, splitsMs: run.splitsMs },
     { rounds: run.splitsMs.length, extraReps: 0 },
   );
 }

@@ -20,13 +20,20 @@ async function tryReading(key, read) {
 
 export const listKeys = async () => (await tryReading(KEY_LIST, () => AsyncStorage.getAllKeys())) ?? [];
 
-function parseLine(key, line, schema) {
-  try {
-    return [parse(schema, JSON.parse(line))];
-  } catch (error) {
-    logProblem(key, `${error.message}: ${line}`);
-    return [];
-  }
+function parseLines(key, text, schema) {
+  const faults = [];
+  const records = text.split('\n').flatMap((line) => {
+    try {
+      if (!line.startsWith('{')) throw new Error('Not a record');
+      return [parse(schema, JSON.parse(line))];
+    } catch (error) {
+      faults.push(`${error.message}: ${line}`);
+      return [];
+    }
+  });
+  // One entry for the key, or a badly damaged one would push all others out of the log at every launch.
+  if (faults.length > 0) logProblem(key, `${faults.length} damaged. ${faults[0]}`);
+  return records;
 }
 
 /**
@@ -37,5 +44,5 @@ export async function readRecords(key, schema) {
   // One key at a time: on Android one bad row fails a whole multiGet.
   const text = await tryReading(key, () => AsyncStorage.getItem(key));
   if (text === undefined) return undefined;
-  return text ? text.split('\n').flatMap((line) => parseLine(key, line, schema)) : [];
+  return text ? parseLines(key, text, schema) : [];
 }

@@ -1,10 +1,20 @@
+import { object } from 'valibot';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import { orElse } from './fieldSchemas';
 import { readRecords } from './reading';
 import { writeRecords } from './writing';
 
-/** One record under one key: a store with `load`, `update` and `forget`. */
-export function createStoredValue(key, schema, initial) {
+/** One record under one key: a store with `load`, `update` and `forget`. A damaged field falls back alone. */
+export function createStoredValue(key, fields, initial) {
+  const schema = object(
+    Object.fromEntries(
+      Object.entries(fields).map(([name, field]) => [
+        name,
+        field.fallback ? field : orElse(field, initial[name]),
+      ]),
+    ),
+  );
   const useValue = create(() => initial);
   let edits = {};
 

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 const MAX_PROBLEMS = 30;
 const MAX_DETAIL_LENGTH = 300;
@@ -6,15 +7,17 @@ const MAX_DETAIL_LENGTH = 300;
 /** The on-device log, oldest first. Storage keeps a copy; nothing sends it anywhere. */
 export const useProblems = create(() => ({ entries: [] }));
 
-/** Merges entries into the log. A problem that recurs keeps one line. */
+/** Merges entries into the log. A problem that recurs keeps its first line. */
 export function addProblems(added) {
   const { entries } = useProblems.getState();
-  const fresh = added.filter(
-    (entry) => !entries.some((old) => old.source === entry.source && old.detail === entry.detail),
-  );
-  if (fresh.length === 0) return;
-  const merged = [...entries, ...fresh].sort((a, b) => a.at - b.at);
-  useProblems.setState({ entries: merged.slice(-MAX_PROBLEMS) });
+  const merged = [...entries, ...added]
+    .sort((a, b) => a.at - b.at)
+    .filter(
+      (entry, _, all) =>
+        entry === all.find(({ source, detail }) => source === entry.source && detail === entry.detail),
+    )
+    .slice(-MAX_PROBLEMS);
+  if (!shallow(merged, entries)) useProblems.setState({ entries: merged });
 }
 
 export function logProblem(source, cause) {

@@ -2,11 +2,11 @@ import { dayOf, mondayOf } from '@/shared/utils/days';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList, createStoredValue } from '@/storage/storedState';
 import { restBaseSec } from '../utils/restBase';
-import { pastGoalSchema, profileSchema } from './profileSchemas';
+import { pastGoalSchema, PROFILE_FIELDS } from './profileSchemas';
 
 export const DEFAULT_SETUP = { goal: 'general', level: 'intermediate', weeklyGoal: 3, kbWeightKg: 12 };
 
-export const useProfile = createStoredValue(KEY.profile, profileSchema, {
+export const useProfile = createStoredValue(KEY.profile, PROFILE_FIELDS, {
   ...DEFAULT_SETUP,
   restScale: 1,
   restBaseSec: restBaseSec(DEFAULT_SETUP),

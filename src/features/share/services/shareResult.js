@@ -5,9 +5,6 @@ import { FONT_FILES } from '@/shared/theme';
 import { resultPng } from '../utils/resultImage';
 import { sendImage } from './sendImage';
 
-// One name, so that the cache holds only the latest image.
-const FILE_NAME = 'workout-result.png';
-
 /** Draws `{ session, highlight }` and opens the share sheet with it. */
 export async function shareResult(result) {
   const [Skia, asset] = await Promise.all([
@@ -19,5 +16,5 @@ export async function shareResult(result) {
   const png = resultPng(Skia, font, useCopy.getState(), result);
   font.dispose();
   typeface.dispose();
-  await sendImage(png, FILE_NAME);
+  await sendImage(png);
 }

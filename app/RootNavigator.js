@@ -9,7 +9,8 @@ import { useRun } from '@/features/run/services/runStore';
 import { DialogHost } from '@/shared/components/DialogHost';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color } from '@/shared/theme';
-import { useStorageHealth } from '@/storage/health';
+import { useIsUnreadable } from '@/storage/health';
+import { KEY } from '@/storage/keyRegistry';
 import { laterScreen } from './laterScreen';
 import { TabNavigator } from './TabNavigator';
 
@@ -35,7 +36,7 @@ export function RootNavigator() {
   const reducedMotion = useReducedMotion();
   const onboarded = useProfile((profile) => profile.onboarded);
   // A profile that cannot be read is not a new trainee.
-  const profileUnknown = useStorageHealth(({ unreadable }) => unreadable.includes(useProfile.key));
+  const profileUnknown = useIsUnreadable(KEY.profile);
   const base = onboarded || profileUnknown ? 'Tabs' : 'Setup';
   // The run's id, then 'results', then null.
   const running = useRun(({ run, resultsId }) => run?.sessionId ?? (resultsId && 'results'));

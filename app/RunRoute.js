@@ -1,11 +1,21 @@
+import { useEffect } from 'react';
 import { PlayerScreen } from '@/features/player/screens/PlayerScreen';
 import { ResultsScreen } from '@/features/results/screens/ResultsScreen';
+import { closeResults } from '@/features/run/services/runControl';
 import { useRun } from '@/features/run/services/runStore';
+import { findSession, useSessions } from '@/features/sessions/services/sessionStore';
 
 /** The modal's contents: the player, and then its results. */
 export function RunRoute() {
   const run = useRun((state) => state.run);
   const resultsId = useRun((state) => state.resultsId);
-  if (resultsId) return <ResultsScreen sessionId={resultsId} />;
+  const session = useSessions(({ sessions }) => resultsId && findSession(sessions, resultsId));
+
+  // After a relaunch, the session may be damaged or unreadable.
+  useEffect(() => {
+    if (resultsId && !session) closeResults();
+  }, [resultsId, session]);
+
+  if (session) return <ResultsScreen session={session} />;
   return run && run.phase !== 'done' && <PlayerScreen run={run} />;
 }

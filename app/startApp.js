@@ -3,9 +3,11 @@ import { Platform } from 'react-native';
 import { loadAppData } from '@/features/appData/services/appData';
 import { followLanguage } from '@/features/profile/services/followLanguage';
 import { followSessions } from '@/features/progress/services/followSessions';
+import { currentTally, readAllHistory, readRecentHistory } from '@/features/progress/services/tallying';
 import { followReminders } from '@/features/reminders/services/followReminders';
 import { followRun } from '@/features/run/services/followRun';
 import { followLockScreenButtons } from '@/features/run/services/lockScreenButtons';
+import { useRun } from '@/features/run/services/runStore';
 import { followWidget } from '@/features/widget/services/followWidget';
 import { ICON_FONT } from '@/shared/components/Icon';
 import { onForegroundChange } from '@/shared/services/foreground';
@@ -25,23 +27,30 @@ function loadFonts() {
 async function openRun() {
   const isReadable = await loadAppData();
   followLanguage();
-  if (isReadable) followRun();
-  return isReadable;
+  if (!isReadable) return false;
+  followSessions();
+  followRun();
+  return true;
 }
 
 /** What the first screen needs. Resolves to 'ready', or to 'newerData' if this release must not run. */
 export async function openApp() {
   const runLoaded = openRun();
   followLockScreenButtons(runLoaded);
-  const [isReadable] = await Promise.all([runLoaded, loadFonts()]);
+  const fonts = loadFonts();
+  const isReadable = await runLoaded;
+  // A run in progress never waits for history.
+  if (isReadable && !useRun.getState().run) await readRecentHistory();
+  await fonts;
   return isReadable ? 'ready' : 'newerData';
 }
 
 /** What can wait until the first screen is showing. */
-export function finishOpening() {
-  followSessions();
-  followReminders();
-  followWidget();
+export async function finishOpening() {
   refreshNotificationPermission();
   onForegroundChange((inForeground) => inForeground && refreshNotificationPermission());
+  if (!currentTally()) await readRecentHistory();
+  followReminders();
+  followWidget();
+  await readAllHistory();
 }

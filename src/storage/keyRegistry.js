@@ -12,12 +12,21 @@ export const KEY = {
   challenges: `${PREFIX}challenges`,
   records: `${PREFIX}records`,
   achievements: `${PREFIX}achievements`,
+  tally: `${PREFIX}tally`,
   reminder: `${PREFIX}reminder`,
   cueNotices: `${PREFIX}cueNotices`,
   run: `${PREFIX}run`,
   runSeen: `${PREFIX}runSeen`,
+  results: `${PREFIX}results`,
   log: `${PREFIX}log`,
 };
+
+/** These hold nothing that would be missed, so one that cannot be read counts as empty. */
+export const isExpendable = (key) =>
+  [KEY.records, KEY.tally, KEY.cueNotices, KEY.runSeen, KEY.results, KEY.log].includes(key);
+
+/** Followed by a session's id, for a run that cannot have the usual key. */
+export const SPARE_RUN_PREFIX = `${KEY.run}.`;
 
 /** Followed by a month, as in `2027-01`. */
 export const SESSIONS_PREFIX = `${PREFIX}sessions.`;

@@ -11,9 +11,9 @@ const save = () => writeRecords(KEY.log, useProblems.getState().entries);
 
 /** Keeps the on-device log across launches. */
 export const storedProblemLog = {
-  key: KEY.log,
+  keys: [KEY.log],
   async load() {
-    const stored = (await readRecords(KEY.log, problemSchema)) ?? [];
+    const stored = await readRecords(KEY.log, problemSchema);
     addProblems(stored);
     if (useProblems.getState().entries.length > stored.length) save();
     // Subscribing the same function again changes nothing.

@@ -1,24 +1,28 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { parse } from 'valibot';
 import { logProblem } from '@/shared/services/problems';
-import { markKey } from './health';
+import { withTimeout } from '@/shared/utils/withTimeout';
+import { markKey, PATIENCE_MS } from './health';
+import { isExpendable } from './keyRegistry';
 
 /** Stands for the list of keys among the unreadable ones. */
 export const KEY_LIST = '(keys)';
 
 async function tryReading(key, read) {
   try {
-    const value = await read();
+    const value = await withTimeout(read(), PATIENCE_MS);
     markKey('unreadable', key, false);
     return value;
   } catch (error) {
     logProblem(key, error);
+    if (isExpendable(key)) return null;
     markKey('unreadable', key, true);
     return undefined;
   }
 }
 
-export const listKeys = async () => (await tryReading(KEY_LIST, () => AsyncStorage.getAllKeys())) ?? [];
+/** Undefined if they could not be listed. */
+export const listKeys = () => tryReading(KEY_LIST, () => AsyncStorage.getAllKeys());
 
 function parseLines(key, text, schema) {
   const faults = [];

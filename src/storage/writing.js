@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { logProblem } from '@/shared/services/problems';
-import { isUnreadable, markKey, useStorageHealth } from './health';
+import { withTimeout } from '@/shared/utils/withTimeout';
+import { isUnsaved, markKey, PATIENCE_MS, useStorageHealth } from './health';
 import { isOwnKey, KEY } from './keyRegistry';
 
 const RETRY_MS = 3_000;
 
-// Key → { records, afterPrefix }. Only a key's latest records are worth writing.
+// Key → { records, stored, markStored }. Only a key's latest records are worth writing.
 const pending = new Map();
-let queue = Promise.resolve();
+// Key → its writing under way. Each key has its own turn, so one that hangs holds up no other.
+const underWay = new Map();
+let isSuspended = false;
 let retryTimer;
 
 function store(key, records) {
@@ -15,57 +18,82 @@ function store(key, records) {
   return AsyncStorage.setItem(key, records.map((record) => JSON.stringify(record)).join('\n'));
 }
 
-const isHeld = (key, { afterPrefix }) =>
-  isUnreadable(key) || (afterPrefix && [...pending.keys()].some((other) => other.startsWith(afterPrefix)));
+function noteTrouble(key, cause) {
+  // Logging is a write too, so only a key's first failure is logged, and never the log's own.
+  if (key === KEY.log || isUnsaved(key)) return;
+  logProblem(key, cause);
+  markKey('unsaved', key, true);
+}
 
-async function tryWrite(key, write) {
+async function tryWrite(key, records) {
+  const slow = setTimeout(() => noteTrouble(key, 'The write has not finished'), PATIENCE_MS);
   try {
-    await store(key, write.records);
-    if (pending.get(key) === write) pending.delete(key);
+    await store(key, records);
     markKey('unsaved', key, false);
     return true;
   } catch (error) {
-    // Logging is a write too, so only a key's first failure is logged, and never the log's own.
-    if (key !== KEY.log && !useStorageHealth.getState().unsaved.includes(key)) {
-      logProblem(key, error);
-      markKey('unsaved', key, true);
-    }
-    clearTimeout(retryTimer);
-    retryTimer = setTimeout(flushWrites, RETRY_MS);
+    noteTrouble(key, error);
+    retryTimer ??= setTimeout(() => {
+      retryTimer = undefined;
+      flushWrites();
+    }, RETRY_MS);
     return false;
+  } finally {
+    clearTimeout(slow);
   }
 }
 
-async function drain() {
-  const failed = new Set();
-  const isDue = ([key, write]) => !failed.has(key) && !isHeld(key, write);
-  for (let due = [...pending].find(isDue); due; due = [...pending].find(isDue)) {
-    if (!(await tryWrite(...due))) failed.add(due[0]);
+async function drain(key) {
+  while (pending.has(key) && !isSuspended) {
+    const { records, markStored } = pending.get(key);
+    if (!(await tryWrite(key, records))) break;
+    if (pending.get(key).records !== records) continue;
+    pending.delete(key);
+    markStored();
   }
+  underWay.delete(key);
 }
 
-/** Tries every pending write, one at a time. */
+/** Tries every pending write. */
 export function flushWrites() {
-  queue = queue.then(drain);
-  return queue;
+  for (const key of pending.keys()) {
+    if (!underWay.has(key)) underWay.set(key, Promise.resolve(key).then(drain));
+  }
+  return Promise.all(underWay.values());
 }
 
-/**
- * Queues `records` as the whole of `key`, and keeps trying until they are stored. The write waits while
- * the key is unreadable, and while any key that starts with `afterPrefix` has a write pending.
- */
-export function writeRecords(key, records, afterPrefix) {
-  pending.set(key, { records, afterPrefix });
+/** Queues `records` as the whole of `key`, and keeps trying until they are stored. */
+export function writeRecords(key, records) {
+  const write = pending.get(key) ?? {};
+  write.records = records;
+  write.stored ??= new Promise((resolve) => (write.markStored = resolve));
+  pending.set(key, write);
   flushWrites();
 }
 
-/** Drops the pending writes and removes every key. Rejects if the keys could not be removed. */
-export function eraseStorage() {
-  const erasing = queue.then(async () => {
-    await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter(isOwnKey));
-    pending.clear();
+/** Resolves once `key` has nothing left to write. */
+export const whenStored = async (key) => pending.get(key)?.stored;
+
+export function stopWriting() {
+  isSuspended = true;
+}
+
+export const removeKeys = (keys) => withTimeout(AsyncStorage.multiRemove(keys.filter(isOwnKey)), PATIENCE_MS);
+
+/** Removes every key, has `forgetAll` empty the stores, and drops the pending writes. Rejects if storage refuses. */
+export async function eraseStorage(forgetAll) {
+  isSuspended = true;
+  try {
+    await withTimeout(Promise.all(underWay.values()), PATIENCE_MS);
+    await removeKeys(await withTimeout(AsyncStorage.getAllKeys(), PATIENCE_MS));
     useStorageHealth.setState({ unreadable: [], unsaved: [] });
-  });
-  queue = erasing.catch((error) => logProblem('reset', error));
-  return erasing;
+    forgetAll();
+    pending.clear();
+  } catch (error) {
+    logProblem('reset', error);
+    throw error;
+  } finally {
+    isSuspended = false;
+    flushWrites();
+  }
 }

@@ -113,12 +113,20 @@ export function createPhone({
       await around(async () => void effect());
       await phone.wait(0);
     },
-    async launch({ state, onBoot } = {}) {
+    async launch({ state, onBoot, onOpen } = {}) {
       installDoubles(state);
       const { finishOpening, openApp } = require('../../app/startApp');
       const opening = openApp();
       onBoot?.();
-      const status = await opening;
+      let status;
+      opening.then(
+        (result) => (status = result),
+        (error) => (status = error),
+      );
+      await phone.wait(0);
+      while (!status) await phone.wait(100);
+      if (status instanceof Error) throw status;
+      onOpen?.();
       if (status === 'ready') finishOpening();
       await phone.wait(0);
       return status;
@@ -138,6 +146,7 @@ export function createPhone({
     kill() {
       app.become('dead');
       disk.writesLeft = Infinity;
+      disk.generation += 1;
     },
     async relaunch(awayMs = 0) {
       phone.kill();

@@ -2,13 +2,14 @@ import { array, assert, constantFrom, integer, property, record } from 'fast-che
 import { bestSet, repsByDay, repsOn, sessionsLeft } from '@/features/challenges/utils/attemptFacts';
 import { leadSeconds, projectedRounds, splitsToBeat } from '@/features/player/utils/amrapPace';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { attemptsAt, challengeProgress } from '@/features/progress/utils/attempts';
-import { recordsFrom } from '@/features/progress/utils/records';
+import { attemptsAt } from '@/features/progress/utils/attempts';
+import { currentAttempt } from '@/features/progress/utils/tally';
 import { withAmrapScore } from '@/features/sessions/utils/amrapScore';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { anySteps, SEED } from '../support/arbitraries';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
+import { progressFrom, recordsFrom, tallyOn } from '../support/progress';
 import {
   amrapSession,
   begin,
@@ -32,7 +33,7 @@ const pullUps = (sets, daysLater, options) =>
 
 describe('500 pull-ups', () => {
   async function doSession(phone, sets, leave) {
-    const attempt = attemptsAt(PULL_UPS, phone.sessions()).at(-1);
+    const attempt = currentAttempt(tallyOn(phone.sessions()), PULL_UPS);
     await phone.start(workoutPlan('pullups-500', { attempt }));
     for (const reps of sets) {
       await phone.tap('skipRest');
@@ -73,14 +74,34 @@ describe('500 pull-ups', () => {
 
   test('abandoned reps at the target complete nothing until a session is completed', () => {
     const abandoned = [0, 1, 2].map((day) => pullUps([200], day, { leave: 'end' }));
-    expect(challengeProgress(PULL_UPS, abandoned)).toMatchObject({ repsDone: 600, completedAt: undefined });
+    expect(progressFrom(PULL_UPS, abandoned)).toMatchObject({ repsDone: 600, completedAt: undefined });
     expect(recordsFrom(abandoned)).toEqual([]);
     const next = pullUps([1], 3, { attempt: { number: 1, reps: 600 } });
-    expect(challengeProgress(PULL_UPS, [...abandoned, next]).completedAt).toBe(next.endedAt);
+    expect(progressFrom(PULL_UPS, [...abandoned, next]).completedAt).toBe(next.endedAt);
+  });
+
+  test('400 reps ended, the date moved back a day, and 100 more complete it', async () => {
+    const phone = await launchPhone();
+    await doSession(phone, [200, 200], 'end');
+    await phone.moveClock(-2 * DAY);
+    await doSession(phone, [100]);
+    expect(phone.progress('useChallengeProgress')).toMatchObject([
+      { repsDone: 500, completedAt: phone.sessions()[0].endedAt },
+    ]);
+  });
+
+  test('a faster second attempt is the record, and a slower third is not', () => {
+    const attempts = [5, 4, 10].map((sets, index) =>
+      pullUps(Array(sets).fill(500 / sets), index, { attempt: { number: index + 1, reps: 0 } }),
+    );
+    expect(recordOf(recordsFrom(attempts), 'bestTime:pullups-500')).toMatchObject({
+      value: 88,
+      sessionId: attempts[1].id,
+    });
   });
 
   test('only its own sessions count', () => {
-    expect(challengeProgress(PULL_UPS, [workoutSession('full-body', NOON), cindy(5)]).repsDone).toBe(0);
+    expect(progressFrom(PULL_UPS, [workoutSession('full-body', NOON), cindy(5)]).repsDone).toBe(0);
   });
 
   test('Start again opens an empty attempt that survives a restart, and keeps what was earned', async () => {
@@ -117,7 +138,7 @@ describe('500 pull-ups', () => {
         let sessions = [];
         let opened = 1;
         days.forEach(({ steps, then, which }, index) => {
-          const attempt = attemptsAt(PULL_UPS, sessions, opened).at(-1);
+          const attempt = currentAttempt(tallyOn(sessions), PULL_UPS, opened);
           const start = begin(workoutPlan('pullups-500', { attempt }), { now: NOON + index * DAY });
           const run = tap(
             steps.reduce((next, { action, afterMs }) => tap(next, action, afterMs), start),
@@ -130,7 +151,7 @@ describe('500 pull-ups', () => {
           const logged = sessions
             .filter((session) => session.attempt === opened)
             .flatMap((session) => session.sets);
-          expect(challengeProgress(PULL_UPS, sessions, opened).repsDone).toBe(
+          expect(progressFrom(PULL_UPS, sessions, opened).repsDone).toBe(
             logged.reduce((sum, set) => sum + set.reps, 0),
           );
         });
@@ -155,7 +176,7 @@ describe('an AMRAP', () => {
 
   test('needs the full clock and a round', () => {
     const sessions = [cindy(0), { ...cindy(9, 1), status: 'abandoned' }];
-    expect([recordsFrom(sessions), challengeProgress(WORKOUT_BY_ID.cindy, sessions).completedAt]).toEqual([
+    expect([recordsFrom(sessions), progressFrom(WORKOUT_BY_ID.cindy, sessions).completedAt]).toEqual([
       [],
       undefined,
     ]);
@@ -216,8 +237,8 @@ describe('records', () => {
     ];
     const phone = await launchPhone({ storage: storageOf({ sessions }) });
     const achievements = phone.progress('useAchievements');
-    for (const { id } of [sessions[1], sessions[3]]) {
-      await phone.step(() => phone.use('features/sessions/services/sessionStore').deleteSession(id));
+    for (const session of [sessions[1], sessions[3]]) {
+      await phone.step(() => phone.use('features/sessions/services/sessionStore').deleteSession(session));
     }
     await phone.relaunch();
     expect(phone.progress('useRecords').map(({ key, value }) => [key, value])).toEqual([

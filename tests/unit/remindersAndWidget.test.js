@@ -108,9 +108,7 @@ describe('the widget', () => {
       labels: { week: 'Diese Woche' },
       upcoming: [{ streak: 2 }, { streak: 0 }],
     });
-    await phone.step(() =>
-      phone.use('features/sessions/services/sessionStore').deleteSession(sessions[0].id),
-    );
+    await phone.step(() => phone.use('features/sessions/services/sessionStore').deleteSession(sessions[0]));
     expect(phone.out.widget).toMatchObject({ sessions: 1, streak: 1 });
   });
 

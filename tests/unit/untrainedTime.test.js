@@ -1,7 +1,7 @@
 import { nextWakeAt } from '@/features/engine';
-import { recordsFrom } from '@/features/progress/utils/records';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { launchPhone } from '../support/phone';
+import { recordsFrom } from '../support/progress';
 import { begin, DAY, HOUR, MINUTE, NOON, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
 
 describe('while paused', () => {

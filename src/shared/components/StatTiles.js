@@ -4,6 +4,8 @@ import { Words } from './Words';
 
 const MAX_TEXT_SCALE = 1.3;
 
+export const UNKNOWN_FIGURE = '–';
+
 /** A row of `{ value, label, testID? }`. */
 export function StatTiles({ stats }) {
   return (

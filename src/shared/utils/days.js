@@ -14,3 +14,6 @@ export const mondayOf = (day) => dayOf(startOfISOWeek(dateOf(day)));
 
 /** Monday to Sunday. */
 export const daysOfWeek = (day) => [0, 1, 2, 3, 4, 5, 6].map((offset) => daysAfter(mondayOf(day), offset));
+
+/** As in `2027-01`. */
+export const monthOf = (day) => day.slice(0, 7);

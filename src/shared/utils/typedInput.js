@@ -20,7 +20,7 @@ export function readNumber(text, { min, max, whole }) {
 export const characterCount = (text) => [...text].length;
 
 // Turkish pairs İ with i and I with ı, and no one case rule suits every language: all four count as one.
-const caseless = (name) =>
+export const caseless = (name) =>
   name
     .toLowerCase()
     .toUpperCase()

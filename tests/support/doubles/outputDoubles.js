@@ -28,6 +28,7 @@ export function createOutputDoubles(platform, app, service) {
     broken: [],
   };
   const files = new Map();
+  out.files = files;
   out.audio = createAudioDouble(platform, { app, service, out });
 
   const feel = (kind, value) => void ((app.isVisible() || service.running) && out.note(kind, value));
@@ -66,6 +67,10 @@ export function createOutputDoubles(platform, app, service) {
         this.uri = `${folder}/${name}`;
         this.create = ({ overwrite } = {}) => {
           if (files.has(this.uri) && !overwrite) throw new Error('The file exists');
+        };
+        this.exists = files.has(this.uri);
+        this.delete = () => {
+          if (!files.delete(this.uri)) throw new Error('The file does not exist');
         };
         this.write = (bytes) => void files.set(this.uri, Buffer.from(bytes));
       },

@@ -2,22 +2,26 @@ import { useTemplates } from '@/features/intervals/services/templateStore';
 import { useCueNotices } from '@/features/player/services/cueNoticeStore';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { useRepFactors } from '@/features/programme/services/repFactorStore';
+import { useCheckpoints } from '@/features/progress/services/checkpointStore';
+import { rebuildProgress } from '@/features/progress/services/followSessions';
 import {
   useAchievements,
   useChallengeProgress,
   useRecords,
 } from '@/features/progress/services/progressStores';
+import { readAllHistory } from '@/features/progress/services/tallying';
 import { useReminder } from '@/features/reminders/services/reminderStore';
 import { pickUpRun } from '@/features/run/services/followRun';
-import { storedRun } from '@/features/run/services/runStore';
-import { storedSessions } from '@/features/sessions/services/sessionStore';
+import { storedResults, storedRun } from '@/features/run/services/storedRun';
+import { forgetHistory, listHistory } from '@/features/sessions/services/sessionStore';
+import { removeSentImage } from '@/features/share/services/sendImage';
 import { quietly } from '@/shared/services/problems';
 import { scheduler } from '@/shared/services/scheduler/scheduler';
-import { isUnreadable } from '@/storage/health';
-import { isNewerKey } from '@/storage/keyRegistry';
+import { useStorageHealth } from '@/storage/health';
+import { isNewerKey, KEY } from '@/storage/keyRegistry';
 import { storedProblemLog } from '@/storage/problemLog';
 import { listKeys } from '@/storage/reading';
-import { eraseStorage, flushWrites } from '@/storage/writing';
+import { eraseStorage, flushWrites, removeKeys } from '@/storage/writing';
 
 const SLICES = [
   useProfile,
@@ -27,37 +31,61 @@ const SLICES = [
   useChallengeProgress,
   useRecords,
   useAchievements,
+  useCheckpoints,
   useReminder,
   useCueNotices,
   storedProblemLog,
+  storedRun,
+  storedResults,
 ];
 
-async function load(keys, isDue) {
-  await Promise.all(SLICES.filter(isDue).map((slice) => slice.load()));
-  await storedSessions.load(keys);
-  if (isDue(storedRun)) await storedRun.load();
-}
+let retrying = null;
 
-/** Reads everything. Resolves to false, having touched nothing, if a newer release wrote the data. */
+/** Reads all but the history. Resolves to false, having touched nothing, if a newer release wrote the data. */
 export async function loadAppData() {
+  const unloaded = Object.values(KEY).filter((key) => !SLICES.some(({ keys }) => keys.includes(key)));
+  if (unloaded.length > 0) throw new Error(`No slice loads ${unloaded.join(', ')}`);
   const keys = await listKeys();
-  if (keys.some(isNewerKey)) return false;
-  await load(keys, () => true);
+  if (keys?.some(isNewerKey)) return false;
+  await load(SLICES, keys);
   return true;
 }
 
-/** Tries again to read what could not be read, and to write what could not be written. */
-export async function retryAppData() {
-  await load(await listKeys(), ({ key }) => isUnreadable(key));
+function load(slices, keys) {
+  if (keys) listHistory(keys);
+  return Promise.all(slices.map((slice) => slice.load(keys ?? [])));
+}
+
+async function retry() {
+  flushWrites();
+  await load(
+    SLICES.filter((slice) => slice.isRead?.() === false),
+    await listKeys(),
+  );
   pickUpRun();
-  await flushWrites();
+  await readAllHistory();
+  rebuildProgress();
+}
+
+/** Tries again to read and write what could not be. A second call joins the first. */
+export function retryAppData() {
+  retrying ??= retry().finally(() => (retrying = null));
+  return retrying;
+}
+
+/** The way out for keys that stay unreadable: they start again empty. */
+export async function eraseUnreadableData() {
+  await retryAppData();
+  await quietly('storage', () => removeKeys(useStorageHealth.getState().unreadable));
+  await retryAppData();
 }
 
 /** Erases everything; the widget follows the emptied stores. Rejects, changing nothing, if storage refuses. */
 export async function resetAppData() {
-  await eraseStorage();
-  // Sessions go first, or the achievements that they earned would come straight back.
-  for (const slice of [storedRun, storedSessions, ...SLICES]) slice.forget();
-  await eraseStorage();
-  await quietly('reset', scheduler.cancelAll);
+  await eraseStorage(() => {
+    // Sessions go first, or the achievements that they earned would come straight back.
+    forgetHistory();
+    for (const slice of SLICES) slice.forget();
+  });
+  await Promise.all([quietly('reset', scheduler.cancelAll), quietly('reset', removeSentImage)]);
 }

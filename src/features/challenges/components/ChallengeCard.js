@@ -5,11 +5,12 @@ import { equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/progressStores';
 import { AccentCard } from '@/shared/components/AccentCard';
 import { ProgressBar } from '@/shared/components/ProgressBar';
+import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, flow } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
-import { useAttempts } from '../hooks/useAttempts';
+import { useCurrentAttempt } from '../hooks/useCurrentAttempt';
 
 function ProgressCard({ workout, screen, kind, fraction, progress, completed }) {
   const { t } = useCopy();
@@ -36,14 +37,14 @@ function ProgressCard({ workout, screen, kind, fraction, progress, completed }) 
 
 function CumulativeCard({ workout }) {
   const { t } = useCopy();
-  const { reps, completion } = useAttempts(workout).at(-1);
+  const { reps, completion } = useCurrentAttempt(workout) ?? {};
   return (
     <ProgressCard
       workout={workout}
       screen="Cumulative"
       kind={t('challenge.cumulative')}
-      fraction={reps / workout.target}
-      progress={`${reps}/${workout.target}`}
+      fraction={(reps ?? 0) / workout.target}
+      progress={`${reps ?? UNKNOWN_FIGURE}/${workout.target}`}
       completed={Boolean(completion)}
     />
   );

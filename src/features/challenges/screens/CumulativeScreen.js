@@ -1,10 +1,13 @@
+import { useMemo } from 'react';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { RecordRow } from '@/features/progress/components/RecordRow';
 import { openNextAttempt, useRecordOf } from '@/features/progress/services/progressStores';
+import { attemptsAt } from '@/features/progress/utils/attempts';
 import { StartButton } from '@/features/run/components/StartButton';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
+import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { Question } from '@/shared/components/Question';
@@ -19,15 +22,18 @@ import { AttemptChart } from '../components/AttemptChart';
 import { AttemptProgress } from '../components/AttemptProgress';
 import { ChallengeSessions } from '../components/ChallengeSessions';
 import { EarlierAttempts } from '../components/EarlierAttempts';
-import { useAttempts } from '../hooks/useAttempts';
+import { useCurrentAttempt } from '../hooks/useCurrentAttempt';
 import { bestSet, repsOn } from '../utils/attemptFacts';
 
-export function CumulativeScreen({ navigation, route }) {
+function AttemptPage({ navigation, workout, current }) {
   const { t } = useCopy();
   const today = useToday();
-  const workout = WORKOUT_BY_ID[route.params.workoutId];
-  const attempts = useAttempts(workout);
-  const attempt = attempts.at(-1);
+  const allSessions = useSessions((state) => state.sessions);
+  const attempts = useMemo(() => attemptsAt(workout, allSessions), [workout, allSessions]);
+  const attempt = {
+    ...current,
+    sessions: attempts.find(({ number }) => number === current.number)?.sessions ?? [],
+  };
   const plan = usePlannedWorkout(workout, attempt);
   const record = useRecordOf(workout);
   const dialog = useDialog();
@@ -72,10 +78,25 @@ export function CumulativeScreen({ navigation, route }) {
       <MovementList title={t('train.movement')} rows={workout.blocks} tint={tint} />
       <EquipmentList workout={workout} />
       <ChallengeSessions title={t('challenge.sessions')} sessions={attempt.sessions} />
-      <EarlierAttempts attempts={attempts.slice(0, -1)} target={workout.target} />
+      <EarlierAttempts
+        attempts={attempts.filter(({ number }) => number < attempt.number)}
+        target={workout.target}
+      />
       {!attempt.completion && attempt.sessions.length > 0 && (
         <ActionButton {...startAgain} onPress={askToRestart} />
       )}
+    </Page>
+  );
+}
+
+export function CumulativeScreen({ navigation, route }) {
+  const { t } = useCopy();
+  const workout = WORKOUT_BY_ID[route.params.workoutId];
+  const current = useCurrentAttempt(workout);
+  if (current) return <AttemptPage navigation={navigation} workout={workout} current={current} />;
+  return (
+    <Page title={t(`workouts.${workout.id}`)} onBack={navigation.goBack}>
+      <Words tint={color.muted}>{t('challenge.unknown')}</Words>
     </Page>
   );
 }

@@ -48,7 +48,7 @@ export function SessionScreen({ navigation, route }) {
   if (!session) return <Page onBack={navigation.goBack} />;
 
   function remove() {
-    deleteSession(session.id);
+    deleteSession(session);
     navigation.goBack();
   }
 

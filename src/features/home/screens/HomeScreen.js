@@ -1,15 +1,15 @@
-import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useGoals } from '@/features/progress/services/goals';
-import { replayStreak } from '@/features/progress/utils/streak';
+import { useTally } from '@/features/progress/hooks/useTally';
+import { currentGoals } from '@/features/progress/services/goals';
+import { streakDays } from '@/features/progress/utils/streak';
 import { weekSummary } from '@/features/progress/utils/week';
 import { SessionRow } from '@/features/sessions/components/SessionRow';
-import { useSessions } from '@/features/sessions/services/sessionStore';
+import { isAllRead, isReadSince, useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { Ring } from '@/shared/components/Ring';
 import { Section } from '@/shared/components/Section';
-import { StatTiles } from '@/shared/components/StatTiles';
+import { StatTiles, UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
@@ -25,7 +25,7 @@ function GoalRing({ count, goal }) {
       <Ring
         size={size}
         thickness={size / 12}
-        fraction={count / goal}
+        fraction={count / goal || 0}
         tint={met ? color.success : accent.red}
         accessible
         role="img"
@@ -45,11 +45,13 @@ function GoalRing({ count, goal }) {
 export function HomeScreen({ navigation }) {
   const { t } = useCopy();
   const today = useToday();
-  const goals = useGoals();
-  const sessions = useSessions((state) => state.sessions);
-  const week = useMemo(() => weekSummary(sessions, today), [sessions, today]);
-  const streak = useMemo(() => replayStreak(sessions, goals, today), [sessions, goals, today]);
-  const last = sessions.at(-1);
+  const tally = useTally();
+  const goals = currentGoals();
+  const history = useSessions();
+  const week = weekSummary(history.sessions, today);
+  const ifRead = (figure) => (isReadSince(history, week.days[0].day) ? figure : UNKNOWN_FIGURE);
+  const streak = tally && goals ? streakDays(tally.streak, { ...goals, today }) : UNKNOWN_FIGURE;
+  const last = history.sessions.at(-1);
   const openLast = () => navigation.navigate('Session', { sessionId: last.id });
   return (
     <Page
@@ -63,13 +65,13 @@ export function HomeScreen({ navigation }) {
         />
       }
     >
-      {!last && <Words tint={color.muted}>{t('home.empty')}</Words>}
-      <GoalRing count={week.ringCount} goal={goals.weeklyGoal} />
+      {!last && isAllRead(history) && <Words tint={color.muted}>{t('home.empty')}</Words>}
+      <GoalRing count={ifRead(week.ringCount)} goal={goals?.weeklyGoal ?? UNKNOWN_FIGURE} />
       <StatTiles
         stats={[
           { testID: 'home-streak', value: streak, label: t('stats.dayStreak') },
-          { value: week.sessionCount, label: t('stats.sessions') },
-          { value: week.minutes, label: t('stats.minutes') },
+          { value: ifRead(week.sessionCount), label: t('stats.sessions') },
+          { value: ifRead(week.minutes), label: t('stats.minutes') },
         ]}
       />
       <WeekDays days={week.days} today={today} />

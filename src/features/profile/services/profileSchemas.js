@@ -1,6 +1,6 @@
 import { boolean, multipleOf, object, picklist, pipe } from 'valibot';
 import { LANGUAGES } from '@/shared/copy';
-import { localDay, numberIn, orElse, wholeNumber } from '@/storage/fieldSchemas';
+import { instant, localDay, numberIn, orElse, wholeNumber } from '@/storage/fieldSchemas';
 import { BELL_KG, GOALS, LEVELS, REST_SCALE, WEEKLY_GOAL } from '../constants/choices';
 
 const weeklyGoalSchema = wholeNumber(WEEKLY_GOAL.min, WEEKLY_GOAL.max);
@@ -10,6 +10,7 @@ export const PROFILE_FIELDS = {
   goal: picklist(GOALS),
   level: picklist(LEVELS),
   weeklyGoal: weeklyGoalSchema,
+  goalChangedAt: instant,
   kbWeightKg: numberIn(BELL_KG),
   restScale: restScaleSchema,
   restBaseSec: wholeNumber(1, 600),

@@ -24,13 +24,19 @@ export const usePastGoals = createStoredList(KEY.pastGoals, pastGoalSchema, 'bef
 // The weeks that have ended keep the goal that they ended with.
 function keepPastGoal(goal) {
   const before = mondayOf(dayOf(Date.now()));
-  if (!usePastGoals.getState().items.some((past) => past.before === before))
-    usePastGoals.put({ before, goal });
+  return (
+    usePastGoals.getState().items.some((past) => past.before === before) || usePastGoals.put({ before, goal })
+  );
 }
 
 export function changeProfile(changes) {
   const profile = useProfile.getState();
-  const next = { ...profile, ...changes };
-  if (profile.onboarded && next.weeklyGoal !== profile.weeklyGoal) keepPastGoal(profile.weeklyGoal);
-  useProfile.update(changes.goal || changes.level ? { ...changes, restBaseSec: restBaseSec(next) } : changes);
+  const changesGoal =
+    profile.onboarded && changes.weeklyGoal !== undefined && changes.weeklyGoal !== profile.weeklyGoal;
+  if (changesGoal && !keepPastGoal(profile.weeklyGoal)) return false;
+  return useProfile.update({
+    ...changes,
+    restBaseSec: restBaseSec({ ...profile, ...changes }),
+    ...(changesGoal && { goalChangedAt: new Date().toISOString() }),
+  });
 }

@@ -1,13 +1,8 @@
-import { useMemo } from 'react';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 
-export const currentGoals = () => ({
-  weeklyGoal: useProfile.getState().weeklyGoal,
-  pastGoals: usePastGoals.getState().items,
-});
-
-export function useGoals() {
-  const weeklyGoal = useProfile((profile) => profile.weeklyGoal);
-  const pastGoals = usePastGoals((past) => past.items);
-  return useMemo(() => ({ weeklyGoal, pastGoals }), [weeklyGoal, pastGoals]);
+/** What the streak is judged by, or null while that cannot be read. */
+export function currentGoals() {
+  const { weeklyGoal, goalChangedAt } = useProfile.getState();
+  if (!useProfile.isRead() || !usePastGoals.isRead()) return null;
+  return { weeklyGoal, goalChangedAt, pastGoals: usePastGoals.getState().items };
 }

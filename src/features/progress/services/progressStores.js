@@ -5,23 +5,27 @@ import { createStoredList } from '@/storage/storedState';
 import { ACHIEVEMENTS } from '../utils/achievements';
 import { findRecord, RECORD_KEYS } from '../utils/records';
 
+export const recordSchema = object({
+  key: shortText,
+  value: wholeNumber(),
+  sessionId: string(),
+  date: instant,
+  totalReps: optional(wholeNumber()),
+});
+
+export const achievementSchema = object({
+  id: picklist(ACHIEVEMENTS.map(({ id }) => id)),
+  unlockedAt: instant,
+  sessionId: string(),
+});
+
 export const useRecords = createStoredList(
   KEY.records,
-  object({
-    key: picklist(RECORD_KEYS),
-    value: wholeNumber(),
-    sessionId: string(),
-    date: instant,
-    totalReps: optional(wholeNumber()),
-  }),
+  object({ ...recordSchema.entries, key: picklist(RECORD_KEYS) }),
   'key',
 );
 
-export const useAchievements = createStoredList(
-  KEY.achievements,
-  object({ id: picklist(ACHIEVEMENTS.map(({ id }) => id)), unlockedAt: instant, sessionId: string() }),
-  'id',
-);
+export const useAchievements = createStoredList(KEY.achievements, achievementSchema, 'id');
 
 export const useChallengeProgress = createStoredList(
   KEY.challenges,

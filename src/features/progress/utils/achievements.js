@@ -1,6 +1,4 @@
 import { CHALLENGES } from '@/features/programme/constants/workouts';
-import { firstCompletion } from './attempts';
-import { replayStreak } from './streak';
 
 // Each rule sees the history as it stood after one completed session.
 const RULES = [
@@ -18,22 +16,13 @@ const RULES = [
 
 export const ACHIEVEMENTS = [...RULES, ...CHALLENGES.map(({ id }) => ({ id, icon: 'award' }))];
 
-/** `unlocked` plus those that the history has earned since, each with the session that earned it. */
-export function withEarnedAchievements(unlocked, sessions, goals, today) {
-  const all = new Map(unlocked.map((achievement) => [achievement.id, achievement]));
-  function unlock(id, session) {
-    if (session && !all.has(id)) all.set(id, { id, unlockedAt: session.endedAt, sessionId: session.id });
-  }
+export const withAchievement = (earned, id, session) =>
+  earned[id] ? earned : { ...earned, [id]: { id, unlockedAt: session.endedAt, sessionId: session.id } };
 
-  const openRules = RULES.filter(({ id }) => !all.has(id));
-  let count = 0;
-  replayStreak(sessions, goals, today, (session, standing) => {
-    count += 1;
-    const history = { ...standing, count, workoutId: session.workoutId };
-    for (const { id, met } of openRules) if (met(history)) unlock(id, session);
-  });
-  for (const workout of CHALLENGES.filter(({ id }) => !all.has(id))) {
-    unlock(workout.id, firstCompletion(workout, sessions));
-  }
-  return [...all.values()];
+/** The achievements by id after one more completed session, which brought the tally to `count` and `streak`. */
+export function earnedAfter({ earned, count, streak }, session, { goalChangedAt = '' }) {
+  // A session cannot earn anything by a goal that was set after it.
+  const metWeeks = session.endedAt >= goalChangedAt ? streak.metWeeks : 0;
+  const history = { count, streak: streak.days, metWeeks, workoutId: session.workoutId };
+  return RULES.reduce((all, { id, met }) => (met(history) ? withAchievement(all, id, session) : all), earned);
 }

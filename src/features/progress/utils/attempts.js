@@ -1,53 +1,46 @@
 // A cumulative challenge is done in numbered attempts, and each of its sessions carries its attempt.
-import { traitsOf } from '@/features/engine';
-import { sumOf } from '@/shared/utils/arithmetic';
+
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { dateOf } from '@/shared/utils/days';
 import { isCompleted } from './week';
 
 export const sessionsOf = (sessions, workout) => sessions.filter(({ workoutId }) => workoutId === workout.id);
 
-function summariseAttempt(number, sessions, target) {
-  let reps = 0;
-  let activeSec = 0;
-  let completion = null;
-  for (const session of sessions) {
-    reps += session.totalReps;
-    activeSec += session.activeSec;
-    if (!completion && reps >= target && isCompleted(session)) completion = { session, activeSec };
-  }
-  return { number, sessions, reps, activeSec, completion };
+export const emptyAttempt = (number) => ({ number, reps: 0, activeSec: 0 });
+
+const daysBetween = (first, last) => Math.abs(differenceInCalendarDays(dateOf(last), dateOf(first))) + 1;
+
+/**
+ * An attempt after one more of its sessions. Its `completion` has the session's `id`, `day` and `endedAt`,
+ * and the `activeSec` that the attempt took, or its `days` if any set was logged without the player.
+ */
+export function attemptAfter(before, session, target) {
+  const { id, day, endedAt } = session;
+  const attempt = {
+    ...before,
+    reps: before.reps + session.totalReps,
+    activeSec: before.activeSec + session.activeSec,
+    firstDay: before.firstDay ?? day,
+    untimed: before.untimed || session.logged,
+    // The session that reached the target need not be the last by date: the clock may have been set back.
+    finisher: session.reachedTarget && isCompleted(session) ? { id, day, endedAt } : before.finisher,
+  };
+  const finisher = attempt.finisher ?? (isCompleted(session) && { id, day, endedAt });
+  if (attempt.completion || attempt.reps < target || !finisher) return attempt;
+  const took = attempt.untimed
+    ? { days: daysBetween(attempt.firstDay, day) }
+    : { activeSec: attempt.activeSec };
+  return { ...attempt, completion: { ...finisher, ...took } };
 }
 
-/** Every attempt with a session, oldest first, and then the one numbered `opened` if it has none yet. */
-export function attemptsAt(workout, sessions, opened = 1) {
-  const byNumber = new Map();
-  for (const session of sessionsOf(sessions, workout)) {
-    if (!byNumber.has(session.attempt)) byNumber.set(session.attempt, []);
-    byNumber.get(session.attempt).push(session);
-  }
-  if (opened > Math.max(0, ...byNumber.keys())) byNumber.set(opened, []);
-  return [...byNumber]
-    .sort(([a], [b]) => a - b)
-    .map(([number, ofAttempt]) => summariseAttempt(number, ofAttempt, workout.target));
-}
-
-export const completesAmrap = (session) => isCompleted(session) && session.rounds > 0;
-
-/** The session that first completed a challenge of either kind, if any has. */
-export function firstCompletion(workout, sessions) {
-  if (traitsOf(workout).countsRounds) return sessionsOf(sessions, workout).find(completesAmrap);
-  return attemptsAt(workout, sessions).find((attempt) => attempt.completion)?.completion.session;
-}
-
-/** The ChallengeProgress record of a challenge: for a cumulative one, of its latest attempt. */
-export function challengeProgress(workout, sessions, opened) {
-  if (traitsOf(workout).countsRounds) {
-    return {
-      workoutId: workout.id,
-      attempt: 1,
-      repsDone: sumOf(sessionsOf(sessions, workout), (session) => session.totalReps),
-      completedAt: firstCompletion(workout, sessions)?.endedAt,
-    };
-  }
-  const { number, reps, completion } = attemptsAt(workout, sessions, opened).at(-1);
-  return { workoutId: workout.id, attempt: number, repsDone: reps, completedAt: completion?.session.endedAt };
+/** Every attempt with its `sessions`, oldest first. */
+export function attemptsAt(workout, sessions) {
+  const own = sessionsOf(sessions, workout).filter((session) => session.attempt);
+  return [...new Set(own.map((session) => session.attempt))]
+    .sort((a, b) => a - b)
+    .map((number) => {
+      const ofAttempt = own.filter((session) => session.attempt === number);
+      const start = { ...emptyAttempt(number), sessions: ofAttempt };
+      return ofAttempt.reduce((attempt, session) => attemptAfter(attempt, session, workout.target), start);
+    });
 }

@@ -1,43 +1,34 @@
-import { addWeeks } from 'date-fns/addWeeks';
-import { dateOf, dayOf, daysAfter, mondayOf } from '@/shared/utils/days';
+// `rules` is `{ today, weeklyGoal, pastGoals }`.
+import { daysAfter, mondayOf } from '@/shared/utils/days';
 import { fillsRing, goalOfWeek, isCompleted } from './week';
 
-/**
- * Replays the history (oldest first) week by week, and returns the day streak on `today`.
- * `onSession` sees each completed session with the streak and the run of met weeks that it brought.
- */
-export function replayStreak(sessions, goals, today, onSession) {
-  if (sessions.length === 0) return 0;
-  // After a flight west, a session can be dated tomorrow.
-  const lastDay = daysAfter(today, 1);
-  let monday = mondayOf(sessions[0].day);
-  let weekStart = dateOf(monday);
-  let next = 0;
-  let streak = 0;
-  let metWeeks = 0;
-  let trainedDay = null;
+/** `days` is the streak, and `metWeeks` the run of weeks met. The rest is about the latest week. */
+export const NO_STREAK = { days: 0, metWeeks: 0, trainedDay: '', monday: '', nextMonday: '', ringCount: 0 };
 
-  while (monday <= lastDay) {
-    weekStart = addWeeks(weekStart, 1);
-    const nextMonday = dayOf(weekStart);
-    const goal = goalOfWeek(goals, monday);
-    let ringCount = 0;
-    for (; next < sessions.length && sessions[next].day < nextMonday; next += 1) {
-      const session = sessions[next];
-      if (!isCompleted(session) || session.day > lastDay) continue;
-      if (session.day !== trainedDay) streak += 1;
-      trainedDay = session.day;
-      if (fillsRing(session)) {
-        ringCount += 1;
-        if (ringCount === goal) metWeeks += 1;
-      }
-      onSession?.(session, { streak, metWeeks });
-    }
-    if (nextMonday <= today && ringCount < goal) {
-      streak = 0;
-      metWeeks = 0;
-    }
-    monday = nextMonday;
-  }
-  return streak;
+/** The streak in the week of `day`, with the weeks that have ended since judged. */
+function inWeekOf(streak, day, rules) {
+  if (day < streak.nextMonday) return streak;
+  const monday = mondayOf(day);
+  const isMissed = streak.nextMonday <= rules.today && streak.ringCount < goalOfWeek(rules, streak.monday);
+  const isKept = monday === streak.nextMonday && !isMissed;
+  return { ...(isKept ? streak : NO_STREAK), monday, nextMonday: daysAfter(monday, 7), ringCount: 0 };
 }
+
+/** The streak after one more session. They must come oldest first. */
+export function streakAfter(before, session, rules) {
+  // After a flight west, a session can be dated tomorrow.
+  const isToCome = session.day > rules.today && session.day > daysAfter(rules.today, 1);
+  if (!isCompleted(session) || isToCome) return before;
+  const streak = inWeekOf(before, session.day, rules);
+  const ringCount = streak.ringCount + Number(fillsRing(session));
+  const meetsGoal = fillsRing(session) && ringCount === goalOfWeek(rules, streak.monday);
+  return {
+    ...streak,
+    days: streak.days + Number(session.day !== streak.trainedDay),
+    metWeeks: streak.metWeeks + Number(meetsGoal),
+    trainedDay: session.day,
+    ringCount,
+  };
+}
+
+export const streakDays = (streak, rules) => inWeekOf(streak, rules.today, rules).days;

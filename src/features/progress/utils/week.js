@@ -13,10 +13,14 @@ export function goalOfWeek({ weeklyGoal, pastGoals }, monday) {
   return later.length === 0 ? weeklyGoal : later.reduce((a, b) => (a.before < b.before ? a : b)).goal;
 }
 
+/** Searches from the end, so years of earlier sessions cost nothing. */
+export const sessionsSince = (sessions, firstDay) =>
+  sessions.slice(sessions.findLastIndex(({ day }) => day < firstDay) + 1);
+
 /** The Monday-to-Sunday week around `today`. */
 export function weekSummary(sessions, today) {
   const days = daysOfWeek(today);
-  const inWeek = sessions.filter(({ day }) => day >= days[0] && day <= days[6]);
+  const inWeek = sessionsSince(sessions, days[0]).filter(({ day }) => day <= days[6]);
   const completed = inWeek.filter(isCompleted);
   return {
     ringCount: inWeek.filter(fillsRing).length,
@@ -27,4 +31,4 @@ export function weekSummary(sessions, today) {
 }
 
 export const hasTrainedOn = (sessions, day) =>
-  sessions.findLast((session) => session.day === day && isCompleted(session)) !== undefined;
+  sessionsSince(sessions, day).some((session) => session.day === day && isCompleted(session));

@@ -7,17 +7,16 @@ import { createNotificationGroup } from '@/shared/services/scheduler/notificatio
 import { useNotificationPermission } from '@/shared/services/scheduler/permission';
 import { scheduler } from '@/shared/services/scheduler/scheduler';
 import { dayOf } from '@/shared/utils/days';
-import { isUnreadable } from '@/storage/health';
 import { reminderTimes } from '../utils/reminderTimes';
 import { useReminder } from './reminderStore';
 
 const group = createNotificationGroup(scheduler, 'reminder.');
 
 function syncReminders() {
-  // The reminders on the phone are better than the defaults that stand in for unreadable ones.
-  if (isUnreadable(useReminder.key)) return;
-  const { t } = useCopy.getState();
   const now = Date.now();
+  // The reminders on the phone are better than any worked out from what has not been read.
+  if (!useReminder.isRead()) return;
+  const { t } = useCopy.getState();
   const content = {
     title: t('reminders.alertTitle'),
     body: t('reminders.alertBody'),

@@ -1,5 +1,6 @@
 import { repsPerRound } from '@/features/programme/utils/workoutFacts';
-import { completesAmrap, sessionsOf } from '@/features/progress/utils/attempts';
+import { completesAmrap } from '@/features/progress/utils/amrapAttempts';
+import { sessionsOf } from '@/features/progress/utils/attempts';
 import { SplitsChart } from '@/features/sessions/components/SplitsChart';
 import { updateSession, useSessions } from '@/features/sessions/services/sessionStore';
 import { withAmrapScore } from '@/features/sessions/utils/amrapScore';

@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 import { AttemptProgress } from '@/features/challenges/components/AttemptProgress';
-import { useAttempts } from '@/features/challenges/hooks/useAttempts';
+import { useCurrentAttempt } from '@/features/challenges/hooks/useCurrentAttempt';
 import { traitsOf } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
 import { useAchievements, useRecords } from '@/features/progress/services/progressStores';
 import { fillsRing, RING_MIN_SEC } from '@/features/progress/utils/week';
 import { closeResults } from '@/features/run/services/runControl';
-import { findSession, useSessions } from '@/features/sessions/services/sessionStore';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { ShareButton } from '@/features/share/components/ShareButton';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -28,13 +27,13 @@ import { Recap } from '../components/Recap';
 import { useJustRanOut } from '../hooks/useJustRanOut';
 
 function ChallengeStanding({ workout }) {
-  return <AttemptProgress workout={workout} attempt={useAttempts(workout).at(-1)} />;
+  const attempt = useCurrentAttempt(workout);
+  return attempt && <AttemptProgress workout={workout} attempt={attempt} />;
 }
 
-export function ResultsScreen({ sessionId }) {
+export function ResultsScreen({ session }) {
   const { t } = useCopy();
-  const session = useSessions(({ sessions }) => findSession(sessions, sessionId));
-  const isOfThisSession = (earned) => earned.sessionId === sessionId;
+  const isOfThisSession = (earned) => earned.sessionId === session.id;
   const records = useRecords().items.filter(isOfThisSession);
   const achievements = useAchievements().items.filter(isOfThisSession);
   const reducedMotion = useReducedMotion();

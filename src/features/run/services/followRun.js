@@ -9,10 +9,11 @@ import {
 } from '@/features/cues/services/scheduledCues';
 import { forgetFailedService, letGoIfIdle, stayLiveFor } from '@/features/cues/services/stayLive';
 import { nextWakeAt, TICK } from '@/features/engine';
+import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { isInForeground, onForegroundChange } from '@/shared/services/foreground';
 import { useNotificationPermission } from '@/shared/services/scheduler/permission';
-import { concludeRun, dispatch, noteRunSeen } from './runControl';
+import { concludeRun, dispatch, dropRunIfSaved, noteRunSeen } from './runControl';
 import { feedbackGiven } from './runFeedback';
 import { useRun } from './runStore';
 
@@ -81,6 +82,7 @@ export function followRun() {
     tick();
     return feedbackGiven();
   });
+  useSessions.subscribe(dropRunIfSaved);
   onHeartbeat(onBeat);
   onForegroundChange((inForeground) => (inForeground ? pickUpRun() : putDownRun()));
   pickUpRun();

@@ -2,49 +2,70 @@ import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
 import { advance, createRun, followsProfileRest, isFinishInDoubt, TICK } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
-import { addSession } from '@/features/sessions/services/sessionStore';
+import {
+  addSession,
+  findSession,
+  isReadSince,
+  readHistory,
+  useSessions,
+} from '@/features/sessions/services/sessionStore';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
-import { dayOf } from '@/shared/utils/days';
-import { flushWrites } from '@/storage/writing';
+import { dayOf, monthOf } from '@/shared/utils/days';
 import { withRightDate } from '../utils/runDate';
 import { giveFeedback, giveOpeningFeedback } from './runFeedback';
-import { clearRun, saveRun, saveSighting } from './runStorage';
-import { useRun } from './runStore';
+import { clearRun, saveLastSeen, saveResultsId, saveRun } from './runStorage';
+import { NO_RUN, useRun } from './runStore';
 
-const SIGHTING_EVERY_MS = 5_000;
+const LAST_SEEN_EVERY_MS = 5_000;
 
-let sightingSavedAt = 0;
+let lastSeenSavedAt = 0;
 
 function lastSeenRun() {
   const { run, seenAt } = useRun.getState();
   return run && { ...run, seenAt };
 }
 
-/** Turns a finished run into its session. The run is stored first, so a kill at any point loses nothing. */
-export async function concludeRun(run) {
-  await flushWrites();
-  if (useRun.getState().run !== run) return;
-  addSession(sessionOfRun(run));
-  clearRun();
-  useRun.setState({
-    run: null,
-    resultsId: run.status === 'completed' ? run.sessionId : null,
-    ranOutAt: run.openedByClock ? run.phaseOpenedAt : 0,
-  });
+function savedSessionOf({ day, sessionId }) {
+  const months = useSessions.getState().months.filter(({ month }) => month >= monthOf(day));
+  return findSession(
+    months.flatMap(({ sessions }) => sessions),
+    sessionId,
+  );
+}
+
+/** The stored run is removed only once its session is stored, so a kill at any point loses nothing. */
+export async function keepAsSession(run) {
+  if (!isReadSince(useSessions.getState(), run.day)) await readHistory(monthOf(run.day));
+  addSession(savedSessionOf(run) ?? sessionOfRun(run)).then(() => clearRun(run));
+}
+
+function leaveRun(run) {
+  if (useRun.getState().run?.sessionId !== run.sessionId) return;
+  const resultsId = run.status === 'completed' ? run.sessionId : null;
+  saveResultsId(resultsId);
+  useRun.setState({ ...NO_RUN, resultsId, ranOutAt: run.openedByClock ? run.phaseOpenedAt : 0 });
+}
+
+export const concludeRun = (run) => keepAsSession(run).then(() => leaveRun(run));
+
+/** A run whose last write failed comes back after a kill, though its session was saved. */
+export function dropRunIfSaved() {
+  const { run } = useRun.getState();
+  if (run && run.phase !== 'done' && savedSessionOf(run)) concludeRun(run);
 }
 
 export function noteRunSeen() {
   const { run, seenAt } = useRun.getState();
   if (!run) return;
-  sightingSavedAt = seenAt;
-  saveSighting(run, seenAt);
+  lastSeenSavedAt = seenAt;
+  saveLastSeen(run, seenAt);
 }
 
 function commit(before, after) {
   const { seenAt } = after;
   if (shallow({ ...before, seenAt }, after)) {
     useRun.setState({ seenAt, askingIfFinished: false });
-    if (Math.abs(seenAt - sightingSavedAt) >= SIGHTING_EVERY_MS) noteRunSeen();
+    if (Math.abs(seenAt - lastSeenSavedAt) >= LAST_SEEN_EVERY_MS) noteRunSeen();
     return;
   }
   useRun.setState({ run: after, seenAt, askingIfFinished: false });
@@ -93,4 +114,9 @@ export function answerIfFinished(finished) {
   );
 }
 
-export const closeResults = () => useRun.setState({ resultsId: null });
+export function showResults(sessionId) {
+  saveResultsId(sessionId);
+  useRun.setState({ resultsId: sessionId, ranOutAt: 0 });
+}
+
+export const closeResults = () => showResults(null);

@@ -89,4 +89,4 @@ export const runSchema = pipe(
   check(isCoherentRun, 'The run does not fit its phase'),
 );
 
-export const sightingSchema = object({ runSeenAt: milliseconds, seenAt: milliseconds });
+export const lastSeenSchema = object({ runSeenAt: milliseconds, seenAt: milliseconds });

@@ -1,81 +1,134 @@
 import { create } from 'zustand';
-import { isUnreadable } from '@/storage/health';
+import { sumOf } from '@/shared/utils/arithmetic';
+import { monthOf } from '@/shared/utils/days';
+import { isUnsaved } from '@/storage/health';
 import { SESSIONS_PREFIX } from '@/storage/keyRegistry';
-import { KEY_LIST, readRecords } from '@/storage/reading';
-import { writeRecords } from '@/storage/writing';
+import { readRecords } from '@/storage/reading';
+import { whenStored, writeRecords } from '@/storage/writing';
 import { packSets, sessionSchema } from './sessionSchema';
 
-/** Every session, oldest first. `whole` is false while part of the history cannot be read. */
-export const useSessions = create(() => ({ sessions: [], whole: true }));
+const UNKNOWN = { months: [], sessions: [], storedMonths: [], readAfter: '9999' };
 
-// Key → its sessions, for each key that has been read or made.
+/**
+ * The `sessions` that have been read, oldest first, and the same as `months` of `{ month, sessions }`.
+ * Of the `storedMonths`, all later than `readAfter` have been read.
+ */
+export const useSessions = create(() => UNKNOWN);
+
+export const isAllRead = ({ readAfter }) => readAfter === '';
+
+export const isReadSince = ({ readAfter }, day) => monthOf(day) > readAfter;
+
+// Key → its sessions, or null until it has been read.
 const shards = new Map();
-// The session keys on the device, or null while they are unknown.
-let listedKeys = null;
+// Month → its entry of `months`, which stays the same object until that month changes.
+const months = new Map();
+let areKeysListed = false;
+
+const monthOfKey = (key) => monthOf(key.slice(SESSIONS_PREFIX.length));
+const keysOf = (month) => [...shards.keys()].filter((key) => monthOfKey(key) === month).sort();
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 const byStart = (a, b) => compareText(a.day, b.day) || compareText(a.startedAt, b.startedAt);
 
+function collectMonth(month) {
+  // Of two copies of a session, the one under the month's own key is the later.
+  const all = keysOf(month)
+    .reverse()
+    .flatMap((key) => shards.get(key) ?? []);
+  months.set(month, {
+    month,
+    sessions: [...new Map(all.map((session) => [session.id, session])).values()].sort(byStart),
+  });
+  return months.get(month);
+}
+
 function publish() {
-  const byId = new Map();
-  for (const key of [...shards.keys()].sort()) {
-    for (const session of shards.get(key)) byId.set(session.id, session);
-  }
-  const whole = listedKeys !== null && listedKeys.every((key) => shards.has(key));
-  useSessions.setState({ sessions: [...byId.values()].sort(byStart), whole });
+  const monthsWhere = (test) =>
+    [...new Set([...shards].filter(([, sessions]) => test(sessions)).map(([key]) => monthOfKey(key)))].sort();
+  const storedMonths = monthsWhere((sessions) => sessions?.length !== 0);
+  const read = storedMonths.flatMap((month) => months.get(month) ?? []);
+  useSessions.setState({
+    months: read,
+    sessions: [].concat(...read.map(({ sessions }) => sessions)),
+    storedMonths,
+    readAfter: areKeysListed ? (monthsWhere((sessions) => !sessions).at(-1) ?? '') : UNKNOWN.readAfter,
+  });
 }
 
 function writeShard(key, sessions) {
   shards.set(key, sessions);
+  collectMonth(monthOfKey(key));
   writeRecords(key, sessions.map(packSets));
 }
 
-// A month that could not be read is never written over: the session gets a key of its own.
+// Android cannot read a value of over 2 MB, and a set takes up to 150 bytes.
+const MAX_SETS_PER_KEY = 8_000;
+
+/** The month's key, or one of its own if that is unread, failing or full. */
 function keyFor({ day, id }) {
-  const month = SESSIONS_PREFIX + day.slice(0, 7);
-  return shards.has(month) || listedKeys?.includes(month) === false ? month : `${month}.${id}`;
+  const key = SESSIONS_PREFIX + monthOf(day);
+  const held = areKeysListed && !shards.has(key) ? [] : shards.get(key);
+  const isUsable = held && !isUnsaved(key) && sumOf(held, ({ sets }) => sets.length) < MAX_SETS_PER_KEY;
+  return isUsable ? key : `${key}.${id}`;
 }
 
-function replaceSession(id, replacements) {
-  for (const [key, sessions] of shards) {
-    if (!sessions.some((session) => session.id === id)) continue;
+export const findSession = (sessions, id) => sessions.findLast((session) => session.id === id);
+
+const keysHolding = ({ day, id }) =>
+  keysOf(monthOf(day)).filter((key) => findSession(shards.get(key) ?? [], id));
+
+/** Saves a session, unless one with its id is saved already. Resolves once it is on the disk. */
+export function addSession(session) {
+  const [holder] = keysHolding(session);
+  if (holder) return whenStored(holder);
+  const key = keyFor(session);
+  writeShard(key, [...(shards.get(key) ?? []), session]);
+  publish();
+  return whenStored(key);
+}
+
+function replaceSession(old, replacements) {
+  for (const key of keysHolding(old)) {
     writeShard(
       key,
-      sessions.flatMap((session) => (session.id === id ? replacements : [session])),
+      shards.get(key).flatMap((session) => (session.id === old.id ? replacements : [session])),
     );
   }
   publish();
 }
 
-export const findSession = (sessions, id) => sessions.findLast((session) => session.id === id);
+export const updateSession = (session) => replaceSession(session, [session]);
 
-/** Does nothing if a session with this id is saved already. */
-export function addSession(session) {
-  if (findSession(useSessions.getState().sessions, session.id)) return;
-  const key = keyFor(session);
-  writeShard(key, [...(shards.get(key) ?? []), session]);
+export const deleteSession = (session) => replaceSession(session, []);
+
+/** Takes note of the history's keys among `allKeys`, without reading them. */
+export function listHistory(allKeys) {
+  for (const key of allKeys) if (key.startsWith(SESSIONS_PREFIX) && !shards.has(key)) shards.set(key, null);
+  areKeysListed = true;
   publish();
 }
 
-export const updateSession = (session) => replaceSession(session.id, [session]);
+async function readMonth(month) {
+  const unread = keysOf(month).filter((key) => !shards.get(key));
+  for (const key of unread) {
+    const sessions = await readRecords(key, sessionSchema);
+    if (sessions && shards.get(key) === null) shards.set(key, sessions);
+  }
+  return (unread.length === 0 && months.get(month)) || collectMonth(month);
+}
 
-export const deleteSession = (id) => replaceSession(id, []);
+/** Reads the months from `firstMonth` on, one at a time and oldest first, and shows each to `onMonth`. */
+export async function readHistory(firstMonth, onMonth) {
+  for (const month of useSessions.getState().storedMonths.filter((stored) => stored >= firstMonth)) {
+    const read = await readMonth(month);
+    onMonth?.(read);
+  }
+  publish();
+}
 
-export const storedSessions = {
-  /** Reads the months that are not in memory yet. */
-  async load(allKeys) {
-    const keys = allKeys.filter((key) => key.startsWith(SESSIONS_PREFIX));
-    const readShard = async (key) => {
-      const sessions = await readRecords(key, sessionSchema);
-      if (sessions && !shards.has(key)) shards.set(key, sessions);
-    };
-    await Promise.all(keys.filter((key) => !shards.has(key)).map(readShard));
-    listedKeys = isUnreadable(KEY_LIST) ? null : keys;
-    publish();
-  },
-  forget() {
-    shards.clear();
-    listedKeys = [];
-    publish();
-  },
-};
+export function forgetHistory() {
+  shards.clear();
+  months.clear();
+  listHistory([]);
+}

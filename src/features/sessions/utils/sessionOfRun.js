@@ -1,4 +1,4 @@
-import { setsPerRound, sumReps } from '@/features/engine';
+import { challengeReps, setsPerRound, sumReps } from '@/features/engine';
 import { withAmrapScore } from './amrapScore';
 import { roundSizesOf } from './rounds';
 
@@ -18,7 +18,7 @@ export function sessionOfRun(run) {
     totalReps: sumReps(run.sets),
     roundSizes: roundSizesOf(run.sets.length, setsPerRound(run.plan)),
     ...(run.waited && { noBestTime: true }),
-    ...(challenge && { attempt: challenge.attempt }),
+    ...(challenge && { attempt: challenge.attempt, reachedTarget: challengeReps(run) >= challenge.target }),
   };
   if (!movements) return session;
   return withAmrapScore(

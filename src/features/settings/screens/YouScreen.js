@@ -10,9 +10,12 @@ import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
 import { ShortList } from '@/shared/components/ShortList';
+import { ControlsHeld } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
 import { LANGUAGES, useCopy } from '@/shared/copy';
 import { readNumber } from '@/shared/utils/typedInput';
+import { useIsUnreadable } from '@/storage/health';
+import { KEY } from '@/storage/keyRegistry';
 import { AchievementGrid } from '../components/AchievementGrid';
 import { CueSettings } from '../components/CueSettings';
 import { ResetButton } from '../components/ResetButton';
@@ -38,33 +41,36 @@ function Records() {
 export function YouScreen({ navigation }) {
   const { t, number } = useCopy();
   const profile = useProfile();
+  const unreadable = useIsUnreadable(KEY.profile);
   return (
     <Page title={t('tabs.you')} hasFields>
-      <Section title={t('you.training')}>
-        <WeeklyGoalControl profile={profile} onChange={changeProfile} />
-        <SettingField
-          label={t('you.bellWeight')}
-          inputMode="decimal"
-          shownValue={number(profile.kbWeightKg)}
-          read={(text) => readNumber(text, BELL_KG)}
-          onSave={(kbWeightKg) => changeProfile({ kbWeightKg })}
-        />
-      </Section>
-      {['goal', 'level'].map((field) => (
-        <Section key={field} title={t(`you.${field}`)}>
-          <ProfileChoice field={field} profile={profile} onChange={changeProfile} />
+      <ControlsHeld value={unreadable}>
+        <Section title={t('you.training')}>
+          <WeeklyGoalControl profile={profile} onChange={changeProfile} />
+          <SettingField
+            label={t('you.bellWeight')}
+            inputMode="decimal"
+            shownValue={number(profile.kbWeightKg)}
+            read={(text) => readNumber(text, BELL_KG)}
+            onSave={(kbWeightKg) => changeProfile({ kbWeightKg })}
+          />
         </Section>
-      ))}
-      <RestScaleSlider profile={profile} />
-      <CueSettings profile={profile} />
-      <Section title={t('you.language')}>
-        <Choices
-          label={t('you.language')}
-          options={['system', ...LANGUAGES].map((value) => ({ value, title: t(`languages.${value}`) }))}
-          value={profile.language}
-          onChange={(language) => changeProfile({ language })}
-        />
-      </Section>
+        {['goal', 'level'].map((field) => (
+          <Section key={field} title={t(`you.${field}`)}>
+            <ProfileChoice field={field} profile={profile} onChange={changeProfile} />
+          </Section>
+        ))}
+        <RestScaleSlider profile={profile} />
+        <CueSettings profile={profile} />
+        <Section title={t('you.language')}>
+          <Choices
+            label={t('you.language')}
+            options={['system', ...LANGUAGES].map((value) => ({ value, title: t(`languages.${value}`) }))}
+            value={profile.language}
+            onChange={(language) => changeProfile({ language })}
+          />
+        </Section>
+      </ControlsHeld>
       <Section title={t('you.more')}>
         {LINKS.map(({ screen, icon, titleKey }) => (
           <ListRow

@@ -1,5 +1,6 @@
-import { useProfile } from '@/features/profile/services/profileStore';
+import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { currentGoals } from '@/features/progress/services/goals';
+import { currentTally } from '@/features/progress/services/tallying';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { onForegroundChange } from '@/shared/services/foreground';
@@ -11,13 +12,10 @@ import { writeWidget } from './writeWidget';
 let timer;
 
 function updateWidget() {
-  const data = widgetData(
-    useCopy.getState().t,
-    useSessions.getState().sessions,
-    currentGoals(),
-    dayOf(Date.now()),
-  );
-  return writeWidget(JSON.stringify(data));
+  const [tally, goals] = [currentTally(), currentGoals()];
+  if (!tally || !goals) return undefined;
+  const history = { sessions: useSessions.getState().sessions, streak: tally.streak };
+  return writeWidget(JSON.stringify(widgetData(useCopy.getState().t, history, goals, dayOf(Date.now()))));
 }
 
 // After the screen has answered, and once for changes that come together.
@@ -28,7 +26,7 @@ function updateSoon() {
 
 export function followWidget() {
   updateSoon();
-  for (const store of [useSessions, useProfile, useCopy]) store.subscribe(updateSoon);
+  for (const store of [useSessions, useProfile, usePastGoals, useCopy]) store.subscribe(updateSoon);
   // The time zone may have changed, and with it the moment that Monday begins.
   onForegroundChange((inForeground) => inForeground && updateSoon());
 }

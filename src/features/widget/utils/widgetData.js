@@ -1,4 +1,4 @@
-import { replayStreak } from '@/features/progress/utils/streak';
+import { streakDays } from '@/features/progress/utils/streak';
 import { weekSummary } from '@/features/progress/utils/week';
 import { dateOf, daysAfter, mondayOf } from '@/shared/utils/days';
 
@@ -6,11 +6,11 @@ import { dateOf, daysAfter, mondayOf } from '@/shared/utils/days';
  * What the widget shows now, and under `upcoming` what takes over at each of the next two week starts if
  * no session is added. After the second, nothing changes any more: an empty week has ended any streak.
  */
-export function widgetData(t, sessions, goals, today) {
+export function widgetData(t, { sessions, streak }, goals, today) {
   const valuesOn = (day) => ({
     sessions: weekSummary(sessions, day).ringCount,
     goal: goals.weeklyGoal,
-    streak: replayStreak(sessions, goals, day),
+    streak: streakDays(streak, { ...goals, today: day }),
   });
   const mondays = [7, 14].map((days) => daysAfter(mondayOf(today), days));
   return {

@@ -74,12 +74,13 @@ export const common = {
     unavailable: 'Ein Browser kann keine Erinnerungen senden. In der Handy-App funktionieren sie.',
   },
   storage: {
-    unsaved:
-      'Deine letzten Änderungen sind noch nicht gespeichert. Schaffe Speicherplatz; die App versucht es weiter.',
-    unreadable:
-      'Ein Teil deiner Daten war nicht lesbar. Er bleibt unverändert; Änderungen daran warten, bis er lesbar ist.',
+    unsaved: 'Deine letzten Änderungen sind noch nicht gespeichert. Schaffe Platz.',
+    unreadable: 'Ein Teil deiner Daten ist nicht lesbar und lässt sich vorerst nicht ändern.',
     newerTitle: 'Bitte aktualisiere die App',
     newer:
       'Deine Daten stammen aus einer neueren Version. Sie sind sicher und unverändert und öffnen sich nach dem Update wieder.',
+    erase: 'Teil löschen',
+    eraseQuestion: 'Unlesbare Daten löschen?',
+    eraseEffect: 'Sie gehen endgültig verloren, der Rest bleibt. Starte vorher das Handy neu.',
   },
 };

@@ -62,6 +62,7 @@ export const training = {
     trendUp: '%{rounds} mehr als im Versuch davor',
     trendDown: '%{rounds} weniger als im Versuch davor',
     trendLevel: 'Wie im Versuch davor',
+    unknown: 'Dein Stand erscheint hier, sobald deine Daten lesbar sind.',
   },
   timer: {
     oneTap: 'Ein Tipp',

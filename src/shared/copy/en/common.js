@@ -74,11 +74,13 @@ export const common = {
     unavailable: 'A browser cannot send reminders. They work in the phone app.',
   },
   storage: {
-    unsaved: 'Your latest changes are not saved yet. Free up some space; the app keeps trying.',
-    unreadable:
-      'Some of your data could not be read. It is left as it is, and changes to it wait until it can be.',
+    unsaved: 'Your latest changes are not saved yet. Free up some space.',
+    unreadable: 'Some of your data could not be read, and cannot be changed for now.',
     newerTitle: 'Please update the app',
     newer:
       'Your data was saved by a newer version. It is safe and unchanged, and opens again once you update.',
+    erase: 'Erase that part',
+    eraseQuestion: 'Erase what cannot be read?',
+    eraseEffect: 'It is lost for good, and the rest stays. Try restarting the phone first.',
   },
 };

@@ -61,6 +61,7 @@ export const training = {
     trendUp: '%{rounds} more than the attempt before',
     trendDown: '%{rounds} fewer than the attempt before',
     trendLevel: 'The same as the attempt before',
+    unknown: 'Your progress shows here once your data can be read.',
   },
   timer: {
     oneTap: 'One tap',

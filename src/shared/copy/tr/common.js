@@ -74,10 +74,12 @@ export const common = {
     unavailable: 'Tarayıcı hatırlatıcı gönderemez. Hatırlatıcılar telefon uygulamasında çalışır.',
   },
   storage: {
-    unsaved: 'Son değişikliklerin henüz kaydedilmedi. Biraz yer aç; uygulama denemeyi sürdürüyor.',
-    unreadable:
-      'Verilerinin bir kısmı okunamadı. Olduğu gibi duruyor; ondaki değişiklikler okunana kadar bekler.',
+    unsaved: 'Son değişikliklerin henüz kaydedilmedi. Biraz yer aç.',
+    unreadable: 'Verilerinin bir kısmı okunamadı ve şimdilik değiştirilemez.',
     newerTitle: 'Lütfen uygulamayı güncelle',
     newer: 'Verilerin daha yeni bir sürümle kaydedilmiş. Güvende ve değişmedi; güncelleyince yeniden açılır.',
+    erase: 'O kısmı sil',
+    eraseQuestion: 'Okunamayan veriler silinsin mi?',
+    eraseEffect: 'Kalıcı olarak silinir, gerisi kalır. Önce telefonu yeniden başlatmayı dene.',
   },
 };

@@ -61,6 +61,7 @@ export const training = {
     trendUp: 'Önceki denemeden %{rounds} fazla',
     trendDown: 'Önceki denemeden %{rounds} az',
     trendLevel: 'Önceki denemeyle aynı',
+    unknown: 'Verilerin okunabildiğinde ilerlemen burada görünür.',
   },
   timer: {
     oneTap: 'Tek dokunuş',

@@ -1,0 +1,34 @@
+import { advance } from '@/features/engine';
+import { KEY } from '@/storage/keyRegistry';
+import { closeResults, keepAsSession } from './runControl';
+import { forgetStoredRuns, readResultsId, readRuns } from './runStorage';
+import { NO_RUN, useRun } from './runStore';
+
+// A run whose key could not be read or cleared in time, and after which another began.
+const putAway = ({ run, seenAt }) => keepAsSession(advance({ ...run, seenAt }, { type: 'end' }, seenAt));
+
+export const storedRun = {
+  keys: [KEY.run, KEY.runSeen],
+  // There may be runs under keys that could not be listed before.
+  isRead: () => false,
+  async load(allKeys) {
+    const found = await readRuns(allKeys);
+    const { run } = useRun.getState();
+    if (!run && found.length > 0)
+      useRun.setState({ ...found.pop(), restoredAt: Date.now(), resultsId: null });
+    found.filter((other) => other.run.sessionId !== run?.sessionId).forEach(putAway);
+  },
+  forget() {
+    forgetStoredRuns();
+    useRun.setState(NO_RUN);
+  },
+};
+
+export const storedResults = {
+  keys: [KEY.results],
+  async load() {
+    const resultsId = await readResultsId();
+    if (!useRun.getState().run) useRun.setState({ resultsId });
+  },
+  forget: closeResults,
+};

@@ -1,0 +1,15 @@
+import { streakDays } from '@/features/progress/utils/streak';
+import { challengeProgress, recordsOf, tallyOf } from '@/features/progress/utils/tally';
+
+export const GOAL_OF_3 = { weeklyGoal: 3, pastGoals: [] };
+
+export const tallyOn = (sessions, today = '2030-01-01', goals = GOAL_OF_3) =>
+  tallyOf(sessions, { ...goals, today });
+
+export const recordsFrom = (sessions) => recordsOf(tallyOn(sessions));
+
+export const progressFrom = (workout, sessions, opened) =>
+  challengeProgress(tallyOn(sessions), workout, opened);
+
+export const streakOn = (sessions, goals, today) =>
+  streakDays(tallyOn(sessions, today, goals).streak, { ...goals, today });

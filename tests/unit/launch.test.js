@@ -1,0 +1,75 @@
+import { isCompleted } from '@/features/progress/utils/week';
+import { sumOf } from '@/shared/utils/arithmetic';
+import { dayOf, monthOf } from '@/shared/utils/days';
+import { generateHistory, storageOf } from '../support/history';
+import { launchPhone } from '../support/phone';
+import { tallyOn } from '../support/progress';
+import { DAY, MINUTE, NOON, timerPlan } from '../support/runs';
+
+const tallyIn = (phone) => phone.use('features/progress/services/tallying').currentTally();
+const historyReads = ({ disk }) =>
+  disk.reads.filter(({ key }) => key.includes('sessions')).map(({ key }) => key.slice(-7));
+
+async function withHistory(count = 400) {
+  return launchPhone({ storage: storageOf({ sessions: generateHistory(count, 4, NOON) }) });
+}
+
+/** Launches again, and returns what was known and read as the first screen was ready. */
+async function reopen(phone, moveMs = 0) {
+  let opened;
+  phone.kill();
+  jest.setSystemTime(Date.now() + moveMs);
+  phone.disk.reads.length = 0;
+  await phone.launch({
+    onOpen: () =>
+      (opened = {
+        tally: tallyIn(phone),
+        months: historyReads(phone),
+        bytes: sumOf(phone.disk.reads, ({ bytes }) => bytes),
+      }),
+  });
+  return opened;
+}
+
+test('Home needs only the recent months, and no more bytes for ten times the history', async () => {
+  const [short, long] = [await reopen(await withHistory(100)), await reopen(await withHistory(1000))];
+  expect(long.months).toEqual(['2026-12', '2027-01']);
+  expect(long.bytes).toBeLessThan(1.15 * short.bytes);
+});
+
+test.each([0, 5, 40, -60])(
+  '%d days later, the first screen has the tally of the whole history',
+  async (days) => {
+    const phone = await withHistory();
+    const { tally } = await reopen(phone, days * DAY);
+    expect(phone.sessions()).toHaveLength(400);
+    expect(tally).toEqual(tallyOn(phone.sessions(), dayOf(Date.now())));
+  },
+);
+
+test('deleting an old session is in the tally that the next launch opens with', async () => {
+  const phone = await withHistory();
+  const { count } = tallyIn(phone);
+  await phone.step(() =>
+    phone.use('features/sessions/services/sessionStore').deleteSession(phone.sessions().find(isCompleted)),
+  );
+  expect((await reopen(phone)).tally.count).toBe(count - 1);
+});
+
+test('a run in progress opens before any history is read', async () => {
+  const phone = await withHistory();
+  await phone.start('tabata');
+  expect([(await reopen(phone)).months, phone.run().plan.workoutId]).toEqual([[], 'tabata']);
+});
+
+test('finishing a session tallies its own month only', async () => {
+  const phone = await withHistory();
+  const touched = new Set();
+  for (const session of phone.sessions()) {
+    const { status, day } = session;
+    Object.defineProperty(session, 'status', { get: () => touched.add(monthOf(day)) && status });
+  }
+  await phone.start(timerPlan(5, 0, 1));
+  await phone.wait(MINUTE);
+  expect([...touched]).toEqual(['2027-01']);
+});

@@ -21,6 +21,7 @@ test.each([
   ['４８', 48],
   ['12,5,1', 'That is not a number. Write it like 12 or 12.5.'],
   ['1e1', 'That is not a number. Write it like 12 or 12.5.'],
+  ['3²', 'That is not a number. Write it like 12 or 12.5.'],
   ['3,9', 'Must be between 4 and 48.'],
   ['', 'Enter a number.'],
 ])('a weight of "%s"', (text, expected) => {
@@ -41,6 +42,8 @@ test.each([
   ['rounds', '1.000', 'Must be between 1 and 99.'],
   ['rounds', '100', 'Must be between 1 and 99.'],
   ['name', '  Hill 30/15 ', 'Hill 30/15'],
+  ['name', '\u200b \u2060\u3164', 'Enter a name.'],
+  ['name', '🏋️‍♀️', '🏋️‍♀️'],
   ['name', ' ', 'Enter a name.'],
   ['name', '💪'.repeat(30), '💪'.repeat(30)],
   ['name', 'x'.repeat(31), 'Too long. Use at most 30 characters.'],
@@ -53,6 +56,7 @@ test.each([
   ['İnterval', 'interval'],
   ['ISINMA', 'ısınma'],
   ['INTERVAL', 'İnterval'],
+  ['Hill', 'Hi\u200bll \u00ad'],
   ['Straße', 'STRASSE'],
   ['Hügel', 'hu\u0308gel'],
 ])('the name "%s" is taken for "%s"', (taken, typed) => {

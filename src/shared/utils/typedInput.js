@@ -2,13 +2,22 @@
 
 const problem = (name, values) => ({ problem: { key: `problems.${name}`, values } });
 
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
+// Full-width digits are digits. Normalising everything would also turn "3²" into 32.
+const plain = (text) =>
+  text
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
+    .replace(INVISIBLE, '')
+    .trim();
+
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
 // "1,000" is one to some and a thousand to others, and fits no field either way.
 const GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** A number within `min` and `max`, with a decimal point or comma. */
 export function readNumber(text, { min, max, whole }) {
-  const typed = text.normalize('NFKC').trim();
+  const typed = plain(text);
   if (typed === '') return problem('empty');
   if (!DECIMAL.test(typed)) return problem(whole ? 'notDigits' : 'notANumber');
   if (GROUPED.test(typed)) return problem('outOfRange', { min, max });
@@ -21,7 +30,7 @@ export const characterCount = (text) => [...text].length;
 
 // Turkish pairs İ with i and I with ı, and no one case rule suits every language: all four count as one.
 export const caseless = (name) =>
-  name
+  plain(name)
     .toLowerCase()
     .toUpperCase()
     .replace(/I\u0307/g, 'I')
@@ -30,15 +39,18 @@ export const caseless = (name) =>
 
 /** A trimmed name of up to `maxLength` characters that matches none of `taken`, whatever the case. */
 export function readName(text, { maxLength, taken }) {
-  const value = text.normalize('NFC').trim();
-  if (value === '') return problem('noName');
+  const value = text
+    .normalize('NFC')
+    .replace(/\p{Cc}/gu, ' ')
+    .trim();
+  if (plain(value) === '') return problem('noName');
   if (characterCount(value) > maxLength) return problem('nameTooLong', { max: maxLength });
   return taken.some((name) => caseless(name) === caseless(value)) ? problem('nameTaken') : { value };
 }
 
 /** A 24-hour time as `HH:mm`, from "7:30", "07.30", "7,30", "730" or "7". */
 export function readTime(text) {
-  const match = /^(\d{1,2})(?:\s*[:., ]?\s*(\d\d))?$/.exec(text.normalize('NFKC').trim());
+  const match = /^(\d{1,2})(?:\s*[:., ]?\s*(\d\d))?$/.exec(plain(text));
   const [, hours, minutes = '00'] = match ?? [];
   if (!match || Number(hours) > 23 || Number(minutes) > 59) return problem('notATime');
   return { value: `${hours.padStart(2, '0')}:${minutes}` };

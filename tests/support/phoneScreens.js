@@ -40,6 +40,10 @@ export function phoneScreens() {
           await phone.fire(target, 'press');
         }
       },
+      async type(target, text) {
+        for (let length = 0; length <= text.length; length += 1)
+          await phone.fire(target, 'changeText', text.slice(0, length));
+      },
       /** A finger at `x`, in the order that a phone reports it. `press` is a screen reader's action. */
       async touch(target, { afterMs = 0, forMs = 50, x = 100 } = {}) {
         const event = { nativeEvent: { pageX: x, pageY: 700, changedTouches: [{}] } };

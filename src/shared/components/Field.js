@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useCopy } from '../copy';
 import { announce } from '../services/announce';
-import { color, lettering, space, surface, target } from '../theme';
+import { color, flow, lettering, space, surface, target } from '../theme';
+import { ControlsHeld } from './Tappable';
 import { Words } from './Words';
 
 /** A labelled text input, with the `problem` from utils/typedInput beside it. */
-export function Field({ label, problem, onBlur, ...inputProps }) {
+export function Field({ label, problem, before, after, onBlur, ...inputProps }) {
   const { t } = useCopy();
   const [focused, setFocused] = useState(false);
   const message = problem && t(problem.key, problem.values);
@@ -18,27 +19,33 @@ export function Field({ label, problem, onBlur, ...inputProps }) {
   return (
     <View style={styles.field}>
       <Words preset="detail">{label}</Words>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(problem)}
-        style={[
-          surface.inset,
-          lettering.strong,
-          styles.input,
-          problem && styles.wrong,
-          focused && styles.focused,
-        ]}
-        placeholderTextColor={color.muted}
-        keyboardAppearance="dark"
-        returnKeyType="done"
-        autoCorrect={false}
-        onFocus={() => setFocused(true)}
-        onBlur={() => {
-          setFocused(false);
-          onBlur?.();
-        }}
-        {...inputProps}
-      />
+      <View style={flow.row}>
+        {before}
+        <TextInput
+          editable={!use(ControlsHeld)}
+          aria-label={label}
+          aria-invalid={Boolean(problem)}
+          style={[
+            surface.inset,
+            lettering.strong,
+            styles.input,
+            before && flow.centredText,
+            problem && styles.wrong,
+            focused && styles.focused,
+          ]}
+          placeholderTextColor={color.muted}
+          keyboardAppearance="dark"
+          returnKeyType="done"
+          autoCorrect={false}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          {...inputProps}
+        />
+        {after}
+      </View>
       {message && (
         <Words preset="detail" tint={color.danger}>
           {message}
@@ -51,7 +58,9 @@ export function Field({ label, problem, onBlur, ...inputProps }) {
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   input: {
-    minHeight: target.button,
+    flex: 1,
+    minWidth: 0,
+    minHeight: target.min,
     paddingHorizontal: space.md,
     borderColor: color.fieldBorder,
     fontFamily: lettering.body.fontFamily,

@@ -1,24 +1,49 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { readAmount } from '../utils/typedInput';
+import { AmountField } from './AmountField';
 import { Field } from './Field';
 
-/** A field that saves when it is left. What `read` refuses stays as typed, with its message. */
-export function SettingField({ shownValue, read, onSave, ...fieldProps }) {
-  const [draft, setDraft] = useState(null);
+// Half a value is often not one, so a message waits for the typing to stop.
+const TYPING_PAUSE_MS = 1_200;
 
-  function save() {
-    if (!draft) return;
-    const { value, problem } = read(draft.text);
-    setDraft(problem ? { ...draft, problem } : null);
-    if (!problem) onSave(value);
+/**
+ * A field that saves as it is typed, since a phone does not say when one is left. While `read` refuses the
+ * text, it stays as typed and the value is what it was before the typing began. A `range` adds steppers.
+ */
+export function SettingField({
+  value,
+  format = String,
+  range,
+  read = (text) => readAmount(text, range),
+  onSave,
+  ...fieldProps
+}) {
+  const [draft, setDraft] = useState(null);
+  const [pausedDraft, setPausedDraft] = useState(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setPausedDraft(draft), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
+
+  function type(text) {
+    const typed = read(text);
+    const before = draft ? draft.before : value;
+    setDraft({ text, before, problem: typed.problem });
+    onSave(typed.problem ? before : typed.value);
   }
 
-  return (
-    <Field
-      value={draft?.text ?? shownValue}
-      problem={draft?.problem}
-      onChangeText={(text) => setDraft({ text })}
-      onBlur={save}
-      {...fieldProps}
-    />
-  );
+  function step(stepped) {
+    setDraft(null);
+    onSave(stepped);
+  }
+
+  const props = {
+    value: draft?.text ?? format(value),
+    problem: draft === pausedDraft ? draft?.problem : undefined,
+    onChangeText: type,
+    onBlur: () => (draft?.problem ? setPausedDraft(draft) : setDraft(null)),
+    ...fieldProps,
+  };
+  return range ? <AmountField range={range} onStep={step} {...props} /> : <Field {...props} />;
 }

@@ -26,6 +26,9 @@ export function readNumber(text, { min, max, whole }) {
   return value < min || value > max ? problem('outOfRange', { min, max }) : { value };
 }
 
+/** A whole number within `range`. */
+export const readAmount = (text, range) => readNumber(text, { ...range, whole: true });
+
 export const characterCount = (text) => [...text].length;
 
 // Turkish pairs İ with i and I with ı, and no one case rule suits every language: all four count as one.

@@ -6,6 +6,7 @@ import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
 import { SwitchRow } from '@/shared/components/SwitchRow';
+import { ControlsHeld } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
@@ -16,6 +17,8 @@ import {
 import { space } from '@/shared/theme';
 import { dateOf, daysOfWeek } from '@/shared/utils/days';
 import { readTime } from '@/shared/utils/typedInput';
+import { useIsUnreadable } from '@/storage/health';
+import { KEY } from '@/storage/keyRegistry';
 import { useReminder } from '../services/reminderStore';
 
 function switchReminders(enabled) {
@@ -53,28 +56,31 @@ export function RemindersScreen({ navigation }) {
   const { t } = useCopy();
   const { enabled, weekdays, time } = useReminder();
   const permission = useNotificationPermission(({ status }) => status);
+  const unreadable = useIsUnreadable(KEY.reminder);
   const blocked = permission === 'denied' || (enabled && permission === 'undetermined');
   return (
     <Page title={t('reminders.title')} hasFields onBack={navigation.goBack}>
-      <SwitchRow
-        title={t('reminders.remindMe')}
-        detail={t('reminders.skipped')}
-        value={enabled}
-        onChange={switchReminders}
-      />
-      {blocked && <NotificationsOff />}
-      {permission === 'unavailable' && <Notice message={t('notifications.unavailable')} />}
-      <Section title={t('reminders.days')}>
-        <WeekdayToggles weekdays={weekdays} />
-        {weekdays.length === 0 && <Words preset="detail">{t('reminders.noDays')}</Words>}
-      </Section>
-      <SettingField
-        label={t('reminders.time')}
-        inputMode="decimal"
-        shownValue={time}
-        read={readTime}
-        onSave={(value) => useReminder.update({ time: value })}
-      />
+      <ControlsHeld value={unreadable}>
+        <SwitchRow
+          title={t('reminders.remindMe')}
+          detail={t('reminders.skipped')}
+          value={enabled}
+          onChange={switchReminders}
+        />
+        {blocked && <NotificationsOff />}
+        {permission === 'unavailable' && <Notice message={t('notifications.unavailable')} />}
+        <Section title={t('reminders.days')}>
+          <WeekdayToggles weekdays={weekdays} />
+          {weekdays.length === 0 && <Words preset="detail">{t('reminders.noDays')}</Words>}
+        </Section>
+        <SettingField
+          label={t('reminders.time')}
+          inputMode="decimal"
+          value={time}
+          read={readTime}
+          onSave={(value) => useReminder.update({ time: value })}
+        />
+      </ControlsHeld>
     </Page>
   );
 }

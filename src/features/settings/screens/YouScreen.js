@@ -50,7 +50,8 @@ export function YouScreen({ navigation }) {
           <SettingField
             label={t('you.bellWeight')}
             inputMode="decimal"
-            shownValue={number(profile.kbWeightKg)}
+            value={profile.kbWeightKg}
+            format={number}
             read={(text) => readNumber(text, BELL_KG)}
             onSave={(kbWeightKg) => changeProfile({ kbWeightKg })}
           />

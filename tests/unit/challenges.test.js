@@ -1,5 +1,5 @@
 import { array, assert, constantFrom, integer, property, record } from 'fast-check';
-import { bestSet, repsByDay, repsOn, sessionsLeft } from '@/features/challenges/utils/attemptFacts';
+import { bestSet, forecastDay, repsByDay, repsOn } from '@/features/challenges/utils/attemptFacts';
 import { leadSeconds, projectedRounds, splitsToBeat } from '@/features/player/utils/amrapPace';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { attemptsAt } from '@/features/progress/utils/attempts';
@@ -117,14 +117,35 @@ describe('500 pull-ups', () => {
     expect([phone.progress('useRecords'), phone.progress('useAchievements')]).toEqual(earned);
   });
 
-  test('its page has today’s reps, the best set, the days and, with a pace to go on, an estimate', () => {
+  test('its page has today’s reps, the best set and the days', () => {
     const sessions = [pullUps([30, 20], -2), pullUps([25], 0), pullUps([15], 0.1)];
     const [attempt] = attemptsAt(PULL_UPS, sessions);
-    expect([repsOn(attempt, '2027-01-06'), bestSet(attempt), sessionsLeft(attempt, 500)]).toEqual([
-      40, 30, 14,
-    ]);
+    expect([repsOn(attempt, '2027-01-06'), bestSet(attempt)]).toEqual([40, 30]);
     expect(repsByDay(attempt).map(({ reps }) => reps)).toEqual([50, 0, 40]);
-    expect(sessionsLeft(attemptsAt(PULL_UPS, sessions.slice(0, 1))[0], 500)).toBeNull();
+  });
+
+  test.each([
+    [
+      '20 a day for two days',
+      [
+        [20, -1],
+        [20, 0],
+      ],
+      '2027-01-29',
+    ],
+    [
+      '10 a day in the last two weeks, whatever came before',
+      [
+        [200, -14],
+        [70, -13],
+        [70, -2],
+      ],
+      '2027-01-22',
+    ],
+    ['nothing for two weeks', [[200, -14]], null],
+  ])('forecasts the finish from %s', (_, days, finishDay) => {
+    const sessions = days.map(([reps, day]) => pullUps([reps], day));
+    expect(forecastDay(PULL_UPS, attemptsAt(PULL_UPS, sessions)[0], sessions, '2027-01-06')).toBe(finishDay);
   });
 
   test('progress always equals the sum of the attempt’s logged reps', () => {

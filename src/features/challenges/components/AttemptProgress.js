@@ -1,17 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
+import { useToday } from '@/shared/hooks/useToday';
 import { accent, color, surface } from '@/shared/theme';
+import { dateOf } from '@/shared/utils/days';
 import { longDuration } from '@/shared/utils/durations';
-import { repsLeft, sessionsLeft } from '../utils/attemptFacts';
+import { forecastDay, repsLeft } from '../utils/attemptFacts';
 
 /** Done and left in an attempt at a cumulative challenge. */
 export function AttemptProgress({ workout, attempt }) {
-  const { t } = useCopy();
+  const { t, date } = useCopy();
   const { target } = workout;
   const tint = accent[workout.accent];
-  const estimate = sessionsLeft(attempt, target);
+  const forecast = forecastDay(workout, attempt, useSessions().sessions, useToday());
   return (
     <View style={surface.card} accessible>
       <Words preset="number" style={styles.total} maxFontSizeMultiplier={1.2}>
@@ -25,7 +28,9 @@ export function AttemptProgress({ workout, attempt }) {
       ) : (
         <Words preset="strong">{t('challenge.left', { reps: repsLeft(attempt, target) })}</Words>
       )}
-      {estimate && <Words preset="detail">{t('challenge.estimate', { count: estimate })}</Words>}
+      {forecast && (
+        <Words preset="detail">{t('challenge.forecast', { date: date(dateOf(forecast), 'shortDay') })}</Words>
+      )}
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { sumOf } from '@/shared/utils/arithmetic';
+import { sessionsOf } from '@/features/progress/utils/attempts';
+import { sessionsSince } from '@/features/progress/utils/week';
+import { clamp, sumOf } from '@/shared/utils/arithmetic';
 import { dateOf, daysAfter } from '@/shared/utils/days';
 
-const SESSIONS_FOR_A_PACE = 2;
+const PACE_DAYS = 14;
 const CHART_DAYS = 30;
 
 export const repsOn = (attempt, day) =>
@@ -13,11 +15,14 @@ export const bestSet = (attempt) =>
 
 export const repsLeft = (attempt, target) => Math.max(0, target - attempt.reps);
 
-/** At the attempt's average so far. Null until there is a pace to go on, and once it is complete. */
-export function sessionsLeft(attempt, target) {
-  const withReps = attempt.sessions.filter((session) => session.totalReps > 0).length;
-  if (attempt.completion || withReps < SESSIONS_FOR_A_PACE) return null;
-  return Math.max(1, Math.ceil((repsLeft(attempt, target) * withReps) / attempt.reps));
+/** The day that the last two weeks' reps a day would finish it on. Null with no such reps, or once complete. */
+export function forecastDay(workout, attempt, sessions, today) {
+  if (attempt.completion || attempt.reps === 0) return null;
+  const daysUnderWay = differenceInCalendarDays(dateOf(today), dateOf(attempt.firstDay)) + 1;
+  const days = clamp(daysUnderWay, { min: 1, max: PACE_DAYS });
+  const recent = sessionsOf(sessionsSince(sessions, daysAfter(today, 1 - days)), workout);
+  const reps = sumOf(recent, (session) => (session.attempt === attempt.number ? session.totalReps : 0));
+  return reps === 0 ? null : daysAfter(today, Math.ceil((repsLeft(attempt, workout.target) * days) / reps));
 }
 
 /** `{ day, reps }` for each day from the attempt's first session to its last, the latest 30 at most. */

@@ -45,10 +45,6 @@ export const training = {
     amrapHow: 'So viele Runden wie möglich in %{minutes} Minuten. Tippe einmal pro Runde.',
     left: 'Noch %{reps}',
     completedIn: 'Geschafft in %{time}',
-    estimate: {
-      one: 'In deinem bisherigen Tempo ist das etwa noch eine Einheit.',
-      other: 'In deinem bisherigen Tempo sind das etwa noch %{count} Einheiten.',
-    },
     byDay: 'Wiederholungen pro Tag',
     bestDay: 'bester Tag %{reps}',
     sessions: 'Einheiten dieses Versuchs',
@@ -63,6 +59,7 @@ export const training = {
     trendDown: '%{rounds} weniger als im Versuch davor',
     trendLevel: 'Wie im Versuch davor',
     unknown: 'Dein Stand erscheint hier, sobald deine Daten lesbar sind.',
+    forecast: 'Im Tempo der letzten zwei Wochen bist du etwa am %{date} fertig.',
   },
   timer: {
     oneTap: 'Ein Tipp',

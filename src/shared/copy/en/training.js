@@ -44,10 +44,6 @@ export const training = {
     amrapHow: 'As many rounds as possible in %{minutes} minutes. Tap once for each round.',
     left: '%{reps} left',
     completedIn: 'Completed in %{time}',
-    estimate: {
-      one: 'At your pace so far, that is about one more session.',
-      other: 'At your pace so far, that is about %{count} more sessions.',
-    },
     byDay: 'Reps by day',
     bestDay: 'best day %{reps}',
     sessions: 'Sessions of this attempt',
@@ -62,6 +58,7 @@ export const training = {
     trendDown: '%{rounds} fewer than the attempt before',
     trendLevel: 'The same as the attempt before',
     unknown: 'Your progress shows here once your data can be read.',
+    forecast: 'At your pace of the last two weeks, you finish around %{date}.',
   },
   timer: {
     oneTap: 'One tap',

@@ -44,10 +44,6 @@ export const training = {
     amrapHow: '%{minutes} dakikada olabildiğince çok tur. Her tur için bir kez dokun.',
     left: '%{reps} kaldı',
     completedIn: 'Tamamlandı, süre %{time}',
-    estimate: {
-      one: 'Şimdiye kadarki temponla bu, yaklaşık %{count} seans daha eder.',
-      other: 'Şimdiye kadarki temponla bu, yaklaşık %{count} seans daha eder.',
-    },
     byDay: 'Günlere göre tekrar',
     bestDay: 'en iyi gün %{reps}',
     sessions: 'Bu denemenin seansları',
@@ -62,6 +58,7 @@ export const training = {
     trendDown: 'Önceki denemeden %{rounds} az',
     trendLevel: 'Önceki denemeyle aynı',
     unknown: 'Verilerin okunabildiğinde ilerlemen burada görünür.',
+    forecast: 'Son iki haftadaki temponla yaklaşık bitiş tarihi: %{date}.',
   },
   timer: {
     oneTap: 'Tek dokunuş',

@@ -10,7 +10,7 @@ const withRecordOf = (rounds) =>
 async function enterSet(app, reps) {
   await app.tap('=Enter count');
   await app.type('=Reps (1–200)', reps);
-  await app.tapAll('confirm', 'set-done');
+  await app.tap('confirm');
 }
 
 async function progressOf(app, id) {

@@ -27,3 +27,12 @@ test('a refused weight leaves the old one, not the part of it that was a number,
   await phone.wait(2 * SECOND);
   expect([phone.profile().kbWeightKg, phone.shows('=Must be between 4 and 48.')]).toEqual([12, true]);
 });
+
+test('confirming a typed count logs the set', async () => {
+  const phone = await open();
+  await phone.start('pullups-500');
+  await phone.press('=Enter count');
+  await phone.type('=Reps (1–200)', '30');
+  await phone.press('confirm', 'finish-today');
+  expect(phone.storedSessions()).toMatchObject([{ totalReps: 30 }]);
+});

@@ -72,7 +72,8 @@ function finishForToday(run, now) {
 
 /** The controls that change what is logged. Their actions carry the `phaseSerial` that the trainee saw. */
 export const SET_ACTIONS = {
-  finishSet: (run, _, now) => (awaitsTap(run) ? closePhase(run, now) : run),
+  finishSet: (run, { reps = run.reps }, now) =>
+    awaitsTap(run) && allowsReps(run.plan, reps) ? closePhase({ ...run, reps }, now) : run,
   setReps: (run, { reps }, now) => setReps(run, reps, now),
   stepReps: (run, { by }, now) => setReps(run, correctableReps(run) + by, now),
   undoSet: (run, _, now) => undoSet(run, now),

@@ -8,7 +8,7 @@ import { color } from '@/shared/theme';
 import { readNumber } from '@/shared/utils/typedInput';
 import { usePlayer } from '../hooks/usePlayer';
 
-/** Direct entry of a big set's count. */
+/** Direct entry of a big set's count, which logs it. */
 export function RepEntry() {
   const dialog = useDialog();
   const { t } = useCopy();
@@ -21,7 +21,7 @@ export function RepEntry() {
     const typed = readNumber(text, { ...range, whole: true });
     setProblem(typed.problem);
     if (typed.problem) return;
-    act({ type: 'setReps', reps: typed.value });
+    act({ type: 'finishSet', reps: typed.value });
     dialog.close();
   }
 
@@ -29,7 +29,7 @@ export function RepEntry() {
     <Question
       atTop
       title={t('player.entryTitle')}
-      confirmTitle={t('actions.ok')}
+      confirmTitle={t('player.logSet')}
       fill={color.text}
       staysOpen
       onConfirm={submit}

@@ -61,6 +61,7 @@ export const playing = {
     waitedLong: 'Dieses Workout wartet seit über 30 Minuten.',
     saveUnfinished: 'Unvollendet speichern',
     addRound: '+1 Runde',
+    logSet: 'Satz eintragen',
   },
   cues: {
     round: 'Runde %{current} von %{total}',

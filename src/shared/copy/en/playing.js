@@ -60,6 +60,7 @@ export const playing = {
     waitedLong: 'This workout has been waiting for over 30 minutes.',
     saveUnfinished: 'Save as unfinished',
     addRound: '+1 round',
+    logSet: 'Log set',
   },
   cues: {
     round: 'Round %{current} of %{total}',

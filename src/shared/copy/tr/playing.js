@@ -60,6 +60,7 @@ export const playing = {
     waitedLong: 'Bu antrenman 30 dakikadan uzun süredir bekliyor.',
     saveUnfinished: 'Yarım olarak kaydet',
     addRound: '+1 tur',
+    logSet: 'Seti kaydet',
   },
   cues: {
     round: 'Tur %{current}/%{total}',

@@ -1,5 +1,6 @@
 // The real screens under each phone's preset, for what the web build cannot show.
 import { Platform } from 'react-native';
+import { KEY } from '@/storage/keyRegistry';
 import { phoneScreens } from '../support/phoneScreens';
 import { HOUR, MINUTE, SECOND, timerPlan } from '../support/runs';
 
@@ -77,6 +78,16 @@ if (Platform.OS === 'android') {
     expect([phone.shows('confirm'), phone.shows('=Reset app data')]).toEqual([false, true]);
   });
 }
+
+test('End offers Discard only while nothing is logged, and that leaves no session', async () => {
+  await open();
+  await phone.start('starter');
+  await press('end', '=Discard');
+  expect([phone.shows('home-ring'), [...phone.disk.entries.keys()]]).toEqual([true, [KEY.profile]]);
+  await phone.start('starter');
+  await press('set-done', 'end');
+  expect(phone.shows('=Discard')).toBe(false);
+});
 
 test('a tick redraws the clock and not the controls', async () => {
   await open();

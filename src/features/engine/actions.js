@@ -8,6 +8,8 @@ import { traitsOf } from './workoutTypes';
 
 export const canUndoSet = (run) => traitsOf(run.plan).allowsUndo && run.sets.length > 0;
 
+export const hasLogged = (run) => run.sets.length + run.splitsMs.length > 0;
+
 export const canFinishForToday = (run) => traitsOf(run.plan).cumulative && run.sets.length > 0;
 
 /** The count that − and + change: the running set's, or in a rest that of the set before. Null if none. */

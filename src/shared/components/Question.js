@@ -12,6 +12,7 @@ export function Question({
   staysOpen,
   onConfirm,
   onCancel,
+  otherAnswer,
   children,
   ...dialog
 }) {
@@ -31,6 +32,7 @@ export function Question({
         fill={fill}
         onPress={staysOpen ? onConfirm : closing(onConfirm)}
       />
+      {otherAnswer}
       <ActionButton testID="cancel" title={cancelTitle ?? t('actions.cancel')} onPress={closing(onCancel)} />
     </Dialog>
   );

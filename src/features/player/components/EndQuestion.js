@@ -1,5 +1,9 @@
+import { hasLogged } from '@/features/engine';
+import { discardRun } from '@/features/run/services/runControl';
+import { ActionButton } from '@/shared/components/ActionButton';
 import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
+import { color } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 
 export function EndQuestion() {
@@ -12,6 +16,11 @@ export function EndQuestion() {
       confirmTitle={t('player.endConfirm')}
       cancelTitle={t('player.keepGoing')}
       onConfirm={() => act({ type: 'end' })}
+      otherAnswer={
+        !hasLogged(run) && (
+          <ActionButton title={t('player.discard')} tint={color.danger} onPress={discardRun} />
+        )
+      }
     />
   );
 }

@@ -1,6 +1,7 @@
 import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
-import { advance, createRun, followsProfileRest, isFinishInDoubt, TICK } from '@/features/engine';
+import { stopCues } from '@/features/cues/services/cuePlayback';
+import { advance, createRun, followsProfileRest, hasLogged, isFinishInDoubt, TICK } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
 import {
   addSession,
@@ -112,6 +113,16 @@ export function answerIfFinished(finished) {
     before,
     finished ? advance(before, TICK, Date.now()) : advance(before, { type: 'end' }, before.seenAt),
   );
+}
+
+/** Ends the run with no session. One that has logged anything meanwhile is saved as unfinished instead. */
+export function discardRun() {
+  dispatch(TICK);
+  const { run } = useRun.getState();
+  if (!run || hasLogged(run)) return dispatch({ type: 'end' });
+  stopCues();
+  clearRun(run);
+  return leaveRun(run);
 }
 
 export function showResults(sessionId) {

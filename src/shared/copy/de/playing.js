@@ -62,6 +62,7 @@ export const playing = {
     saveUnfinished: 'Unvollendet speichern',
     addRound: '+1 Runde',
     logSet: 'Satz eintragen',
+    discard: 'Verwerfen',
   },
   cues: {
     round: 'Runde %{current} von %{total}',

@@ -61,6 +61,7 @@ export const playing = {
     saveUnfinished: 'Save as unfinished',
     addRound: '+1 round',
     logSet: 'Log set',
+    discard: 'Discard',
   },
   cues: {
     round: 'Round %{current} of %{total}',

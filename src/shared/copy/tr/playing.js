@@ -61,6 +61,7 @@ export const playing = {
     saveUnfinished: 'Yarım olarak kaydet',
     addRound: '+1 tur',
     logSet: 'Seti kaydet',
+    discard: 'Kaydetmeden çık',
   },
   cues: {
     round: 'Tur %{current}/%{total}',

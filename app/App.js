@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Page } from '@/shared/components/Page';
-import { Words } from '@/shared/components/Words';
-import { useCopy } from '@/shared/copy';
+import { logProblem } from '@/shared/services/problems';
+import { takeOverWriting } from '@/storage/writerLock';
 import { PlatformFrame } from './PlatformFrame';
 import { RootNavigator } from './RootNavigator';
 import { finishOpening, openApp } from './startApp';
+import { Crashed, needingRestart, NewerData, OtherTab } from './StoppedPages';
 
 // The web measures its insets only after a first render, and they are nearly always zero.
 const NO_INSETS = {
@@ -15,16 +16,13 @@ const NO_INSETS = {
 };
 
 // Storage is read while React starts.
-const opening = openApp();
+const opening = openApp().catch(needingRestart);
 
-function NewerData() {
-  const { t } = useCopy();
-  return (
-    <Page fullScreen>
-      <Words preset="pageTitle">{t('storage.newerTitle')}</Words>
-      <Words>{t('storage.newer')}</Words>
-    </Page>
-  );
+function Opened({ status, onTakeOver }) {
+  if (status instanceof Error) throw status;
+  if (status === 'newerData') return <NewerData />;
+  if (status === 'otherTab') return <OtherTab onTakeOver={onTakeOver} />;
+  return status === 'ready' && <RootNavigator />;
 }
 
 export function App() {
@@ -39,12 +37,18 @@ export function App() {
     if (status === 'ready') requestAnimationFrame(() => setTimeout(finishOpening, 0));
   }, [status]);
 
+  function takeOver() {
+    setStatus('opening');
+    takeOverWriting().then(openApp).catch(needingRestart).then(setStatus);
+  }
+
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
       <PlatformFrame>
         <StatusBar style="light" />
-        {status === 'ready' && <RootNavigator />}
-        {status === 'newerData' && <NewerData />}
+        <ErrorBoundary FallbackComponent={Crashed} onError={(error) => logProblem('crash', error)}>
+          <Opened status={status} onTakeOver={takeOver} />
+        </ErrorBoundary>
       </PlatformFrame>
     </SafeAreaProvider>
   );

@@ -14,6 +14,7 @@ import { onForegroundChange } from '@/shared/services/foreground';
 import { quietly } from '@/shared/services/problems';
 import { refreshNotificationPermission } from '@/shared/services/scheduler/permission';
 import { FONT_FILES } from '@/shared/theme';
+import { becomeOnlyWriter } from '@/storage/writerLock';
 
 function loadFonts() {
   const sources = Object.entries({ ...FONT_FILES, ...ICON_FONT });
@@ -24,25 +25,30 @@ function loadFonts() {
   return Platform.OS === 'web' ? null : loading;
 }
 
-async function openRun() {
-  const isReadable = await loadAppData();
-  followLanguage();
-  if (!isReadable) return false;
-  followSessions();
-  followRun();
-  return true;
+async function openStorage() {
+  if (!(await becomeOnlyWriter())) return 'otherTab';
+  return (await loadAppData()) ? 'ready' : 'newerData';
 }
 
-/** What the first screen needs. Resolves to 'ready', or to 'newerData' if this release must not run. */
+/** All that a run needs, with a screen or without. No history is part of it. */
+async function openRun() {
+  const status = await openStorage();
+  followLanguage();
+  if (status !== 'ready') return status;
+  followSessions();
+  followRun();
+  return status;
+}
+
+/** What the first screen needs. Resolves to 'ready', or to why the app must not run: 'newerData' or 'otherTab'. */
 export async function openApp() {
-  const runLoaded = openRun();
-  followLockScreenButtons(runLoaded);
+  const opening = openRun();
+  followLockScreenButtons(async () => (await opening) === 'ready');
   const fonts = loadFonts();
-  const isReadable = await runLoaded;
-  // A run in progress never waits for history.
-  if (isReadable && !useRun.getState().run) await readRecentHistory();
+  const status = await opening;
+  if (status === 'ready' && !useRun.getState().run) await readRecentHistory();
   await fonts;
-  return isReadable ? 'ready' : 'newerData';
+  return status;
 }
 
 /** What can wait until the first screen is showing. */

@@ -8,9 +8,9 @@ const SEEDS = process.env.STRESS_SEEDS?.split(',').map(Number) ?? [1, 2, 3];
 const ZONES = ['Europe/Istanbul', 'America/New_York', 'Pacific/Kiritimati', 'UTC'];
 const TYPED = ['', '5', '12,5', '999', ' İı ', '-1', '7.30', '💪'];
 
-// Deleting and resetting lose sessions on purpose, and Share would leave files behind.
+// Deleting, discarding and resetting lose sessions on purpose, and Share would leave files behind.
 const LEFT_ALONE =
-  /delete session|einheit löschen|seansı sil|reset|zurücksetzen|sıfırla|share|teilen|paylaş/i;
+  /delete session|einheit löschen|seansı sil|reset|zurücksetzen|sıfırla|discard|verwerfen|kaydetmeden|share|teilen|paylaş/i;
 
 const web = browserSuite();
 

@@ -92,6 +92,11 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
     },
     /** Kills the app and opens it again `awayMs` later. */
     relaunch: async (awayMs = 0) => launch((await app.now()) + awayMs),
+    openSecondTab: async () => {
+      const tab = await page.browserContext().newPage();
+      await tab.setViewport(page.viewport());
+      return drive(tab, origin, { now: await app.now() });
+    },
     /** Taps without letting any time pass. */
     async press(target, index) {
       await (await find(target, index)).tap();

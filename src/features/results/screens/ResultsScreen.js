@@ -54,22 +54,22 @@ export function ResultsScreen({ session }) {
 
   return (
     <View style={flow.fill}>
-      <ControlsHeld value={justRanOut}>
-        <Page fullScreen footer={!isAmrap && done}>
-          <View style={flow.row}>
-            <Disc icon="check" fill={wash(color.success)} tint={color.success} size={56} />
-            <Words preset="caps" tint={color.success} style={flow.fill}>
-              {t('results.complete')}
-            </Words>
-            {isAmrap && done}
-          </View>
-          <Words preset="pageTitle">{nameOf(t, session)}</Words>
-          <StatTiles
-            stats={[{ ...duration, testID: 'results-duration' }, { ...reps, testID: 'results-reps' }, count]}
-          />
-          {!fillsRing(session) && (
-            <Words preset="detail">{t('results.tooShort', { minutes: RING_MIN_SEC / 60 })}</Words>
-          )}
+      <Page fullScreen footer={!isAmrap && done}>
+        <View style={flow.row}>
+          <Disc icon="check" fill={wash(color.success)} tint={color.success} size={56} />
+          <Words preset="caps" tint={color.success} style={flow.fill}>
+            {t('results.complete')}
+          </Words>
+          {isAmrap && done}
+        </View>
+        <Words preset="pageTitle">{nameOf(t, session)}</Words>
+        <StatTiles
+          stats={[{ ...duration, testID: 'results-duration' }, { ...reps, testID: 'results-reps' }, count]}
+        />
+        {!fillsRing(session) && (
+          <Words preset="detail">{t('results.tooShort', { minutes: RING_MIN_SEC / 60 })}</Words>
+        )}
+        <ControlsHeld value={justRanOut}>
           {isAmrap && <AmrapScore session={session} workout={workout} />}
           {workout && traitsOf(session).cumulative && <ChallengeStanding workout={workout} />}
           <Earned records={records} achievements={achievements} />
@@ -79,8 +79,8 @@ export function ResultsScreen({ session }) {
             session={session}
             highlight={records.length > 0 && t('results.newRecords', { count: records.length })}
           />
-        </Page>
-      </ControlsHeld>
+        </ControlsHeld>
+      </Page>
       {records.length + achievements.length > 0 && !reducedMotion && <Confetti />}
     </View>
   );

@@ -29,8 +29,8 @@ async function press(type, target) {
 }
 
 /** Must be called as the app's code loads, since a press may be what started it. */
-export function followLockScreenButtons(runLoaded) {
+export function followLockScreenButtons(waitForRun) {
   quietly('lock screen', () =>
-    onCardButton(async (type, target) => (await runLoaded) && press(type, target)),
+    onCardButton(async (type, target) => (await waitForRun()) && press(type, target)),
   );
 }

@@ -131,3 +131,10 @@ export function showResults(sessionId) {
 }
 
 export const closeResults = () => showResults(null);
+
+/** Leaves the player or Results for Home. A run in progress is saved as unfinished. */
+export async function putRunAway() {
+  const run = lastSeenRun();
+  if (run) await concludeRun(advance(run, { type: 'end' }, run.seenAt));
+  closeResults();
+}

@@ -82,5 +82,14 @@ export const common = {
     erase: 'Teil löschen',
     eraseQuestion: 'Unlesbare Daten löschen?',
     eraseEffect: 'Sie gehen endgültig verloren, der Rest bleibt. Starte vorher das Handy neu.',
+    otherTabTitle: 'In einem anderen Tab offen',
+    otherTab: 'Nur ein Tab zugleich kann dein Training speichern.',
+    takeOver: 'Hier verwenden',
+  },
+  crash: {
+    title: 'Das ging schief',
+    message: 'Was gespeichert war, ist sicher. Die Ursache steht im Fehlerprotokoll unter Datenschutz.',
+    saveAndGoHome: 'Unvollendet speichern und zum Start',
+    goHome: 'Zum Start',
   },
 };

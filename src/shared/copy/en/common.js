@@ -82,5 +82,14 @@ export const common = {
     erase: 'Erase that part',
     eraseQuestion: 'Erase what cannot be read?',
     eraseEffect: 'It is lost for good, and the rest stays. Try restarting the phone first.',
+    otherTabTitle: 'Open in another tab',
+    otherTab: 'Only one tab at a time can save your training.',
+    takeOver: 'Use it here',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'What was saved is safe. The cause is in the problem log, on the Privacy page.',
+    saveAndGoHome: 'Save as unfinished and go Home',
+    goHome: 'Go Home',
   },
 };

@@ -81,5 +81,14 @@ export const common = {
     erase: 'O kısmı sil',
     eraseQuestion: 'Okunamayan veriler silinsin mi?',
     eraseEffect: 'Kalıcı olarak silinir, gerisi kalır. Önce telefonu yeniden başlatmayı dene.',
+    otherTabTitle: 'Başka bir sekmede açık',
+    otherTab: 'Antrenmanını aynı anda yalnızca bir sekme kaydedebilir.',
+    takeOver: 'Burada kullan',
+  },
+  crash: {
+    title: 'Bir şeyler ters gitti',
+    message: 'Kaydedilenler güvende. Nedeni, Gizlilik sayfasındaki sorun günlüğünde.',
+    saveAndGoHome: 'Yarım olarak kaydet ve Özet’e dön',
+    goHome: 'Özet’e dön',
   },
 };

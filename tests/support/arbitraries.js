@@ -18,6 +18,8 @@ const PLAIN_ACTIONS = [
   'skipRest',
   'extendRest',
   'undoSet',
+  'stopSet',
+  'passSet',
   'countRound',
   'uncountRound',
   'pause',

@@ -1,7 +1,8 @@
 import { advance, quarterJustPassed, secondsLeft, workoutSecondsLeft } from '@/features/engine';
 import { restBaseSec } from '@/features/profile/utils/restBase';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
-import { begin, MINUTE, NOON, SECOND, tap, wait, workoutPlan } from '../support/runs';
+import { recordsFrom } from '../support/progress';
+import { begin, MINUTE, NOON, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
 
 const left = (run) => secondsLeft(run, run.seenAt);
 const scale = (restScale) => ({ type: 'scaleRest', restScale });
@@ -64,8 +65,8 @@ describe('rest', () => {
   });
 
   test.each(['ultra', 'cindy'])('the clock of %s cannot be skipped, extended or scaled', (id) => {
-    const run = wait(begin(workoutPlan(id), { restScale: 2 }), 10 * SECOND);
-    const after = ['skipRest', 'extendRest', scale(0.5), 'finishSet', 'undoSet'].reduce(
+    const run = wait(begin(workoutPlan(id), { restScale: 2 }), 70 * SECOND);
+    const after = ['skipRest', 'extendRest', scale(0.5), 'finishSet', 'undoSet', 'stopSet', 'passSet'].reduce(
       (next, action) => tap(next, action),
       run,
     );
@@ -174,4 +175,44 @@ describe('an AMRAP', () => {
 
 test.each(['skipRests', 'toString', undefined])('the unknown action %s throws', (type) => {
   expect(() => advance(inRest(), { type }, NOON + MINUTE)).toThrow(`Unknown action: ${type}`);
+});
+
+describe('cutting a set short', () => {
+  const fullBody = begin(workoutPlan('full-body'));
+  const inPlank = [1, 2, 3, 4].reduce((run) => tap(tap(run, 'finishSet'), 'skipRest'), fullBody);
+
+  test('a plank dropped at 15 s logs 15 s, has its rest, and can be undone', () => {
+    const stopped = tap(inPlank, 'stopSet', 15 * SECOND);
+    expect([stopped.sets[4].durationSec, stopped.phase, left(stopped)]).toEqual([15, 'rest', 60]);
+    expect(left(tap(stopped, 'undoSet'))).toBe(40);
+  });
+
+  test('a passed set logs 0 and has no rest, and undo reopens it on its target', () => {
+    const passed = tap(fullBody, 'passSet');
+    expect(passed).toMatchObject({ phase: 'work', reps: 10, sets: [{ exerciseId: 'pull-up', reps: 0 }] });
+    expect(tap(passed, 'undoSet')).toMatchObject({ reps: 4, sets: [] });
+  });
+
+  test('either leaves the circuit completed, with no best time', () => {
+    for (const run of [tap(inPlank, 'stopSet'), tap(fullBody, 'passSet')]) {
+      const session = sessionOfRun(playOut(run));
+      expect(session.status).toBe('completed');
+      expect(recordsFrom([session]).map(({ key }) => key)).not.toContain('bestTime:full-body');
+    }
+  });
+
+  test.each([
+    [4, 'completed'],
+    [5, 'abandoned'],
+  ])('a Tabata with %d of 8 rounds stopped is %s', (stops, status) => {
+    const working = wait(begin(workoutPlan('tabata')), 5 * SECOND);
+    const run = Array(stops)
+      .fill()
+      .reduce((next) => tap(tap(next, 'stopSet'), 'skipRest'), working);
+    expect(sessionOfRun(playOut(run)).status).toBe(status);
+  });
+
+  test('is not possible in a challenge', () => {
+    expect(tap(begin(workoutPlan('pullups-500')), 'passSet').sets).toEqual([]);
+  });
 });

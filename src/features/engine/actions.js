@@ -2,11 +2,22 @@
 import { hasWaitedLong } from './absence';
 import { shift, waitingSince } from './clock';
 import { EXTRA_REST_MS, MAX_AMRAP_ROUNDS } from './limits';
-import { awaitsTap, challengeRepsLeft, closePhase, finish, openWork, restMs, runClock } from './phases';
+import {
+  awaitsTap,
+  challengeRepsLeft,
+  closePhase,
+  closeWork,
+  finish,
+  openWork,
+  restMs,
+  runClock,
+} from './phases';
 import { allowsReps, blockOfSet } from './plan';
 import { traitsOf } from './workoutTypes';
 
 export const canUndoSet = (run) => traitsOf(run.plan).allowsUndo && run.sets.length > 0;
+
+export const canCutShort = (run) => run.phase === 'work' && traitsOf(run.plan).allowsCuttingShort;
 
 export const hasLogged = (run) => run.sets.length + run.splitsMs.length > 0;
 
@@ -28,7 +39,8 @@ function setReps(run, reps, now) {
 function undoSet(run, now) {
   if (!canUndoSet(run)) return run;
   const reopened = openWork({ ...run, sets: run.sets.slice(0, -1) }, now);
-  return reopened.reps === null ? reopened : { ...reopened, reps: run.sets.at(-1).reps };
+  const { reps, outcome } = run.sets.at(-1);
+  return reopened.reps === null || outcome === 'passed' ? reopened : { ...reopened, reps };
 }
 
 function extendRest(run) {
@@ -78,6 +90,9 @@ export const SET_ACTIONS = {
     awaitsTap(run) && allowsReps(run.plan, reps) ? closePhase({ ...run, reps }, now) : run,
   setReps: (run, { reps }, now) => setReps(run, reps, now),
   stepReps: (run, { by }, now) => setReps(run, correctableReps(run) + by, now),
+  stopSet: (run, _, now) => (canCutShort(run) && !awaitsTap(run) ? closeWork(run, now, 'stopped') : run),
+  passSet: (run, _, now) =>
+    canCutShort(run) && awaitsTap(run) ? closeWork({ ...run, reps: 0 }, now, 'passed') : run,
   undoSet: (run, _, now) => undoSet(run, now),
   countRound: (run, _, now) => countRound(run, now),
   uncountRound,

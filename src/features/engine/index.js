@@ -1,14 +1,23 @@
 export { hasWaitedLong, isFinishInDoubt } from './absence';
-export { canFinishForToday, canUndoSet, correctableReps, hasLogged, isCountingRounds } from './actions';
+export {
+  canCutShort,
+  canFinishForToday,
+  canUndoSet,
+  correctableReps,
+  hasLogged,
+  isCountingRounds,
+} from './actions';
 export { clockRunsUntil, comingPhases, holdsSets, isCountingDown } from './clock';
 export { EXTRA_REST_MS, MAX_AMRAP_ROUNDS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
-export { awaitsTap, challengeReps, suggestedReps } from './phases';
+export { awaitsTap, challengeReps, outcomeOf, suggestedReps } from './phases';
 export {
   allowsReps,
   blockOfSet,
   counterOfSet,
   effectiveRestSec,
   expectedSec,
+  isCutShort,
+  isEnoughDone,
   isFullyTimed,
   minSetReps,
   restSecAfterSet,

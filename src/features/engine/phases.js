@@ -56,7 +56,10 @@ export const finish = (run, at, status) => ({ ...openPhase(run, 'done', at, null
 
 export const restMs = (run) => restSecAfterSet(run.plan, run.sets.length - 1, run.restScale) * 1000;
 
-function closeWork(run, at) {
+/** The `outcome` of a set of this count, or of a timed one for null. */
+export const outcomeOf = (reps) => (reps === 0 ? 'failed' : undefined);
+
+export function closeWork(run, at, outcome = outcomeOf(run.reps)) {
   const estimatedMs = isWaitedThrough(run, at) ? run.reps * ESTIMATED_SEC_PER_REP * 1000 : 0;
   const { exerciseId, name, holdSec } = blockOfSet(run.plan, run.sets.length);
   const set = {
@@ -64,13 +67,15 @@ function closeWork(run, at) {
     name,
     reps: run.reps ?? 0,
     durationSec: holdSec ?? Math.round((activeMsOfPhase(run, at) + estimatedMs) / 1000),
-    outcome: run.reps === 0 ? 'failed' : undefined,
+    outcome,
   };
   const logged = { ...run, sets: [...run.sets, set], activeMs: run.activeMs + estimatedMs };
   if (logged.sets.length >= setCount(run.plan) || challengeRepsLeft(logged) <= 0) {
     return finish(logged, at, 'completed');
   }
-  return restMs(logged) > 0 ? openPhase(logged, 'rest', at, restMs(logged)) : openWork(logged, at);
+  return outcome !== 'passed' && restMs(logged) > 0
+    ? openPhase(logged, 'rest', at, restMs(logged))
+    : openWork(logged, at);
 }
 
 /** Ends the running phase at `at` and opens the one that follows. */

@@ -60,3 +60,9 @@ export const minSetReps = (plan) => (traitsOf(plan).cumulative ? 1 : 0);
 
 export const allowsReps = (plan, reps) =>
   Number.isInteger(reps) && reps >= minSetReps(plan) && reps <= MAX_SET_REPS;
+
+export const isCutShort = ({ outcome }) => outcome === 'passed' || outcome === 'stopped';
+
+/** A run that reached its end counts as completed only with half of its sets done in full. */
+export const isEnoughDone = (sets, plannedSets) =>
+  2 * sets.filter((set) => !isCutShort(set)).length >= plannedSets;

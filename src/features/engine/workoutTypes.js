@@ -6,6 +6,8 @@ const inRounds = ({ rounds, roundRestSec }, blocks) => ({ rounds, roundRestSec, 
  * - `layOut(workout, blocks)`: the plan's shape, from the workout and its steps as blocks.
  * - `followsProfileRest`, `adaptsToRatings`: these hold for built-in workouts only.
  * - `allowsUndo`: the trainee sets the pace. A running clock's sets cannot be taken back.
+ * - `allowsCuttingShort`: a timed set can be stopped, and a set of reps passed over.
+ * - `carriesCount`: a changed count is that step's target from then on.
  * - `onTheClock`: a set begins at every interval, and those are counted in place of rounds.
  * - `countsRounds`: one long timed set, scored by a counter.
  * - `cumulative`: sets add up to a target over many sessions.
@@ -16,10 +18,11 @@ export const WORKOUT_TYPES = {
     layOut: inRounds,
     followsProfileRest: true,
     adaptsToRatings: true,
+    allowsCuttingShort: true,
     allowsUndo: true,
     record: 'bestTime',
   },
-  interval: { layOut: inRounds },
+  interval: { layOut: inRounds, allowsCuttingShort: true },
   emom: {
     layOut: ({ intervalSec, intervals }, blocks) => ({
       rounds: Math.ceil(intervals / blocks.length),
@@ -31,6 +34,7 @@ export const WORKOUT_TYPES = {
       })),
     }),
     onTheClock: true,
+    carriesCount: true,
   },
   amrap: {
     layOut: ({ minutes }, blocks) => ({
@@ -45,6 +49,7 @@ export const WORKOUT_TYPES = {
     layOut: (_, blocks) => ({ rounds: null, blocks }),
     followsProfileRest: true,
     allowsUndo: true,
+    carriesCount: true,
     cumulative: true,
     record: 'bestTime',
   },

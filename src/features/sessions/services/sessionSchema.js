@@ -79,6 +79,7 @@ export const sessionSchema = pipe(
     status: statusSchema,
     sets: packedSetsSchema,
     totalReps: wholeNumber(),
+    plannedSets: orElse(wholeNumber(1, MAX_SETS)),
     roundSizes: orElse(listOf(wholeNumber(0, MAX_SETS), 1, 99)),
     rating: orElse(picklist(RATINGS)),
     noBestTime: orElse(boolean()),

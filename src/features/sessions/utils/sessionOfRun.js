@@ -1,6 +1,8 @@
-import { challengeReps, setsPerRound, sumReps } from '@/features/engine';
+import { challengeReps, isCutShort, isEnoughDone, setsPerRound, sumReps, traitsOf } from '@/features/engine';
 import { withAmrapScore } from './amrapScore';
 import { roundSizesOf } from './rounds';
+
+export const statusOfRun = ({ status, sets }) => (isEnoughDone(sets, sets.length) ? status : 'abandoned');
 
 /** The session that a finished run becomes. */
 export function sessionOfRun(run) {
@@ -13,11 +15,13 @@ export function sessionOfRun(run) {
     startedAt: new Date(run.startedAt).toISOString(),
     endedAt: new Date(run.phaseOpenedAt).toISOString(),
     activeSec: Math.round(run.activeMs / 1000),
-    status: run.status,
+    status: statusOfRun(run),
+    ...(run.status === 'completed' &&
+      traitsOf(run.plan).allowsCuttingShort && { plannedSets: run.sets.length }),
     sets: run.sets,
     totalReps: sumReps(run.sets),
     roundSizes: roundSizesOf(run.sets.length, setsPerRound(run.plan)),
-    ...(run.waited && { noBestTime: true }),
+    ...((run.waited || run.sets.some(isCutShort)) && { noBestTime: true }),
     ...(challenge && { attempt: challenge.attempt, reachedTarget: challengeReps(run) >= challenge.target }),
   };
   if (!movements) return session;

@@ -3,10 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { StorageWarning } from '@/features/appData/components/StorageWarning';
+import { feelTap } from '@/features/cues/services/cuePlayback';
 import { SetupScreen } from '@/features/profile/screens/SetupScreen';
 import { useProfile } from '@/features/profile/services/profileStore';
 import { useRun } from '@/features/run/services/runStore';
 import { DialogHost } from '@/shared/components/DialogHost';
+import { TapFeedback } from '@/shared/components/Tappable';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color } from '@/shared/theme';
 import { useIsUnreadable } from '@/storage/health';
@@ -20,10 +22,11 @@ const RunRoute = laterScreen('RunRoute');
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.ground, card: color.card } };
 
-const screenLayout = ({ children }) => (
-  <DialogHost>
-    <StorageWarning>{children}</StorageWarning>
-  </DialogHost>
+// The player has its own place for the warning.
+const screenLayout = ({ route, children }) => (
+  <TapFeedback value={feelTap}>
+    <DialogHost>{route.name === 'Run' ? children : <StorageWarning>{children}</StorageWarning>}</DialogHost>
+  </TapFeedback>
 );
 
 function goHome(navigation) {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { StorageWarning, useStorageNotice } from '@/features/appData/components/StorageWarning';
 import { PlayerScreen } from '@/features/player/screens/PlayerScreen';
 import { ResultsScreen } from '@/features/results/screens/ResultsScreen';
 import { closeResults } from '@/features/run/services/runControl';
@@ -9,6 +10,7 @@ import { findSession, useSessions } from '@/features/sessions/services/sessionSt
 export function RunRoute() {
   const run = useRun((state) => state.run);
   const resultsId = useRun((state) => state.resultsId);
+  const storageNotice = useStorageNotice();
   const session = useSessions(({ sessions }) => resultsId && findSession(sessions, resultsId));
 
   // After a relaunch, the session may be damaged or unreadable.
@@ -16,6 +18,11 @@ export function RunRoute() {
     if (resultsId && !session) closeResults();
   }, [resultsId, session]);
 
-  if (session) return <ResultsScreen session={session} />;
-  return run && run.phase !== 'done' && <PlayerScreen run={run} />;
+  if (session)
+    return (
+      <StorageWarning>
+        <ResultsScreen session={session} />
+      </StorageWarning>
+    );
+  return run && run.phase !== 'done' && <PlayerScreen run={run} storageNotice={storageNotice} />;
 }

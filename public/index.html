@@ -22,6 +22,11 @@
         max-width: 560px;
         margin: 0 auto;
       }
+      @media (max-height: 499px) {
+        #root {
+          max-width: none;
+        }
+      }
       #announcer {
         position: absolute;
         top: 0;

@@ -1,40 +1,19 @@
 // Writes assets/sounds. Each sound has its own shape: work rises, rest falls, the finish is a fanfare.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
+import { CUES, soundNameOf } from '@/features/cues/constants/cueTable';
 
 const SAMPLE_RATE = 22_050;
 const FADE_SEC = 0.008;
 const FOLDER = 'assets/sounds';
 
-// Notes are [hertz, seconds], and 0 Hz is a gap.
-const SOUNDS = {
-  cue_countdown: [[880, 0.12]],
-  cue_work: [
-    [1175, 0.14],
-    [0, 0.03],
-    [1760, 0.45],
-  ],
-  cue_rest: [
-    [784, 0.22],
-    [523, 0.5],
-  ],
-  cue_notice: [
-    [1319, 0.09],
-    [0, 0.07],
-    [1319, 0.09],
-    [0, 0.07],
-    [1319, 0.09],
-  ],
-  cue_finish: [
-    [784, 0.15],
-    [1047, 0.15],
-    [1319, 0.15],
-    [1568, 0.7],
-  ],
-  silent: [[0, 0.5]],
-};
+const SOUNDS = [
+  ...Object.entries(CUES).map(([kind, { notes }]) => [soundNameOf(kind), notes]),
+  ['silent.wav', '0:0.5'],
+];
 
-function samplesOf([hertz, seconds]) {
+function samplesOf(note) {
+  const [hertz, seconds] = note.split(':').map(Number);
   return Array.from({ length: Math.round(seconds * SAMPLE_RATE) }, (_, index) => {
     const time = index / SAMPLE_RATE;
     const angle = 2 * Math.PI * hertz * time;
@@ -46,8 +25,8 @@ function samplesOf([hertz, seconds]) {
 }
 
 mkdirSync(FOLDER, { recursive: true });
-for (const [name, notes] of Object.entries(SOUNDS)) {
+for (const [name, notes] of SOUNDS) {
   const wav = new WaveFile();
-  wav.fromScratch(1, SAMPLE_RATE, '16', notes.flatMap(samplesOf));
-  writeFileSync(`${FOLDER}/${name}.wav`, wav.toBuffer());
+  wav.fromScratch(1, SAMPLE_RATE, '16', notes.split(' ').flatMap(samplesOf));
+  writeFileSync(`${FOLDER}/${name}`, wav.toBuffer());
 }

@@ -48,9 +48,9 @@ test('500 pull-ups over three days, with restarts and an abandoned session, then
   await app.relaunch(DAY);
   await startWorkout(app, 'pullups-500');
   await app.tapAll('set-done', 'finish-today', 'results-done');
-  expect(await progressOf(app, 'pullups-500')).toBe('5/500');
+  expect(await progressOf(app, 'pullups-500')).toBe('180/500');
   await app.tap('workout-pullups-500');
-  expect(await app.screenText()).toMatch(/495 left[^]*Best time[^]*Attempt 1/);
+  expect(await app.screenText()).toMatch(/320 left[^]*Best time[^]*Attempt 1/);
 });
 
 test('direct entry refuses what is not 1 to 200, and keeps what was typed', async () => {
@@ -84,7 +84,7 @@ test('CINDY survives a kill, ends while locked, and is corrected to 12 rounds an
   await countRounds(app, 5, 80 * SECOND);
   await app.relaunch(MINUTE);
   expect([await app.text('amrap-rounds'), await app.text('player-clock')]).toEqual(['6', '11:00']);
-  expect(await app.screenText()).toContain('1:20\nLast round\n15\nProjected\n1:00\nAhead of record');
+  expect(await app.screenText()).toContain('1:00 ahead\nLast round 1:20 · Projected 15');
 
   await countRounds(app, 5, 80 * SECOND);
   await app.lockFor(10 * MINUTE);
@@ -136,7 +136,7 @@ test('a tap after the end adds nothing and hits no button on Results', async () 
   await app.wait(2 * SECOND);
   const results = await app.screenText();
   for (let row = 0; row < 12; row += 1) {
-    await app.wait(150);
+    await app.wait(80);
     for (const across of [0.15, 0.5, 0.9])
       await app.page.touchscreen.tap(x + width * across, y + (height * (row + 0.2)) / 12);
   }

@@ -102,7 +102,7 @@ describe('You', () => {
     const { x, y, width, height } = await slider.boundingBox();
     await app.page.touchscreen.tap(x + width - 4, y + height / 2);
     await app.wait(100);
-    expect(await app.screenText()).toContain('2×\nA full rest lasts 226 s.');
+    expect(await app.screenText()).toContain('2×\nA full rest lasts 3:46.');
     expect([...minutes, await minutesOfStarter(app)]).toEqual(['21', '26', '31', '51']);
   });
 

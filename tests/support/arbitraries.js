@@ -33,7 +33,13 @@ const anyAction = oneof(
     arbitrary: record({ type: constant('scaleRest'), restScale: constantFrom(0.5, 0.75, 1, 1.5, 2) }),
   },
   { weight: 3, arbitrary: record({ type: constant('stepReps'), by: constantFrom(-1, 1) }) },
-  { weight: 2, arbitrary: record({ type: constant('setReps'), reps: integer({ min: -1, max: 201 }) }) },
+  {
+    weight: 2,
+    arbitrary: record({
+      type: constantFrom('finishSet', 'correctLastSet'),
+      reps: integer({ min: -1, max: 201 }),
+    }),
+  },
   { weight: 1, arbitrary: record({ type: constantFrom('end', 'finishForToday', 'finishForToday') }) },
 );
 

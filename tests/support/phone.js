@@ -64,7 +64,7 @@ export function createPhone({
     });
     Object.assign(Vibration, out.vibration);
     AccessibilityInfo.announceForAccessibility = (words) => out.announced.push(words);
-    global.fetch = out.fetchFile;
+
     app.become(state);
   }
 
@@ -140,6 +140,8 @@ export function createPhone({
       expect.extend(require('@testing-library/react-native/matchers'));
       around = (step) => library.act(step);
       library.render(require('react').createElement(require('../../app/App').App));
+      // After Expo has installed its own.
+      global.fetch = out.fetchFile;
       await phone.wait(0);
       return library;
     },

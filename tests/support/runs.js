@@ -56,8 +56,7 @@ export function challengeSession(
   sets,
   { attempt = { number: 1, reps: 0 }, leave = 'finishForToday', ...start } = {},
 ) {
-  const doSet = (run, reps) =>
-    tap(tap(tap(run, 'skipRest'), { type: 'setReps', reps }), 'finishSet', 20 * SECOND);
+  const doSet = (run, reps) => tap(tap(run, 'skipRest'), { type: 'finishSet', reps }, 21 * SECOND);
   return sessionOfRun(tap(sets.reduce(doSet, begin(workoutPlan(id, { attempt }), start)), leave));
 }
 

@@ -36,6 +36,7 @@ export const launchBrowser = () =>
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
+export const WIDE_WINDOW = { width: 844, height: 390 };
 
 /** A phone-sized page in a profile of its own, with `storage` in its localStorage. */
 export async function openProfile(browser, origin, { storage = {}, viewport = PHONE }) {

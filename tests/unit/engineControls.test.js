@@ -7,7 +7,8 @@ import { begin, MINUTE, NOON, playOut, SECOND, tap, wait, workoutPlan } from '..
 const left = (run) => secondsLeft(run, run.seenAt);
 const scale = (restScale) => ({ type: 'scaleRest', restScale });
 const step = (by) => ({ type: 'stepReps', by });
-const reps = (count) => ({ type: 'setReps', reps: count });
+const logSet = (reps) => ({ type: 'finishSet', reps });
+const correctTo = (reps) => ({ type: 'correctLastSet', reps });
 const inRest = (id = 'starter') => tap(begin(workoutPlan(id)), 'finishSet');
 
 describe('rest', () => {
@@ -97,14 +98,25 @@ describe('sets', () => {
   test('the count can be corrected before the tap and in the rest after it', () => {
     const logged = tap(tap(begin(workoutPlan('starter')), step(1)), 'finishSet');
     expect(logged.sets[0].reps).toBe(11);
-    expect(tap(tap(logged, step(-1)), step(-1), 0).sets[0].reps).toBe(9);
+    expect(tap(logged, correctTo(9)).sets[0].reps).toBe(9);
   });
 
   test('undo reopens the last set with its count, also once the next has begun', () => {
-    const logged = tap(tap(begin(workoutPlan('starter')), reps(7)), 'finishSet');
+    const logged = tap(begin(workoutPlan('starter')), logSet(7));
     for (const run of [logged, tap(logged, 'skipRest')]) {
       expect(tap(run, 'undoSet')).toMatchObject({ phase: 'work', reps: 7, sets: [] });
     }
+  });
+
+  test('in an EMOM a lowered count carries forward, also when it is the previous minute’s', () => {
+    const lowered = tap(wait(begin(workoutPlan('ultra')), 5 * SECOND), step(-1), 30 * SECOND);
+    const { sets } = playOut(tap(lowered, correctTo(9), 2 * MINUTE));
+    expect(sets.map((set) => set.reps)).toEqual(Array(9).fill([14, 9, 10, 5, 8]).flat());
+  });
+
+  test('a one-arm set is scaled and stepped per side, and logged as a total', () => {
+    const press = tap(begin(workoutPlan('kb-shoulders', { repFactor: 1.1 })), 'passSet');
+    expect([press.reps, tap(tap(press, step(-1)), 'finishSet').sets[1].reps]).toEqual([12, 10]);
   });
 
   test('an EMOM minute logs its count when it elapses, and ignores the rep factor', () => {
@@ -118,7 +130,7 @@ describe('a cumulative challenge', () => {
   const from = (done) => begin(workoutPlan('pullups-500', { attempt: { number: 1, reps: done } }));
 
   test('suggests the last count, and never more than is left', () => {
-    const second = tap(tap(tap(from(470), reps(12)), 'finishSet'), 'skipRest');
+    const second = tap(tap(from(470), logSet(12)), 'skipRest');
     expect([
       from(0).reps,
       second.reps,
@@ -128,12 +140,12 @@ describe('a cumulative challenge', () => {
   });
 
   test.each([0, 201, 2.5])('refuses a set of %d', (count) => {
-    expect(tap(from(0), reps(count)).reps).toBe(5);
+    expect(tap(from(0), logSet(count)).sets).toEqual([]);
   });
 
   test('reaching the target finishes the session, by a set or by a correction', () => {
     expect(tap(from(495), 'finishSet').status).toBe('completed');
-    expect(tap(tap(from(494), 'finishSet'), step(1)).status).toBe('completed');
+    expect(tap(tap(from(494), 'finishSet'), correctTo(6)).status).toBe('completed');
   });
 
   test('Finish for today needs a rep, and End keeps the reps', () => {

@@ -1,5 +1,7 @@
 // The real screens under each phone's preset, for what the web build cannot show.
 import { Platform } from 'react-native';
+import { CUES } from '@/features/cues/constants/cueTable';
+import { en } from '@/shared/copy/en';
 import { KEY } from '@/storage/keyRegistry';
 import { phoneScreens } from '../support/phoneScreens';
 import { HOUR, MINUTE, SECOND, timerPlan } from '../support/runs';
@@ -109,7 +111,7 @@ test('the AMRAP counter takes a gesture and a screen reader’s activation, each
   await phone.wait(MINUTE);
   await phone.fire('amrap-add', 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   expect(screen().getByTestId('amrap-rounds')).toHaveTextContent('2');
-  expect([phone.out.haptics, phone.out.announced.at(-1)]).toEqual([['heavy', 'heavy'], '2 rounds']);
+  expect([phone.out.haptics, phone.out.announced.at(-1)]).toEqual([['heavy', 'heavy'], 'Round 2']);
 });
 
 describe('notification permission', () => {
@@ -146,13 +148,13 @@ test('one switch in You returns to notifications alone', async () => {
   expect([phone.out.audio.isLooping(), phone.service.running]).toEqual([false, false]);
 });
 
-test('"try it" plays a pattern', async () => {
+test('every cue can be tried in You, and a control outside the player gives a light haptic', async () => {
   await open();
-  await press('tab-you', '=Rest');
-  expect([phone.out.heard, phone.out.vibrations]).toEqual([
-    ['cue_rest'],
-    [Platform.OS === 'ios' ? [0] : [0, 900]],
-  ]);
+  await press('tab-you');
+  expect(phone.out.haptics).toEqual(['light']);
+  await press(...Object.keys(CUES).map((kind) => `=Try it: ${en.cues.kinds[kind]}`));
+  expect(phone.out.heard).toEqual(Object.keys(CUES).map((kind) => `cue_${kind}`));
+  expect(phone.out.vibrations[1]).toEqual(Platform.OS === 'ios' ? [0] : [0, 900]);
 });
 
 test('the widget’s link opens Home', async () => {
@@ -176,6 +178,7 @@ describe('sharing', () => {
       await shareAfter(timerPlan(5, 0, rounds));
       await press('results-done');
     }
+    expect(phone.problems()).toEqual([]);
     const [first, second] = phone.out.shared;
     expect([first.mimeType, first.bytes.toString('hex', 0, 8), first.bytes.readUInt32BE(16)]).toEqual([
       'image/png',

@@ -9,10 +9,12 @@ import {
   closeWork,
   finish,
   openWork,
+  outcomeOf,
   restMs,
   runClock,
+  suggestedReps,
 } from './phases';
-import { allowsReps, blockOfSet } from './plan';
+import { allowsReps, blockOfSet, isCutShort, sidesOf } from './plan';
 import { traitsOf } from './workoutTypes';
 
 export const canUndoSet = (run) => traitsOf(run.plan).allowsUndo && run.sets.length > 0;
@@ -23,17 +25,25 @@ export const hasLogged = (run) => run.sets.length + run.splitsMs.length > 0;
 
 export const canFinishForToday = (run) => traitsOf(run.plan).cumulative && run.sets.length > 0;
 
-/** The count that − and + change: the running set's, or in a rest that of the set before. Null if none. */
-export function correctableReps(run) {
-  if (run.phase !== 'rest') return run.reps;
-  return blockOfSet(run.plan, run.sets.length - 1).reps === null ? null : run.sets.at(-1).reps;
+/** The open set's count one step up or down, or null if it has none or that is out of range. */
+export function steppedReps(run, by) {
+  const reps = run.reps + by * sidesOf(blockOfSet(run.plan, run.sets.length));
+  return run.reps !== null && allowsReps(run.plan, run.sets.length, reps) ? reps : null;
 }
 
-function setReps(run, reps, now) {
-  if (!allowsReps(run.plan, reps) || correctableReps(run) === null) return run;
-  if (run.phase === 'work') return { ...run, reps };
-  const corrected = { ...run, sets: [...run.sets.slice(0, -1), { ...run.sets.at(-1), reps }] };
-  return challengeRepsLeft(corrected) > 0 ? corrected : finish(corrected, now, 'completed');
+export const canCorrectLastSet = (run) =>
+  run.sets.length > 0 &&
+  !isCutShort(run.sets.at(-1)) &&
+  blockOfSet(run.plan, run.sets.length - 1).reps !== null;
+
+function correctLastSet(run, reps, now) {
+  if (!canCorrectLastSet(run) || !allowsReps(run.plan, run.sets.length - 1, reps)) return run;
+  const corrected = {
+    ...run,
+    sets: [...run.sets.slice(0, -1), { ...run.sets.at(-1), reps, outcome: outcomeOf(reps) }],
+  };
+  if (challengeRepsLeft(corrected) <= 0) return finishForToday(corrected, now);
+  return run.reps === suggestedReps(run) ? { ...corrected, reps: suggestedReps(corrected) } : corrected;
 }
 
 function undoSet(run, now) {
@@ -87,9 +97,9 @@ function finishForToday(run, now) {
 /** The controls that change what is logged. Their actions carry the `phaseSerial` that the trainee saw. */
 export const SET_ACTIONS = {
   finishSet: (run, { reps = run.reps }, now) =>
-    awaitsTap(run) && allowsReps(run.plan, reps) ? closePhase({ ...run, reps }, now) : run,
-  setReps: (run, { reps }, now) => setReps(run, reps, now),
-  stepReps: (run, { by }, now) => setReps(run, correctableReps(run) + by, now),
+    awaitsTap(run) && allowsReps(run.plan, run.sets.length, reps) ? closeWork({ ...run, reps }, now) : run,
+  stepReps: (run, { by }) => (steppedReps(run, by) === null ? run : { ...run, reps: steppedReps(run, by) }),
+  correctLastSet: (run, { reps }, now) => correctLastSet(run, reps, now),
   stopSet: (run, _, now) => (canCutShort(run) && !awaitsTap(run) ? closeWork(run, now, 'stopped') : run),
   passSet: (run, _, now) =>
     canCutShort(run) && awaitsTap(run) ? closeWork({ ...run, reps: 0 }, now, 'passed') : run,

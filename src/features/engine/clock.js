@@ -34,10 +34,11 @@ export function catchUp(seenRun, now) {
   return run.seenAt === now ? run : { ...run, seenAt: now };
 }
 
-/** The run as it will be at each coming deadline, up to its end or the first set that needs a tap. */
-export function comingPhases(run) {
+/** The run as it will be at its next `count` deadlines, as far as its end or a set that needs a tap. */
+export function comingPhases(run, count) {
   const coming = [];
-  for (let next = run; isCountingDown(next); coming.push(next)) next = passDeadline(next);
+  for (let next = run; isCountingDown(next) && coming.length < count; coming.push(next))
+    next = passDeadline(next);
   return coming;
 }
 

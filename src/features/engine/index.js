@@ -1,11 +1,12 @@
 export { hasWaitedLong, isFinishInDoubt } from './absence';
 export {
+  canCorrectLastSet,
   canCutShort,
   canFinishForToday,
   canUndoSet,
-  correctableReps,
   hasLogged,
   isCountingRounds,
+  steppedReps,
 } from './actions';
 export { clockRunsUntil, comingPhases, holdsSets, isCountingDown } from './clock';
 export { EXTRA_REST_MS, MAX_AMRAP_ROUNDS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
@@ -14,6 +15,7 @@ export {
   allowsReps,
   blockOfSet,
   counterOfSet,
+  counterUnit,
   effectiveRestSec,
   expectedSec,
   isCutShort,
@@ -23,6 +25,7 @@ export {
   restSecAfterSet,
   setCount,
   setsPerRound,
+  sidesOf,
   sumReps,
 } from './plan';
 export {

@@ -1,7 +1,8 @@
 // Moves a run from one phase to the next. Each work phase logs one set, so `sets.length` is the position.
 // `at` is on the run's own clock, which stands still at `pausedAt`.
 import { LONGEST_SET_MS } from './limits';
-import { blockOfSet, ESTIMATED_SEC_PER_REP, restSecAfterSet, setCount, sumReps } from './plan';
+import { blockOfSet, ESTIMATED_SEC_PER_REP, minSetReps, restSecAfterSet, setCount, sumReps } from './plan';
+import { traitsOf } from './workoutTypes';
 
 export const runClock = (run, now) => run.pausedAt ?? now;
 
@@ -21,11 +22,16 @@ export const challengeReps = (run) => run.plan.challenge.repsBefore + sumReps(ru
 export const challengeRepsLeft = (run) =>
   run.plan.challenge ? run.plan.challenge.target - challengeReps(run) : Infinity;
 
+const isSameStep = (block, other) =>
+  ['exerciseId', 'name', 'reps'].every((field) => block[field] === other[field]);
+
 /** The count that the next set to be done opens on. */
 export function suggestedReps(run) {
-  const { reps } = blockOfSet(run.plan, run.sets.length);
-  if (!run.plan.challenge) return reps;
-  return Math.max(1, Math.min(run.sets.at(-1)?.reps ?? reps, challengeRepsLeft(run)));
+  const { plan, sets } = run;
+  const block = blockOfSet(plan, sets.length);
+  if (block.reps === null || !traitsOf(plan).carriesCount) return block.reps;
+  const last = sets.findLast((_, number) => isSameStep(blockOfSet(plan, number), block));
+  return Math.max(minSetReps(plan), Math.min(last?.reps ?? block.reps, challengeRepsLeft(run)));
 }
 
 export function openPhase(run, phase, at, lengthMs) {

@@ -47,7 +47,13 @@ export function expectedSec(plan, restScale, firstSet = 0) {
 
 export const isFullyTimed = (plan) => plan.blocks.every((block) => block.timeSec !== null);
 
-/** An EMOM counts minutes and the warm-up its moves; everything else counts rounds. */
+/** What `counterOfSet` counts: 'minute', 'round', 'move' or 'set'. */
+export function counterUnit(plan) {
+  if (traitsOf(plan).onTheClock) return plan.blocks[0].timeSec === 60 ? 'minute' : 'round';
+  if (plan.rounds > 1 || setCount(plan) === 1) return 'round';
+  return setCount(plan) === plan.blocks.length ? 'move' : 'set';
+}
+
 export function counterOfSet(plan, setNumber) {
   const setsPerCount = traitsOf(plan).onTheClock || plan.rounds === 1 ? 1 : setsPerRound(plan);
   return { current: Math.floor(setNumber / setsPerCount) + 1, total: setCount(plan) / setsPerCount };
@@ -58,8 +64,12 @@ export const sumReps = (sets) => sets.reduce((sum, set) => sum + set.reps, 0);
 /** A circuit's set may fail at zero reps; a challenge has no such set. */
 export const minSetReps = (plan) => (traitsOf(plan).cumulative ? 1 : 0);
 
-export const allowsReps = (plan, reps) =>
-  Number.isInteger(reps) && reps >= minSetReps(plan) && reps <= MAX_SET_REPS;
+export const sidesOf = (block) => (block.perSide ? 2 : 1);
+
+export const allowsReps = (plan, setNumber, reps) =>
+  Number.isInteger(reps) &&
+  reps >= minSetReps(plan) &&
+  reps <= MAX_SET_REPS * sidesOf(blockOfSet(plan, setNumber));
 
 export const isCutShort = ({ outcome }) => outcome === 'passed' || outcome === 'stopped';
 

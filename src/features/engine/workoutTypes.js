@@ -40,7 +40,7 @@ export const WORKOUT_TYPES = {
     layOut: ({ minutes }, blocks) => ({
       rounds: 1,
       blocks: [{ exerciseId: null, reps: null, timeSec: minutes * 60, restSec: 0 }],
-      movements: blocks.map(({ exerciseId, name, reps, timeSec }) => ({ exerciseId, name, reps, timeSec })),
+      movements: blocks.map(({ restSec, ...movement }) => movement),
     }),
     countsRounds: true,
     record: 'maxRounds',

@@ -25,7 +25,7 @@ export function Notice({ message, actions = [], style }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: 12 },
-  message: { fontSize: 14, lineHeight: 19 },
+  notice: { padding: 10, gap: 6 },
+  message: { fontSize: 14, lineHeight: 18 },
   action: { flex: 1, minHeight: target.min, paddingHorizontal: space.sm },
 });

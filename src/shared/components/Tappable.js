@@ -7,6 +7,9 @@ import { target } from '../theme';
 /** While true, every control inside is inactive and looks it. */
 export const ControlsHeld = createContext(false);
 
+/** Called after each tap that acts. */
+export const TapFeedback = createContext(null);
+
 /** Rather than from a key or a screen reader, which cannot slip. */
 export const isFromPointer = (event) =>
   Boolean(event?.nativeEvent?.changedTouches ?? event?.nativeEvent?.detail);
@@ -27,11 +30,13 @@ export function Tappable({
 }) {
   const id = useId();
   const [focusHandlers, outline] = useFocusOutline();
+  const feedback = use(TapFeedback);
   const inactive = use(ControlsHeld) || disabled;
 
   function press(event) {
     if (isFromPointer(event) && !screenPresses.admits({ id, repeats })) return;
     onPress();
+    feedback?.();
   }
 
   return (

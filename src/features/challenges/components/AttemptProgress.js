@@ -6,7 +6,7 @@ import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
 import { accent, color, surface } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
-import { longDuration } from '@/shared/utils/durations';
+import { clockDuration } from '@/shared/utils/durations';
 import { forecastDay, repsLeft } from '../utils/attemptFacts';
 
 /** Done and left in an attempt at a cumulative challenge. */
@@ -23,7 +23,7 @@ export function AttemptProgress({ workout, attempt }) {
       <ProgressBar fraction={attempt.reps / target} tint={tint} quarters />
       {attempt.completion ? (
         <Words preset="strong" tint={color.success}>
-          {t('challenge.completedIn', { time: longDuration(attempt.completion.activeSec) })}
+          {t('challenge.completedIn', { time: clockDuration(attempt.completion.activeSec) })}
         </Words>
       ) : (
         <Words preset="strong">{t('challenge.left', { reps: repsLeft(attempt, target) })}</Words>

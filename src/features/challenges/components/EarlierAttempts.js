@@ -4,7 +4,7 @@ import { ShortList } from '@/shared/components/ShortList';
 import { useCopy } from '@/shared/copy';
 import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/dotted';
-import { longDuration } from '@/shared/utils/durations';
+import { clockDuration } from '@/shared/utils/durations';
 
 export function EarlierAttempts({ attempts, target }) {
   const { t, date } = useCopy();
@@ -18,7 +18,7 @@ export function EarlierAttempts({ attempts, target }) {
         date(dateOf(sessions.at(-1).day), 'shortDay'),
         t('units.sessions', { count: sessions.length }),
       )}
-      value={completion ? longDuration(completion.activeSec) : `${reps}/${target}`}
+      value={completion ? clockDuration(completion.activeSec) : `${reps}/${target}`}
     />
   );
   return (

@@ -17,7 +17,7 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useToday } from '@/shared/hooks/useToday';
 import { accent, color } from '@/shared/theme';
-import { longDuration } from '@/shared/utils/durations';
+import { clockDuration } from '@/shared/utils/durations';
 import { AttemptChart } from '../components/AttemptChart';
 import { AttemptProgress } from '../components/AttemptProgress';
 import { ChallengeSessions } from '../components/ChallengeSessions';
@@ -70,7 +70,7 @@ function AttemptPage({ navigation, workout, current }) {
         stats={[
           { value: repsOn(attempt, today), label: t('stats.today') },
           { value: bestSet(attempt), label: t('stats.bestSet') },
-          { value: longDuration(attempt.activeSec), label: t('stats.timeSoFar') },
+          { value: clockDuration(attempt.activeSec), label: t('stats.timeSoFar') },
         ]}
       />
       {record && <RecordRow record={record} />}

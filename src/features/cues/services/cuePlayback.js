@@ -9,7 +9,7 @@ import { canVibrateInBackground } from './lockScreen';
 import { playSound, prepareSounds } from './sound';
 import { hush, say } from './speech';
 import { repostCard } from './stayLive';
-import { firmTap, lightTap, stopVibrating, vibrate } from './vibration';
+import { lightTap, stopVibrating, vibrate } from './vibration';
 
 /** Runs `effect` if its switch in You is on. Never throws, and resolves to something falsy if it failed. */
 const ifOn = (setting, effect) =>
@@ -31,7 +31,7 @@ function buzz(pulsesMs) {
 export async function playCueKind(kind, words) {
   const cue = CUES[kind];
   if (cue) ifOn('haptics', () => buzz(cue.pulsesMs));
-  const sounded = !cue || ifOn('sound', () => playSound(cue.sound));
+  const sounded = !cue || ifOn('sound', () => playSound(kind));
   if (words) speak(words);
   return sounded;
 }
@@ -42,11 +42,13 @@ export function playCue(cue) {
   return playCueKind(cue.kind, words);
 }
 
-/** Answers a tap that changed no phase. A screen reader says what it did, or on the lock screen the voice. */
-export function acknowledgeTap(words, { firm } = {}) {
-  if (canVibrate()) ifOn('haptics', firm ? firmTap : lightTap);
-  if (isInForeground()) announce(words);
-  else speak(words);
+export const feelTap = () => canVibrate() && ifOn('haptics', lightTap);
+
+/** Answers a tap that changed no phase. The voice says what it did if `aloud`, or on the lock screen. */
+export function acknowledgeTap(words, { aloud } = {}) {
+  feelTap();
+  announce(words);
+  if (aloud || !isInForeground()) speak(words);
 }
 
 export const prepareCues = () => ifOn('sound', prepareSounds);

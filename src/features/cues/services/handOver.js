@@ -15,6 +15,8 @@ import {
 import { stayLiveThroughFinish } from './stayLive';
 
 const LIVE_WITHIN_MS = 500;
+// "Ten seconds", said much later, is false.
+const CALL_TRUE_FOR_MS = 3_000;
 const REMEMBERED_CUES = 8;
 
 let launchedAt = 0;
@@ -28,6 +30,7 @@ function isOursToPlay(cue, now) {
   if (!canBeHeard() || cue.at <= launchedAt) return false;
   const isPrompt = now - cue.at < LIVE_WITHIN_MS;
   if (cue.kind === 'countdown') return isPrompt;
+  if (cue.call && now - cue.at > CALL_TRUE_FOR_MS) return false;
   const firesAt = notificationTimeOf(cue);
   return firesAt === null || activeSince < firesAt || (isPrompt && now < firesAt);
 }
@@ -44,7 +47,8 @@ export function giveCue(cue, now) {
   return true;
 }
 
-export function noteClockSetBack(now) {
+/** The clock may have been set back past the moments that are remembered here. */
+export function noteTime(now) {
   launchedAt = Math.min(launchedAt, now);
   if (activeSince !== Infinity) activeSince = Math.min(activeSince, now);
 }

@@ -4,7 +4,7 @@ import { useCopy } from '@/shared/copy';
 import { quietly } from '@/shared/services/problems';
 import { createNotificationGroup } from '@/shared/services/scheduler/notificationGroup';
 import { scheduler } from '@/shared/services/scheduler/scheduler';
-import { CHANNEL_VERSION, CUES } from '../constants/cueTable';
+import { CHANNEL_VERSION, CUES, soundNameOf } from '../constants/cueTable';
 import { cueWording } from '../utils/cueWording';
 import { controlsOf } from '../utils/lockScreenCard';
 import { comingCues } from '../utils/runCues';
@@ -39,7 +39,7 @@ function toNotification(cue, now) {
   const standsBy = cue.at > now && useLiveStatus.getState().beating;
   const { t } = useCopy.getState();
   const profile = useProfile.getState();
-  const { sound, pulsesMs } = CUES[cue.kind];
+  const { pulsesMs } = CUES[cue.kind];
   return {
     id: idOf(cue),
     when: { at: cue.at + (standsBy ? STAND_BY_MS : 0) },
@@ -48,7 +48,7 @@ function toNotification(cue, now) {
       urgent: true,
       controls: controlsOf(t, cue.run, true),
       channel: channelOf(t, cue.kind, profile),
-      sound: profile.sound ? `${sound}.wav` : undefined,
+      sound: profile.sound ? soundNameOf(cue.kind) : undefined,
       vibration: profile.haptics ? vibrationPattern(pulsesMs, 'android') : undefined,
     },
   };

@@ -1,5 +1,5 @@
 import { createAudioPlaylist } from 'expo-audio';
-import { SOUND_FILES } from '../constants/soundFiles';
+import { CUES } from '../constants/cueTable';
 import { mixWithMusic } from './audioMode';
 
 // One-track playlists, because on Android a player's MediaSession takes the earbuds' buttons from the music.
@@ -7,14 +7,14 @@ const playlists = new Map();
 
 export async function prepareSounds() {
   await mixWithMusic();
-  for (const [name, file] of Object.entries(SOUND_FILES)) {
-    if (!playlists.has(name)) playlists.set(name, createAudioPlaylist({ sources: [file] }));
+  for (const [kind, { file }] of Object.entries(CUES)) {
+    if (!playlists.has(kind)) playlists.set(kind, createAudioPlaylist({ sources: [file()] }));
   }
 }
 
-export async function playSound(name) {
+export async function playSound(kind) {
   await prepareSounds();
-  const playlist = playlists.get(name);
+  const playlist = playlists.get(kind);
   // Not seekTo: iOS drops a finished track from its queue.
   playlist.skipTo(0);
   playlist.play();

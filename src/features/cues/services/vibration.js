@@ -7,7 +7,7 @@ let turn = 0;
 
 export const lightTap = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
 
-export const firmTap = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
+const firmTap = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
 
 export function stopVibrating() {
   turn += 1;

@@ -4,8 +4,6 @@ import { vibrationPattern } from '../utils/vibrationPattern';
 // A browser has no haptics apart from its one vibration call.
 export const lightTap = () => Vibration.vibrate(20);
 
-export const firmTap = () => Vibration.vibrate(60);
-
 export const stopVibrating = () => Vibration.cancel();
 
 export const vibrate = (pulsesMs) => Vibration.vibrate(vibrationPattern(pulsesMs, 'web'));

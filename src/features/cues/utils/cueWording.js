@@ -1,35 +1,50 @@
 import {
+  awaitsTap,
   challengeReps,
   counter,
   counterOfSet,
+  counterUnit,
   currentBlock,
   phaseLengthMs,
   quarterJustPassed,
+  secondsLeft,
+  setCount,
+  setsPerRound,
   suggestedReps,
   traitsOf,
 } from '@/features/engine';
-import { movementName, nameOf } from '@/features/programme/utils/wording';
+import { hasMovement, movementName, nameOf, setTarget } from '@/features/programme/utils/wording';
+import { leadSeconds } from '@/features/sessions/utils/amrapPace';
+import { statusOfRun } from '@/features/sessions/utils/sessionOfRun';
+import { spokenDuration } from '@/shared/utils/durations';
+import { phaseCue } from './runCues';
 
 /** The set being worked or about to be, in words that can be read aloud. */
 function setInWords(t, run) {
-  const { exerciseId, timeSec } = currentBlock(run);
-  if (traitsOf(run.plan).countsRounds) return t('units.minutesLong', { count: timeSec / 60 });
-  const reps = run.reps ?? suggestedReps(run);
-  const amount = reps ? t('units.repsLong', { count: reps }) : t('units.secondsLong', { count: timeSec });
-  return exerciseId ? `${movementName(t, { exerciseId })}, ${amount}` : amount;
+  const block = currentBlock(run);
+  const amount = setTarget(t, { ...block, reps: run.reps ?? suggestedReps(run) }, { spoken: true });
+  return hasMovement(block) ? `${movementName(t, block)}, ${amount}` : amount;
 }
 
+const isBareInterval = (run) => !hasMovement(currentBlock(run)) && !traitsOf(run.plan).countsRounds;
+
 function nextInWords(t, run) {
-  const isBareInterval = run.plan.type === 'interval' && !currentBlock(run).exerciseId;
-  const what = isBareInterval ? t('cues.round', counterOfSet(run.plan, run.sets.length)) : setInWords(t, run);
+  const what = isBareInterval(run)
+    ? t('cues.round', counterOfSet(run.plan, run.sets.length))
+    : setInWords(t, run);
   return t('cues.next', { what });
 }
 
 function workTitle(t, run) {
-  if (traitsOf(run.plan).onTheClock) return t('player.minuteNumber', { number: counter(run).current });
-  return run.plan.type === 'interval' && run.plan.rounds > 1
-    ? t('cues.round', counter(run))
-    : t('phases.work');
+  const { plan, sets } = run;
+  const { current, total } = counter(run);
+  const unit = counterUnit(plan);
+  if (unit === 'minute') return t('player.minuteNumber', { number: current });
+  if (setCount(plan) === 1 || total === Infinity) return t('phases.work');
+  if (isBareInterval(run) || traitsOf(plan).onTheClock) return t('cues.round', { current, total });
+  if (sets.length === setCount(plan) - 1) return t('cues.lastSet');
+  if (unit !== 'round' || sets.length % setsPerRound(plan) !== 0) return t('phases.work');
+  return current === total ? t('cues.lastRound') : t('cues.round', { current, total });
 }
 
 function restBody(t, run) {
@@ -37,21 +52,64 @@ function restBody(t, run) {
   return quarter ? t(`player.quarter${quarter}`, { reps: challengeReps(run) }) : nextInWords(t, run);
 }
 
+function leadInWords(t, { plan, splitsMs }) {
+  const lead = leadSeconds(splitsMs, splitsMs.at(-1), plan.recordSplitsMs);
+  if (!Number.isFinite(lead)) return '';
+  return t(`cues.${['behind', 'level', 'ahead'][Math.sign(lead) + 1]}`, {
+    time: spokenDuration(t, Math.abs(lead)),
+  });
+}
+
+const roundTitle = (t, run) => t('session.roundNumber', { number: run.splitsMs.length });
+
 const WORDING = {
-  ready: (t, { run }) => ({ title: t('phases.ready'), body: nextInWords(t, run) }),
-  work: (t, { run }) => ({ title: workTitle(t, run), body: setInWords(t, run) }),
-  rest: (t, { run }) => ({
-    title: `${t('phases.rest')}, ${t('units.secondsLong', { count: phaseLengthMs(run) / 1000 })}`,
+  ready: (t, run) => ({ title: t('phases.ready'), body: nextInWords(t, run) }),
+  work: (t, run) => ({ title: workTitle(t, run), body: setInWords(t, run) }),
+  rest: (t, run) => ({
+    title: `${t('phases.rest')}, ${spokenDuration(t, phaseLengthMs(run) / 1000)}`,
     body: restBody(t, run),
   }),
-  notice: (t, { run, notice }) => ({ title: t(`cues.${notice}`), body: nameOf(t, run.plan) }),
-  finish: (t, { run }) => ({ title: t('cues.finish'), body: nameOf(t, run.plan) }),
+  round: (t, run) => ({ title: [roundTitle(t, run), leadInWords(t, run)].filter(Boolean).join(', ') }),
+  record: (t, run) => ({ title: `${roundTitle(t, run)}, ${t('cues.newRecord')}` }),
+  finish: (t, run) => ({
+    title: t(statusOfRun(run) === 'completed' ? 'cues.finish' : 'results.over'),
+    body: nameOf(t, run.plan),
+  }),
 };
 
-/** `{ title, body }` for a notification. Undefined for 3-2-1. */
-export const cueWording = (t, cue) => WORDING[cue.kind]?.(t, cue);
+/** `{ title, body? }` for a notification. Undefined for 3-2-1. */
+export const cueWording = (t, { kind, call, run }) =>
+  call ? { title: t(`cues.calls.${call}`) } : WORDING[kind]?.(t, run);
+
+const sentences = (...parts) => parts.filter(Boolean).join('. ');
 
 export function spokenCue(t, cue) {
-  const wording = cueWording(t, cue);
-  return wording && `${wording.title}. ${wording.body}`;
+  const { title, body } = cueWording(t, cue) ?? {};
+  return sentences(title, body);
 }
+
+const timeLeft = (t, run) => t('player.timeLeft', { time: spokenDuration(t, secondsLeft(run, run.seenAt)) });
+
+function resumedInWords(t, run) {
+  if (awaitsTap(run)) return sentences(t('player.resumed'), setInWords(t, run));
+  const working = run.phase === 'work';
+  const what = working ? movementName(t, currentBlock(run)) : t(`phases.${run.phase}`);
+  return sentences(t('player.resumed'), `${what}, ${timeLeft(t, run)}`, !working && nextInWords(t, run));
+}
+
+const TAP_WORDING = {
+  extendRest: ({ t }, run) => timeLeft(t, run),
+  scaleRest: ({ t, number }, run) =>
+    sentences(t('player.restScaleAt', { scale: number(run.restScale) }), timeLeft(t, run)),
+  stepReps: ({ t }, run) => setTarget(t, { ...currentBlock(run), reps: run.reps }, { spoken: true }),
+  correctLastSet: ({ t }, run) => t('units.repsLong', { count: run.sets.at(-1).reps }),
+  uncountRound: ({ t }, run) => t('units.rounds', { count: run.splitsMs.length }),
+  pause: ({ t }) => t('player.paused'),
+  resume: ({ t }, run) => resumedInWords(t, run),
+};
+
+/** What a tap that had no cue did. One that opens a phase has none only while paused. */
+export const tapInWords = (copy, before, after, action) =>
+  after.phaseSerial === before.phaseSerial
+    ? TAP_WORDING[action.type]?.(copy, after)
+    : after.pausedAt !== null && spokenCue(copy.t, phaseCue(after));

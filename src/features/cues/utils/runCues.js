@@ -1,43 +1,82 @@
-// A cue is `{ kind, at, run, notice? }`: its row of the cue table, its time, and the run just after it.
-import { comingPhases, isCountingDown, secondsLeft, traitsOf } from '@/features/engine';
+// A cue is `{ kind, at, run, call? }`: its row of the cue table, its time, and the run just after it.
+import {
+  clockRunsUntil,
+  comingPhases,
+  currentBlock,
+  isCountingDown,
+  isCountingRounds,
+  phaseLengthMs,
+  secondsLeft,
+} from '@/features/engine';
+import { CUES } from '../constants/cueTable';
 
 const COUNTDOWN_FROM = 3;
 
-// iOS keeps 64 notifications: 14 are for reminders, and two for the notice and the finish.
-const MAX_LOCKED_CHANGES = 47;
+// iOS keeps 64 notifications: 14 are for reminders, and one for a cue that has just passed.
+const MAX_SCHEDULED = 49;
 
 const KIND_OF_PHASE = { ready: 'ready', work: 'work', rest: 'rest', done: 'finish' };
 
-export const phaseCue = (run) => ({ kind: KIND_OF_PHASE[run.phase], at: run.phaseOpenedAt, run });
+const CALLS = Object.entries(CUES).flatMap(([kind, { calls = {} }]) =>
+  Object.entries(calls).map(([call, secondOf]) => ({ kind, call, secondOf })),
+);
 
-function amrapNotices(run) {
-  if (!traitsOf(run.plan).countsRounds || run.phase !== 'work' || !isCountingDown(run)) return [];
-  return [
-    { kind: 'notice', notice: 'halfway', at: (run.phaseStartedAt + run.phaseEndsAt) / 2, run },
-    { kind: 'notice', notice: 'lastMinute', at: run.phaseEndsAt - 60_000, run },
-  ];
+export const phaseCue = (run) => ({
+  kind: KIND_OF_PHASE[run.phase],
+  at: run.openedByClock ? run.phaseOpenedAt : run.seenAt,
+  run,
+});
+
+/** The calls within the running phase. Of two at the same moment, the first in the table is made. */
+function callsOf(run) {
+  if (!isCountingDown(run)) return [];
+  const { reps, perSide, holdSec } = currentBlock(run);
+  const phase = {
+    phase: run.phase,
+    lengthSec: phaseLengthMs(run) / 1000,
+    countsRounds: isCountingRounds(run),
+    perSide: perSide && reps === null,
+    holdSec,
+  };
+  return CALLS.filter(({ secondOf }) => secondOf(phase))
+    .map(({ kind, call, secondOf }) => ({ kind, call, at: run.phaseStartedAt + secondOf(phase) * 1000, run }))
+    .filter((cue, _, all) => cue === all.find(({ at }) => at === cue.at))
+    .sort(byTime);
 }
 
-/** The one cue for whatever happened between two sightings of a run, or null. */
+const byTime = (a, b) => a.at - b.at;
+
+function roundCue(run) {
+  const passesRecord = run.splitsMs.length === run.plan.recordSplitsMs?.length + 1;
+  return { kind: passesRecord ? 'record' : 'round', at: run.seenAt, run };
+}
+
+/** The one cue for whatever happened between two steps of a run, or null. */
 export function cueBetween(before, after) {
   if (after.status === 'abandoned' || after.pausedAt !== null || after.seenAt < before.seenAt) return null;
   if (after.phaseSerial !== before.phaseSerial) return phaseCue(after);
+  if (after.splitsMs.length > before.splitsMs.length) return roundCue(after);
   if (!isCountingDown(before) || !isCountingDown(after)) return null;
-  const notice = amrapNotices(after).findLast(({ at }) => at > before.seenAt && at <= after.seenAt);
-  if (notice) return notice;
+  const call = callsOf(after).findLast(({ at }) => at > before.seenAt && at <= after.seenAt);
+  if (call) return call;
   const seconds = secondsLeft(after, after.seenAt);
   const ticked = seconds <= COUNTDOWN_FROM && seconds !== secondsLeft(before, before.seenAt);
   return ticked ? { kind: 'countdown', at: after.phaseEndsAt - seconds * 1000, run: after } : null;
 }
 
-/** The cues to schedule for a locked phone, soonest first. */
+/** Where there are too many changes: a notice in place of the first that does not fit, and the finish. */
+function lastCues(run, firstLeftOut) {
+  const { at, finishes } = clockRunsUntil(run);
+  const finish = { kind: 'finish', at, run: { ...run, phase: 'done', phaseSerial: 0, status: 'completed' } };
+  return [{ ...firstLeftOut, kind: 'notice', call: 'reopen' }, ...(finishes ? [finish] : [])];
+}
+
+/** The cues to schedule as notifications, soonest first. Changes come first, and calls take the room left. */
 export function comingCues(run, now) {
-  const cues = [
-    ...amrapNotices(run),
-    ...comingPhases(run).flatMap((next) => [phaseCue(next), ...amrapNotices(next)]),
-  ];
-  const coming = cues.filter(({ at }) => at > now);
-  if (coming.length <= MAX_LOCKED_CHANGES + 1) return coming;
-  const reopen = { ...coming[MAX_LOCKED_CHANGES], kind: 'notice', notice: 'reopen' };
-  return [...coming.slice(0, MAX_LOCKED_CHANGES), reopen, coming.at(-1)];
+  const phases = comingPhases(run, MAX_SCHEDULED + 1);
+  const changes = phases.map(phaseCue);
+  if (changes.length > MAX_SCHEDULED)
+    return [...changes.slice(0, MAX_SCHEDULED - 2), ...lastCues(run, changes[MAX_SCHEDULED - 2])];
+  const calls = [run, ...phases].flatMap(callsOf).filter(({ at }) => at > now);
+  return [...changes, ...calls].slice(0, MAX_SCHEDULED).sort(byTime);
 }

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { movementName } from '@/features/programme/utils/wording';
 import { Disc } from '@/shared/components/Disc';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
-import { dotted } from '@/shared/utils/dotted';
 
 /** A workout's movements as numbered rows of `{ exerciseId, target }`, each a link to its form guide. */
 export function MovementList({ title, rows, tint }) {
@@ -19,7 +17,7 @@ export function MovementList({ title, rows, tint }) {
           key={exerciseId}
           leading={<Disc number={index + 1} fill={tint} size={28} />}
           title={movementName(t, { exerciseId })}
-          detail={dotted(target, MOVEMENTS[exerciseId].switchesSides && t('player.switchSides'))}
+          detail={target}
           accessibilityHint={t('guide.title')}
           onPress={() => navigation.navigate('Movement', { exerciseId })}
         />

@@ -1,6 +1,6 @@
 import { expectedSec } from '@/features/engine';
 import { dotted } from '@/shared/utils/dotted';
-import { longDuration } from '@/shared/utils/durations';
+import { clockDuration } from '@/shared/utils/durations';
 
 /** "20/10 s × 8 · 3:50". */
 export function describeTimer(t, plan) {
@@ -9,5 +9,5 @@ export function describeTimer(t, plan) {
     plan.blocks.length > 1
       ? t('timer.moves', { moves: plan.blocks.length, seconds: timeSec })
       : t('timer.shape', { work: timeSec, rest: restSec, rounds: plan.rounds });
-  return dotted(shape, longDuration(expectedSec(plan, 1)));
+  return dotted(shape, clockDuration(expectedSec(plan, 1)));
 }

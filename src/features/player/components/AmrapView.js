@@ -1,45 +1,77 @@
-import { StyleSheet, View } from 'react-native';
-import { movementName } from '@/features/programme/utils/wording';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { movementName, setTarget } from '@/features/programme/utils/wording';
 import { useCopy } from '@/shared/copy';
 import { flow, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
+import { MIN_DIGIT_SIZE } from '../utils/dialLayout';
 import { Countdown } from './Digits';
 import { PaceLine } from './PaceLine';
 import { PauseButton } from './PauseButton';
 import { PlayerButton } from './PlayerButton';
 import { PlayerWords } from './PlayerWords';
-import { RoundCounter } from './RoundCounter';
+import { PausedCounter, RoundCounter } from './RoundCounter';
+import { SetControls } from './SetControls';
+
+const SHOWN_LINES = 4.5;
+
+export function AmrapDisplay() {
+  const { run, compact, wide } = usePlayer();
+  const isOverAnHour = run.plan.blocks[0].timeSec >= 3600;
+  return (
+    <View style={wide && [flow.fill, styles.beside]}>
+      <Countdown size={(compact && !wide) || isOverAnHour ? MIN_DIGIT_SIZE : 104} />
+      {wide && <PaceLine />}
+    </View>
+  );
+}
+
+function movementLine(t, movement) {
+  const name = movementName(t, movement);
+  if (movement.reps && !movement.perSide) return `${movement.reps} × ${name}`;
+  return `${name}, ${setTarget(t, movement).replaceAll(' ', '\u00a0')}`;
+}
+
+function RoundContents() {
+  const { t } = useCopy();
+  const { run, compact } = usePlayer();
+  const size = compact ? 14 : 18;
+  return (
+    <ScrollView nestedScrollEnabled tabIndex={0} style={[flow.fill, { maxHeight: SHOWN_LINES * size * 1.2 }]}>
+      {run.plan.movements.map((movement, index) => (
+        <PlayerWords key={index} size={size} centred>
+          {movementLine(t, movement)}
+        </PlayerWords>
+      ))}
+    </ScrollView>
+  );
+}
 
 /** The pace line lies between Undo and the counter, so that a stray slap takes no round away. */
-export function AmrapView() {
+export function AmrapControls() {
   const { t } = useCopy();
-  const { run, act, compact } = usePlayer();
-  const side = !compact && styles.roomyButton;
+  const { run, act, compact, wide } = usePlayer();
+  const side = compact ? target.min : target.player;
+  const button = { width: side, height: side };
   return (
     <>
-      <Countdown size={compact ? 64 : 104} />
       <View style={flow.row}>
-        <PauseButton small={compact} style={side} />
-        <View style={flow.fill} accessible>
-          {run.plan.movements.map((movement, index) => (
-            <PlayerWords key={index} size={compact ? 14 : 18} centred>
-              {movement.reps} × {movementName(t, movement)}
-            </PlayerWords>
-          ))}
-        </View>
-        <PlayerButton
-          testID="amrap-undo"
-          small={compact}
-          icon="rotate-ccw"
-          label={t('player.undoRound')}
-          style={side}
-          onPress={() => act({ type: 'uncountRound' })}
-        />
+        {run.pausedAt === null ? <PauseButton small={compact} style={button} /> : <View style={button} />}
+        <RoundContents />
+        <SetControls>
+          <PlayerButton
+            testID="amrap-undo"
+            small={compact}
+            icon="rotate-ccw"
+            label={t('player.undoRound')}
+            style={button}
+            onPress={() => act({ type: 'uncountRound' })}
+          />
+        </SetControls>
       </View>
-      <PaceLine />
-      <RoundCounter />
+      {!wide && <PaceLine />}
+      {run.pausedAt === null ? <RoundCounter /> : <PausedCounter />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ roomyButton: { width: target.player, height: target.player } });
+const styles = StyleSheet.create({ beside: { justifyContent: 'space-evenly' } });

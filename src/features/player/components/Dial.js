@@ -1,21 +1,19 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { awaitsTap, phaseLengthMs, secondsLeft } from '@/features/engine';
+import { StyleSheet, View } from 'react-native';
+import { currentBlock, phaseLengthMs, secondsLeft } from '@/features/engine';
+import { Figure } from '@/features/guide/components/Figure';
+import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { Ring } from '@/shared/components/Ring';
 import { useCopy } from '@/shared/copy';
-import { useMeasuredSize } from '@/shared/hooks/useMeasuredSize';
 import { flow } from '@/shared/theme';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { clockText, showsPlainSeconds } from '../utils/clockFace';
-import { Countdown, Digits } from './Digits';
+import { dialLayout } from '../utils/dialLayout';
+import { Countdown } from './Digits';
 import { PlayerWords } from './PlayerWords';
 
-// Text height as a share of the ring, by the number of characters that must fit inside it.
-const DIGIT_SHARE = { 1: 0.5, 2: 0.5, 3: 0.38, 4: 0.33, 5: 0.26 };
-const LONGER_SHARE = 0.21;
+const fractionLeft = (run, now) => (1000 * secondsLeft(run, now)) / phaseLengthMs(run);
 
-const fractionLeft = (run, now) => (awaitsTap(run) ? 1 : (1000 * secondsLeft(run, now)) / phaseLengthMs(run));
-
-function DrainingRing({ size }) {
+function DrainingRing({ size, children }) {
   const { palette } = usePlayer();
   return (
     <Ring
@@ -24,47 +22,44 @@ function DrainingRing({ size }) {
       fraction={useReadout(fractionLeft)}
       tint={palette.primary}
       track={palette.inset}
-    />
+    >
+      {children}
+    </Ring>
   );
 }
 
-/** The ring, around the countdown or a set's reps. It takes the space that the controls leave. */
-export function Dial() {
+/** The countdown in its ring, with the figure of the movement that is being worked or comes next. */
+export function Dial({ box }) {
   const { t } = useCopy();
   const { run } = usePlayer();
-  const window = useWindowDimensions();
-  const [{ width, height }, onLayout] = useMeasuredSize({
-    width: window.width,
-    height: window.height * 0.36,
-  });
-  const size = Math.floor(Math.min(width, height));
-  const showsReps = awaitsTap(run);
-  const widest = showsReps ? String(run.reps) : clockText({ ...run, pausedAt: null }, run.phaseStartedAt);
-  const digitSize = Math.round(size * (DIGIT_SHARE[widest.length] ?? LONGER_SHARE));
-  const unit = showsReps ? t('player.reps') : showsPlainSeconds(run) && t('player.seconds');
+  const { exerciseId } = currentBlock(run);
+  const widest = clockText({ ...run, pausedAt: null }, run.phaseStartedAt);
+  const { digitSize, ringSize, figureSize, beside } = dialLayout(
+    box,
+    widest.length,
+    exerciseId in MOVEMENTS && run.reps === null,
+  );
+  if (!ringSize) return <Countdown size={digitSize} />;
   return (
-    <View style={flow.fill} onLayout={onLayout}>
-      <View style={[StyleSheet.absoluteFill, flow.centred]}>
-        <DrainingRing size={size} />
-      </View>
-      <View style={[StyleSheet.absoluteFill, flow.centred]}>
-        {showsReps ? (
-          <Digits testID="set-reps" size={digitSize}>
-            {run.reps}
-          </Digits>
-        ) : (
-          <Countdown size={digitSize} />
+    <View style={[flow.centred, beside && styles.beside]}>
+      <DrainingRing size={ringSize}>
+        <Countdown size={digitSize} />
+        {showsPlainSeconds(run) && (
+          <PlayerWords
+            size={Math.round(ringSize / 14)}
+            allowFontScaling={false}
+            style={[styles.unit, { marginTop: digitSize * 0.6 }]}
+          >
+            {t('player.seconds')}
+          </PlayerWords>
         )}
-        <PlayerWords
-          size={Math.round(size / 14)}
-          allowFontScaling={false}
-          style={[styles.unit, { marginTop: digitSize / 2 }]}
-        >
-          {run.pausedAt === null ? unit : t('player.paused')}
-        </PlayerWords>
-      </View>
+      </DrainingRing>
+      {figureSize > 0 && <Figure exerciseId={exerciseId} size={figureSize} still={run.pausedAt !== null} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ unit: { position: 'absolute', top: '50%' } });
+const styles = StyleSheet.create({
+  unit: { position: 'absolute', top: '50%' },
+  beside: { flexDirection: 'row' },
+});

@@ -1,48 +1,88 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { canUndoSet, correctableReps } from '@/features/engine';
-import { movementName } from '@/features/programme/utils/wording';
+import {
+  blockOfSet,
+  canCorrectLastSet,
+  canUndoSet,
+  MAX_SET_REPS,
+  minSetReps,
+  sidesOf,
+} from '@/features/engine';
+import { movementName, setTarget } from '@/features/programme/utils/wording';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { CountControl } from '@/shared/components/CountControl';
+import { Dialog } from '@/shared/components/Dialog';
+import { Icon } from '@/shared/components/Icon';
+import { Tappable } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
-import { flow, target } from '@/shared/theme';
+import { useDialog } from '@/shared/hooks/useDialog';
+import { color, flow, space, target } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { usePlayer } from '../hooks/usePlayer';
-import { PlayerButton } from './PlayerButton';
 import { PlayerWords } from './PlayerWords';
-import { RepButton } from './RepButton';
+import { SetControls } from './SetControls';
 
-/** Undo for the last set and, in the rest after it, its count. Empty before the first, to hold its place. */
-export function LastSetRow() {
+function LastSetDialog({ setNumber }) {
   const { t } = useCopy();
   const { run, act } = usePlayer();
-  if (!canUndoSet(run)) return <View style={styles.row} />;
-  const set = run.sets.at(-1);
-  const correctable = run.phase === 'rest' && correctableReps(run) !== null;
-  const amount = !correctable && loggedAmount(t, set);
+  const { close } = useDialog();
+  const block = blockOfSet(run.plan, setNumber);
+  const isStillLast = run.sets.length === setNumber + 1;
+
+  useEffect(() => {
+    if (!isStillLast) close();
+  }, [isStillLast, close]);
+
+  return (
+    <Dialog title={t('player.lastDone', { what: movementName(t, block) })}>
+      <SetControls>
+        <CountControl
+          label={t(block.perSide ? 'player.repsEachSide' : 'session.reps')}
+          value={run.sets[setNumber].reps / sidesOf(block)}
+          min={minSetReps(run.plan)}
+          max={MAX_SET_REPS}
+          onChange={(count) => act({ type: 'correctLastSet', reps: count * sidesOf(block) })}
+        />
+      </SetControls>
+      <ActionButton testID="confirm" title={t('actions.ok')} fill={color.text} onPress={close} />
+    </Dialog>
+  );
+}
+
+/** The last set, to undo or correct. Empty before the first, to hold its place. */
+export function LastSetRow() {
+  const { t } = useCopy();
+  const { run, act, palette } = usePlayer();
+  const dialog = useDialog();
+  const setNumber = run.sets.length - 1;
+  const set = run.sets[setNumber];
+  if (!set) return <View style={styles.row} />;
+
+  const correctable = canCorrectLastSet(run);
+  const Frame = correctable ? Tappable : View;
+  const opensDialog = correctable && {
+    accessibilityHint: t('session.correctSet'),
+    onPress: () => dialog.show(<LastSetDialog setNumber={setNumber} />),
+  };
+  const amount = correctable
+    ? setTarget(t, { ...blockOfSet(run.plan, setNumber), reps: set.reps })
+    : loggedAmount(t, set);
   return (
     <View style={[flow.row, styles.row]}>
-      <PlayerButton
-        small
-        icon="rotate-ccw"
-        label={t('player.undoSet')}
-        onPress={() => act({ type: 'undoSet' })}
-      />
-      <PlayerWords preset="detail" size={13} numberOfLines={3} style={flow.fill}>
-        {dotted(t('player.lastDone', { what: movementName(t, set) }), amount)}
-      </PlayerWords>
-      {correctable && (
-        <>
-          <RepButton small by={-1} />
-          <PlayerWords preset="number" size={18} centred style={styles.count}>
-            {set.reps}
-          </PlayerWords>
-          <RepButton small by={1} />
-        </>
+      {canUndoSet(run) && (
+        <Tappable label={t('player.undoSet')} style={flow.centred} onPress={() => act({ type: 'undoSet' })}>
+          <Icon name="rotate-ccw" size={20} tint={palette.quiet} />
+        </Tappable>
       )}
+      <Frame style={[flow.row, flow.fill]} {...opensDialog}>
+        <PlayerWords preset="detail" size={14} numberOfLines={2} style={flow.fill}>
+          {dotted(t('player.lastDone', { what: movementName(t, set) }), amount)}
+        </PlayerWords>
+        {correctable && <Icon name="edit-2" size={18} tint={palette.quiet} />}
+      </Frame>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { height: target.min },
-  count: { minWidth: 24 },
-});
+const styles = StyleSheet.create({ row: { height: target.min, paddingRight: space.md } });

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { awaitsTap, EXTRA_REST_MS } from '@/features/engine';
+import { awaitsTap, blockOfSet, EXTRA_REST_MS, restSecAfterSet, setCount } from '@/features/engine';
+import { Figure } from '@/features/guide/components/Figure';
+import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { useCopy } from '@/shared/copy';
 import { flow, space, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
@@ -11,47 +13,74 @@ import { SetControls } from './SetControls';
 
 const ROOMY_HEIGHT = 80;
 
+function RestButtons() {
+  const { t } = useCopy();
+  const { run, act } = usePlayer();
+  const seconds = EXTRA_REST_MS / 1000;
+  return (
+    <>
+      <PlayerButton
+        testID="rest-add"
+        repeats
+        title={`+${t('units.seconds', { count: seconds })}`}
+        accessibilityHint={t('player.addRest', { seconds })}
+        style={flow.fill}
+        onPress={() => act({ type: 'extendRest' })}
+      />
+      <PlayerButton
+        testID="rest-skip"
+        title={t('player.skip')}
+        primary={run.pausedAt === null}
+        style={flow.fill}
+        onPress={() => act({ type: 'skipRest' })}
+      />
+    </>
+  );
+}
+
+// With no rest in between, as in the warm-up, this is the only chance to see the next movement.
+function UpNext() {
+  const { t } = useCopy();
+  const { run, compact } = usePlayer();
+  const { plan, sets, restScale } = run;
+  const { exerciseId } = blockOfSet(plan, sets.length + 1);
+  const followsAtOnce =
+    sets.length + 1 < setCount(plan) && restSecAfterSet(plan, sets.length, restScale) === 0;
+  return (
+    <View style={[flow.fill, flow.row]}>
+      <PlayerWords size={compact ? 16 : 19} centred numberOfLines={3} style={flow.fill}>
+        {afterThisSet(t, run)}
+      </PlayerWords>
+      {followsAtOnce && !compact && exerciseId in MOVEMENTS && (
+        <Figure exerciseId={exerciseId} size={64} still />
+      )}
+    </View>
+  );
+}
+
 /** Pause never grows into the place of Skip or Done, where a late tap for them would stop the clock. */
 export function MainRow() {
   const { t } = useCopy();
   const { run, act, compact } = usePlayer();
-  const seconds = EXTRA_REST_MS / 1000;
-  const running = run.pausedAt === null;
+  const row = [styles.row, { height: compact ? target.player : ROOMY_HEIGHT }];
+  if (run.pausedAt !== null && run.phase !== 'rest') {
+    return (
+      <View style={row}>
+        <PauseButton title={t('player.resume')} style={flow.fill} />
+      </View>
+    );
+  }
   return (
-    <View style={[styles.row, { height: compact ? target.player : ROOMY_HEIGHT }]}>
+    <View style={row}>
       <PauseButton style={styles.pause} />
-      {run.phase === 'rest' && (
-        <>
-          <PlayerButton
-            testID="rest-add"
-            repeats
-            title={`+${t('units.seconds', { count: seconds })}`}
-            accessibilityHint={t('player.addRest', { seconds })}
-            style={flow.fill}
-            onPress={() => act({ type: 'extendRest' })}
-          />
-          <PlayerButton
-            testID="rest-skip"
-            title={t('player.skip')}
-            primary={running}
-            style={flow.fill}
-            onPress={() => act({ type: 'skipRest' })}
-          />
-        </>
-      )}
-      {run.phase === 'work' && !awaitsTap(run) && (
-        <View style={[flow.fill, flow.centred]}>
-          <PlayerWords size={compact ? 17 : 21} centred>
-            {afterThisSet(t, run)}
-          </PlayerWords>
-        </View>
-      )}
+      {run.phase === 'rest' && <RestButtons />}
+      {run.phase === 'work' && !awaitsTap(run) && <UpNext />}
       {awaitsTap(run) && (
         <SetControls>
           <PlayerButton
             testID="set-done"
             title={t('player.done')}
-            primary={running}
+            primary
             style={flow.fill}
             onPress={() => act({ type: 'finishSet' })}
           />
@@ -63,5 +92,5 @@ export function MainRow() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
-  pause: { width: '27%' },
+  pause: { width: '32%' },
 });

@@ -1,24 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { counter, traitsOf } from '@/features/engine';
+import { counter, counterUnit, traitsOf } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerWords } from './PlayerWords';
 
-function countedThing({ type, rounds, blocks }) {
-  if (type === 'emom') return 'minute';
-  return rounds === 1 && blocks.length > 1 ? 'move' : 'round';
-}
-
-function Count({ size }) {
+function Count({ size, labelled }) {
   const { t } = useCopy();
   const { run } = usePlayer();
   const { current, total } = counter(run);
-  const { challenge } = run.plan;
   return (
     <PlayerWords size={16}>
-      {t(`player.${challenge ? 'set' : countedThing(run.plan)}`)}{' '}
+      {labelled && `${t(`player.${counterUnit(run.plan)}`)} `}
       <PlayerWords testID="player-count" preset="number" size={size}>
-        {challenge ? current : `${current}/${total}`}
+        {total === Infinity ? current : `${current}/${total}`}
       </PlayerWords>
     </PlayerWords>
   );
@@ -28,18 +22,14 @@ function Count({ size }) {
 export function PhaseLine() {
   const { t } = useCopy();
   const { run, compact } = usePlayer();
-  const size = compact ? 24 : 34;
-  const isAmrap = traitsOf(run.plan).countsRounds;
+  const paused = run.pausedAt !== null;
+  const [size, pausedSize] = compact ? [24, 32] : [34, 42];
   return (
     <View style={styles.line}>
-      <PlayerWords testID="player-phase" size={size}>
-        {t(`phases.${run.phase}`)}
+      <PlayerWords testID="player-phase" size={paused ? pausedSize : size}>
+        {t(paused ? 'player.paused' : `phases.${run.phase}`)}
       </PlayerWords>
-      {isAmrap ? (
-        run.pausedAt !== null && <PlayerWords size={20}>{t('player.paused')}</PlayerWords>
-      ) : (
-        <Count size={size} />
-      )}
+      {!traitsOf(run.plan).countsRounds && <Count size={paused ? 24 : size} labelled={!paused} />}
     </View>
   );
 }

@@ -5,8 +5,17 @@ import { color, corner, flow, space } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerWords } from './PlayerWords';
 
-/** Shows its `title`, or else its `icon`. A `small` one is a secondary control. */
-export function PlayerButton({ title, icon, label = title, primary, small, style, ...tappableProps }) {
+/** Shows its `title`, or else its `icon`. `small` and `outlined` ones are secondary controls. */
+export function PlayerButton({
+  title,
+  icon,
+  label = title,
+  primary,
+  outlined,
+  small = outlined,
+  style,
+  ...tappableProps
+}) {
   const { palette, compact } = usePlayer();
   const ink = primary ? color.onAccent : palette.ink;
   const largeSize = compact ? 20 : 24;
@@ -16,13 +25,15 @@ export function PlayerButton({ title, icon, label = title, primary, small, style
       style={[
         flow.centred,
         styles.button,
-        { backgroundColor: primary ? palette.primary : palette.inset },
+        outlined
+          ? { borderWidth: 1, borderColor: palette.outline }
+          : { backgroundColor: primary ? palette.primary : palette.inset },
         style,
       ]}
       {...tappableProps}
     >
       {title ? (
-        <PlayerWords size={small ? 14 : largeSize} tint={ink} centred>
+        <PlayerWords size={small ? (outlined && !compact ? 18 : 14) : largeSize} tint={ink} centred>
           {title}
         </PlayerWords>
       ) : (
@@ -32,4 +43,4 @@ export function PlayerButton({ title, icon, label = title, primary, small, style
   );
 }
 
-const styles = StyleSheet.create({ button: { borderRadius: corner.row, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({ button: { borderRadius: corner.row, paddingHorizontal: space.xs } });

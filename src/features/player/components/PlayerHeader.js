@@ -10,8 +10,8 @@ import {
 import { nameOf } from '@/features/programme/utils/wording';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { useCopy } from '@/shared/copy';
-import { flow } from '@/shared/theme';
-import { longDuration } from '@/shared/utils/durations';
+import { flow, space } from '@/shared/theme';
+import { clockDuration } from '@/shared/utils/durations';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { PlayerButton } from './PlayerButton';
 import { PlayerWords } from './PlayerWords';
@@ -22,7 +22,7 @@ function WorkoutTime() {
   const seconds = useReadout(
     plan.challenge ? (run, now) => Math.floor(activeMs(run, now) / 1000) : workoutSecondsLeft,
   );
-  const time = longDuration(seconds);
+  const time = clockDuration(seconds);
   const left = isFullyTimed(plan) ? 'player.timeLeft' : 'player.aboutTimeLeft';
   return (
     <PlayerWords preset="detail" style={styles.time}>
@@ -46,9 +46,9 @@ function WorkoutProgress() {
 
 export function PlayerHeader({ onEnd }) {
   const { t } = useCopy();
-  const { run, act } = usePlayer();
+  const { run, act, cramped } = usePlayer();
   return (
-    <View style={flow.stack}>
+    <View style={{ gap: cramped ? space.xs : space.sm }}>
       <View style={flow.row}>
         <PlayerButton testID="end" small title={t('player.end')} style={styles.end} onPress={onEnd} />
         <View style={flow.fill}>

@@ -1,25 +1,26 @@
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { traitsOf } from '@/features/engine';
 import { useRun } from '@/features/run/services/runStore';
+import { Notice } from '@/shared/components/Notice';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useGutter } from '@/shared/hooks/useGutter';
 import { flow, space } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
-import { AmrapView } from './AmrapView';
+import { AmrapControls, AmrapDisplay } from './AmrapView';
 import { DidYouFinish } from './DidYouFinish';
 import { EndQuestion } from './EndQuestion';
 import { PhaseLine } from './PhaseLine';
 import { PlayerHeader } from './PlayerHeader';
-import { PlayerNotice } from './PlayerNotice';
-import { SetsView } from './SetsView';
+import { SetsControls, SetsDisplay } from './SetsView';
 
-export function PlayerLayout() {
-  const { run, palette, compact } = usePlayer();
+export function PlayerLayout({ notice }) {
+  const { run, palette, wide, compact, cramped } = usePlayer();
   const askingIfFinished = useRun((state) => state.askingIfFinished);
-  const { show, close } = useDialog();
+  const { show, close, isOpen } = useDialog();
+  const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const askToEnd = () => askingIfFinished || show(<EndQuestion />);
   useBackPress(askToEnd);
@@ -30,20 +31,52 @@ export function PlayerLayout() {
     return close;
   }, [askingIfFinished, show, close]);
 
+  const gap = cramped ? space.xs : space.sm;
   const frame = {
-    backgroundColor: palette.ground,
-    paddingTop: insets.top + space.sm,
+    paddingTop: insets.top + gap,
     paddingBottom: insets.bottom + (compact ? space.sm : space.md),
-    paddingHorizontal: useGutter(),
-    gap: compact ? 6 : space.sm,
+    paddingLeft: insets.left + gutter,
+    paddingRight: insets.right + gutter,
+    gap,
   };
+  const [Display, Controls] = traitsOf(run.plan).countsRounds
+    ? [AmrapDisplay, AmrapControls]
+    : [SetsDisplay, SetsControls];
+  const shownNotice = notice && !isOpen && <Notice {...notice} />;
 
   return (
-    <View style={[flow.fill, frame]}>
+    // It scrolls only in a window too small for the least that it can show.
+    <ScrollView
+      style={{ backgroundColor: palette.ground }}
+      contentContainerStyle={[styles.growing, frame]}
+      bounces={false}
+    >
       <PlayerHeader onEnd={askToEnd} />
-      <PlayerNotice />
-      <PhaseLine />
-      {traitsOf(run.plan).countsRounds ? <AmrapView /> : <SetsView />}
-    </View>
+      {wide ? (
+        <View style={[styles.growing, styles.columns]}>
+          <View style={[flow.fill, { gap }]}>
+            <PhaseLine />
+            <Display />
+          </View>
+          <View style={[flow.fill, styles.controls, { gap }]}>
+            {shownNotice}
+            <Controls />
+          </View>
+        </View>
+      ) : (
+        <>
+          {shownNotice}
+          <PhaseLine />
+          <Display />
+          <Controls />
+        </>
+      )}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  columns: { flexDirection: 'row', gap: space.lg },
+  controls: { justifyContent: 'flex-end' },
+});

@@ -1,4 +1,4 @@
-import { allowsReps, correctableReps } from '@/features/engine';
+import { steppedReps } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerButton } from './PlayerButton';
@@ -12,7 +12,7 @@ export function RepButton({ by, ...buttonProps }) {
       repeats
       icon={by < 0 ? 'minus' : 'plus'}
       label={t(by < 0 ? 'player.oneRepLess' : 'player.oneRepMore')}
-      disabled={!allowsReps(run.plan, correctableReps(run) + by)}
+      disabled={steppedReps(run, by) === null}
       onPress={() => act({ type: 'stepReps', by })}
       {...buttonProps}
     />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { holdsSets } from '@/features/engine';
-import { isFromPointer } from '@/shared/components/Tappable';
+import { isFromPointer, Tappable } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
 import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
 import { screenPresses } from '@/shared/services/presses';
@@ -14,11 +14,39 @@ import { PlayerWords } from './PlayerWords';
 // A tired hand lingers and slides.
 const LONGEST_TAP_MS = 10_000;
 
+function Rounds({ caption, tint }) {
+  const { run, cramped } = usePlayer();
+  const { height } = useWindowDimensions();
+  return (
+    <>
+      <Digits testID="amrap-rounds" size={cramped ? 56 : Math.round(height / 5.5)} tint={tint}>
+        {run.splitsMs.length}
+      </Digits>
+      <PlayerWords size={cramped ? 18 : 24} tint={tint} centred>
+        {caption}
+      </PlayerWords>
+    </>
+  );
+}
+
+export function PausedCounter() {
+  const { t } = useCopy();
+  const { act, palette } = usePlayer();
+  return (
+    <Tappable
+      testID="resume"
+      style={[flow.centred, styles.button, { backgroundColor: palette.primary }]}
+      onPress={() => act({ type: 'resume' })}
+    >
+      <Rounds caption={t('player.resume')} tint={color.onAccent} />
+    </Tappable>
+  );
+}
+
 /** The AMRAP's tap-to-count button. A finger reaches it by the gesture, and a key by its click. */
 export function RoundCounter() {
   const { t } = useCopy();
   const { run, act, palette } = usePlayer();
-  const { height } = useWindowDimensions();
   const [pressed, setPressed] = useState(false);
   const [focusHandlers, outline] = useFocusOutline();
   const count = () => act({ type: 'countRound' });
@@ -35,39 +63,32 @@ export function RoundCounter() {
     .onStart(() => screenPresses.admits({ id: 'count-round' }) && count());
 
   return (
-    <GestureHandlerRootView style={flow.fill}>
-      <GestureDetector gesture={tap}>
-        <View
-          testID="amrap-add"
-          accessible
-          focusable
-          role="button"
-          aria-disabled={ready}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={count}
-          onClick={(event) => isFromPointer(event) || count()}
-          {...focusHandlers}
-          style={[
-            flow.centred,
-            styles.button,
-            { backgroundColor: ready ? palette.inset : palette.primary },
-            pressed && styles.pressed,
-            outline,
-          ]}
-        >
-          <Digits testID="amrap-rounds" size={Math.round(height / 5.5)} tint={ink}>
-            {run.splitsMs.length}
-          </Digits>
-          <PlayerWords size={18} tint={ink} centred>
-            {t('player.tapEachRound')}
-          </PlayerWords>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={tap}>
+      <View
+        testID="amrap-add"
+        accessible
+        focusable
+        role="button"
+        aria-disabled={ready}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={count}
+        onClick={(event) => isFromPointer(event) || count()}
+        {...focusHandlers}
+        style={[
+          flow.centred,
+          styles.button,
+          { backgroundColor: ready ? palette.inset : palette.primary },
+          pressed && styles.pressed,
+          outline,
+        ]}
+      >
+        <Rounds caption={t('player.tapEachRound')} tint={ink} />
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, borderRadius: corner.sheet, overflow: 'hidden' },
+  button: { flexGrow: 1, borderRadius: corner.sheet },
   pressed: { opacity: 0.75 },
 });

@@ -1,43 +1,47 @@
-import { StyleSheet, View } from 'react-native';
-import { traitsOf } from '@/features/engine';
-import { useCopy } from '@/shared/copy';
-import { flow } from '@/shared/theme';
+// Everything that runs as sets and rests.
+import { awaitsTap, traitsOf } from '@/features/engine';
 import { usePlayer } from '../hooks/usePlayer';
-import { setCaption } from '../utils/setCaption';
+import { Caption } from './Caption';
 import { Dial } from './Dial';
+import { DialSpace } from './DialSpace';
 import { LastSetRow } from './LastSetRow';
 import { MainRow } from './MainRow';
-import { PlayerWords } from './PlayerWords';
+import { RepPlate } from './RepPlate';
+import { SecondRow } from './SecondRow';
 import { SetControls } from './SetControls';
-import { StepRow } from './StepRow';
 
-/** Everything that runs as sets and rests. Each row keeps its height, so no control moves between phases. */
-export function SetsView() {
-  const { run, compact } = usePlayer();
-  const { headline, detail } = setCaption(useCopy(), run);
+export function SetsDisplay() {
+  const { run } = usePlayer();
   return (
     <>
-      <Dial />
-      <View style={[flow.centred, compact ? styles.compactCaption : styles.caption]} accessible>
-        <PlayerWords size={compact ? 22 : 27} centred>
-          {headline}
-        </PlayerWords>
-        <PlayerWords preset="detail" size={compact ? 13 : 16} centred>
-          {detail}
-        </PlayerWords>
-      </View>
-      {traitsOf(run.plan).allowsUndo && (
-        <SetControls>
-          <LastSetRow />
-        </SetControls>
-      )}
-      <StepRow />
-      <MainRow />
+      <DialSpace>
+        {(box) =>
+          awaitsTap(run) ? (
+            <SetControls>
+              <RepPlate box={box} />
+            </SetControls>
+          ) : (
+            <Dial box={box} />
+          )
+        }
+      </DialSpace>
+      <Caption />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  caption: { minHeight: 76 },
-  compactCaption: { minHeight: 44 },
-});
+/** Each row keeps its height, so no control moves between phases. */
+export function SetsControls() {
+  const { allowsUndo, carriesCount } = traitsOf(usePlayer().run.plan);
+  return (
+    <>
+      {(allowsUndo || carriesCount) && (
+        <SetControls>
+          <LastSetRow />
+        </SetControls>
+      )}
+      <SecondRow />
+      <MainRow />
+    </>
+  );
+}

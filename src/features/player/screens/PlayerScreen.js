@@ -1,45 +1,59 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { dispatch } from '@/features/run/services/runControl';
 import { DialogHost } from '@/shared/components/DialogHost';
+import { TapFeedback } from '@/shared/components/Tappable';
 import { color } from '@/shared/theme';
 import { PlayerLayout } from '../components/PlayerLayout';
 import { PlayerContext } from '../hooks/usePlayer';
-
-const COMPACT_BELOW = 700;
+import { usePlayerNotice } from '../hooks/usePlayerNotice';
+import { usePlayerSpace } from '../hooks/usePlayerSpace';
 
 const WORK_PALETTE = {
   ground: color.work,
   inset: color.workInset,
   ink: color.onWork,
   quiet: color.onWork,
+  outline: color.onWork,
   primary: color.onWork,
 };
-const DARK_PALETTE = { ground: color.ground, inset: color.border, ink: color.text, quiet: color.muted };
+const DARK_PALETTE = {
+  ground: color.ground,
+  inset: color.border,
+  ink: color.text,
+  quiet: color.muted,
+  outline: color.fieldBorder,
+};
 
-export function PlayerScreen({ run }) {
-  const insets = useSafeAreaInsets();
-  const compact = useWindowDimensions().height - insets.top - insets.bottom < COMPACT_BELOW;
+export function PlayerScreen({ run, storageNotice }) {
+  const notice = usePlayerNotice(storageNotice);
+  const { wide, compact, cramped } = usePlayerSpace(Boolean(notice));
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const player = useMemo(
     () => ({
       run,
+      wide,
       compact,
+      cramped,
       act: (action) => dispatch({ ...action, phaseSerial: run.phaseSerial }),
-      palette: run.phase === 'work' ? WORK_PALETTE : { ...DARK_PALETTE, primary: accentOf(run.plan) },
+      palette:
+        run.phase === 'work' && run.pausedAt === null
+          ? WORK_PALETTE
+          : { ...DARK_PALETTE, primary: accentOf(run.plan) },
     }),
-    [run, compact],
+    [run, wide, compact, cramped],
   );
 
   return (
     <PlayerContext value={player}>
-      <DialogHost>
-        <PlayerLayout />
-      </DialogHost>
+      {/* The run answers its own taps. */}
+      <TapFeedback value={null}>
+        <DialogHost>
+          <PlayerLayout notice={notice} />
+        </DialogHost>
+      </TapFeedback>
     </PlayerContext>
   );
 }

@@ -2,7 +2,7 @@ import {
   awaitsTap,
   blockOfSet,
   challengeReps,
-  counterOfSet,
+  counter,
   currentBlock,
   quarterJustPassed,
   restSecAfterSet,
@@ -10,53 +10,52 @@ import {
   suggestedReps,
   sumReps,
 } from '@/features/engine';
-import { MOVEMENTS } from '@/features/programme/constants/movements';
-import { movementName, setTarget } from '@/features/programme/utils/wording';
+import { hasMovement, movementName, setTarget } from '@/features/programme/utils/wording';
 import { dotted } from '@/shared/utils/dotted';
-
-const setName = (t, plan, setNumber) => {
-  const { exerciseId } = blockOfSet(plan, setNumber);
-  return exerciseId ? movementName(t, { exerciseId }) : t('cues.round', counterOfSet(plan, setNumber));
-};
+import { shortDuration } from '@/shared/utils/durations';
 
 /** What follows the set being worked. */
 export function afterThisSet(t, { plan, sets, restScale }) {
   const next = sets.length + 1;
   if (next >= setCount(plan)) return t('player.lastSet');
   const restSec = restSecAfterSet(plan, sets.length, restScale);
-  const restIsTheNews = restSec > 0 && !blockOfSet(plan, next).exerciseId;
-  const what = restIsTheNews
-    ? `${t('phases.rest')} ${t('units.seconds', { count: restSec })}`
-    : setName(t, plan, next);
-  return t('cues.next', { what });
+  const restIsTheNews = restSec > 0 && !hasMovement(blockOfSet(plan, next));
+  return t('cues.next', {
+    what: restIsTheNews
+      ? `${t('phases.rest')} ${shortDuration(t, restSec)}`
+      : movementName(t, blockOfSet(plan, next)),
+  });
 }
 
 function challengeCaption({ t, number }, run) {
   const quarter = run.phase === 'rest' && quarterJustPassed(run);
   const total = challengeReps(run);
+  const [progress, name] = [`${total}/${run.plan.challenge.target}`, movementName(t, currentBlock(run))];
+  const thisSession = t('player.thisSession', { reps: sumReps(run.sets) });
+  if (run.phase === 'work') return { headline: name, detail: dotted(progress, thisSession) };
   return {
-    headline: `${total}/${run.plan.challenge.target}`,
-    detail: quarter
-      ? t(`player.quarter${quarter}`, { reps: number(total) })
-      : dotted(movementName(t, currentBlock(run)), t('player.thisSession', { reps: sumReps(run.sets) })),
+    headline: progress,
+    detail: quarter ? t(`player.quarter${quarter}`, { reps: number(total) }) : dotted(name, thisSession),
   };
 }
 
-/** The `{ headline, detail }` under the ring: the set being worked, or the one that is up next. */
+/** The `{ headline, detail }` under the dial: the set being worked or up next. A bare interval has neither. */
 export function setCaption(copy, run) {
   const { t } = copy;
   const { plan, sets } = run;
   if (plan.challenge) return challengeCaption(copy, run);
   const block = currentBlock(run);
-  const headline = setName(t, plan, sets.length);
+  if (!hasMovement(block)) return {};
+  const name = movementName(t, block);
   const position =
-    plan.type === 'circuit' && t('player.setOf', { current: sets.length + 1, total: setCount(plan) });
+    counter(run).total !== setCount(plan) &&
+    t('player.setOf', { current: sets.length + 1, total: setCount(plan) });
   if (run.phase === 'work') {
-    const sides = MOVEMENTS[block.exerciseId]?.switchesSides && t('player.switchSides');
-    return { headline, detail: dotted(position, sides, awaitsTap(run) && afterThisSet(t, run)) };
+    const held = block.holdSec && shortDuration(t, block.holdSec);
+    return { headline: dotted(name, held), detail: dotted(position, awaitsTap(run) && afterThisSet(t, run)) };
   }
   return {
-    headline: t('cues.next', { what: headline }),
+    headline: t('cues.next', { what: name }),
     detail: dotted(setTarget(t, { ...block, reps: suggestedReps(run) }), position),
   };
 }

@@ -1,7 +1,7 @@
 const floor = { equipment: 'bw' };
 const bar = { equipment: 'bw', needsBar: true };
 const bell = { equipment: 'kb' };
-const oneArmBell = { ...bell, switchesSides: true };
+const oneArmBell = { ...bell, perSide: true };
 
 /** Every movement by id. Its name is the copy key `movements.<id>`. */
 export const MOVEMENTS = {
@@ -30,7 +30,7 @@ export const MOVEMENTS = {
   'arm-circles': floor,
   'hip-circles': floor,
   'torso-twists': floor,
-  'leg-swings': floor,
+  'leg-swings': { ...floor, perSide: true },
   'hip-hinge': floor,
   inchworm: floor,
 };

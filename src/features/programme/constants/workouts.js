@@ -1,4 +1,4 @@
-// `restSec` is the rest after a set at the 60 s base. Reps are totals for both sides.
+// `restSec` is the rest after a set at the 60 s base. One-arm reps are for each side.
 const reps = (exerciseId, baseReps, restSec = 0) => ({ exerciseId, baseReps, restSec });
 const timed = (exerciseId, timeSec, restSec = 0) => ({ exerciseId, timeSec, restSec });
 
@@ -43,7 +43,7 @@ export const WORKOUTS = [
       reps('deadlift', 10, 30),
       reps('goblet-squat', 8, 30),
       reps('swing', 10, 60),
-      reps('row', 12, 30),
+      reps('row', 6, 30),
       timed('suitcase-carry', 40, 60),
     ],
   },
@@ -68,8 +68,8 @@ export const WORKOUTS = [
     rounds: 4,
     blocks: [
       reps('halo', 10, 30),
-      reps('overhead-press', 10, 60),
-      reps('row', 12, 30),
+      reps('overhead-press', 5, 60),
+      reps('row', 6, 30),
       timed('overhead-carry', 40, 60),
     ],
   },
@@ -94,7 +94,7 @@ export const WORKOUTS = [
     rounds: 5,
     blocks: [
       reps('pull-up', 8, 30),
-      reps('clean-and-press', 10, 30),
+      reps('clean-and-press', 5, 30),
       reps('burpee', 10, 30),
       reps('swing', 20, 30),
       reps('goblet-squat', 12, 30),
@@ -133,7 +133,7 @@ export const CHALLENGES = [
     type: 'amrap',
     accent: 'green',
     minutes: 12,
-    blocks: [reps('swing', 10), reps('goblet-squat', 8), reps('clean-and-press', 6)],
+    blocks: [reps('swing', 10), reps('goblet-squat', 8), reps('clean-and-press', 3)],
   },
 ];
 

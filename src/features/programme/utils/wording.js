@@ -1,3 +1,5 @@
+import { shortDuration, spokenDuration } from '@/shared/utils/durations';
+
 /** Of a plan or a session. One of the trainee's own keeps the name that it ran under. */
 export const nameOf = (t, { workoutId, name }) =>
   name ?? t(`workouts.${workoutId}`, { defaultValue: workoutId });
@@ -12,6 +14,10 @@ export function movementName(t, { exerciseId, name }) {
     : (name ?? t('cues.kinds.work'));
 }
 
-/** "12 reps" or "30 s". */
-export const setTarget = (t, { reps, timeSec, holdSec }) =>
-  reps === null ? t('units.seconds', { count: holdSec ?? timeSec }) : t('units.reps', { count: reps });
+/** "12 reps", "5 each side" or "30 s". `spoken` spells the units out. */
+export function setTarget(t, { reps, perSide, timeSec, holdSec }, { spoken } = {}) {
+  if (reps === null)
+    return spoken ? spokenDuration(t, holdSec ?? timeSec) : shortDuration(t, holdSec ?? timeSec);
+  if (perSide) return t('units.eachSide', { count: reps / 2 });
+  return t(spoken ? 'units.repsLong' : 'units.reps', { count: reps });
+}

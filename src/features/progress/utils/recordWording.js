@@ -1,4 +1,4 @@
-import { longDuration } from '@/shared/utils/durations';
+import { clockDuration } from '@/shared/utils/durations';
 
 /** A record as `{ title, detail, value }`. */
 export function describeRecord(t, { key, value }) {
@@ -7,7 +7,7 @@ export function describeRecord(t, { key, value }) {
   const shown = {
     maxReps: () => t('units.reps', { count: value }),
     maxRounds: () => t('units.rounds', { count: value }),
-    bestTime: () => longDuration(value),
+    bestTime: () => clockDuration(value),
   };
   return { title, detail: t(`records.${kind}`), value: shown[kind]() };
 }

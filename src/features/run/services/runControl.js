@@ -16,6 +16,7 @@ import { withRightDate } from '../utils/runDate';
 import { giveFeedback, giveOpeningFeedback } from './runFeedback';
 import { clearRun, saveLastSeen, saveResultsId, saveRun } from './runStorage';
 import { NO_RUN, useRun } from './runStore';
+import { startingPlan } from './startingPlan';
 
 const LAST_SEEN_EVERY_MS = 5_000;
 
@@ -87,19 +88,21 @@ export function dispatch(action) {
   }
   const ticked = step(before, TICK, now);
   const after = step(ticked, action, now);
-  const tap = after === ticked ? null : action;
+
   commit(before, after);
   if (after.restScale !== before.restScale && followsProfileRest(after.plan)) {
     changeProfile({ restScale: after.restScale });
   }
-  giveFeedback(before, after, tap);
+  // A tap takes the place of a cue that fell due with it only if it stops the clock.
+  if (after.pausedAt === null && after.status !== 'abandoned') giveFeedback(before, ticked);
+  if (after !== ticked) giveFeedback(ticked, after, action);
 }
 
 export function startRun(plan) {
   if (useRun.getState().run) return;
   const now = Date.now();
   const restScale = followsProfileRest(plan) ? useProfile.getState().restScale : 1;
-  const run = createRun(plan, { sessionId: nanoid(12), day: dayOf(now), restScale }, now);
+  const run = createRun(startingPlan(plan), { sessionId: nanoid(12), day: dayOf(now), restScale }, now);
   useRun.setState({ run, seenAt: now, restoredAt: 0, resultsId: null });
   saveRun(run);
   giveOpeningFeedback(run);

@@ -1,5 +1,6 @@
 import { boolean, check, nullable, object, optional, picklist, pipe, string, transform } from 'valibot';
 import { isFullyTimed, setCount, traitsOf } from '@/features/engine';
+import { BELL_KG } from '@/features/profile/constants/choices';
 import { restScaleSchema } from '@/features/profile/services/profileSchemas';
 import {
   MOVEMENT_FIELDS,
@@ -9,7 +10,15 @@ import {
   typeSchema,
 } from '@/features/sessions/services/sessionSchema';
 import { FIRST_AMRAP_ROUNDS } from '@/features/sessions/utils/firstRelease';
-import { listOf, localDay, milliseconds, shortText, wholeNumber } from '@/storage/fieldSchemas';
+import {
+  listOf,
+  localDay,
+  milliseconds,
+  numberIn,
+  orElse,
+  shortText,
+  wholeNumber,
+} from '@/storage/fieldSchemas';
 
 // The engine's README.md describes each field.
 
@@ -46,6 +55,8 @@ const planSchema = pipe(
     restBaseSec: wholeNumber(1, 600),
     blocks: listOf(blockSchema, 1, 30),
     movements: optional(listOf(object(MOVEMENT_FIELDS), 1, 30)),
+    recordSplitsMs: orElse(splitsSchema),
+    bellKg: orElse(numberIn(BELL_KG)),
     challenge: optional(
       object({ attempt: wholeNumber(1), repsBefore: wholeNumber(), target: wholeNumber(1) }),
     ),

@@ -7,7 +7,7 @@ import { useCopy } from '@/shared/copy';
 import { accent } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/dotted';
-import { minutesAndSeconds } from '@/shared/utils/durations';
+import { clockDuration } from '@/shared/utils/durations';
 
 export function UnfinishedTag({ session }) {
   const { t } = useCopy();
@@ -29,7 +29,7 @@ export function SessionRow({ session, titledByDay, dated, ...rowProps }) {
       title={titledByDay ? day : nameOf(t, session)}
       detail={dotted(
         dated && day,
-        minutesAndSeconds(session.activeSec),
+        clockDuration(session.activeSec),
         amountOf(t, session),
         session.rating && t(`ratings.${session.rating}`),
       )}

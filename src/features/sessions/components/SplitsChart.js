@@ -2,7 +2,7 @@ import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
-import { minutesAndSeconds } from '@/shared/utils/durations';
+import { clockDuration } from '@/shared/utils/durations';
 import { countedSplitsMs, roundSeconds } from '../utils/amrapScore';
 
 /** The time of each round of an AMRAP. */
@@ -12,11 +12,11 @@ export function SplitsChart({ session }) {
   if (seconds.length === 0) return null;
   const columns = seconds.map((value, index) => ({
     value,
-    label: `${t('session.roundNumber', { number: index + 1 })} ${minutesAndSeconds(value)}`,
+    label: `${t('session.roundNumber', { number: index + 1 })} ${clockDuration(value)}`,
   }));
   const caption = t('session.splitRange', {
-    fastest: minutesAndSeconds(Math.min(...seconds)),
-    slowest: minutesAndSeconds(Math.max(...seconds)),
+    fastest: clockDuration(Math.min(...seconds)),
+    slowest: clockDuration(Math.max(...seconds)),
   });
   return (
     <Section title={t('session.splits')}>

@@ -1,5 +1,6 @@
 import { boolean, check, custom, nullable, object, optional, picklist, pipe, transform } from 'valibot';
 import { MAX_AMRAP_ROUNDS, MAX_SET_REPS, traitsOf, WORKOUT_TYPES } from '@/features/engine';
+import { BELL_KG } from '@/features/profile/constants/choices';
 import { RATINGS } from '@/features/programme/utils/repTargets';
 import {
   instant,
@@ -7,6 +8,7 @@ import {
   localDay,
   MAX_COUNT,
   milliseconds,
+  numberIn,
   orElse,
   shortText,
   wholeNumber,
@@ -55,6 +57,7 @@ export const MOVEMENT_FIELDS = {
   exerciseId: nullable(shortText),
   name: optional(shortText),
   reps: nullable(wholeNumber(1, 2 * MAX_SET_REPS)),
+  perSide: optional(boolean()),
   timeSec: nullable(wholeNumber(1, 90 * 60)),
 };
 
@@ -81,6 +84,7 @@ export const sessionSchema = pipe(
     totalReps: wholeNumber(),
     plannedSets: orElse(wholeNumber(1, MAX_SETS)),
     roundSizes: orElse(listOf(wholeNumber(0, MAX_SETS), 1, 99)),
+    bellKg: orElse(numberIn(BELL_KG)),
     rating: orElse(picklist(RATINGS)),
     noBestTime: orElse(boolean()),
     attempt: orElse(wholeNumber(1)),

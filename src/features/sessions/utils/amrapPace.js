@@ -1,4 +1,4 @@
-import { countedSplitsMs } from '@/features/sessions/utils/amrapScore';
+import { countedSplitsMs } from './amrapScore';
 
 /** The rounds that this pace gives, or null before the first. A slow round under way lowers it. */
 export function projectedRounds(splitsMs, elapsedMs, lengthMs) {
@@ -8,16 +8,23 @@ export function projectedRounds(splitsMs, elapsedMs, lengthMs) {
   return Math.max(rounds, Math.floor(lengthMs / msPerRound));
 }
 
-/** The record attempt's splits. One whose rounds were added afterwards is taken as evenly paced. */
-export function splitsToBeat(session, lengthMs) {
-  const splits = countedSplitsMs(session);
-  if (splits.length === session.rounds) return splits;
-  return Array.from({ length: session.rounds }, (_, index) => ((index + 1) * lengthMs) / session.rounds);
+/** The best attempt's splits. Rounds that were added afterwards share the time after its last tap evenly. */
+export function splitsToBeat(attempt, lengthMs) {
+  const tapped = countedSplitsMs(attempt);
+  const added = attempt.rounds - tapped.length;
+  const from = tapped.at(-1) ?? 0;
+  return [
+    ...tapped,
+    ...Array.from({ length: added }, (_, index) =>
+      Math.round(from + ((index + 1) * (lengthMs - from)) / added),
+    ),
+  ];
 }
 
 /** Seconds ahead of the record (behind if negative); Infinity once it is beaten; null with nothing to compare. */
 export function leadSeconds(splitsMs, elapsedMs, recordSplitsMs) {
   const rounds = splitsMs.length;
+  if (!recordSplitsMs) return null;
   if (rounds > recordSplitsMs.length) return Infinity;
   const atLastRound = rounds > 0 ? recordSplitsMs[rounds - 1] - splitsMs.at(-1) : Infinity;
   // Once the record's next round is overdue, the gap grows with the clock.

@@ -12,8 +12,16 @@ export function withAmrapScore(session, { rounds, extraReps }) {
   return { ...session, rounds, extraReps, sets, totalReps: sumReps(sets) + extraReps };
 }
 
-/** The clock at each round that still counts. A round added afterwards has no split. */
-export const countedSplitsMs = (session) => session.splitsMs.slice(0, session.rounds);
+const roundLengths = (splitsMs) => splitsMs.map((split, index) => split - (splitsMs[index - 1] ?? 0));
 
-export const roundSeconds = (splitsMs) =>
-  splitsMs.map((split, index) => Math.round((split - (splitsMs[index - 1] ?? 0)) / 1000));
+export const roundSeconds = (splitsMs) => roundLengths(splitsMs).map((ms) => Math.round(ms / 1000));
+
+/** The clock at each tap that still counts. A round taken away is the shortest, which a stray tap made. */
+export function countedSplitsMs({ splitsMs, rounds }) {
+  const counted = [...splitsMs];
+  while (counted.length > rounds) {
+    const lengths = roundLengths(counted);
+    counted.splice(lengths.lastIndexOf(Math.min(...lengths)), 1);
+  }
+  return counted;
+}

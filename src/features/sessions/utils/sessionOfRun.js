@@ -18,6 +18,7 @@ export function sessionOfRun(run) {
     status: statusOfRun(run),
     ...(run.status === 'completed' &&
       traitsOf(run.plan).allowsCuttingShort && { plannedSets: run.sets.length }),
+    bellKg: run.plan.bellKg,
     sets: run.sets,
     totalReps: sumReps(run.sets),
     roundSizes: roundSizesOf(run.sets.length, setsPerRound(run.plan)),

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { CUES } from '@/features/cues/constants/cueTable';
 import { playCueKind } from '@/features/cues/services/cuePlayback';
 import { changeProfile } from '@/features/profile/services/profileStore';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -15,7 +16,6 @@ import {
 import { flow, space, target } from '@/shared/theme';
 
 const SWITCHES = ['sound', 'voice', 'haptics'];
-const KINDS_TO_TRY = ['work', 'rest', 'notice', 'finish'];
 
 export function CueSettings({ profile }) {
   const { t } = useCopy();
@@ -40,7 +40,7 @@ export function CueSettings({ profile }) {
       )}
       <Words preset="detail">{t('you.tryCues')}</Words>
       <View style={[flow.row, styles.tries]}>
-        {KINDS_TO_TRY.map((kind) => {
+        {Object.keys(CUES).map((kind) => {
           const name = t(`cues.kinds.${kind}`);
           return (
             <ActionButton

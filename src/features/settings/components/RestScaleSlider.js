@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { effectiveRestSec, WRITTEN_REST_BASE_SEC } from '@/features/engine';
 import { REST_SCALE } from '@/features/profile/constants/choices';
 import { changeProfile } from '@/features/profile/services/profileStore';
+import { restBaseSec } from '@/features/profile/utils/restBase';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
 import { color, flow, surface, target } from '@/shared/theme';
 import { clamp } from '@/shared/utils/arithmetic';
+import { shortDuration } from '@/shared/utils/durations';
 
 const STEPS = { increment: 1, ArrowRight: 1, ArrowUp: 1, decrement: -1, ArrowLeft: -1, ArrowDown: -1 };
 
@@ -15,7 +17,8 @@ function setScale(value) {
   changeProfile({ restScale: clamp(Math.round(value / REST_SCALE.step) * REST_SCALE.step, REST_SCALE) });
 }
 
-export function RestScaleSlider({ profile: { restScale, restBaseSec } }) {
+export function RestScaleSlider({ profile }) {
+  const { restScale } = profile;
   const { t, number } = useCopy();
   const [focusHandlers, outline] = useFocusOutline();
   const shown = `${number(restScale)}×`;
@@ -61,7 +64,9 @@ export function RestScaleSlider({ profile: { restScale, restBaseSec } }) {
         </View>
       </View>
       <Words preset="detail">
-        {t('you.restExample', { seconds: effectiveRestSec(WRITTEN_REST_BASE_SEC, restBaseSec, restScale) })}
+        {t('you.restExample', {
+          time: shortDuration(t, effectiveRestSec(WRITTEN_REST_BASE_SEC, restBaseSec(profile), restScale)),
+        })}
       </Words>
     </View>
   );

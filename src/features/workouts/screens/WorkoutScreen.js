@@ -11,6 +11,7 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
+import { shortDuration } from '@/shared/utils/durations';
 import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 
 export function WorkoutScreen({ navigation, route }) {
@@ -20,7 +21,7 @@ export function WorkoutScreen({ navigation, route }) {
   const tint = accent[workout.accent];
   const rows = plan.blocks.map((block, index) => {
     const restSec = restSecAfterSet(plan, index, restScale);
-    const rest = restSec > 0 && t('train.thenRest', { seconds: restSec });
+    const rest = restSec > 0 && t('train.thenRest', { time: shortDuration(t, restSec) });
     return { exerciseId: block.exerciseId, target: dotted(setTarget(t, block), rest) };
   });
   return (

@@ -38,6 +38,7 @@ export const common = {
     secondsLong: { one: '%{count} Sekunde', other: '%{count} Sekunden' },
     minutes: '%{minutes} Min.',
     minutesLong: { one: '%{count} Minute', other: '%{count} Minuten' },
+    eachSide: '%{count} je Seite',
   },
   stats: {
     duration: 'Dauer',

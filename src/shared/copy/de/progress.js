@@ -16,6 +16,8 @@ export const progress = {
     roundNumber: 'Runde %{number}',
     splitRange: 'Schnellste %{fastest} · langsamste %{slowest}',
     totals: 'Summen',
+    reps: 'Wdh.',
+    correctSet: 'Diesen Satz korrigieren',
   },
   results: {
     complete: 'Workout geschafft',
@@ -35,6 +37,7 @@ export const progress = {
     overRecord: '%{rounds} mehr als dein alter Rekord von %{record}.',
     tiedRecord: 'Gleichauf mit deinem Rekord von %{record}.',
     underRecord: '%{rounds} weniger als dein Rekord von %{record}.',
+    over: 'Workout beendet',
   },
   history: {
     today: 'Heute',

@@ -25,7 +25,7 @@ export const settings = {
     weeklyGoal: 'Einheiten pro Woche',
     bellWeight: 'Kettlebell-Gewicht in kg (4–48)',
     restScale: 'Pausenlänge',
-    restExample: 'Eine volle Pause dauert %{seconds} s.',
+    restExample: 'Eine volle Pause dauert %{time}.',
     cues: 'Signale',
     sound: 'Ton',
     voice: 'Ansagen',

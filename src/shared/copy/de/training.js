@@ -29,7 +29,7 @@ export const training = {
     challenges: 'Challenges',
     eachRound: 'Jede Runde',
     movement: 'Übung',
-    thenRest: 'Pause %{seconds} s',
+    thenRest: 'Pause %{time}',
     circuitHow: 'Zirkel',
     emomHow: 'EMOM: jede Minute ein neuer Satz',
     tapForGuide: 'Tippe auf eine Übung für die Technik.',

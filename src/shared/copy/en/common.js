@@ -38,6 +38,7 @@ export const common = {
     secondsLong: { one: '%{count} second', other: '%{count} seconds' },
     minutes: '%{minutes} min',
     minutesLong: { one: '%{count} minute', other: '%{count} minutes' },
+    eachSide: '%{count} each side',
   },
   stats: {
     duration: 'Duration',

@@ -16,6 +16,8 @@ export const progress = {
     roundNumber: 'Round %{number}',
     splitRange: 'Fastest %{fastest} · slowest %{slowest}',
     totals: 'Totals',
+    reps: 'Reps',
+    correctSet: 'Correct this set',
   },
   results: {
     complete: 'Workout complete',
@@ -35,6 +37,7 @@ export const progress = {
     overRecord: '%{rounds} more than your old record of %{record}.',
     tiedRecord: 'Level with your record of %{record}.',
     underRecord: '%{rounds} short of your record of %{record}.',
+    over: 'Workout over',
   },
   history: {
     today: 'Today',

@@ -25,7 +25,7 @@ export const settings = {
     weeklyGoal: 'Sessions a week',
     bellWeight: 'Kettlebell weight in kg (4–48)',
     restScale: 'Rest length',
-    restExample: 'A full rest lasts %{seconds} s.',
+    restExample: 'A full rest lasts %{time}.',
     cues: 'Cues',
     sound: 'Sound',
     voice: 'Voice',

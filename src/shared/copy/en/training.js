@@ -29,7 +29,7 @@ export const training = {
     challenges: 'Challenges',
     eachRound: 'Each round',
     movement: 'Movement',
-    thenRest: 'rest %{seconds} s',
+    thenRest: 'rest %{time}',
     circuitHow: 'Circuit',
     emomHow: 'EMOM: a new set every minute',
     tapForGuide: 'Tap a movement for its form guide.',

@@ -38,6 +38,7 @@ export const common = {
     secondsLong: { one: '%{count} saniye', other: '%{count} saniye' },
     minutes: '%{minutes} dk',
     minutesLong: { one: '%{count} dakika', other: '%{count} dakika' },
+    eachSide: 'her tarafa %{count}',
   },
   stats: {
     duration: 'Süre',

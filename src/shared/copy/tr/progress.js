@@ -16,6 +16,8 @@ export const progress = {
     roundNumber: 'Tur %{number}',
     splitRange: 'En hızlı %{fastest} · en yavaş %{slowest}',
     totals: 'Toplamlar',
+    reps: 'Tekrar',
+    correctSet: 'Bu seti düzelt',
   },
   results: {
     complete: 'Antrenman tamam',
@@ -35,6 +37,7 @@ export const progress = {
     overRecord: 'Eski rekorundan (%{record}) %{rounds} fazla.',
     tiedRecord: 'Rekorunla (%{record}) aynı.',
     underRecord: 'Rekorundan (%{record}) %{rounds} az.',
+    over: 'Antrenman bitti',
   },
   history: {
     today: 'Bugün',

@@ -25,7 +25,7 @@ export const settings = {
     weeklyGoal: 'Haftalık seans',
     bellWeight: 'Kettlebell ağırlığı, kg (4–48)',
     restScale: 'Dinlenme süresi',
-    restExample: 'Tam bir dinlenme %{seconds} sn sürer.',
+    restExample: 'Tam bir dinlenme %{time} sürer.',
     cues: 'Uyarılar',
     sound: 'Ses',
     voice: 'Sesli anons',

@@ -29,7 +29,7 @@ export const training = {
     challenges: 'Meydan okumalar',
     eachRound: 'Her turda',
     movement: 'Hareket',
-    thenRest: '%{seconds} sn dinlenme',
+    thenRest: '%{time} dinlenme',
     circuitHow: 'Devre',
     emomHow: 'EMOM: her dakika yeni bir set',
     tapForGuide: 'Form rehberi için bir harekete dokun.',

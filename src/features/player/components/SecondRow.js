@@ -1,0 +1,119 @@
+import { StyleSheet, View } from 'react-native';
+import { awaitsTap, canCutShort, currentBlock, restSecAfterSet, sidesOf, traitsOf } from '@/features/engine';
+import { REST_SCALE } from '@/features/profile/constants/choices';
+import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
+import { flow, space, target } from '@/shared/theme';
+import { shortDuration } from '@/shared/utils/durations';
+import { usePlayer } from '../hooks/usePlayer';
+import { Digits } from './Digits';
+import { PlayerButton } from './PlayerButton';
+import { PlayerWords } from './PlayerWords';
+import { RepButton } from './RepButton';
+import { RepEntry } from './RepEntry';
+import { SetControls } from './SetControls';
+
+const EMOM_REPS_SIZE = 72;
+
+function ScaleButton({ direction, ...buttonProps }) {
+  const { run, act } = usePlayer();
+  const restScale = run.restScale + direction * REST_SCALE.step;
+  return (
+    <PlayerButton
+      outlined
+      repeats
+      disabled={restScale < REST_SCALE.min || restScale > REST_SCALE.max}
+      style={flow.fill}
+      onPress={() => act({ type: 'scaleRest', restScale })}
+      {...buttonProps}
+    />
+  );
+}
+
+function RestScale() {
+  const { t, number } = useCopy();
+  const { plan, sets, restScale } = usePlayer().run;
+  return (
+    <>
+      <ScaleButton testID="rest-scale-down" direction={-1} title={t('player.shorter')} />
+      <View style={[styles.middle, flow.centred]} accessible>
+        <Digits size={22}>{number(restScale)}×</Digits>
+        <PlayerWords preset="detail" size={14}>
+          {shortDuration(t, restSecAfterSet(plan, sets.length - 1, restScale))}
+        </PlayerWords>
+      </View>
+      <ScaleButton testID="rest-scale-up" direction={1} title={t('player.longer')} />
+    </>
+  );
+}
+
+function EmomReps() {
+  const { t } = useCopy();
+  const { run, cramped } = usePlayer();
+  const block = currentBlock(run);
+  return (
+    <>
+      <RepButton by={-1} style={flow.fill} />
+      <View style={[flow.row, flow.centred, styles.emomReps]} accessible>
+        <Digits testID="set-reps" size={cramped ? 40 : EMOM_REPS_SIZE}>
+          {run.reps / sidesOf(block)}
+        </Digits>
+        <PlayerWords size={13} allowFontScaling={false} style={styles.emomUnit}>
+          {t(block.perSide ? 'player.eachSide' : 'player.reps', { count: run.reps })}
+        </PlayerWords>
+      </View>
+      <RepButton by={1} style={flow.fill} />
+    </>
+  );
+}
+
+function SetButton() {
+  const { t } = useCopy();
+  const { run, act } = usePlayer();
+  const dialog = useDialog();
+  const button = { outlined: true, style: styles.middle };
+  if (run.plan.challenge)
+    return (
+      <PlayerButton {...button} title={t('player.enterReps')} onPress={() => dialog.show(<RepEntry />)} />
+    );
+  if (!canCutShort(run)) return run.reps !== null && <EmomReps />;
+  return awaitsTap(run) ? (
+    <PlayerButton
+      {...button}
+      testID="set-pass"
+      title={t('player.pass')}
+      onPress={() => act({ type: 'passSet' })}
+    />
+  ) : (
+    <PlayerButton
+      {...button}
+      testID="set-stop"
+      title={t('player.stop')}
+      onPress={() => act({ type: 'stopSet' })}
+    />
+  );
+}
+
+/** A rest has its controls at the sides and a set its one in the middle, so a late tap finds nothing there. */
+export function SecondRow() {
+  const { run, compact, cramped } = usePlayer();
+  const height =
+    traitsOf(run.plan).onTheClock && !cramped ? EMOM_REPS_SIZE * 1.2 : compact ? target.min : target.player;
+  return (
+    <View style={[styles.row, { height }]}>
+      {run.phase === 'rest' && <RestScale />}
+      {run.phase === 'work' && (
+        <SetControls>
+          <SetButton />
+        </SetControls>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
+  middle: { width: '34%' },
+  emomReps: { minWidth: 140, gap: space.xs },
+  emomUnit: { maxWidth: 44 },
+});

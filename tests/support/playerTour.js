@@ -1,0 +1,68 @@
+import { createTranslator } from '@/shared/copy/translator';
+import { storageOf } from './history';
+import { amrapSession, DAY, MINUTE, NOON, SECOND } from './runs';
+
+const OWN_WORKOUTS = [
+  { id: 'timer', name: 'Işıl’ın çığ gibi uzun İNTERVAL', workSec: 600, restSec: 600, rounds: 99 },
+];
+
+/** Calls `visit(name)` in each phase of each kind of player. With `notice`, a failing disk keeps one up. */
+export async function playerTour(web, { language, viewport, notice }, visit) {
+  const app = await web.open({
+    viewport,
+    reducedMotion: true,
+    storage: storageOf({
+      profile: { language },
+      templates: OWN_WORKOUTS,
+      sessions: [amrapSession('kb-amrap', Array(6).fill(MINUTE), { now: NOON - DAY })],
+    }),
+  });
+  if (notice) {
+    await app.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error('The disk is full');
+      };
+    });
+  }
+
+  // A stop is a name, then what leads to it: taps, and jumps in seconds.
+  const workout = (id) => ['tab-train', `workout-${id}`, 'start'];
+  const runs = [
+    [
+      ['ready', 'tab-timer', 'timer-tabata'],
+      ['tabata-work', 40],
+      ['tabata-paused', 'pause'],
+      ['tabata-rest', 'resume', 17],
+    ],
+    [['long-timer', 'tab-timer', 'template-row', 7]],
+    [['warm-up', 'tab-timer', `=${createTranslator(language).t('workouts.warm-up')}`, 217]],
+    [
+      ['set', ...workout('kb-shoulders'), 'set-pass'],
+      ['set-paused', 'pause'],
+      ['rest', 'resume', 'set-done', 7],
+      ['rest-paused', 'pause'],
+      ['waited-long', 3600],
+      ['timed-set', 'resume', 'rest-skip', 'set-done', 'rest-skip', 3],
+    ],
+    [
+      ['emom', ...workout('ultra'), 150],
+      ['emom-waited-long', 'pause', 3600],
+    ],
+    [
+      ['challenge-set', ...workout('pushups-1000')],
+      ['challenge-rest', 'set-done'],
+    ],
+    [
+      ['amrap-ready', ...workout('kb-amrap')],
+      ['amrap-play', 90, 'amrap-add'],
+      ['amrap-paused', 'pause'],
+    ],
+  ];
+  for (const stops of runs) {
+    for (const [name, ...steps] of stops) {
+      for (const step of steps) await (typeof step === 'number' ? app.jump(step * SECOND) : app.tap(step));
+      await visit(name, app);
+    }
+    await app.tapAll('end', 'confirm');
+  }
+}

@@ -16,7 +16,6 @@ const FEATURE_ORDER = [
   'challenges',
   'workouts',
   'intervals',
-  'share',
   'results',
   'history',
   'home',

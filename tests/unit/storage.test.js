@@ -205,7 +205,7 @@ describe('reset', () => {
     await phone.changeProfile({ kbWeightKg: 20 });
     expect(phone.notifications.pending.size).toBeGreaterThan(3);
 
-    await phone.use('features/share/services/sendImage').sendImage([1]);
+    await phone.use('features/results/services/sendImage').sendImage([1]);
     await phone.step(appData(phone).resetAppData);
     expect(phone.out.files.size).toBe(0);
     phone.disk.fails = () => false;

@@ -11,10 +11,10 @@ import {
 } from '@/features/progress/services/progressStores';
 import { readAllHistory } from '@/features/progress/services/tallying';
 import { useReminder } from '@/features/reminders/services/reminderStore';
+import { removeSentImage } from '@/features/results/services/sendImage';
 import { pickUpRun } from '@/features/run/services/followRun';
 import { storedResults, storedRun } from '@/features/run/services/storedRun';
 import { forgetHistory, listHistory } from '@/features/sessions/services/sessionStore';
-import { removeSentImage } from '@/features/share/services/sendImage';
 import { quietly } from '@/shared/services/problems';
 import { scheduler } from '@/shared/services/scheduler/scheduler';
 import { useStorageHealth } from '@/storage/health';

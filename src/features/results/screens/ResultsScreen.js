@@ -8,7 +8,6 @@ import { useAchievements, useRecords } from '@/features/progress/services/progre
 import { fillsRing, RING_MIN_SEC } from '@/features/progress/utils/week';
 import { closeResults } from '@/features/run/services/runControl';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
-import { ShareButton } from '@/features/share/components/ShareButton';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Disc } from '@/shared/components/Disc';
 import { Page } from '@/shared/components/Page';
@@ -24,6 +23,7 @@ import { Confetti } from '../components/Confetti';
 import { Earned } from '../components/Earned';
 import { Rating } from '../components/Rating';
 import { Recap } from '../components/Recap';
+import { ShareButton } from '../components/ShareButton';
 import { useJustRanOut } from '../hooks/useJustRanOut';
 
 function ChallengeStanding({ workout }) {

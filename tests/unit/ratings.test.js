@@ -1,11 +1,13 @@
+import { KEY } from '@/storage/keyRegistry';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
 import { DAY, NOON, workoutPlan, workoutSession } from '../support/runs';
 
 async function factorAfter(id, ratingsBySession) {
   const sessions = ratingsBySession.map((_, index) => workoutSession(id, NOON - (20 - index) * DAY));
-  const phone = await launchPhone({ storage: storageOf({ sessions }) });
+  const phone = await launchPhone();
   for (const [index, ratings] of ratingsBySession.entries()) {
+    await phone.step(() => phone.use('features/sessions/services/sessionStore').addSession(sessions[index]));
     for (const rating of ratings) {
       await phone.step(() =>
         phone.use('features/results/services/rateSession').rateSession(sessions[index], rating),
@@ -41,4 +43,11 @@ test('the factor changes a circuit’s reps, but not its times or a challenge', 
     workoutPlan(id, { repFactor: 1.1 }).blocks.map(({ reps, timeSec }) => reps ?? timeSec);
   expect(targets('starter')).toEqual([11, 9, 45, 13, 30, 30]);
   expect(targets('pushups-1000')).toEqual([10]);
+});
+
+test('rating an older session leaves the rep factor alone', async () => {
+  const sessions = [2, 1].map((days) => workoutSession('starter', NOON - days * DAY));
+  const phone = await launchPhone({ storage: storageOf({ sessions }) });
+  await phone.step(() => phone.use('features/results/services/rateSession').rateSession(sessions[0], 'easy'));
+  expect([phone.storedSessions()[0].rating, phone.disk.entries.has(KEY.repFactors)]).toEqual(['easy', false]);
 });

@@ -18,6 +18,10 @@ const adjustmentOf = (items, workoutId) => items.find((item) => item.workoutId =
 
 export const repFactorOf = (items, workoutId) => adjustmentOf(items, workoutId)?.factor ?? 1;
 
+/** A rating's effect cannot be replaced once a later session's is on top of it, even if that is deleted. */
+export const canAdjustRepFactor = ({ id, workoutId, rating }) =>
+  !rating || (adjustmentOf(useRepFactors.getState().items, workoutId)?.sessionId ?? id) === id;
+
 export function adjustRepFactor({ id: sessionId, workoutId }, rating) {
   const { items } = useRepFactors.getState();
   const last = adjustmentOf(items, workoutId);

@@ -1,13 +1,14 @@
-import { adaptsToRatings } from '@/features/engine';
 import { RATINGS } from '@/features/programme/utils/repTargets';
+import { useSessions } from '@/features/sessions/services/sessionStore';
 import { Choices } from '@/shared/components/Choices';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
-import { rateSession } from '../services/rateSession';
+import { rateSession, ratingSetsReps } from '../services/rateSession';
 
 export function Rating({ session }) {
   const { t } = useCopy();
+  const setsReps = ratingSetsReps(session, useSessions().sessions);
   return (
     <Section title={t('results.howWasIt')}>
       <Choices
@@ -16,7 +17,7 @@ export function Rating({ session }) {
         value={session.rating}
         onChange={(rating) => rateSession(session, rating)}
       />
-      {adaptsToRatings(session) && <Words preset="detail">{t('results.ratingAdjusts')}</Words>}
+      <Words preset="detail">{t(setsReps ? 'results.ratingAdjusts' : 'results.ratingIsANote')}</Words>
     </Section>
   );
 }

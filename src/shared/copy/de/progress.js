@@ -38,6 +38,7 @@ export const progress = {
     tiedRecord: 'Gleichauf mit deinem Rekord von %{record}.',
     underRecord: '%{rounds} weniger als dein Rekord von %{record}.',
     over: 'Workout beendet',
+    ratingIsANote: 'Deine Antwort ändert hier keine Vorgabe.',
   },
   history: {
     today: 'Heute',

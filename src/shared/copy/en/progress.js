@@ -38,6 +38,7 @@ export const progress = {
     tiedRecord: 'Level with your record of %{record}.',
     underRecord: '%{rounds} short of your record of %{record}.',
     over: 'Workout over',
+    ratingIsANote: 'Your answer changes no target here.',
   },
   history: {
     today: 'Today',

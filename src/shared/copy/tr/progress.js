@@ -38,6 +38,7 @@ export const progress = {
     tiedRecord: 'Rekorunla (%{record}) aynı.',
     underRecord: 'Rekorundan (%{record}) %{rounds} az.',
     over: 'Antrenman bitti',
+    ratingIsANote: 'Yanıtın burada hiçbir hedefi değiştirmez.',
   },
   history: {
     today: 'Bugün',

@@ -1,43 +1,44 @@
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Drawing } from '../drawing/Drawing';
-import { useMeasuredSize } from '../hooks/useMeasuredSize';
-import { color, surface } from '../theme';
+import { color, space, surface } from '../theme';
 import { Words } from './Words';
 
-const HEIGHT = 88;
-const MAX_SLOT_WIDTH = 44;
+const HEIGHT = 56;
 const MIN_COLUMN_HEIGHT = 3;
 
-/** `columns` is a list of `{ value, label }`; a screen reader hears every label. */
+/** `columns` is a list of `{ value, shown, name, spoken }`: `shown` stands over a column and `name` under it. */
 export function ColumnChart({ columns, tint, caption }) {
-  const [{ width }, onLayout] = useMeasuredSize();
-  const draw = useCallback(
-    (pen) => {
-      const tallest = Math.max(1, ...columns.map(({ value }) => value));
-      const slot = Math.min(MAX_SLOT_WIDTH, width / columns.length);
-      columns.forEach(({ value }, index) => {
-        const height = Math.max(MIN_COLUMN_HEIGHT, (HEIGHT * value) / tallest);
-        const ink = { color: value > 0 ? tint : color.border };
-        pen.box(index * slot, HEIGHT - height, slot * 0.75, height, Math.min(4, slot / 4), ink);
-      });
-    },
-    [columns, tint, width],
-  );
+  const tallest = Math.max(1, ...columns.map(({ value }) => value));
   return (
     <View style={surface.card}>
-      <View
-        style={styles.plot}
-        onLayout={onLayout}
-        accessible
-        role="img"
-        aria-label={columns.map(({ label }) => label).join(', ')}
-      >
-        <Drawing width={width} height={HEIGHT} draw={draw} style={StyleSheet.absoluteFill} />
+      <View style={styles.plot}>
+        {columns.map(({ value, shown = value, name, spoken }, index) => (
+          <View key={index} style={styles.slot} accessible role="img" aria-label={spoken}>
+            <Words preset="number" centred style={styles.text}>
+              {shown}
+            </Words>
+            <View
+              style={[
+                styles.column,
+                {
+                  height: Math.max(MIN_COLUMN_HEIGHT, (HEIGHT * value) / tallest),
+                  backgroundColor: value > 0 ? tint : color.border,
+                },
+              ]}
+            />
+            <Words preset="detail" centred style={styles.text}>
+              {name}
+            </Words>
+          </View>
+        ))}
       </View>
       <Words preset="detail">{caption}</Words>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ plot: { height: HEIGHT } });
+const styles = StyleSheet.create({
+  plot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: space.sm },
+  slot: { minWidth: 42, gap: 2, paddingHorizontal: 3 },
+  column: { borderRadius: 4 },
+  text: { fontSize: 12 },
+});

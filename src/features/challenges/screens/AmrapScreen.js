@@ -6,40 +6,16 @@ import { setTarget } from '@/features/programme/utils/wording';
 import { repsPerRound } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/progressStores';
 import { sessionsOf } from '@/features/progress/utils/attempts';
-import { isCompleted } from '@/features/progress/utils/week';
 import { StartButton } from '@/features/run/components/StartButton';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { useSessions } from '@/features/sessions/services/sessionStore';
-import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Page } from '@/shared/components/Page';
-import { Section } from '@/shared/components/Section';
 import { StatTiles } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
+import { AmrapTrend } from '../components/AmrapTrend';
 import { ChallengeSessions } from '../components/ChallengeSessions';
-
-const TREND_ATTEMPTS = 12;
-
-function Trend({ sessions, tint }) {
-  const { t } = useCopy();
-  const rounds = sessions
-    .filter(isCompleted)
-    .slice(-TREND_ATTEMPTS)
-    .map((session) => session.rounds);
-  if (rounds.length < 2) return null;
-  const change = rounds.at(-1) - rounds.at(-2);
-  const direction = ['trendDown', 'trendLevel', 'trendUp'][Math.sign(change) + 1];
-  return (
-    <Section title={t('challenge.trend')}>
-      <ColumnChart
-        columns={rounds.map((count) => ({ value: count, label: t('units.rounds', { count }) }))}
-        tint={tint}
-        caption={t(`challenge.${direction}`, { rounds: t('units.rounds', { count: Math.abs(change) }) })}
-      />
-    </Section>
-  );
-}
 
 export function AmrapScreen({ navigation, route }) {
   const { t } = useCopy();
@@ -67,7 +43,7 @@ export function AmrapScreen({ navigation, route }) {
       />
       <MovementList title={t('train.eachRound')} rows={rows} tint={tint} />
       <EquipmentList workout={workout} />
-      <Trend sessions={sessions} tint={tint} />
+      <AmrapTrend sessions={sessions} tint={tint} />
       <ChallengeSessions title={t('challenge.pastAttempts')} sessions={sessions} />
     </Page>
   );

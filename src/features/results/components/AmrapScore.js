@@ -17,7 +17,7 @@ function againstRecord(t, session, others) {
   const record = Math.max(...others.map(({ rounds }) => rounds));
   const difference = session.rounds - record;
   const key = ['underRecord', 'tiedRecord', 'overRecord'][Math.sign(difference) + 1];
-  return t(`results.${key}`, { record, rounds: t('units.rounds', { count: Math.abs(difference) }) });
+  return t(`results.${key}`, { record, gap: t('units.rounds', { count: Math.abs(difference) }) });
 }
 
 /** An AMRAP's score, to be corrected, and its splits. */

@@ -12,7 +12,9 @@ export function SplitsChart({ session }) {
   if (seconds.length === 0) return null;
   const columns = seconds.map((value, index) => ({
     value,
-    label: `${t('session.roundNumber', { number: index + 1 })} ${clockDuration(value)}`,
+    shown: clockDuration(value),
+    name: index + 1,
+    spoken: `${t('session.roundNumber', { number: index + 1 })}, ${clockDuration(value)}`,
   }));
   const caption = t('session.splitRange', {
     fastest: clockDuration(Math.min(...seconds)),

@@ -25,3 +25,7 @@ export function countedSplitsMs({ splitsMs, rounds }) {
   }
   return counted;
 }
+
+/** "14 rounds + 3". */
+export const scoreInWords = (t, { rounds, extraReps }) =>
+  t('units.rounds', { count: rounds }) + (extraReps > 0 ? ` + ${extraReps}` : '');

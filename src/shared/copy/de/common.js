@@ -7,6 +7,7 @@ export const common = {
     shortDay: 'd. MMM yyyy',
     weekday: 'EEEE',
     shortWeekday: 'EEEEEE',
+    tinyDay: 'd.M.',
   },
   tabs: {
     home: 'Start',

@@ -7,6 +7,7 @@ export const common = {
     shortDay: 'd MMM yyyy',
     weekday: 'EEEE',
     shortWeekday: 'EEE',
+    tinyDay: 'd MMM',
   },
   tabs: {
     home: 'Özet',

@@ -1,0 +1,91 @@
+import { array, assert, boolean, integer, property, record } from 'fast-check';
+import { leadSeconds, splitsToBeat } from '@/features/sessions/utils/amrapPace';
+import { countedSplitsMs, roundSeconds, withAmrapScore } from '@/features/sessions/utils/amrapScore';
+import { sumOf } from '@/shared/utils/arithmetic';
+import { SEED } from '../support/arbitraries';
+import { storageOf } from '../support/history';
+import { launchPhone } from '../support/phone';
+import { phoneScreens } from '../support/phoneScreens';
+import { recordsFrom } from '../support/progress';
+import { amrapSession, DAY, MINUTE, NOON, SECOND } from '../support/runs';
+
+const open = phoneScreens();
+
+const LENGTH_MS = 12 * MINUTE;
+
+const lengthsOf = (tapsSec) => tapsSec.map((second, index) => (second - (tapsSec[index - 1] ?? 0)) * SECOND);
+
+const scored = (id, tapsSec, rounds, extraReps = 0, daysAgo = 1) =>
+  withAmrapScore(amrapSession(id, lengthsOf(tapsSec), { now: NOON - daysAgo * DAY }), { rounds, extraReps });
+
+/** The gap at each round of the next attempt, whose rounds all take `roundSec`. */
+async function gapsAfter(sessions, roundSec) {
+  const phone = await launchPhone({ storage: storageOf({ sessions }) });
+  await phone.start('kb-amrap');
+  await phone.wait(5 * SECOND);
+  const gaps = [];
+  for (let round = 1; round * roundSec * SECOND < LENGTH_MS; round += 1) {
+    await phone.tap('countRound', roundSec * SECOND);
+    const { splitsMs, plan } = phone.run();
+    gaps.push(leadSeconds(splitsMs, splitsMs.at(-1), plan.recordSplitsMs));
+  }
+  return gaps;
+}
+
+describe('the pace after a correction', () => {
+  test('keeps the real splits, and estimates only an added round', async () => {
+    const session = scored('kb-amrap', [60, 130, 210, 300, 400, 500, 610], 8);
+    expect(await gapsAfter([session], 75)).toEqual([-15, -20, -15, 0, 25, 50, 85, 120, Infinity]);
+  });
+
+  test('loses a stray tap, not the last round', async () => {
+    const session = scored('kb-amrap', [88, 89, 176, 264, 352, 440, 528, 616, 704], 8);
+    expect(roundSeconds(countedSplitsMs(session))).toEqual(Array(8).fill(88));
+    expect(await gapsAfter([session], 85)).toEqual([3, 6, 9, 12, 15, 18, 21, 24]);
+  });
+
+  test('is against the attempt with more part reps, while the record stays with the first', async () => {
+    const sessions = [scored('kb-amrap', [300, 600], 2, 3, 2), scored('kb-amrap', [200, 400], 2, 20)];
+    expect(await gapsAfter(sessions, 250)).toEqual([-50, -100]);
+    expect(recordsFrom(sessions)).toMatchObject([{ value: 2, sessionId: sessions[0].id }]);
+  });
+
+  test('never has the wrong sign at a round that was really tapped', () => {
+    const anyRound = record({
+      seconds: integer({ min: 10, max: 70 }),
+      strayTap: boolean(),
+      nextSeconds: integer({ min: 10, max: 70 }),
+    });
+    const sums = (seconds) =>
+      seconds.map((_, index) => sumOf(seconds.slice(0, index + 1), (value) => value * SECOND));
+    assert(
+      property(
+        array(anyRound, { minLength: 1, maxLength: 10 }),
+        integer({ min: 0, max: 3 }),
+        (rounds, added) => {
+          const [real, next] = [
+            sums(rounds.map(({ seconds }) => seconds)),
+            sums(rounds.map(({ nextSeconds }) => nextSeconds)),
+          ];
+          const splitsMs = real.flatMap((ms, index) =>
+            added === 0 && rounds[index].strayTap ? [ms, ms + SECOND] : ms,
+          );
+          const toBeat = splitsToBeat({ splitsMs, rounds: real.length + added }, LENGTH_MS);
+          expect(next.map((ms, index) => leadSeconds(next.slice(0, index + 1), ms, toBeat))).toEqual(
+            next.map((ms, index) => (real[index] - ms) / SECOND),
+          );
+        },
+      ),
+      { seed: SEED, numRuns: 300 },
+    );
+  });
+});
+
+test('14 + 20 after 14 + 3 is 17 reps better, on a chart that shows and speaks its values', async () => {
+  const phone = await open({
+    storage: storageOf({ sessions: [scored('cindy', [60], 14, 3, 2), scored('cindy', [60], 14, 20)] }),
+  });
+  await phone.press('tab-train', 'workout-cindy');
+  expect(phone.screenText()).toContain('14+3\n4 Jan\n14+20\n5 Jan\n17 reps more than the attempt before');
+  expect(phone.shows('=5 Jan 2027: 14 rounds + 20')).toBe(true);
+});

@@ -89,13 +89,13 @@ test('CINDY survives a kill, ends while locked, and is corrected to 12 rounds an
   await countRounds(app, 5, 80 * SECOND);
   await app.lockFor(10 * MINUTE);
   expect(await app.text('results-duration')).toBe('20:00');
-  expect(await app.screenText()).toContain('Level with your record of 11.');
+  expect(await app.screenText()).toContain('Level with your best, 11 rounds.');
   expect(await app.screenText()).not.toContain('New personal record');
 
   await app.tapAll('=Rounds: one more', ...Array(7).fill('=Part-round reps: one more'));
   expect(await app.text('results-reps')).toBe('367');
   expect(await app.screenText()).toMatch(
-    /1 round more than your old record[^]*New personal record\nCINDY: 12 rounds/,
+    /37 reps more than your next best[^]*New personal record\nCINDY: 12 rounds/,
   );
   await app.tapAll('results-done', 'tab-history');
   expect(await app.screenText()).toContain('CINDY\n12 rounds');

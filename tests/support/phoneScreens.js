@@ -1,7 +1,7 @@
 import { createPhone } from './phone';
 import { SECOND } from './runs';
 
-/** The real screens on a made-up phone. A target is a test id, or `=` and a control's text or label. */
+/** The real screens on a made-up phone. A target is a test id, or `=` and a control's text, label or hint. */
 export function phoneScreens() {
   let library;
   afterEach(() => library?.cleanupAsync());
@@ -9,7 +9,7 @@ export function phoneScreens() {
   function findAll(target) {
     const { screen } = library;
     if (!target.startsWith('=')) return screen.queryAllByTestId(target);
-    return [...screen.queryAllByLabelText(target.slice(1)), ...screen.queryAllByText(target.slice(1))];
+    return ['LabelText', 'Text', 'HintText'].flatMap((by) => screen[`queryAllBy${by}`](target.slice(1)));
   }
 
   const screenText = () =>

@@ -1,51 +1,59 @@
+import { MAX_AMRAP_ROUNDS } from '@/features/engine';
 import { repsPerRound } from '@/features/programme/utils/workoutFacts';
-import { completesAmrap } from '@/features/progress/utils/amrapAttempts';
-import { sessionsOf } from '@/features/progress/utils/attempts';
+import { correctSession } from '@/features/progress/services/correctSession';
+import {
+  amrapKeyOf,
+  compareScores,
+  completesAmrap,
+  scoreGapInWords,
+} from '@/features/progress/utils/amrapAttempts';
+import { isCompleted } from '@/features/progress/utils/week';
 import { SplitsChart } from '@/features/sessions/components/SplitsChart';
-import { updateSession, useSessions } from '@/features/sessions/services/sessionStore';
-import { withAmrapScore } from '@/features/sessions/utils/amrapScore';
-import { CountControl } from '@/shared/components/CountControl';
+import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
+import { scoreInWords, withAmrapScore } from '@/features/sessions/utils/amrapScore';
 import { Section } from '@/shared/components/Section';
+import { SettingField } from '@/shared/components/SettingField';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 
-const MAX_ROUNDS = 99;
+const keyOf = (session) => amrapKeyOf(session, session.activeSec);
 
-function againstRecord(t, session, others) {
-  if (session.rounds === 0) return t('results.needsARound');
+function againstBest(t, session, sessions) {
+  if (session.rounds === 0) return t(session.workoutId ? 'results.needsARound' : 'results.noRound');
+  const others = sessions.filter(
+    (other) => other.id !== session.id && completesAmrap(other) && keyOf(other) === keyOf(session),
+  );
   if (others.length === 0) return t('results.firstResult');
-  const record = Math.max(...others.map(({ rounds }) => rounds));
-  const difference = session.rounds - record;
-  const key = ['underRecord', 'tiedRecord', 'overRecord'][Math.sign(difference) + 1];
-  return t(`results.${key}`, { record, gap: t('units.rounds', { count: Math.abs(difference) }) });
+  const best = others.reduce((a, b) => (compareScores(b, a) > 0 ? b : a));
+  const key = ['underRecord', 'tiedRecord', 'overRecord'][Math.sign(compareScores(session, best)) + 1];
+  return t(`results.${key}`, { best: scoreInWords(t, best), gap: scoreGapInWords(t, session, best) });
 }
 
 /** An AMRAP's score, to be corrected, and its splits. */
-export function AmrapScore({ session, workout }) {
+export function AmrapScore({ session }) {
   const { t } = useCopy();
-  const sessions = useSessions((state) => state.sessions);
-  const others = sessionsOf(sessions, workout).filter(
-    (other) => other.id !== session.id && completesAmrap(other),
-  );
-  const correct = (score) => updateSession(withAmrapScore(session, { ...session, ...score }));
+  const history = useSessions();
+  const correct = (score) => correctSession(withAmrapScore(session, { ...session, ...score }));
+  // All of a round's reps are the whole round, unless a timed step is still to do.
+  const mostPartReps = repsPerRound(session) - Number(session.movements.at(-1).reps !== null);
   return (
     <>
       <Section title={t('results.score')}>
-        <Words>{againstRecord(t, session, others)}</Words>
-        <CountControl
-          label={t('stats.rounds')}
+        <SettingField
+          label={t('results.rounds')}
           value={session.rounds}
-          min={0}
-          max={MAX_ROUNDS}
-          onChange={(rounds) => correct({ rounds })}
+          range={{ min: 0, max: MAX_AMRAP_ROUNDS }}
+          onSave={(rounds) => correct({ rounds })}
         />
-        <CountControl
+        <SettingField
           label={t('results.partRound')}
           value={session.extraReps}
-          min={0}
-          max={repsPerRound(session) - 1}
-          onChange={(extraReps) => correct({ extraReps })}
+          range={{ min: 0, max: mostPartReps }}
+          onSave={(extraReps) => correct({ extraReps })}
         />
+        {isCompleted(session) && isAllRead(history) && (
+          <Words>{againstBest(t, session, history.sessions)}</Words>
+        )}
       </Section>
       <SplitsChart session={session} />
     </>

@@ -1,11 +1,11 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { AttemptProgress } from '@/features/challenges/components/AttemptProgress';
 import { useCurrentAttempt } from '@/features/challenges/hooks/useCurrentAttempt';
 import { traitsOf } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
-import { useAchievements, useRecords } from '@/features/progress/services/progressStores';
-import { fillsRing, RING_MIN_SEC } from '@/features/progress/utils/week';
+import { fillsRing, isCompleted, RING_MIN_SEC } from '@/features/progress/utils/week';
 import { closeResults } from '@/features/run/services/runControl';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -17,13 +17,15 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
-import { color, flow, wash } from '@/shared/theme';
+import { accent, color, flow, wash } from '@/shared/theme';
 import { AmrapScore } from '../components/AmrapScore';
 import { Confetti } from '../components/Confetti';
 import { Earned } from '../components/Earned';
+import { LoggedSets } from '../components/LoggedSets';
 import { Rating } from '../components/Rating';
 import { Recap } from '../components/Recap';
 import { ShareButton } from '../components/ShareButton';
+import { useEarnedBy } from '../hooks/useEarnedBy';
 import { useJustRanOut } from '../hooks/useJustRanOut';
 
 function ChallengeStanding({ workout }) {
@@ -31,18 +33,38 @@ function ChallengeStanding({ workout }) {
   return attempt && <AttemptProgress workout={workout} attempt={attempt} />;
 }
 
+function SetsToCorrect({ session }) {
+  const { t } = useCopy();
+  const [open, setOpen] = useState(false);
+  if (session.sets.length === 0) return null;
+  return (
+    <>
+      <Recap session={session} />
+      {open ? (
+        <LoggedSets session={session} />
+      ) : (
+        <ActionButton icon="edit-2" title={t('results.correctSets')} onPress={() => setOpen(true)} />
+      )}
+    </>
+  );
+}
+
+function noteOn(t, session) {
+  if (!isCompleted(session)) return t('results.tooLittle');
+  return !fillsRing(session) && !session.logged && t('results.tooShort', { minutes: RING_MIN_SEC / 60 });
+}
+
 export function ResultsScreen({ session }) {
   const { t } = useCopy();
-  const isOfThisSession = (earned) => earned.sessionId === session.id;
-  const records = useRecords().items.filter(isOfThisSession);
-  const achievements = useAchievements().items.filter(isOfThisSession);
+  const { records, achievements } = useEarnedBy(session);
   const reducedMotion = useReducedMotion();
+  const justRanOut = useJustRanOut();
   useBackPress(closeResults);
 
   const workout = WORKOUT_BY_ID[session.workoutId];
-  const isAmrap = traitsOf(session).countsRounds;
-  const justRanOut = useJustRanOut();
-  const [duration, reps, count] = sessionStats(t, session);
+  const { countsRounds, cumulative } = traitsOf(session);
+  const tint = isCompleted(session) ? color.success : accent.amber;
+  const note = noteOn(t, session);
   const done = (
     <ActionButton
       testID="results-done"
@@ -54,31 +76,29 @@ export function ResultsScreen({ session }) {
 
   return (
     <View style={flow.fill}>
-      <Page fullScreen footer={!isAmrap && done}>
+      <Page fullScreen hasFields={countsRounds} footer={!countsRounds && done}>
         <View style={flow.row}>
-          <Disc icon="check" fill={wash(color.success)} tint={color.success} size={56} />
-          <Words preset="caps" tint={color.success} style={flow.fill}>
-            {t('results.complete')}
+          <Disc icon={isCompleted(session) ? 'check' : 'flag'} fill={wash(tint)} tint={tint} size={56} />
+          <Words preset="caps" tint={tint} style={flow.fill}>
+            {t(isCompleted(session) ? 'results.complete' : 'results.over')}
           </Words>
-          {isAmrap && done}
+          {countsRounds && done}
         </View>
         <Words preset="pageTitle">{nameOf(t, session)}</Words>
         <StatTiles
-          stats={[{ ...duration, testID: 'results-duration' }, { ...reps, testID: 'results-reps' }, count]}
+          stats={sessionStats(t, session).map((stat) => ({
+            ...stat,
+            testID: stat.id && `results-${stat.id}`,
+          }))}
         />
-        {!fillsRing(session) && (
-          <Words preset="detail">{t('results.tooShort', { minutes: RING_MIN_SEC / 60 })}</Words>
-        )}
         <ControlsHeld value={justRanOut}>
-          {isAmrap && <AmrapScore session={session} workout={workout} />}
-          {workout && traitsOf(session).cumulative && <ChallengeStanding workout={workout} />}
-          <Earned records={records} achievements={achievements} />
           <Rating session={session} />
-          {!isAmrap && <Recap session={session} />}
-          <ShareButton
-            session={session}
-            highlight={records.length > 0 && t('results.newRecords', { count: records.length })}
-          />
+          {note && <Words tint={isCompleted(session) ? color.muted : tint}>{note}</Words>}
+          {countsRounds && <AmrapScore session={session} />}
+          {cumulative && workout && <ChallengeStanding workout={workout} />}
+          <Earned records={records} achievements={achievements} />
+          {!countsRounds && <SetsToCorrect session={session} />}
+          <ShareButton session={session} />
         </ControlsHeld>
       </Page>
       {records.length + achievements.length > 0 && !reducedMotion && <Confetti />}

@@ -10,7 +10,7 @@ export function ratingSetsReps(session, sessions) {
       other.id === session.id ||
       (other.workoutId === session.workoutId && (isCompleted(other) || other.rating)),
   );
-  return adaptsToRatings(session) && latest.id === session.id && canAdjustRepFactor(session);
+  return adaptsToRatings(session) && latest?.id === session.id && canAdjustRepFactor(session);
 }
 
 export function rateSession(session, rating) {

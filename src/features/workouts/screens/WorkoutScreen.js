@@ -41,8 +41,8 @@ export function WorkoutScreen({ navigation, route }) {
       <StatTiles
         stats={[
           { value: minutes, label: t('stats.minutes') },
-          { value: plan.rounds, label: t('stats.rounds') },
-          { value: setCount(plan), label: t('stats.sets') },
+          { value: plan.rounds, label: t('stats.rounds', { count: plan.rounds }) },
+          { value: setCount(plan), label: t('stats.sets', { count: setCount(plan) }) },
         ]}
       />
       <MovementList title={t('train.eachRound')} rows={rows} tint={tint} />

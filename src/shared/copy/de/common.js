@@ -43,9 +43,9 @@ export const common = {
   },
   stats: {
     duration: 'Dauer',
-    reps: 'Wdh.',
-    rounds: 'Runden',
-    sets: 'Sätze',
+    reps: { one: 'Wdh.', other: 'Wdh.' },
+    rounds: { one: 'Runde', other: 'Runden' },
+    sets: { one: 'Satz', other: 'Sätze' },
     minutes: 'Minuten',
     sessions: 'Einheiten',
     dayStreak: 'Tage Serie',

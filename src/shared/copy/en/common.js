@@ -43,9 +43,9 @@ export const common = {
   },
   stats: {
     duration: 'Duration',
-    reps: 'Reps',
-    rounds: 'Rounds',
-    sets: 'Sets',
+    reps: { one: 'Rep', other: 'Reps' },
+    rounds: { one: 'Round', other: 'Rounds' },
+    sets: { one: 'Set', other: 'Sets' },
     minutes: 'Minutes',
     sessions: 'Sessions',
     dayStreak: 'Day streak',

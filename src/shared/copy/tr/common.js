@@ -43,9 +43,9 @@ export const common = {
   },
   stats: {
     duration: 'Süre',
-    reps: 'Tekrar',
-    rounds: 'Tur',
-    sets: 'Set',
+    reps: { one: 'Tekrar', other: 'Tekrar' },
+    rounds: { one: 'Tur', other: 'Tur' },
+    sets: { one: 'Set', other: 'Set' },
     minutes: 'Dakika',
     sessions: 'Seans',
     dayStreak: 'Günlük seri',

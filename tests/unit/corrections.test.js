@@ -1,0 +1,67 @@
+import { storageOf } from '../support/history';
+import { phoneScreens } from '../support/phoneScreens';
+import { amrapSession, challengeSession, DAY, MINUTE, NOON, workoutSession } from '../support/runs';
+
+const open = phoneScreens();
+
+const idsOf = (phone) => phone.progress('useAchievements').map(({ id }) => id);
+const recordsIn = (phone) =>
+  Object.fromEntries(phone.progress('useRecords').map(({ key, value }) => [key, value]));
+
+test('on Results, which a relaunch returns to, a typed 55 becomes 5 and takes the challenge’s completion along', async () => {
+  const sessions = [challengeSession('pullups-500', Array(15).fill(30), { now: NOON - DAY })];
+  const phone = await open({ storage: storageOf({ sessions }) });
+  await phone.press('tab-train', 'workout-pullups-500', 'start');
+  await phone.tap({ type: 'finishSet', reps: 55 });
+  expect(idsOf(phone)).toContain('pullups-500');
+
+  await phone.relaunch(MINUTE);
+  await phone.press('=Correct a set', '=Correct this set');
+  await phone.type('=Reps (1–200)', '5');
+  await phone.press('confirm');
+  expect(phone.find('results-reps')).toHaveTextContent('5');
+  expect(phone.screenText()).toContain('455/500');
+  expect([idsOf(phone), recordsIn(phone)]).toEqual([['first-session'], { 'maxReps:pull-up': 30 }]);
+
+  await phone.press('results-done');
+  await phone.relaunch();
+  expect(phone.shows('home-ring')).toBe(true);
+});
+
+test('on its page, a CINDY typed down to 0 rounds loses its achievement and says so, and can be rated and shared', async () => {
+  const phone = await open({
+    storage: storageOf({ sessions: [amrapSession('cindy', [MINUTE], { now: NOON - 60 * DAY })] }),
+  });
+  await phone.press('tab-history', 'history-row');
+  await phone.type('=Rounds', '0');
+  await phone.type('=Part-round reps', '20');
+  await phone.press('=Too hard', '=Share');
+  expect(phone.storedSessions()).toMatchObject([{ rounds: 0, totalReps: 20, rating: 'hard' }]);
+  expect([idsOf(phone), recordsIn(phone), phone.out.shared.length]).toEqual([['first-session'], {}, 1]);
+  expect(phone.screenText()).toContain('did not complete the challenge');
+});
+
+test('a removed set leaves its round, the total and the best time', async () => {
+  const phone = await open({ storage: storageOf({ sessions: [workoutSession('reps-hybrid', NOON - DAY)] }) });
+  await phone.press('tab-history', 'history-row', '=Push-up', '=Remove set');
+  expect(phone.screenText()).toMatch(
+    /Round 1\nSwing\n15 reps\nGoblet squat\n10 reps\nPull-up\n5 reps\nRound 2\nSwing/,
+  );
+  expect([phone.storedSessions()[0].totalReps, recordsIn(phone)['bestTime:reps-hybrid']]).toEqual([
+    156,
+    undefined,
+  ]);
+});
+
+test('Results says when too little was done, and correcting a passed set can make it enough', async () => {
+  const phone = await open();
+  await phone.start('reps-hybrid');
+  for (let set = 0; set < 16; set += 1)
+    for (const action of ['skipRest', set < 9 ? 'passSet' : 'finishSet']) await phone.tap(action);
+  expect([phone.storedSessions()[0].status, phone.screenText()]).toEqual([
+    'abandoned',
+    expect.stringContaining('Fewer than half'),
+  ]);
+  await phone.press('=Correct a set', '=Correct this set', '=Reps (0–200): one more', 'confirm');
+  expect(phone.storedSessions()[0].status).toBe('completed');
+});

@@ -1,3 +1,4 @@
+import { sumOf } from '@/shared/utils/arithmetic';
 import { browserSuite, ringAndStreak, startWorkout } from '../support/browserSuite';
 import { storageOf } from '../support/history';
 import { amrapSession, DAY, MINUTE, NOON, SECOND } from '../support/runs';
@@ -143,4 +144,40 @@ test('a tap after the end adds nothing and hits no button on Results', async () 
   expect(await app.screenText()).toBe(results);
   const [session] = await app.sessions();
   expect([session.rounds, session.extraReps, session.rating]).toEqual([2, 0, undefined]);
+});
+
+test('14 days of four logged sets, with player sessions, an undo and restarts, complete 500 pull-ups once', async () => {
+  const app = await web.open({ reducedMotion: true });
+  const logOne = () => app.tapAll('log-set-pullups-500', 'confirm');
+  await app.tapAll('tab-train', 'workout-pullups-500', 'log-set-pullups-500');
+  await app.type('=Reps (1–200)', '8');
+  await app.tapAll('confirm', 'tab-home');
+
+  let total = 8;
+  for (let day = 0; day < 14; day += 1) {
+    if (day % 2 === 1) {
+      await startWorkout(app, 'pullups-500');
+      await app.tapAll('set-done', ...(day === 3 ? ['end', 'confirm'] : ['finish-today', 'results-done']));
+      total += 8;
+    }
+    if (day === 6) await logOne().then(() => app.tap('=Undo last set'));
+    for (let set = day === 0 ? 1 : 0; set < 4; set += 1) {
+      expect(await app.screenText()).toContain(`\n${total}/500`);
+      await logOne();
+      total += 8;
+    }
+    await app.relaunch(DAY);
+  }
+
+  expect(await app.screenText()).toMatch(/500\/500\nCompleted in 14 days[^]*500 pull-ups completed/);
+  const sessions = await app.sessions();
+  expect([sessions.length, sumOf(sessions, ({ totalReps }) => totalReps)]).toEqual([21, 500]);
+  expect(sessions.filter(({ logged }) => logged).map(({ sets }) => sets.length)).toEqual(Array(14).fill(4));
+  expect((await app.storage())['kb1.achievements'].match(/pullups-500/g)).toHaveLength(1);
+  await app.tapAll('results-done', 'tab-history');
+  expect((await app.texts('history-row')).slice(0, 3).map((row) => row.includes('4 logged sets'))).toEqual([
+    true,
+    false,
+    true,
+  ]);
 });

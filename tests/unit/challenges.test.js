@@ -1,5 +1,5 @@
 import { array, assert, constantFrom, integer, property, record } from 'fast-check';
-import { bestSet, forecastDay, repsByDay, repsOn } from '@/features/challenges/utils/attemptFacts';
+import { forecastDay, repsByDay, repsOn } from '@/features/challenges/utils/attemptFacts';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { attemptsAt } from '@/features/progress/utils/attempts';
 import { currentAttempt } from '@/features/progress/utils/tally';
@@ -116,10 +116,10 @@ describe('500 pull-ups', () => {
     expect([phone.progress('useRecords'), phone.progress('useAchievements')]).toEqual(earned);
   });
 
-  test('its page has today’s reps, the best set and the days', () => {
+  test('its page has today’s reps and the days', () => {
     const sessions = [pullUps([30, 20], -2), pullUps([25], 0), pullUps([15], 0.1)];
     const [attempt] = attemptsAt(PULL_UPS, sessions);
-    expect([repsOn(attempt, '2027-01-06'), bestSet(attempt)]).toEqual([40, 30]);
+    expect(repsOn(attempt, '2027-01-06')).toBe(40);
     expect(repsByDay(attempt).map(({ reps }) => reps)).toEqual([50, 0, 40]);
   });
 

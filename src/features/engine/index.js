@@ -36,6 +36,7 @@ export {
   nextWakeAt,
   phaseLengthMs,
   quarterJustPassed,
+  quarterPassed,
   remainingMs,
   secondsLeft,
   workoutSecondsLeft,

@@ -36,12 +36,15 @@ export function fractionDone(run, now) {
   return (run.sets.length + ofThisSet) / setCount(run.plan);
 }
 
-/** The quarter of a cumulative challenge (1 to 3) that the last set passed, or null. */
+/** The quarter of `target` (1 to 3) that a set of `reps` passed in reaching `total`, or null. */
+export function quarterPassed(total, reps, target) {
+  const quarterAt = (done) => Math.floor((4 * done) / target);
+  return quarterAt(total) < 4 && quarterAt(total) > quarterAt(total - reps) ? quarterAt(total) : null;
+}
+
 export function quarterJustPassed(run) {
   if (!run.plan.challenge || run.sets.length === 0) return null;
-  const quarterAt = (reps) => Math.floor((4 * reps) / run.plan.challenge.target);
-  const quarter = quarterAt(challengeReps(run));
-  return quarter < 4 && quarter > quarterAt(challengeReps(run) - run.sets.at(-1).reps) ? quarter : null;
+  return quarterPassed(challengeReps(run), run.sets.at(-1).reps, run.plan.challenge.target);
 }
 
 /** When the display next changes. Null if it never will. */

@@ -6,8 +6,7 @@ import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
 import { accent, color, surface } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
-import { clockDuration } from '@/shared/utils/durations';
-import { forecastDay, repsLeft } from '../utils/attemptFacts';
+import { forecastDay, repsLeft, tookInWords } from '../utils/attemptFacts';
 
 /** Done and left in an attempt at a cumulative challenge. */
 export function AttemptProgress({ workout, attempt }) {
@@ -23,7 +22,9 @@ export function AttemptProgress({ workout, attempt }) {
       <ProgressBar fraction={attempt.reps / target} tint={tint} quarters />
       {attempt.completion ? (
         <Words preset="strong" tint={color.success}>
-          {t('challenge.completedIn', { time: clockDuration(attempt.completion.activeSec) })}
+          {attempt.completion.days
+            ? t('challenge.completedInDays', { count: attempt.completion.days })
+            : t('challenge.completedIn', { time: tookInWords(t, attempt.completion) })}
         </Words>
       ) : (
         <Words preset="strong">{t('challenge.left', { reps: repsLeft(attempt, target) })}</Words>

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { traitsOf } from '@/features/engine';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
+import { useTally } from '@/features/progress/hooks/useTally';
 import { useRecordOf } from '@/features/progress/services/progressStores';
+import { scoreInWords } from '@/features/sessions/utils/amrapScore';
 import { AccentCard } from '@/shared/components/AccentCard';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
@@ -54,6 +56,7 @@ function CumulativeCard({ workout }) {
 function AmrapCard({ workout }) {
   const { t } = useCopy();
   const record = useRecordOf(workout);
+  const best = useTally()?.bestAmraps[workout.id];
   return (
     <ProgressCard
       workout={workout}
@@ -62,7 +65,7 @@ function AmrapCard({ workout }) {
       fraction={record ? 1 : 0}
       progress={
         record
-          ? t('challenge.best', { what: t('units.rounds', { count: record.value }) })
+          ? t('challenge.best', { what: scoreInWords(t, best ?? { rounds: record.value }) })
           : t('challenge.noResult')
       }
       completed={Boolean(record)}

@@ -4,7 +4,7 @@ import { ShortList } from '@/shared/components/ShortList';
 import { useCopy } from '@/shared/copy';
 import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/dotted';
-import { clockDuration } from '@/shared/utils/durations';
+import { tookInWords } from '../utils/attemptFacts';
 
 export function EarlierAttempts({ attempts, target }) {
   const { t, date } = useCopy();
@@ -18,7 +18,7 @@ export function EarlierAttempts({ attempts, target }) {
         date(dateOf(sessions.at(-1).day), 'shortDay'),
         t('units.sessions', { count: sessions.length }),
       )}
-      value={completion ? clockDuration(completion.activeSec) : `${reps}/${target}`}
+      value={completion ? tookInWords(t, completion) : `${reps}/${target}`}
     />
   );
   return (

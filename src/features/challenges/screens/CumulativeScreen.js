@@ -1,29 +1,34 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { RecordRow } from '@/features/progress/components/RecordRow';
-import { openNextAttempt, useRecordOf } from '@/features/progress/services/progressStores';
+import { openNextAttempt, useRecordOf, useRecords } from '@/features/progress/services/progressStores';
 import { attemptsAt } from '@/features/progress/utils/attempts';
+import { bestSetKeyOf } from '@/features/progress/utils/records';
 import { StartButton } from '@/features/run/components/StartButton';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { Question } from '@/shared/components/Question';
-import { StatTiles } from '@/shared/components/StatTiles';
+import { StatTiles, UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useToday } from '@/shared/hooks/useToday';
-import { accent, color } from '@/shared/theme';
+import { accent, color, flow } from '@/shared/theme';
+import { daysSpanned } from '@/shared/utils/days';
 import { clockDuration } from '@/shared/utils/durations';
 import { AttemptChart } from '../components/AttemptChart';
 import { AttemptProgress } from '../components/AttemptProgress';
 import { ChallengeSessions } from '../components/ChallengeSessions';
 import { EarlierAttempts } from '../components/EarlierAttempts';
+import { LoggedAnswer, LogSetButton } from '../components/LogSet';
 import { useCurrentAttempt } from '../hooks/useCurrentAttempt';
-import { bestSet, repsOn } from '../utils/attemptFacts';
+import { useSetLogging } from '../hooks/useSetLogging';
+import { daysStat, repsOn } from '../utils/attemptFacts';
 
 function AttemptPage({ navigation, workout, current }) {
   const { t } = useCopy();
@@ -36,6 +41,8 @@ function AttemptPage({ navigation, workout, current }) {
   };
   const plan = usePlannedWorkout(workout, attempt);
   const record = useRecordOf(workout);
+  const bestSet = useRecords().items.find(({ key }) => key === bestSetKeyOf(workout.blocks[0].exerciseId));
+  const { ask, answer } = useSetLogging(workout, attempt);
   const dialog = useDialog();
   const tint = accent[workout.accent];
   const startAgain = { title: t('challenge.startAgain'), icon: 'refresh-cw' };
@@ -60,17 +67,23 @@ function AttemptPage({ navigation, workout, current }) {
         attempt.completion ? (
           <ActionButton {...startAgain} fill={tint} onPress={restart} />
         ) : (
-          <StartButton plan={plan} />
+          <View style={flow.row}>
+            <LogSetButton workout={workout} style={flow.fill} onPress={ask} />
+            <StartButton plan={plan} style={flow.fill} />
+          </View>
         )
       }
     >
       <Words tint={color.muted}>{t('challenge.cumulativeHow')}</Words>
       <AttemptProgress workout={workout} attempt={attempt} />
+      <LoggedAnswer answer={answer} />
       <StatTiles
         stats={[
           { value: repsOn(attempt, today), label: t('stats.today') },
-          { value: bestSet(attempt), label: t('stats.bestSet') },
-          { value: clockDuration(attempt.activeSec), label: t('stats.timeSoFar') },
+          { value: bestSet?.value ?? UNKNOWN_FIGURE, label: t('stats.bestSet') },
+          attempt.untimed
+            ? daysStat(t, attempt.completion?.days ?? daysSpanned(attempt.firstDay, today))
+            : { value: clockDuration(attempt.activeSec), label: t('stats.timeSoFar') },
         ]}
       />
       {record && <RecordRow record={record} />}

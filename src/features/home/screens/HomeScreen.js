@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { UnderWayCards } from '@/features/challenges/components/UnderWayCards';
 import { useTally } from '@/features/progress/hooks/useTally';
 import { currentGoals } from '@/features/progress/services/goals';
 import { streakDays } from '@/features/progress/utils/streak';
@@ -74,6 +75,7 @@ export function HomeScreen({ navigation }) {
           { value: ifRead(week.minutes), label: t('stats.minutes') },
         ]}
       />
+      <UnderWayCards />
       <WeekDays days={week.days} today={today} />
       {last && (
         <Section title={t('home.lastSession')}>

@@ -1,14 +1,11 @@
 // A cumulative challenge is done in numbered attempts, and each of its sessions carries its attempt.
 
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { dateOf } from '@/shared/utils/days';
+import { daysSpanned } from '@/shared/utils/days';
 import { isCompleted } from './week';
 
 export const sessionsOf = (sessions, workout) => sessions.filter(({ workoutId }) => workoutId === workout.id);
 
 export const emptyAttempt = (number) => ({ number, reps: 0, activeSec: 0 });
-
-const daysBetween = (first, last) => Math.abs(differenceInCalendarDays(dateOf(last), dateOf(first))) + 1;
 
 /**
  * An attempt after one more of its sessions. Its `completion` has the session's `id`, `day` and `endedAt`,
@@ -28,7 +25,7 @@ export function attemptAfter(before, session, target) {
   const finisher = attempt.finisher ?? (isCompleted(session) && { id, day, endedAt });
   if (attempt.completion || attempt.reps < target || !finisher) return attempt;
   const took = attempt.untimed
-    ? { days: daysBetween(attempt.firstDay, day) }
+    ? { days: daysSpanned(attempt.firstDay, day) }
     : { activeSec: attempt.activeSec };
   return { ...attempt, completion: { ...finisher, ...took } };
 }

@@ -1,3 +1,4 @@
+import { traitsOf } from '@/features/engine';
 import { nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { Disc } from '@/shared/components/Disc';
@@ -8,15 +9,16 @@ import { accent } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/dotted';
 import { clockDuration } from '@/shared/utils/durations';
+import { scoreInWords } from '../utils/amrapScore';
 
 export function UnfinishedTag({ session }) {
   const { t } = useCopy();
   return session.status === 'abandoned' && <Tag title={t('session.unfinished')} tint={accent.amber} />;
 }
 
-function amountOf(t, { rounds, extraReps, totalReps }) {
-  if (rounds === undefined) return totalReps > 0 && t('units.reps', { count: totalReps });
-  return t('units.rounds', { count: rounds }) + (extraReps > 0 ? ` + ${extraReps}` : '');
+function amountOf(t, session) {
+  if (traitsOf(session).countsRounds) return scoreInWords(t, session);
+  return session.totalReps > 0 && t('units.reps', { count: session.totalReps });
 }
 
 /** `titledByDay` is for lists of one workout. `dated` adds the day to the details. */
@@ -29,7 +31,9 @@ export function SessionRow({ session, titledByDay, dated, ...rowProps }) {
       title={titledByDay ? day : nameOf(t, session)}
       detail={dotted(
         dated && day,
-        clockDuration(session.activeSec),
+        session.logged
+          ? t('session.loggedSets', { count: session.sets.length })
+          : clockDuration(session.activeSec),
         amountOf(t, session),
         session.rating && t(`ratings.${session.rating}`),
       )}

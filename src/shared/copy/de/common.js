@@ -40,6 +40,7 @@ export const common = {
     minutes: '%{minutes} Min.',
     minutesLong: { one: '%{count} Minute', other: '%{count} Minuten' },
     eachSide: '%{count} je Seite',
+    days: { one: '%{count} Tag', other: '%{count} Tage' },
   },
   stats: {
     duration: 'Dauer',
@@ -54,6 +55,7 @@ export const common = {
     timeSoFar: 'Zeit bisher',
     repsPerRound: 'Wdh. je Runde',
     bestRounds: 'Rekord',
+    days: { one: 'Tag', other: 'Tage' },
   },
   problems: {
     empty: 'Gib eine Zahl ein.',

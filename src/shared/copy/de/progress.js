@@ -21,6 +21,7 @@ export const progress = {
     sets: 'Sätze',
     removeSet: 'Satz entfernen',
     bothSides: 'Zähle beide Seiten zusammen.',
+    loggedSets: { one: '%{count} Satz eingetragen', other: '%{count} Sätze eingetragen' },
   },
   results: {
     complete: 'Workout geschafft',

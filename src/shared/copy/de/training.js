@@ -60,6 +60,9 @@ export const training = {
     trendLevel: 'Wie im Versuch davor',
     unknown: 'Dein Stand erscheint hier, sobald deine Daten lesbar sind.',
     forecast: 'Im Tempo der letzten zwei Wochen bist du etwa am %{date} fertig.',
+    logSet: 'Satz eintragen',
+    logged: '+%{reps}, jetzt %{total}',
+    completedInDays: { one: 'Geschafft an einem Tag', other: 'Geschafft in %{count} Tagen' },
   },
   timer: {
     oneTap: 'Ein Tipp',

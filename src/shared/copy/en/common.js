@@ -40,6 +40,7 @@ export const common = {
     minutes: '%{minutes} min',
     minutesLong: { one: '%{count} minute', other: '%{count} minutes' },
     eachSide: '%{count} each side',
+    days: { one: '%{count} day', other: '%{count} days' },
   },
   stats: {
     duration: 'Duration',
@@ -54,6 +55,7 @@ export const common = {
     timeSoFar: 'Time so far',
     repsPerRound: 'Reps a round',
     bestRounds: 'Best rounds',
+    days: { one: 'Day', other: 'Days' },
   },
   problems: {
     empty: 'Enter a number.',

@@ -21,6 +21,7 @@ export const progress = {
     sets: 'Sets',
     removeSet: 'Remove set',
     bothSides: 'Count both sides together.',
+    loggedSets: { one: '%{count} logged set', other: '%{count} logged sets' },
   },
   results: {
     complete: 'Workout complete',

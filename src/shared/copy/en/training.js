@@ -59,6 +59,9 @@ export const training = {
     trendLevel: 'The same as the attempt before',
     unknown: 'Your progress shows here once your data can be read.',
     forecast: 'At your pace of the last two weeks, you finish around %{date}.',
+    logSet: 'Log a set',
+    logged: '+%{reps}, now %{total}',
+    completedInDays: { one: 'Completed in %{count} day', other: 'Completed in %{count} days' },
   },
   timer: {
     oneTap: 'One tap',

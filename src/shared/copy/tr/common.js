@@ -40,6 +40,7 @@ export const common = {
     minutes: '%{minutes} dk',
     minutesLong: { one: '%{count} dakika', other: '%{count} dakika' },
     eachSide: 'her tarafa %{count}',
+    days: { one: '%{count} gün', other: '%{count} gün' },
   },
   stats: {
     duration: 'Süre',
@@ -54,6 +55,7 @@ export const common = {
     timeSoFar: 'Geçen süre',
     repsPerRound: 'Tur başına tekrar',
     bestRounds: 'Rekor tur',
+    days: { one: 'Gün', other: 'Gün' },
   },
   problems: {
     empty: 'Bir sayı gir.',

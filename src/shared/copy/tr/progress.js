@@ -21,6 +21,7 @@ export const progress = {
     sets: 'Setler',
     removeSet: 'Seti kaldır',
     bothSides: 'İki tarafı birlikte say.',
+    loggedSets: { one: '%{count} set kaydedildi', other: '%{count} set kaydedildi' },
   },
   results: {
     complete: 'Antrenman tamam',

@@ -59,6 +59,9 @@ export const training = {
     trendLevel: 'Önceki denemeyle aynı',
     unknown: 'Verilerin okunabildiğinde ilerlemen burada görünür.',
     forecast: 'Son iki haftadaki temponla yaklaşık bitiş tarihi: %{date}.',
+    logSet: 'Set kaydet',
+    logged: '+%{reps}, şimdi %{total}',
+    completedInDays: { one: '%{count} günde tamamlandı', other: '%{count} günde tamamlandı' },
   },
   timer: {
     oneTap: 'Tek dokunuş',

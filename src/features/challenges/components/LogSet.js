@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { color, flow } from '@/shared/theme';
+import { undoLoggedSet } from '../services/logSet';
+
+export function LogSetButton({ workout, ...buttonProps }) {
+  const { t } = useCopy();
+  const title = t('challenge.logSet');
+  return (
+    <ActionButton
+      testID={`log-set-${workout.id}`}
+      title={title}
+      label={`${title}: ${t(`workouts.${workout.id}`)}`}
+      {...buttonProps}
+    />
+  );
+}
+
+export function LoggedAnswer({ answer }) {
+  const { t } = useCopy();
+  if (!answer) return null;
+  return (
+    <View style={flow.row}>
+      <Words preset="detail" tint={color.success} style={flow.fill}>
+        {answer.message}
+      </Words>
+      <RoundButton
+        icon="rotate-ccw"
+        label={t('player.undoSet')}
+        onPress={() => undoLoggedSet(answer.session)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { nanoid } from 'nanoid/non-secure';
+import { playCueKind } from '@/features/cues/services/cuePlayback';
+import { quarterPassed } from '@/features/engine';
+import { correctSession } from '@/features/progress/services/correctSession';
+import { showResults } from '@/features/run/services/runControl';
+import { addSession, updateSession, useSessions } from '@/features/sessions/services/sessionStore';
+import { withoutSet } from '@/features/sessions/utils/setCorrections';
+import { useCopy } from '@/shared/copy';
+import { announce } from '@/shared/services/announce';
+import { dotted } from '@/shared/utils/dotted';
+import { withLoggedSet } from '../utils/loggedSets';
+
+/** Logs a set without the player. Returns its `session`, and the `message` that answers it. */
+export function logSet(workout, attempt, reps) {
+  const { t, number } = useCopy.getState();
+  const { sessions } = useSessions.getState();
+  const session = withLoggedSet({ workout, attempt, sessions, reps, newId: nanoid(12) }, Date.now());
+  if (session.sets.length === 1) addSession(session);
+  else updateSession(session);
+
+  const total = attempt.reps + reps;
+  const quarter = quarterPassed(total, reps, workout.target);
+  const milestone = quarter && t(`player.quarter${quarter}`, { reps: number(total) });
+  const message = dotted(t('challenge.logged', { reps, total: `${total}/${workout.target}` }), milestone);
+  announce(message);
+  if (milestone) playCueKind('round', milestone);
+  if (session.reachedTarget) {
+    playCueKind('finish', t(`achievements.${workout.id}`));
+    showResults(session.id);
+  }
+  return { session, message };
+}
+
+export const undoLoggedSet = (session) => correctSession(withoutSet(session, session.sets.length - 1));

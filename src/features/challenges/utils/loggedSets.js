@@ -1,0 +1,31 @@
+import { sumReps } from '@/features/engine';
+import { sessionsOf } from '@/features/progress/utils/attempts';
+import { sessionsSince } from '@/features/progress/utils/week';
+import { dayOf } from '@/shared/utils/days';
+
+/** The session of a date's logged sets, with one more. `newId` is for when it is the date's first. */
+export function withLoggedSet({ workout, attempt, sessions, reps, newId }, now) {
+  const [day, time] = [dayOf(now), new Date(now).toISOString()];
+  const session = sessionsOf(sessionsSince(sessions, day), workout).find(
+    (other) => other.logged && other.day === day && other.attempt === attempt.number,
+  ) ?? {
+    id: newId,
+    type: workout.type,
+    workoutId: workout.id,
+    logged: true,
+    attempt: attempt.number,
+    day,
+    startedAt: time,
+    activeSec: 0,
+    status: 'completed',
+    sets: [],
+  };
+  const sets = [...session.sets, { exerciseId: workout.blocks[0].exerciseId, reps, durationSec: 0 }];
+  return {
+    ...session,
+    endedAt: time,
+    sets,
+    totalReps: sumReps(sets),
+    reachedTarget: attempt.reps + reps >= workout.target,
+  };
+}

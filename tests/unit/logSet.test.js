@@ -1,0 +1,48 @@
+import { storageOf } from '../support/history';
+import { phoneScreens } from '../support/phoneScreens';
+import { challengeSession, DAY, NOON } from '../support/runs';
+
+const open = phoneScreens();
+
+const underWay = (sets, leave) =>
+  open({
+    storage: storageOf({ sessions: [challengeSession('pullups-500', sets, { now: NOON - DAY, leave })] }),
+  });
+
+test('two taps on Home log the last count, with a haptic, the total and the quarter', async () => {
+  const phone = await underWay([100, 15]);
+  await phone.press('log-set-pullups-500');
+  phone.out.haptics.length = 0;
+  await phone.press('confirm');
+  expect(phone.screenText()).toContain('+15, now 130/500 · A quarter done: 130');
+  expect([phone.out.haptics.length > 0, phone.out.spoken.at(-1).text]).toEqual([true, 'A quarter done: 130']);
+  expect([phone.find('home-ring'), phone.find('home-streak')].map(({ children }) => children[0])).toEqual([
+    '0/3',
+    '2',
+  ]);
+  await phone.press('=Undo last set');
+  expect([phone.storedSessions().length, phone.shows('=Undo last set')]).toEqual([1, false]);
+});
+
+test('the set that reaches the target completes the challenge in days, with no best time, and can be undone', async () => {
+  const phone = await underWay([200, 200, 90]);
+  const hasAchievement = () => phone.progress('useAchievements').some(({ id }) => id === 'pullups-500');
+  await phone.press('log-set-pullups-500', 'confirm');
+  expect([phone.screenText(), hasAchievement()]).toEqual([
+    expect.stringContaining('500/500\nCompleted in 2 days'),
+    true,
+  ]);
+  expect(phone.progress('useRecords').map(({ key }) => key)).toEqual(['maxReps:pull-up']);
+  await phone.press('results-done', '=Undo last set');
+  expect([phone.screenText(), hasAchievement()]).toEqual([expect.stringContaining('490/500'), false]);
+});
+
+test('the page’s best set is the record, and the player opens on the last count', async () => {
+  const phone = await underWay([40], 'end');
+  await phone.press('tab-train', 'workout-pullups-500', 'log-set-pullups-500');
+  await phone.type('=Reps (1–200)', '12');
+  await phone.press('confirm');
+  expect(phone.screenText()).toContain('12\nBEST SET');
+  await phone.press('start');
+  expect(phone.find('set-reps')).toHaveTextContent('12');
+});

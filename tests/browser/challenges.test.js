@@ -2,6 +2,7 @@ import { sumOf } from '@/shared/utils/arithmetic';
 import { browserSuite, ringAndStreak, startWorkout } from '../support/browserSuite';
 import { storageOf } from '../support/history';
 import { amrapSession, DAY, MINUTE, NOON, SECOND } from '../support/runs';
+import { SMALL_PHONE } from '../support/webServer';
 
 const web = browserSuite();
 
@@ -180,4 +181,14 @@ test('14 days of four logged sets, with player sessions, an undo and restarts, c
     false,
     true,
   ]);
+});
+
+test('one tap on Train brings the challenges into view', async () => {
+  const app = await web.open({ viewport: SMALL_PHONE, reducedMotion: true });
+  await app.tapAll('tab-train', '=Challenges');
+  const top = await app.page.$eval(
+    '[data-testid=workout-pullups-500]',
+    (card) => card.getBoundingClientRect().top,
+  );
+  expect(top > 0 && top < 100).toBe(true);
 });

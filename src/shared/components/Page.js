@@ -9,9 +9,10 @@ import { Words } from './Words';
 
 /**
  * A scrolling screen. A tab's first page has a large title; one with `onBack` has a back button and a
- * smaller title. `footer` is pinned. `fullScreen` is for pages with no tab bar below them.
+ * smaller title. `beside` stands next to the title, and `footer` is pinned. `fullScreen` is for pages with no
+ * tab bar below them.
  */
-export function Page({ title, tint, onBack, footer, hasFields, fullScreen, children }) {
+export function Page({ title, tint, onBack, footer, hasFields, fullScreen, scrollRef, beside, children }) {
   const { t } = useCopy();
   const insets = useSafeAreaInsets();
   const sides = { paddingHorizontal: useGutter() };
@@ -24,14 +25,18 @@ export function Page({ title, tint, onBack, footer, hasFields, fullScreen, child
         </View>
       )}
       <Scroll
+        ref={scrollRef}
         contentContainerStyle={[styles.content, sides]}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       >
         {title && (
-          <Words preset={onBack ? 'pageTitle' : 'screenTitle'} tint={tint}>
-            {title}
-          </Words>
+          <View style={styles.titleRow}>
+            <Words preset={onBack ? 'pageTitle' : 'screenTitle'} tint={tint} style={styles.title}>
+              {title}
+            </Words>
+            {beside}
+          </View>
         )}
         {children}
       </Scroll>
@@ -42,6 +47,14 @@ export function Page({ title, tint, onBack, footer, hasFields, fullScreen, child
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.ground },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  title: { maxWidth: '100%' },
   bar: { paddingTop: space.sm, paddingBottom: space.xs },
   content: { paddingTop: space.md, paddingBottom: space.lg, gap: space.md },
   footer: { paddingVertical: space.sm, gap: space.sm, borderTopWidth: 1, borderTopColor: color.border },

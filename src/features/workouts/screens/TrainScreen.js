@@ -1,11 +1,14 @@
+import { useRef } from 'react';
 import { ChallengeCard } from '@/features/challenges/components/ChallengeCard';
 import { CHALLENGES, WORKOUTS } from '@/features/programme/constants/workouts';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { AccentCard } from '@/shared/components/AccentCard';
+import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
-import { accent } from '@/shared/theme';
+import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
+import { accent, space, target } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 
@@ -29,8 +32,19 @@ function WorkoutCard({ workout, ...cardProps }) {
 
 export function TrainScreen({ navigation }) {
   const { t } = useCopy();
+  const scroll = useRef(null);
+  const challengesTop = useRef(0);
+  const animated = !useReducedMotion();
+  const toChallenges = (
+    <ActionButton
+      icon="arrow-down"
+      title={t('train.challenges')}
+      style={{ minHeight: target.min }}
+      onPress={() => scroll.current.scrollTo({ y: challengesTop.current, animated })}
+    />
+  );
   return (
-    <Page title={t('tabs.train')}>
+    <Page title={t('tabs.train')} beside={toChallenges} scrollRef={scroll}>
       <Section title={t('train.workouts')}>
         {WORKOUTS.map((workout, index) => (
           <WorkoutCard
@@ -41,7 +55,10 @@ export function TrainScreen({ navigation }) {
           />
         ))}
       </Section>
-      <Section title={t('train.challenges')}>
+      <Section
+        title={t('train.challenges')}
+        onLayout={({ nativeEvent }) => (challengesTop.current = nativeEvent.layout.y - space.sm)}
+      >
         {CHALLENGES.map((workout) => (
           <ChallengeCard key={workout.id} workout={workout} />
         ))}

@@ -1,34 +1,28 @@
 import { useState } from 'react';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { Notice } from '@/shared/components/Notice';
+import { Failure } from '@/shared/components/Failure';
 import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
 import { logProblem } from '@/shared/services/problems';
 import { useEarnedBy } from '../hooks/useEarnedBy';
 import { shareResult } from '../services/shareResult';
 
 export function ShareButton({ session }) {
-  const { records } = useEarnedBy(session);
   const { t } = useCopy();
-  const [status, setStatus] = useState('idle');
+  const dialog = useDialog();
+  const { records } = useEarnedBy(session);
+  const [sharing, setSharing] = useState(false);
 
   async function share() {
-    setStatus('sharing');
+    setSharing(true);
     try {
-      await shareResult({
-        session,
-        highlight: records.length > 0 && t('results.newRecords', { count: records.length }),
-      });
-      setStatus('idle');
+      await shareResult(session, records);
     } catch (error) {
       logProblem('share', error);
-      setStatus('failed');
+      dialog.show(<Failure title={t('results.share')} message={t('results.shareFailed')} onRetry={share} />);
     }
+    setSharing(false);
   }
 
-  return (
-    <>
-      <ActionButton icon="share" title={t('results.share')} disabled={status === 'sharing'} onPress={share} />
-      {status === 'failed' && <Notice message={t('results.shareFailed')} />}
-    </>
-  );
+  return <ActionButton icon="share" title={t('results.share')} disabled={sharing} onPress={share} />;
 }

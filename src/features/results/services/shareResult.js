@@ -1,19 +1,26 @@
 import { Asset } from 'expo-asset';
+import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { loadSkia } from '@/shared/drawing/loadSkia';
 import { FONT_FILES } from '@/shared/theme';
+import { resultCard } from '../utils/resultCard';
 import { resultPng } from '../utils/resultImage';
 import { sendImage } from './sendImage';
 
-/** Draws `{ session, highlight }` and opens the share sheet with it. */
-export async function shareResult(result) {
+/** Draws a session with its records, and opens the share sheet with it. */
+export async function shareResult(session, records) {
+  const card = resultCard(useCopy.getState(), {
+    session,
+    records,
+    sessions: useSessions.getState().sessions,
+  });
   const [Skia, asset] = await Promise.all([
     loadSkia(),
     Asset.fromModule(FONT_FILES.InterExtraBold).downloadAsync(),
   ]);
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(await Skia.Data.fromURI(asset.localUri));
   const font = Skia.Font(typeface, 1);
-  const png = resultPng(Skia, font, useCopy.getState(), result);
+  const png = resultPng(Skia, font, useCopy.getState(), card);
   font.dispose();
   typeface.dispose();
   await sendImage(png);

@@ -1,23 +1,26 @@
-import { nameOf } from '@/features/programme/utils/wording';
-import { accentOf } from '@/features/programme/utils/workoutFacts';
-import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { drawBell } from '@/shared/drawing/bell';
 import { drawPng } from '@/shared/drawing/pen';
 import { color } from '@/shared/theme';
 import { sumOf } from '@/shared/utils/arithmetic';
-import { dateOf } from '@/shared/utils/days';
 
 const SIZE = 1080;
 const MARGIN = 88;
 const WIDTH = SIZE - 2 * MARGIN;
-const TILE = { top: 560, height: 220, gap: 24 };
+const TILE = { top: 440, height: 220, gap: 24 };
+
+// The one bundled font has no fallback, and a missing character would be drawn as a box.
+const canDraw = (font, character) => font.getGlyphIDs(character)[0] !== 0;
+
+function isReadableIn(font, name) {
+  const letters = name.match(/[\p{L}\p{N}]/gu);
+  return Boolean(letters?.every((letter) => canDraw(font, letter)));
+}
 
 /** Returns `write(pen, text, place)`, which shrinks text until it fits `place.width`. */
 function createWriter(font) {
   // measureText is missing on the web.
   const widthOf = (text) => sumOf(font.getGlyphWidths(font.getGlyphIDs(text)), (width) => width);
-  // The one bundled font has no fallback, and a missing character would be drawn as a box.
-  const drawable = (text) => [...text].filter((character) => font.getGlyphIDs(character)[0] !== 0).join('');
+  const drawable = (text) => [...text].filter((character) => canDraw(font, character)).join('');
 
   return (pen, wholeText, { x = MARGIN, baseline, size, width = WIDTH, tint = color.text, centred }) => {
     const text = drawable(String(wholeText)).trim();
@@ -28,11 +31,9 @@ function createWriter(font) {
   };
 }
 
-/** The PNG of a session's result. `highlight` is a line on what it earned, if anything. */
-export function resultPng(Skia, font, { t, date, upper }, { session, highlight }) {
+/** The PNG of a `resultCard`. */
+export function resultPng(Skia, font, { t, upper }, { title, day, tint, stats, recordsTitle, recordLines }) {
   const write = createWriter(font);
-  const tint = accentOf(session);
-  const stats = sessionStats(t, session);
   const tileWidth = (WIDTH - (stats.length - 1) * TILE.gap) / stats.length;
 
   return drawPng(Skia, SIZE, SIZE, (pen) => {
@@ -40,8 +41,8 @@ export function resultPng(Skia, font, { t, date, upper }, { session, highlight }
     pen.box(0, 0, SIZE, SIZE, 0, { color: tint, opacity: 0.08 });
     pen.placed({ x: MARGIN + 40, y: MARGIN + 56, scale: 40 }, () => drawBell(pen, tint));
     write(pen, t('appName'), { x: MARGIN + 112, baseline: MARGIN + 68, size: 40, width: WIDTH - 112 });
-    write(pen, date(dateOf(session.day), 'longDay'), { baseline: 324, size: 40, tint: color.muted });
-    write(pen, nameOf(t, session), { baseline: 470, size: 120, tint });
+    write(pen, day, { baseline: 264, size: 40, tint: color.muted });
+    write(pen, isReadableIn(font, title) ? title : t('results.untitled'), { baseline: 384, size: 110, tint });
     stats.forEach(({ value, label }, index) => {
       const x = MARGIN + index * (tileWidth + TILE.gap);
       const inside = { x: x + 20, width: tileWidth - 40, centred: true };
@@ -49,6 +50,7 @@ export function resultPng(Skia, font, { t, date, upper }, { session, highlight }
       write(pen, value, { ...inside, baseline: TILE.top + 118, size: 80 });
       write(pen, upper(label), { ...inside, baseline: TILE.top + 176, size: 28, tint: color.muted });
     });
-    if (highlight) write(pen, highlight, { baseline: 920, size: 52, tint: color.success });
+    write(pen, recordsTitle, { baseline: 750, size: 48, tint: color.success });
+    recordLines.forEach((line, index) => write(pen, line, { baseline: 818 + 58 * index, size: 40 }));
   });
 }

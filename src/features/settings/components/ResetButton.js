@@ -1,5 +1,6 @@
 import { resetAppData } from '@/features/appData/services/appData';
 import { ActionButton } from '@/shared/components/ActionButton';
+import { Failure } from '@/shared/components/Failure';
 import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
@@ -23,14 +24,7 @@ export function ResetButton() {
   const { show } = useDialog();
   const reset = () =>
     resetAppData().catch(() =>
-      show(
-        <Question
-          title={t('reset.title')}
-          message={t('reset.failed')}
-          confirmTitle={t('actions.tryAgain')}
-          onConfirm={reset}
-        />,
-      ),
+      show(<Failure title={t('reset.title')} message={t('reset.failed')} onRetry={reset} />),
     );
   const askAgain = () => show(<ResetQuestion key="second" stage="second" onConfirm={reset} />);
   return (

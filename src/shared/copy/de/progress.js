@@ -47,6 +47,8 @@ export const progress = {
     correctSets: 'Satz korrigieren',
     tooLittle: 'Weniger als die Hälfte der Sätze war vollständig, daher ist es als unvollendet gespeichert.',
     noRound: 'Ohne eine volle Runde zählt es nicht als Bestwert.',
+    untitled: 'Mein Workout',
+    moreRecords: 'und %{count} weitere',
   },
   history: {
     today: 'Heute',

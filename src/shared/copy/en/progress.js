@@ -47,6 +47,8 @@ export const progress = {
     correctSets: 'Correct a set',
     tooLittle: 'Fewer than half of the sets were done in full, so it is saved as unfinished.',
     noRound: 'With no full round, this sets no score to beat.',
+    untitled: 'My workout',
+    moreRecords: 'and %{count} more',
   },
   history: {
     today: 'Today',

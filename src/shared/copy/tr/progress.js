@@ -47,6 +47,8 @@ export const progress = {
     correctSets: 'Bir seti düzelt',
     tooLittle: 'Setlerin yarısından azı tam yapıldığı için yarım kaldı olarak kaydedildi.',
     noRound: 'Tam bir tur olmadığı için bu bir skor sayılmaz.',
+    untitled: 'Antrenmanım',
+    moreRecords: 've %{count} rekor daha',
   },
   history: {
     today: 'Bugün',

@@ -1,0 +1,44 @@
+import { daysStat } from '@/features/challenges/utils/attemptFacts';
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { nameOf } from '@/features/programme/utils/wording';
+import { accentOf } from '@/features/programme/utils/workoutFacts';
+import { attemptsAt } from '@/features/progress/utils/attempts';
+import { describeRecord } from '@/features/progress/utils/recordWording';
+import { isCompleted } from '@/features/progress/utils/week';
+import { sessionStats } from '@/features/sessions/utils/sessionStats';
+import { dateOf } from '@/shared/utils/days';
+import { dotted } from '@/shared/utils/dotted';
+import { clockDuration } from '@/shared/utils/durations';
+
+const MAX_RECORD_LINES = 4;
+
+function challengeStats(t, session, sessions) {
+  const workout = WORKOUT_BY_ID[session.workoutId];
+  const attempt =
+    workout && attemptsAt(workout, sessions).find(({ completion }) => completion?.id === session.id);
+  if (!attempt) return null;
+  const { days, activeSec } = attempt.completion;
+  return [
+    { value: `${attempt.reps}/${workout.target}`, label: t('challenge.completed') },
+    days ? daysStat(t, days) : { value: clockDuration(activeSec), label: t('stats.duration') },
+  ];
+}
+
+/** What the shared image says. A session that finished a challenge stands for its whole attempt. */
+export function resultCard({ t, date }, { session, sessions, records }) {
+  const lines = records
+    .map((held) => describeRecord(t, held))
+    .map(({ title, detail, value }) => `${dotted(title, detail)}: ${value}`);
+  const named = lines.length > MAX_RECORD_LINES ? MAX_RECORD_LINES - 1 : lines.length;
+  return {
+    title: nameOf(t, session),
+    day: dotted(date(dateOf(session.day), 'longDay'), !isCompleted(session) && t('session.unfinished')),
+    tint: accentOf(session),
+    stats: challengeStats(t, session, sessions) ?? sessionStats(t, session),
+    recordsTitle: records.length > 0 ? t('results.newRecords', { count: records.length }) : '',
+    recordLines: [
+      ...lines.slice(0, named),
+      ...(named < lines.length ? [t('results.moreRecords', { count: lines.length - named })] : []),
+    ],
+  };
+}

@@ -1,4 +1,4 @@
-import { readTimerForm } from '@/features/intervals/utils/timerRules';
+import { readForm, TIMER_FIELDS } from '@/features/intervals/utils/timerRules';
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { createTranslator } from '@/shared/copy/translator';
 import { readNumber, readTime } from '@/shared/utils/typedInput';
@@ -7,8 +7,9 @@ const { t } = createTranslator('en');
 const outcome = ({ value, problem }) => (problem ? t(problem.key, problem.values) : value);
 
 function timerField(field, text, taken = []) {
-  const { values, problems } = readTimerForm(
-    { name: 'Hill', workSec: '30', restSec: '15', rounds: '6', [field]: text },
+  const { values, problems } = readForm(
+    ['name', ...TIMER_FIELDS, 'minutes'],
+    { name: 'Hill', workSec: '30', restSec: '15', rounds: '6', minutes: '5', [field]: text },
     taken,
   );
   return outcome({ value: values?.[field], problem: problems?.[field] });
@@ -32,8 +33,29 @@ test.each([
   ['workSec', ' 030 ', 30],
   ['workSec', '30,0', 30],
   ['workSec', '  ', 'Enter a number.'],
-  ['workSec', 'abc', 'That is not a number. Use digits only.'],
-  ['workSec', '0x20', 'That is not a number. Use digits only.'],
+  ...[
+    '90',
+    '90 s',
+    '90s',
+    '1:30',
+    '01 : 30',
+    '1,5 min',
+    '1 min 30',
+    '90 Sek.',
+    '90 SANİYE',
+    '1 dk 30 sn',
+  ].map((text) => ['workSec', text, 90]),
+  ...['2 min', '2 Minuten', '2 DAKİKA', '2m'].map((text) => ['workSec', text, 120]),
+  ...['abc', '0x20', '1:5', '1:75', '2 h', 'min'].map((text) => [
+    'workSec',
+    text,
+    'That is not a time. Write it like 90, 90 s, 1:30 or 2 min.',
+  ]),
+  ['workSec', '11 min', 'Must be between 5 and 600.'],
+  ['minutes', '15 min', 15],
+  ['minutes', '15:00', 15],
+  ['minutes', '15:20', 'Use a whole number.'],
+  ['rounds', 'abc', 'That is not a number. Use digits only.'],
   ['workSec', '30,5', 'Use a whole number.'],
   ['workSec', '4', 'Must be between 5 and 600.'],
   ['workSec', '601', 'Must be between 5 and 600.'],

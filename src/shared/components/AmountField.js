@@ -21,7 +21,7 @@ export function AmountField({ range, onStep, ...fieldProps }) {
 
   return (
     <Field
-      inputMode="numeric"
+      {...(range.unit === 'seconds' ? { keyboardType: 'numbers-and-punctuation' } : { inputMode: 'numeric' })}
       selectTextOnFocus
       before={
         <RoundButton

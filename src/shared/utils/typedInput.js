@@ -26,8 +26,31 @@ export function readNumber(text, { min, max, whole }) {
   return value < min || value > max ? problem('outOfRange', { min, max }) : { value };
 }
 
-/** A whole number within `range`. */
-export const readAmount = (text, range) => readNumber(text, { ...range, whole: true });
+// Units in every language of the app, as `caseless` writes them.
+const MINUTES = /(\d+(?:[.,]\d+)?) ?(?:M|MINS?|MINUTE[NS]?|DK|DAK|DAKIKA)\.?/.source;
+const SECONDS = /(\d+) ?(?:S|SECS?|SECONDS?|SEK|SEKUNDEN?|SN|SANIYE)?\.?/.source;
+const WITH_UNITS = new RegExp(`^(?:${MINUTES})? ?(?:${SECONDS})?$`);
+const AS_CLOCK = /^(\d*) ?: ?([0-5]\d)$/;
+
+/** Seconds within `range`, from "90", "90 s", "1:30", "1,5 min" or "1 min 30". */
+function readDuration(text, range) {
+  const typed = caseless(text);
+  if (typed === '' || DECIMAL.test(typed)) return readNumber(typed, { ...range, whole: true });
+  const [match, minutes = '0', seconds = '0'] = AS_CLOCK.exec(typed) ?? WITH_UNITS.exec(typed) ?? [];
+  if (!match) return problem('notADuration');
+  return readDuration(String(Math.round(Number(minutes.replace(',', '.')) * 60) + Number(seconds)), range);
+}
+
+/** A whole number within `range`, whose `unit` may be 'seconds' or 'minutes'. */
+export function readAmount(text, range) {
+  if (range.unit === 'seconds') return readDuration(text, range);
+  const hasUnit = range.unit === 'minutes' && !DECIMAL.test(plain(text));
+  const { value: seconds } = hasUnit ? readDuration(text, { min: 0, max: Infinity }) : {};
+  return readNumber(seconds === undefined ? text : String(Number((seconds / 60).toFixed(2))), {
+    ...range,
+    whole: true,
+  });
+}
 
 export const characterCount = (text) => [...text].length;
 

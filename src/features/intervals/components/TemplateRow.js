@@ -50,7 +50,7 @@ export function TemplateRow({ template }) {
   const navigation = useNavigation();
   const dialog = useDialog();
   const plan = planOfTemplate(template);
-  const edit = () => navigation.navigate('EditTimer', { templateId: template.id });
+  const edit = () => navigation.navigate('EditTimer', { template });
   const openMenu = () => dialog.show(<TemplateMenu template={template} onEdit={edit} />);
   return (
     <View style={flow.row}>

@@ -1,58 +1,71 @@
-import { nanoid } from 'nanoid/non-secure';
-import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { startRun } from '@/features/run/services/runControl';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { Field } from '@/shared/components/Field';
+import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
+import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { announce } from '@/shared/services/announce';
-import { accent, space, surface } from '@/shared/theme';
-import { useTemplates } from '../services/templateStore';
-import { readTimerForm, TIMER_RANGES } from '../utils/timerRules';
+import { accent, surface } from '@/shared/theme';
+import { caseless } from '@/shared/utils/typedInput';
+import { useIsUnreadable } from '@/storage/health';
+import { KEY } from '@/storage/keyRegistry';
+import { useForm } from '../hooks/useForm';
+import { namesOtherThan, saveTemplate } from '../services/templateStore';
+import { planOfTemplate } from '../utils/templatePlan';
+import { readForm, textsOf, TIMER_FIELDS } from '../utils/timerRules';
+import { totalOf } from '../utils/timerWording';
+import { FormField } from './FormField';
 
-const TEST_IDS = { name: 'timer-name', workSec: 'timer-work', restSec: 'timer-rest', rounds: 'timer-rounds' };
-const FIELDS = Object.keys(TEST_IDS);
+const TEST_IDS = { workSec: 'timer-work', restSec: 'timer-rest', rounds: 'timer-rounds' };
 
-const textsOf = (template) =>
-  Object.fromEntries(FIELDS.map((field) => [field, String(template?.[field] ?? '')]));
+export const useTimerForm = (template = { name: '', rounds: 8 }) =>
+  useForm({ name: template.name, ...textsOf(TIMER_FIELDS, template) });
 
-/** Saves a new timer, or changes `template`. */
-export function TimerForm({ template, onSaved }) {
+/** The quick form. It starts or saves a new timer, or changes the one with `id`. */
+export function TimerForm({ form, id, onSaved }) {
   const { t } = useCopy();
-  const [texts, setTexts] = useState(() => textsOf(template));
-  const [problems, setProblems] = useState({});
+  const unreadable = useIsUnreadable(KEY.templates);
+  const planOf = (values) => planOfTemplate({ name: t('timer.unnamed'), ...values });
+  const typed = readForm(TIMER_FIELDS, form.texts).values;
+
+  function start() {
+    const values = form.read([...TIMER_FIELDS, ...(caseless(form.texts.name) ? ['name'] : [])]);
+    if (!values) return;
+    Keyboard.dismiss();
+    startRun(planOf(values));
+  }
 
   function save() {
-    const others = useTemplates.getState().items.filter(({ id }) => id !== template?.id);
-    const form = readTimerForm(
-      texts,
-      others.map(({ name }) => name),
-    );
-    setProblems(form.problems ?? {});
-    if (form.problems) return;
-    useTemplates.put({ id: template?.id ?? nanoid(12), ...form.values });
-    setTexts(textsOf());
+    const values = form.read(['name', ...TIMER_FIELDS], namesOtherThan(id));
+    if (!values) return;
+    saveTemplate({ id, ...values });
     Keyboard.dismiss();
     announce(t('timer.saved'));
-    onSaved?.();
+    onSaved();
   }
 
   return (
-    <View style={[surface.card, { gap: space.md }]}>
-      {FIELDS.map((field) => (
-        <Field
-          key={field}
-          testID={TEST_IDS[field]}
-          label={t(`timer.${field}`, TIMER_RANGES[field])}
-          inputMode={field === 'name' ? 'text' : 'numeric'}
-          value={texts[field]}
-          problem={problems[field]}
-          onChangeText={(text) => {
-            setTexts((typed) => ({ ...typed, [field]: text }));
-            setProblems((shown) => ({ ...shown, [field]: undefined }));
-          }}
-        />
+    <View style={surface.card}>
+      {TIMER_FIELDS.map((field) => (
+        <FormField key={field} testID={TEST_IDS[field]} form={form} field={field} />
       ))}
-      <ActionButton testID="timer-save" title={t('actions.save')} fill={accent.blue} onPress={save} />
+      <Words preset="strong">
+        {t('timer.total', { total: typed ? totalOf(t, planOf(typed)) : UNKNOWN_FIGURE })}
+      </Words>
+      {!id && <ActionButton icon="play" title={t('timer.startUnsaved')} fill={accent.blue} onPress={start} />}
+      <FormField testID="timer-name" form={form} field="name" />
+      <ActionButton
+        testID="timer-save"
+        title={t('actions.save')}
+        fill={id && accent.blue}
+        disabled={unreadable}
+        onPress={save}
+      />
     </View>
   );
+}
+
+export function NewTimerForm() {
+  const form = useTimerForm();
+  return <TimerForm form={form} onSaved={() => form.type('name', '')} />;
 }

@@ -1,14 +1,16 @@
 import { Page } from '@/shared/components/Page';
 import { useCopy } from '@/shared/copy';
-import { TimerForm } from '../components/TimerForm';
-import { useTemplates } from '../services/templateStore';
+import { TimerForm, useTimerForm } from '../components/TimerForm';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
 export function EditTimerScreen({ navigation, route }) {
   const { t } = useCopy();
-  const template = useTemplates(({ items }) => items.find(({ id }) => id === route.params.templateId));
+  const { template } = route.params;
+  const form = useTimerForm(template);
+  const leave = useLeaveGuard(form.isChanged, route);
   return (
     <Page title={t('timer.edit')} hasFields onBack={navigation.goBack}>
-      <TimerForm template={template} onSaved={navigation.goBack} />
+      <TimerForm form={form} id={template.id} onSaved={leave} />
     </Page>
   );
 }

@@ -8,7 +8,7 @@ import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent } from '@/shared/theme';
 import { TemplateRow } from '../components/TemplateRow';
-import { TimerForm } from '../components/TimerForm';
+import { NewTimerForm } from '../components/TimerForm';
 import { useTemplates } from '../services/templateStore';
 import { describeTimer } from '../utils/timerWording';
 
@@ -43,7 +43,7 @@ export function TimerScreen() {
         ))}
       </Section>
       <Section title={t('timer.new')}>
-        <TimerForm />
+        <NewTimerForm />
       </Section>
     </Page>
   );

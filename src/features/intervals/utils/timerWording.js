@@ -1,13 +1,23 @@
-import { expectedSec } from '@/features/engine';
+import { blockOfSet, expectedSec, isFullyTimed, setCount } from '@/features/engine';
+import { sumOf } from '@/shared/utils/arithmetic';
 import { dotted } from '@/shared/utils/dotted';
-import { clockDuration } from '@/shared/utils/durations';
+import { clockDuration, PLAIN_SECONDS_BELOW, shortDuration } from '@/shared/utils/durations';
+
+/** "10:00 · 100 reps". A time that is a guess is marked with ~. */
+export function totalOf(t, plan) {
+  const reps = sumOf([...Array(setCount(plan)).keys()], (set) => blockOfSet(plan, set).reps ?? 0);
+  return dotted(
+    `${isFullyTimed(plan) ? '' : '~'}${clockDuration(expectedSec(plan, 1))}`,
+    reps > 0 && t('units.reps', { count: reps }),
+  );
+}
+
+function shapeOf(t, plan) {
+  const { timeSec, restSec } = plan.blocks[0];
+  if (plan.blocks.length > 1) return t('timer.moves', { moves: plan.blocks.length, seconds: timeSec });
+  const isPlain = Math.max(timeSec, restSec) < PLAIN_SECONDS_BELOW;
+  return `${isPlain ? timeSec : shortDuration(t, timeSec)}/${shortDuration(t, restSec)} × ${plan.rounds}`;
+}
 
 /** "20/10 s × 8 · 3:50". */
-export function describeTimer(t, plan) {
-  const { timeSec, restSec } = plan.blocks[0];
-  const shape =
-    plan.blocks.length > 1
-      ? t('timer.moves', { moves: plan.blocks.length, seconds: timeSec })
-      : t('timer.shape', { work: timeSec, rest: restSec, rounds: plan.rounds });
-  return dotted(shape, clockDuration(expectedSec(plan, 1)));
-}
+export const describeTimer = (t, plan) => dotted(shapeOf(t, plan), totalOf(t, plan));

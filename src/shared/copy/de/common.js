@@ -67,6 +67,7 @@ export const common = {
     nameTooLong: 'Zu lang. Erlaubt sind höchstens %{max} Zeichen.',
     nameTaken: 'Name schon vergeben',
     notATime: 'Gib eine Uhrzeit von 00:00 bis 23:59 ein, etwa 18:30.',
+    notADuration: 'Das ist keine Zeit. Schreib etwa 90, 90 s, 1:30 oder 2 Min.',
   },
   notifications: {
     reason: 'Erlaube Mitteilungen für Tasten und Signale bei gesperrtem Handy.',

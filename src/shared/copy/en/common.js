@@ -67,6 +67,7 @@ export const common = {
     nameTooLong: 'Too long. Use at most %{max} characters.',
     nameTaken: 'Name already used',
     notATime: 'Enter a time from 00:00 to 23:59, such as 18:30.',
+    notADuration: 'That is not a time. Write it like 90, 90 s, 1:30 or 2 min.',
   },
   notifications: {
     reason: 'Allow notifications for buttons and cues while the phone is locked.',

@@ -67,6 +67,7 @@ export const common = {
     nameTooLong: 'Çok uzun. En fazla %{max} karakter kullan.',
     nameTaken: 'Bu ad zaten kullanılıyor',
     notATime: '00:00 ile 23:59 arasında bir saat gir, örneğin 18:30.',
+    notADuration: 'Bu bir süre değil. 90, 90 sn, 1:30 ya da 2 dk gibi yaz.',
   },
   notifications: {
     reason: 'Telefon kilitliyken düğmeler ve uyarılar için bildirimlere izin ver.',

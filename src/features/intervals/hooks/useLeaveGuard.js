@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { Question } from '@/shared/components/Question';
+import { useCopy } from '@/shared/copy';
+import { useDialog } from '@/shared/hooks/useDialog';
+
+/** Asks before the screen is left while `isChanged`. Returns a function that leaves it unasked. */
+export function useLeaveGuard(isChanged, route) {
+  const { t } = useCopy();
+  const dialog = useDialog();
+  const navigation = useNavigation();
+  const mayLeave = useRef(false);
+
+  usePreventRemove(isChanged, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (mayLeave.current) return leave();
+    return dialog.show(
+      <Question
+        title={t('editor.leaveQuestion')}
+        confirmTitle={t('editor.leave')}
+        cancelTitle={t('editor.keepEditing')}
+        onConfirm={leave}
+        // It may have been left by way of another tab.
+        onCancel={() => navigation.navigate(route.name, route.params)}
+      />,
+    );
+  });
+
+  return () => {
+    mayLeave.current = true;
+    navigation.goBack();
+  };
+}

@@ -9,11 +9,11 @@ import { en } from '@/shared/copy/en';
 const framesOf = (figure) =>
   Array.from({ length: figure.poses.length * 10 }, (_, frame) => skeletonAt(figure, frame / 10));
 
-test('the guide has exactly the movements of the programme', () => {
+test('the guide has exactly the movements of the programme, and the negative pull-up', () => {
   const used = Object.values(WORKOUT_BY_ID).flatMap(({ blocks }) =>
     blocks.flatMap(({ exerciseId }) => exerciseId ?? []),
   );
-  expect(new Set(used)).toEqual(new Set(MOVEMENT_IDS));
+  expect(new Set([...used, 'negative-pull-up'])).toEqual(new Set(MOVEMENT_IDS));
 });
 
 test('tags and equipment follow from the movements', () => {

@@ -19,3 +19,9 @@ test('the quick form opens on numbers, shows the total, and starts without savin
     false,
   ]);
 });
+
+test('the pull-up’s entry points beginners to the negative pull-up', async () => {
+  const phone = await open();
+  await phone.press('tab-train', 'workout-full-body', '=Pull-up', '=Negative pull-up');
+  expect(phone.shows('=Figure showing: Negative pull-up')).toBe(true);
+});

@@ -7,6 +7,7 @@ export const MUSCLES = {
   'knee-push-up': PRESSING,
   'push-up': PRESSING,
   'pull-up': ['lats', 'biceps', 'upperBack', 'grip'],
+  'negative-pull-up': ['lats', 'biceps', 'upperBack', 'grip'],
   'hanging-knee-raise': ['core', 'hipFlexors', 'grip'],
   'reverse-lunge': ['quads', 'glutes', 'hamstrings'],
   'glute-bridge': ['glutes', 'hamstrings'],

@@ -77,6 +77,7 @@ const gripsBar = [
   [19, BAR_Y],
   [-19, BAR_Y],
 ];
+const onBar = (hipY) => ({ ...hang, hip: [0, hipY], feet: [DOWN], hands: gripsBar });
 const handsOnHips = (x, y, lean) => ({
   ...wide,
   hip: [x, y],
@@ -106,10 +107,15 @@ export const FIGURES = {
     front: true,
     barY: BAR_Y,
     still: 1,
-    poses: [
-      { ...hang, hip: [0, 63.6], feet: [DOWN], hands: gripsBar },
-      { ...hang, hip: [0, 92], feet: [DOWN], hands: gripsBar },
-    ],
+    poses: [63.6, 92].map(onBar),
+  },
+  'negative-pull-up': {
+    front: true,
+    barY: BAR_Y,
+    steady: true,
+    beatMs: 650,
+    still: 1,
+    poses: [92, 85, 78, 71, 63.6].map(onBar),
   },
   'hanging-knee-raise': {
     barY: BAR_Y,

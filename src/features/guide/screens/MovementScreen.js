@@ -1,4 +1,6 @@
+import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { movementName } from '@/features/programme/utils/wording';
+import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
@@ -12,6 +14,7 @@ import { MUSCLES } from '../constants/muscles';
 export function MovementScreen({ navigation, route }) {
   const { t } = useCopy();
   const { exerciseId } = route.params;
+  const { easierId } = MOVEMENTS[exerciseId];
   return (
     <Page title={movementName(t, { exerciseId })} onBack={navigation.goBack}>
       <Figure exerciseId={exerciseId} size={254} style={surface.card} />
@@ -24,6 +27,13 @@ export function MovementScreen({ navigation, route }) {
       <Section title={t('guide.mistake')}>
         <Words>{t(`form.${exerciseId}.mistake`)}</Words>
       </Section>
+      {easierId && (
+        <ListRow
+          title={movementName(t, { exerciseId: easierId })}
+          detail={t('guide.startHere')}
+          onPress={() => navigation.push('Movement', { exerciseId: easierId })}
+        />
+      )}
     </Page>
   );
 }

@@ -10,6 +10,7 @@ export const guide = {
     lowerBody: 'Swing, Squat',
     weightsHow:
       'Hast du nur eine Kugel, nimm ein Gewicht, das du fünfmal sauber drücken kannst. Im Zweifel leichter.',
+    startHere: 'Noch zu schwer? Fang hiermit an.',
   },
   muscles: {
     quads: 'Quadrizeps',
@@ -196,6 +197,12 @@ export const guide = {
       cue2: 'Lauf mit ihnen in den hohen Stütz.',
       cue3: 'Lauf zurück und richte dich auf.',
       mistake: 'Die Hüfte hängt am Ende durch.',
+    },
+    'negative-pull-up': {
+      cue1: 'Steig oder spring hoch, bis das Kinn über der Stange ist.',
+      cue2: 'Senk dich gleichmäßig in drei bis fünf Sekunden ab.',
+      cue3: 'Geh bis in die gestreckten Arme und setz dann die Füße ab.',
+      mistake: 'Oben halten und sich dann fallen lassen.',
     },
   },
 };

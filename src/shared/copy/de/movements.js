@@ -27,4 +27,5 @@ export const movements = {
   'leg-swings': 'Beinschwingen',
   'hip-hinge': 'Hüftbeuge',
   inchworm: 'Raupengang',
+  'negative-pull-up': 'Negativer Klimmzug',
 };

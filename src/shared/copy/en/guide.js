@@ -10,6 +10,7 @@ export const guide = {
     lowerBody: 'Swing, squat',
     weightsHow:
       'With one bell, take a weight that you can press five times with good form. If in doubt, go lighter.',
+    startHere: 'Not there yet? Start with this one.',
   },
   muscles: {
     quads: 'Quadriceps',
@@ -196,6 +197,12 @@ export const guide = {
       cue2: 'Walk them out to a high plank.',
       cue3: 'Walk them back and stand up.',
       mistake: 'The hips sag at the far end.',
+    },
+    'negative-pull-up': {
+      cue1: 'Step or jump up until your chin is over the bar.',
+      cue2: 'Lower yourself evenly, over three to five seconds.',
+      cue3: 'Go on until your arms are straight, then step down.',
+      mistake: 'Holding at the top, then dropping through the rest.',
     },
   },
 };

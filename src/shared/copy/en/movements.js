@@ -27,4 +27,5 @@ export const movements = {
   'leg-swings': 'Leg swings',
   'hip-hinge': 'Hip hinge',
   inchworm: 'Inchworm',
+  'negative-pull-up': 'Negative pull-up',
 };

@@ -10,6 +10,7 @@ export const guide = {
     lowerBody: 'Swing, squat',
     weightsHow:
       'Tek kettlebell’in olacaksa düzgün formla beş kez pres yapabileceğin ağırlığı seç. Emin değilsen hafifini al.',
+    startHere: 'Henüz yapamıyor musun? Bununla başla.',
   },
   muscles: {
     quads: 'Ön bacak',
@@ -196,6 +197,12 @@ export const guide = {
       cue2: 'Ellerinle yüksek planka kadar yürü.',
       cue3: 'Geri yürü ve doğrul.',
       mistake: 'En uzak noktada kalça sarkar.',
+    },
+    'negative-pull-up': {
+      cue1: 'Çenen barın üstüne gelene kadar bir yere basarak ya da zıplayarak çık.',
+      cue2: 'Üç ila beş saniyede, sabit hızla in.',
+      cue3: 'Kolların düzleşene kadar in, sonra ayaklarını yere koy.',
+      mistake: 'Yukarıda bekleyip sonra kendini birden bırakmak.',
     },
   },
 };

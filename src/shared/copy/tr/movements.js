@@ -27,4 +27,5 @@ export const movements = {
   'leg-swings': 'Bacak sallama',
   'hip-hinge': 'Kalçadan eğilme',
   inchworm: 'Tırtıl yürüyüşü',
+  'negative-pull-up': 'Negatif barfiks',
 };

@@ -9,13 +9,20 @@ import { TABS } from './tabs';
 /** The library's own bar has no focus state and clips long labels. */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useCopy();
+
+  function open(key, name) {
+    // On the tab that is showing, this event returns to its first page and the top of its list.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const id = name.toLowerCase();
         const selected = index === state.index;
         const tint = selected ? color.text : color.muted;
-        const [firstPage] = Object.keys(TABS[name].pages);
+
         return (
           <Tappable
             key={key}
@@ -24,7 +31,7 @@ export function TabBar({ state, navigation, insets }) {
             label={t(`tabs.${id}`)}
             aria-selected={selected}
             style={[flow.centred, styles.tab]}
-            onPress={() => navigation.navigate(name, selected ? { screen: firstPage, pop: true } : undefined)}
+            onPress={() => open(key, name)}
           >
             <Icon name={TABS[name].icon} tint={tint} />
             <Words preset="strong" tint={tint} allowFontScaling={false} style={styles.label}>

@@ -6,6 +6,7 @@ export { MovementScreen } from '@/features/guide/screens/MovementScreen';
 export { HistoryScreen } from '@/features/history/screens/HistoryScreen';
 export { SessionScreen } from '@/features/history/screens/SessionScreen';
 export { EditTimerScreen } from '@/features/intervals/screens/EditTimerScreen';
+export { EditWorkoutScreen } from '@/features/intervals/screens/EditWorkoutScreen';
 export { TimerScreen } from '@/features/intervals/screens/TimerScreen';
 export { RemindersScreen } from '@/features/reminders/screens/RemindersScreen';
 export { PrivacyScreen } from '@/features/settings/screens/PrivacyScreen';

@@ -2,6 +2,7 @@ import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { laterScreen } from './laterScreen';
 
 const Session = laterScreen('SessionScreen');
+const EditWorkout = laterScreen('EditWorkoutScreen');
 const Movement = laterScreen('MovementScreen');
 
 /** Each tab's icon and its stack of pages, the first at the root. */
@@ -14,13 +15,14 @@ export const TABS = {
       Workout: laterScreen('WorkoutScreen'),
       Cumulative: laterScreen('CumulativeScreen'),
       Amrap: laterScreen('AmrapScreen'),
+      EditWorkout,
       Movement,
       Session,
     },
   },
   Timer: {
     icon: 'clock',
-    pages: { Timers: laterScreen('TimerScreen'), EditTimer: laterScreen('EditTimerScreen') },
+    pages: { Timers: laterScreen('TimerScreen'), EditTimer: laterScreen('EditTimerScreen'), EditWorkout },
   },
   History: { icon: 'calendar', pages: { Sessions: laterScreen('HistoryScreen'), Session } },
   You: {

@@ -37,7 +37,13 @@ export async function trainToTheEnd(app) {
   while (!(await app.shows('results-done'))) {
     if (await app.shows('set-done')) await app.tap('set-done');
     else if (await app.shows('rest-skip')) await app.tap('rest-skip');
-    else await app.jump(1000 * Number(await app.text('player-clock')));
+    else
+      await app.jump(
+        1000 *
+          (await app.text('player-clock'))
+            .split(':')
+            .reduce((seconds, part) => 60 * seconds + Number(part), 0),
+      );
   }
 }
 

@@ -13,6 +13,7 @@ export function createPhone({
   now = NOON,
   permission = 'granted',
   locales = ['en'],
+  reducedMotion = true,
 } = {}) {
   jest.useRealTimers();
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
@@ -63,6 +64,7 @@ export function createPhone({
       },
     });
     Object.assign(Vibration, out.vibration);
+    AccessibilityInfo.isReduceMotionEnabled = async () => reducedMotion;
     AccessibilityInfo.announceForAccessibility = (words) => out.announced.push(words);
 
     app.become(state);

@@ -4,6 +4,17 @@ import { amrapSession, DAY, MINUTE, NOON, SECOND } from './runs';
 
 const OWN_WORKOUTS = [
   { id: 'timer', name: 'Işıl’ın çığ gibi uzun İNTERVAL', workSec: 600, restSec: 600, rounds: 99 },
+  {
+    id: 'own',
+    name: 'Own',
+    type: 'circuit',
+    rounds: 50,
+    roundRestSec: 600,
+    blocks: [
+      { exerciseId: null, name: 'Überkopf-Ausfallschritt LINKS', baseReps: 200, sets: 20, restSec: 600 },
+    ],
+  },
+  { id: 'long', name: 'Long', type: 'amrap', minutes: 90, blocks: [{ exerciseId: 'plank', timeSec: 30 }] },
 ];
 
 /** Calls `visit(name)` in each phase of each kind of player. With `notice`, a failing disk keeps one up. */
@@ -28,6 +39,11 @@ export async function playerTour(web, { language, viewport, notice }, visit) {
   // A stop is a name, then what leads to it: taps, and jumps in seconds.
   const workout = (id) => ['tab-train', `workout-${id}`, 'start'];
   const runs = [
+    [
+      ['own-set', 'tab-timer', '=Own'],
+      ['own-rest', 'set-done'],
+    ],
+    [['own-amrap', 'tab-timer', '=Long', 7]],
     [
       ['ready', 'tab-timer', 'timer-tabata'],
       ['tabata-work', 40],

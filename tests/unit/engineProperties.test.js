@@ -1,11 +1,25 @@
 import { array, assert, integer, property } from 'fast-check';
 import { parse } from 'valibot';
-import { advance, nextWakeAt, remainingMs, TICK } from '@/features/engine';
+import {
+  advance,
+  awaitsTap,
+  clockRunsUntil,
+  isFullyTimed,
+  nextWakeAt,
+  remainingMs,
+  TICK,
+} from '@/features/engine';
+import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
+import { totalOf } from '@/features/intervals/utils/timerWording';
 import { runSchema } from '@/features/run/services/runSchema';
+import { planOfWorkout } from '@/features/run/utils/plans';
 import { packSets, sessionSchema } from '@/features/sessions/services/sessionSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
-import { anyPlan, anySteps, SEED } from '../support/arbitraries';
-import { begin, HOUR, tap, wait } from '../support/runs';
+import { createTranslator } from '@/shared/copy/translator';
+import { dotted } from '@/shared/utils/dotted';
+import { clockDuration } from '@/shared/utils/durations';
+import { anyOwnWorkout, anyPlan, anySteps, SEED } from '../support/arbitraries';
+import { begin, HOUR, SECOND, tap, wait } from '../support/runs';
 
 const OPTIONS = { seed: SEED, numRuns: 150 };
 
@@ -70,4 +84,23 @@ test('the engine’s README describes every stored field', () => {
   const readme = require('node:fs').readFileSync('src/features/engine/README.md', 'utf8');
   expect(fieldsOf(runSchema).length).toBeGreaterThan(30);
   expect(fieldsOf(runSchema).filter((name) => !readme.includes(`\`${name}\``))).toEqual([]);
+});
+
+test('any own workout takes the time and the reps that its editor shows, whatever the profile', () => {
+  const { t } = createTranslator('en');
+  assert(
+    property(anyOwnWorkout, (workout) => {
+      let run = begin(planOfWorkout(workout, { restBaseSec: 113, repFactor: 1.5 }));
+      const { at, finishes } = clockRunsUntil(run);
+      while (run.phase !== 'done')
+        run = awaitsTap(run)
+          ? tap(run, 'finishSet', 3 * SECOND * run.reps)
+          : advance(run, TICK, run.phaseEndsAt);
+      const { activeSec, totalReps } = sessionOfRun(run);
+      const took = dotted(clockDuration(activeSec), totalReps > 0 && t('units.reps', { count: totalReps }));
+      expect(totalOf(t, planOfTemplate(workout)).replace('~', '')).toBe(took);
+      expect(finishes && at === run.phaseOpenedAt).toBe(isFullyTimed(run.plan));
+    }),
+    OPTIONS,
+  );
 });

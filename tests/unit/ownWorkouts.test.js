@@ -1,6 +1,10 @@
+import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { KEY } from '@/storage/keyRegistry';
+import { storageOf } from '../support/history';
+import { launchPhone } from '../support/phone';
 import { phoneScreens } from '../support/phoneScreens';
-import { MINUTE } from '../support/runs';
+import { begin, DAY, MINUTE, NOON, playOut, SECOND, tap } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -24,4 +28,110 @@ test('the pull-up’s entry points beginners to the negative pull-up', async () 
   const phone = await open();
   await phone.press('tab-train', 'workout-full-body', '=Pull-up', '=Negative pull-up');
   expect(phone.shows('=Figure showing: Negative pull-up')).toBe(true);
+});
+
+describe('the editor', () => {
+  const step = (exerciseId, numbers) => ({ exerciseId, baseReps: 10, sets: 1, restSec: 30, ...numbers });
+  const circuit = (blocks) => ({
+    id: 'own',
+    name: 'Mine',
+    type: 'circuit',
+    rounds: 1,
+    roundRestSec: 60,
+    blocks,
+  });
+  const stored = (phone) => JSON.parse(phone.disk.entries.get(KEY.templates).split('\n').at(-1));
+
+  async function editing(template, others = []) {
+    const phone = await open({ storage: storageOf({ templates: [...others, template] }) });
+    await phone.press('tab-timer', '=Edit or delete Mine', '=Edit');
+    return phone;
+  }
+
+  test('adds, duplicates, removes and reorders steps by a screen reader’s actions', async () => {
+    const phone = await editing(circuit([step('swing'), step('burpee', { baseReps: 7, sets: 2 })]));
+    await phone.press('=Add a step');
+    await phone.type('=Movement: pick one or type a name', ' PUSH up');
+    await phone.press(
+      'confirm',
+      '=2. Burpee',
+      '=Duplicate',
+      '=1. Swing',
+      '=Remove',
+      '=Move up: 3. Push-up',
+      '=Save',
+    );
+    expect(stored(phone).blocks).toEqual(
+      ['burpee', 'push-up', 'burpee'].map((id) => step(id, { baseReps: 7, sets: 2 })),
+    );
+  });
+
+  test('names the cause of each refusal, and keeps what was typed', async () => {
+    const hill = { id: 'hill', name: 'Hill', workSec: 30, restSec: 15, rounds: 6 };
+    const phone = await editing(circuit(Array(30).fill(step('swing', { sets: 17 }))), [hill]);
+    expect(phone.find('=Add a step')).toBeDisabled();
+    await phone.press('=1. Swing', '=Duplicate');
+    expect(phone.screenText()).toBe('A workout has at most 30 steps.\nOK');
+    await phone.press('confirm');
+    await phone.type('=Rounds (1–99)', '2');
+    await phone.type('=Name', 'HİLL');
+    await phone.press('=Save');
+    expect(phone.screenText()).toMatch(
+      /Name already used[^]*That makes 1020 sets. A workout has at most 1000./,
+    );
+    expect([phone.find('=Name').props.value, stored(phone).rounds]).toEqual(['HİLL', 1]);
+  });
+
+  test.each(['=Back', 'tab-home', 'tab-timer'])('asks before %s leaves unsaved changes', async (way) => {
+    const phone = await editing(circuit([step('swing')]));
+    await phone.type('=Name', 'Other');
+    await phone.press(way, '=Keep editing');
+    expect(phone.find('=Name').props.value).toBe('Other');
+    await phone.press(way, 'confirm', 'tab-timer');
+    expect([phone.shows('template-row'), stored(phone).name]).toEqual([true, 'Mine']);
+  });
+});
+
+describe('an own workout', () => {
+  const amrap = (changes) =>
+    planOfTemplate({
+      id: 'own',
+      name: 'Mine',
+      type: 'amrap',
+      minutes: 5,
+      blocks: [{ exerciseId: 'burpee', baseReps: 5 }],
+      ...changes,
+    });
+
+  test.each([
+    ['under a new name', { name: 'Renamed' }, [MINUTE]],
+    ['with another length', { minutes: 6 }, undefined],
+    ['with other reps', { blocks: [{ exerciseId: 'burpee', baseReps: 6 }] }, undefined],
+  ])('is paced only against the same contents: %s', async (_, changes, splitsMs) => {
+    const first = sessionOfRun(playOut(tap(begin(amrap(), { now: NOON - DAY }), 'countRound', 65 * SECOND)));
+    const phone = await launchPhone({ storage: storageOf({ sessions: [first] }) });
+    await phone.start(amrap(changes));
+    expect(phone.run().plan.recordSplitsMs).toEqual(splitsMs);
+  });
+
+  test('speaks a typed name as text, and sets records for guide movements only', async () => {
+    const blocks = [
+      { exerciseId: null, name: '%{count} $&', baseReps: 3 },
+      { exerciseId: 'plank', timeSec: 15 },
+      { exerciseId: 'row', baseReps: 4 },
+    ];
+    const phone = await launchPhone();
+    await phone.start(
+      planOfTemplate({ id: 'own', name: 'Mine', type: 'emom', intervalSec: 20, intervals: 3, blocks }),
+    );
+    await phone.wait(2 * MINUTE);
+    expect(phone.out.spoken.map(({ text }) => text).slice(0, -1)).toEqual([
+      'Get ready. Next: %{count} $&, 3 reps',
+      'Round 1 of 3. %{count} $&, 3 reps',
+      'Round 2 of 3. Plank, 15 seconds',
+      'And rest',
+      'Round 3 of 3. Row, 4 each side',
+    ]);
+    expect(phone.progress('useRecords')).toMatchObject([{ key: 'maxReps:row', value: 8 }]);
+  });
 });

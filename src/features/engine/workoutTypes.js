@@ -4,6 +4,7 @@ const inRounds = ({ rounds, roundRestSec }, blocks) => ({ rounds, roundRestSec, 
  * All that differs by a workout's type. A trait that is left out is false.
  *
  * - `layOut(workout, blocks)`: the plan's shape, from the workout and its steps as blocks.
+ * - `settings`, `stepSettings`: the numbers that the editor asks for. A type without them has no editor.
  * - `followsProfileRest`, `adaptsToRatings`: these hold for built-in workouts only.
  * - `allowsUndo`: the trainee sets the pace. A running clock's sets cannot be taken back.
  * - `allowsCuttingShort`: a timed set can be stopped, and a set of reps passed over.
@@ -16,6 +17,8 @@ const inRounds = ({ rounds, roundRestSec }, blocks) => ({ rounds, roundRestSec, 
 export const WORKOUT_TYPES = {
   circuit: {
     layOut: inRounds,
+    settings: ['rounds', 'roundRestSec'],
+    stepSettings: ['sets', 'restSec'],
     followsProfileRest: true,
     adaptsToRatings: true,
     allowsCuttingShort: true,
@@ -33,6 +36,8 @@ export const WORKOUT_TYPES = {
         holdSec: block.timeSec ?? undefined,
       })),
     }),
+    settings: ['intervalSec', 'intervals'],
+    stepSettings: [],
     onTheClock: true,
     carriesCount: true,
   },
@@ -42,6 +47,8 @@ export const WORKOUT_TYPES = {
       blocks: [{ exerciseId: null, reps: null, timeSec: minutes * 60, restSec: 0 }],
       movements: blocks.map(({ restSec, ...movement }) => movement),
     }),
+    settings: ['minutes'],
+    stepSettings: [],
     countsRounds: true,
     record: 'maxRounds',
   },

@@ -1,20 +1,15 @@
 import { useCallback, useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { SessionRow } from '@/features/sessions/components/SessionRow';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
+import { ListPage } from '@/shared/components/ListPage';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
-import { useGutter } from '@/shared/hooks/useGutter';
 import { useToday } from '@/shared/hooks/useToday';
-import { color, flow, space } from '@/shared/theme';
+import { color, space } from '@/shared/theme';
 import { dateOf, daysAfter } from '@/shared/utils/days';
 import { BestResults } from '../components/BestResults';
-
-const SCREENFUL = 7;
-
-const idOf = (session) => session.id;
 
 function DayHeading({ day, today }) {
   const { t, date } = useCopy();
@@ -29,8 +24,7 @@ function DayHeading({ day, today }) {
 export function HistoryScreen({ navigation }) {
   const { t } = useCopy();
   const today = useToday();
-  const insets = useSafeAreaInsets();
-  const gutter = useGutter();
+
   const sessions = useSessions((state) => state.sessions);
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
 
@@ -50,34 +44,24 @@ export function HistoryScreen({ navigation }) {
   );
 
   return (
-    <View style={[flow.fill, { paddingTop: insets.top }]}>
-      <FlatList
-        data={newestFirst}
-        keyExtractor={idOf}
-        renderItem={renderItem}
-        initialNumToRender={SCREENFUL}
-        windowSize={7}
-        contentContainerStyle={[styles.list, { paddingHorizontal: gutter }]}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <Words preset="screenTitle">{t('tabs.history')}</Words>
-            <BestResults />
-          </View>
-        }
-        ListEmptyComponent={
-          <View style={[styles.header, styles.day]}>
-            <Words tint={color.muted}>{t('history.empty')}</Words>
-            <ActionButton title={t('history.pickWorkout')} onPress={() => navigation.navigate('Train')} />
-          </View>
-        }
-      />
-    </View>
+    <ListPage
+      title={t('tabs.history')}
+      data={newestFirst}
+      renderItem={renderItem}
+      ListEmptyComponent={
+        <View style={[styles.empty, styles.day]}>
+          <Words tint={color.muted}>{t('history.empty')}</Words>
+          <ActionButton title={t('history.pickWorkout')} onPress={() => navigation.navigate('Train')} />
+        </View>
+      }
+    >
+      <BestResults />
+    </ListPage>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: space.md, paddingBottom: space.lg },
-  header: { gap: space.md },
+  empty: { gap: space.md },
   item: { gap: space.sm, paddingTop: space.sm },
   day: { marginTop: space.md },
 });

@@ -10,7 +10,7 @@ import { Question } from '@/shared/components/Question';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
-import { accent, color, flow } from '@/shared/theme';
+import { accent, color, flow, space } from '@/shared/theme';
 import { useTemplates } from '../services/templateStore';
 import { planOfTemplate } from '../utils/templatePlan';
 import { describeTimer } from '../utils/timerWording';
@@ -50,10 +50,10 @@ export function TemplateRow({ template }) {
   const navigation = useNavigation();
   const dialog = useDialog();
   const plan = planOfTemplate(template);
-  const edit = () => navigation.navigate('EditTimer', { template });
+  const edit = () => navigation.navigate(template.blocks ? 'EditWorkout' : 'EditTimer', { template });
   const openMenu = () => dialog.show(<TemplateMenu template={template} onEdit={edit} />);
   return (
-    <View style={flow.row}>
+    <View style={[flow.row, { paddingTop: space.sm }]}>
       <GestureDetector gesture={Gesture.LongPress().runOnJS(true).onStart(openMenu)} touchAction="pan-y">
         <View style={flow.fill} collapsable={false}>
           <ListRow

@@ -1,15 +1,18 @@
+import { StyleSheet, View } from 'react-native';
 import { TABATA, WARM_UP } from '@/features/programme/constants/workouts';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { startRun } from '@/features/run/services/runControl';
 import { AccentCard } from '@/shared/components/AccentCard';
-import { Page } from '@/shared/components/Page';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { ListPage } from '@/shared/components/ListPage';
 import { Section } from '@/shared/components/Section';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
-import { accent } from '@/shared/theme';
+import { accent, flow, space } from '@/shared/theme';
 import { TemplateRow } from '../components/TemplateRow';
 import { NewTimerForm } from '../components/TimerForm';
 import { useTemplates } from '../services/templateStore';
+import { EDITABLE_TYPES } from '../utils/ownWorkouts';
 import { describeTimer } from '../utils/timerWording';
 
 function OneTapTimer({ workout, ...cardProps }) {
@@ -27,24 +30,37 @@ function OneTapTimer({ workout, ...cardProps }) {
   );
 }
 
-export function TimerScreen() {
+const renderTemplate = ({ item }) => <TemplateRow template={item} />;
+
+export function TimerScreen({ navigation }) {
   const { t } = useCopy();
   const templates = useTemplates(({ items }) => items);
   return (
-    <Page title={t('tabs.timer')} hasFields>
+    <ListPage title={t('tabs.timer')} hasFields data={templates} renderItem={renderTemplate}>
       <Section title={t('timer.oneTap')}>
         <OneTapTimer testID="timer-tabata" workout={TABATA} icon="zap" />
         <OneTapTimer workout={WARM_UP} icon="sun" />
       </Section>
-      <Section title={t('timer.yours')}>
-        {templates.length === 0 && <Words preset="detail">{t('timer.none')}</Words>}
-        {templates.map((template) => (
-          <TemplateRow key={template.id} template={template} />
-        ))}
-      </Section>
       <Section title={t('timer.new')}>
         <NewTimerForm />
       </Section>
-    </Page>
+      <Section title={t('editor.build')}>
+        <View style={flow.row}>
+          {EDITABLE_TYPES.map((type) => (
+            <ActionButton
+              key={type}
+              title={t(`editor.types.${type}`)}
+              style={styles.type}
+              onPress={() => navigation.navigate('EditWorkout', { template: { type } })}
+            />
+          ))}
+        </View>
+      </Section>
+      <Section title={t('timer.yours')}>
+        {templates.length === 0 && <Words preset="detail">{t('timer.none')}</Words>}
+      </Section>
+    </ListPage>
   );
 }
+
+const styles = StyleSheet.create({ type: { flex: 1, paddingHorizontal: space.xs } });

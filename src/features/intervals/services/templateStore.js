@@ -1,9 +1,11 @@
 import { nanoid } from 'nanoid/non-secure';
-import { check, object, pipe } from 'valibot';
+import { check, literal, nullable, object, optional, pipe, union } from 'valibot';
+import { WORKOUT_TYPES } from '@/features/engine';
 import { characterCount } from '@/shared/utils/typedInput';
-import { shortText, wholeNumber } from '@/storage/fieldSchemas';
+import { listOf, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
+import { EDITABLE_TYPES, MAX_STEPS } from '../utils/ownWorkouts';
 import { MAX_NAME_LENGTH, RANGES, TIMER_FIELDS } from '../utils/timerRules';
 
 const nameSchema = pipe(
@@ -16,7 +18,29 @@ const numbers = (fields) =>
 
 const timerSchema = object({ id: shortText, name: nameSchema, ...numbers(TIMER_FIELDS) });
 
-export const useTemplates = createStoredList(KEY.templates, timerSchema, 'id');
+function ownWorkoutSchema(type) {
+  const { settings, stepSettings } = WORKOUT_TYPES[type];
+  const step = (amount) =>
+    object({
+      exerciseId: nullable(shortText),
+      name: optional(nameSchema),
+      ...numbers([amount, ...stepSettings]),
+    });
+  return object({
+    id: shortText,
+    name: nameSchema,
+    type: literal(type),
+    ...numbers(settings),
+    blocks: listOf(union([step('baseReps'), step('timeSec')]), 1, MAX_STEPS),
+  });
+}
+
+/** The saved timers and own workouts. */
+export const useTemplates = createStoredList(
+  KEY.templates,
+  union([timerSchema, ...EDITABLE_TYPES.map(ownWorkoutSchema)]),
+  'id',
+);
 
 export const namesOtherThan = (id) =>
   useTemplates

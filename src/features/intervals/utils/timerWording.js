@@ -1,4 +1,4 @@
-import { blockOfSet, expectedSec, isFullyTimed, setCount } from '@/features/engine';
+import { blockOfSet, expectedSec, isFullyTimed, setCount, traitsOf } from '@/features/engine';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { dotted } from '@/shared/utils/dotted';
 import { clockDuration, PLAIN_SECONDS_BELOW, shortDuration } from '@/shared/utils/durations';
@@ -13,6 +13,7 @@ export function totalOf(t, plan) {
 }
 
 function shapeOf(t, plan) {
+  if (traitsOf(plan).settings) return t(`editor.types.${plan.type}`);
   const { timeSec, restSec } = plan.blocks[0];
   if (plan.blocks.length > 1) return t('timer.moves', { moves: plan.blocks.length, seconds: timeSec });
   const isPlain = Math.max(timeSec, restSec) < PLAIN_SECONDS_BELOW;

@@ -8,7 +8,7 @@ import {
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { targetReps } from '@/features/programme/utils/repTargets';
 
-function blockOfStep({ baseReps, timeSec = null, restSec = 0, ...step }, factor) {
+export function blockOfStep({ baseReps, timeSec = null, restSec = 0, ...step }, factor = 1) {
   const block = { ...step, perSide: MOVEMENTS[step.exerciseId]?.perSide, timeSec, restSec };
   return { ...block, reps: baseReps ? sidesOf(block) * targetReps(baseReps, factor) : null };
 }

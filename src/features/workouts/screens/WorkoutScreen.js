@@ -1,18 +1,41 @@
 import { restSecAfterSet, setCount } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
+import { copyOfWorkout } from '@/features/intervals/utils/ownWorkouts';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { setTarget } from '@/features/programme/utils/wording';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
+import { isCompleted } from '@/features/progress/utils/week';
 import { StartButton } from '@/features/run/components/StartButton';
+import { useSessions } from '@/features/sessions/services/sessionStore';
+import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
 import { Words } from '@/shared/components/Words';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
+import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/dotted';
-import { shortDuration } from '@/shared/utils/durations';
+import { clockDuration, shortDuration } from '@/shared/utils/durations';
 import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
+
+function LastTime({ workout }) {
+  const { t, date, number } = useCopy();
+  const last = useSessions(({ sessions }) =>
+    sessions.findLast((session) => session.workoutId === workout.id && isCompleted(session)),
+  );
+  if (!last) return null;
+  return (
+    <Words preset="detail">
+      {dotted(
+        t('train.lastTime', { date: date(dateOf(last.day), 'shortDay') }),
+        t('session.took', { time: clockDuration(last.activeSec) }),
+        last.bellKg && `${number(last.bellKg)} kg`,
+        last.rating && t(`ratings.${last.rating}`),
+      )}
+    </Words>
+  );
+}
 
 export function WorkoutScreen({ navigation, route }) {
   const { t } = useCopy();
@@ -24,6 +47,12 @@ export function WorkoutScreen({ navigation, route }) {
     const rest = restSec > 0 && t('train.thenRest', { time: shortDuration(t, restSec) });
     return { exerciseId: block.exerciseId, target: dotted(setTarget(t, block), rest) };
   });
+
+  function copyAndEdit() {
+    const name = t('editor.copyName', { name: t(`workouts.${workout.id}`) });
+    navigation.navigate('EditWorkout', { template: { ...copyOfWorkout(workout, plan, restScale), name } });
+  }
+
   return (
     <Page
       title={t(`workouts.${workout.id}`)}
@@ -45,8 +74,10 @@ export function WorkoutScreen({ navigation, route }) {
           { value: setCount(plan), label: t('stats.sets', { count: setCount(plan) }) },
         ]}
       />
+      <LastTime workout={workout} />
       <MovementList title={t('train.eachRound')} rows={rows} tint={tint} />
       <EquipmentList workout={workout} />
+      <ActionButton icon="copy" title={t('editor.copyAndEdit')} onPress={copyAndEdit} />
     </Page>
   );
 }

@@ -8,6 +8,7 @@ export const common = {
     weekday: 'EEEE',
     shortWeekday: 'EEEEEE',
     tinyDay: 'd.M.',
+    time: 'HH:mm',
   },
   tabs: {
     home: 'Start',
@@ -68,6 +69,10 @@ export const common = {
     nameTaken: 'Name schon vergeben',
     notATime: 'Gib eine Uhrzeit von 00:00 bis 23:59 ein, etwa 18:30.',
     notADuration: 'Das ist keine Zeit. Schreib etwa 90, 90 s, 1:30 oder 2 Min.',
+    noSteps: 'Füge mindestens einen Schritt hinzu.',
+    tooManySteps: 'Ein Workout hat höchstens %{max} Schritte.',
+    tooManySets: 'Das sind %{sets} Sätze. Ein Workout hat höchstens %{max}.',
+    stepTooLong: 'Ein Schritt dauert länger als das Intervall.',
   },
   notifications: {
     reason: 'Erlaube Mitteilungen für Tasten und Signale bei gesperrtem Handy.',

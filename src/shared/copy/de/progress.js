@@ -22,6 +22,8 @@ export const progress = {
     removeSet: 'Satz entfernen',
     bothSides: 'Zähle beide Seiten zusammen.',
     loggedSets: { one: '%{count} Satz eingetragen', other: '%{count} Sätze eingetragen' },
+    at: '%{time} Uhr',
+    took: 'Dauer %{time}',
   },
   results: {
     complete: 'Workout geschafft',

@@ -8,6 +8,7 @@ export const common = {
     weekday: 'EEEE',
     shortWeekday: 'EEE',
     tinyDay: 'd MMM',
+    time: 'HH:mm',
   },
   tabs: {
     home: 'Home',
@@ -68,6 +69,10 @@ export const common = {
     nameTaken: 'Name already used',
     notATime: 'Enter a time from 00:00 to 23:59, such as 18:30.',
     notADuration: 'That is not a time. Write it like 90, 90 s, 1:30 or 2 min.',
+    noSteps: 'Add at least one step.',
+    tooManySteps: 'A workout has at most %{max} steps.',
+    tooManySets: 'That makes %{sets} sets. A workout has at most %{max}.',
+    stepTooLong: 'A step’s time is longer than the interval.',
   },
   notifications: {
     reason: 'Allow notifications for buttons and cues while the phone is locked.',

@@ -22,6 +22,8 @@ export const progress = {
     removeSet: 'Remove set',
     bothSides: 'Count both sides together.',
     loggedSets: { one: '%{count} logged set', other: '%{count} logged sets' },
+    at: 'at %{time}',
+    took: 'took %{time}',
   },
   results: {
     complete: 'Workout complete',

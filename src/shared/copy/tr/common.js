@@ -8,6 +8,7 @@ export const common = {
     weekday: 'EEEE',
     shortWeekday: 'EEE',
     tinyDay: 'd MMM',
+    time: 'HH:mm',
   },
   tabs: {
     home: 'Özet',
@@ -68,6 +69,10 @@ export const common = {
     nameTaken: 'Bu ad zaten kullanılıyor',
     notATime: '00:00 ile 23:59 arasında bir saat gir, örneğin 18:30.',
     notADuration: 'Bu bir süre değil. 90, 90 sn, 1:30 ya da 2 dk gibi yaz.',
+    noSteps: 'En az bir adım ekle.',
+    tooManySteps: 'Bir antrenmanda en fazla %{max} adım olur.',
+    tooManySets: 'Bu %{sets} set eder. Bir antrenmanda en fazla %{max} set olur.',
+    stepTooLong: 'Bir adımın süresi aralıktan uzun.',
   },
   notifications: {
     reason: 'Telefon kilitliyken düğmeler ve uyarılar için bildirimlere izin ver.',

@@ -22,6 +22,8 @@ export const progress = {
     removeSet: 'Seti kaldır',
     bothSides: 'İki tarafı birlikte say.',
     loggedSets: { one: '%{count} set kaydedildi', other: '%{count} set kaydedildi' },
+    at: 'saat %{time}',
+    took: 'süre %{time}',
   },
   results: {
     complete: 'Antrenman tamam',

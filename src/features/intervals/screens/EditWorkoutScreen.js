@@ -1,0 +1,80 @@
+import { useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import { traitsOf } from '@/features/engine';
+import { planOfWorkout } from '@/features/run/utils/plans';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { Page } from '@/shared/components/Page';
+import { Words } from '@/shared/components/Words';
+import { useCopy } from '@/shared/copy';
+import { announce } from '@/shared/services/announce';
+import { accent, color } from '@/shared/theme';
+import { useIsUnreadable } from '@/storage/health';
+import { KEY } from '@/storage/keyRegistry';
+import { FormField } from '../components/FormField';
+import { rowOf, StepList } from '../components/StepList';
+import { useForm } from '../hooks/useForm';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { namesOtherThan, saveTemplate } from '../services/templateStore';
+import { problemOfWorkout } from '../utils/ownWorkouts';
+import { readForm, textsOf } from '../utils/timerRules';
+import { totalOf } from '../utils/timerWording';
+
+/** Edits `template`: a saved own workout, a copy of a built-in one, or no more than a `type`. */
+export function EditWorkoutScreen({ navigation, route }) {
+  const { t } = useCopy();
+  const { template } = route.params;
+  const { id, type, name = '', blocks: openingSteps = [] } = template;
+  const { settings, stepSettings } = traitsOf(template);
+  const form = useForm({ name, ...textsOf(settings, template) });
+  const [rows, setRows] = useState(() => openingSteps.map(rowOf));
+  const [triedSaving, setTriedSaving] = useState(false);
+  const unreadable = useIsUnreadable(KEY.templates);
+  const scroll = useRef(null);
+
+  const blocks = rows.map(({ step }) => step);
+  const leave = useLeaveGuard(form.isChanged || !shallow(blocks, openingSteps), route);
+  const numbers = readForm(settings, form.texts).values;
+  const draft = numbers && { type, name: t('timer.unnamed'), ...numbers, blocks };
+  const problem = draft && problemOfWorkout(draft);
+
+  function save() {
+    setTriedSaving(true);
+    const values = form.read(['name', ...settings], namesOtherThan(id));
+    if (!values) return scroll.current.scrollTo({ y: 0, animated: false });
+    if (problem) return announce(t(problem.key, problem.values));
+    saveTemplate({ id, type, ...values, blocks });
+    announce(t('timer.saved'));
+    leave();
+    return navigation.navigate('Timer');
+  }
+
+  const footer = (
+    <>
+      {problem && (triedSaving || blocks.length > 0) && (
+        <Words preset="detail" tint={color.danger}>
+          {t(problem.key, problem.values)}
+        </Words>
+      )}
+      {draft && !problem && (
+        <Words preset="strong">{t('timer.total', { total: totalOf(t, planOfWorkout(draft)) })}</Words>
+      )}
+      <ActionButton title={t('actions.save')} fill={accent.blue} disabled={unreadable} onPress={save} />
+    </>
+  );
+
+  return (
+    <Page
+      title={t(`editor.types.${type}`)}
+      tint={accent.blue}
+      hasFields
+      scrollRef={scroll}
+      footer={footer}
+      onBack={navigation.goBack}
+    >
+      {['name', ...settings].map((field) => (
+        <FormField key={field} form={form} field={field} />
+      ))}
+      <StepList rows={rows} settings={stepSettings} onChange={setRows} />
+    </Page>
+  );
+}

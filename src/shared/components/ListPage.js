@@ -1,0 +1,41 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGutter } from '../hooks/useGutter';
+import { flow, space } from '../theme';
+import { FormScroll } from './FormScroll';
+import { Words } from './Words';
+
+const SCREENFUL = 7;
+
+const idOf = ({ id }) => id;
+
+const renderFormScroll = (scrollProps) => <FormScroll {...scrollProps} />;
+
+/** A tab's first page, for a list that can grow for years. `children` stand between the title and the list. */
+export function ListPage({ title, hasFields, children, ...listProps }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[flow.fill, { paddingTop: insets.top }]}>
+      <FlatList
+        keyExtractor={idOf}
+        initialNumToRender={SCREENFUL}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={hasFields ? renderFormScroll : undefined}
+        contentContainerStyle={[styles.list, { paddingHorizontal: useGutter() }]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Words preset="screenTitle">{title}</Words>
+            {children}
+          </View>
+        }
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: space.md, paddingBottom: space.lg },
+  header: { gap: space.md },
+});

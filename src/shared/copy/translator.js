@@ -27,7 +27,7 @@ export function createTranslator(language) {
     t,
     // textTransform ignores the in-app language and would break Turkish i.
     upper: (text) => text.toLocaleUpperCase(language),
-    number: (value) => i18n.numberToDelimited(value, separators),
+    number: (value) => i18n.numberToDelimited(Number(value.toFixed(2)), separators),
     /** `style` names a pattern under `formats`. */
     date: (value, style) => format(value, t(`formats.${style}`), { locale: dates }),
   };

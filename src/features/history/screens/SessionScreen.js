@@ -7,7 +7,7 @@ import { LoggedSets } from '@/features/results/components/LoggedSets';
 import { Rating } from '@/features/results/components/Rating';
 import { Recap } from '@/features/results/components/Recap';
 import { ShareButton } from '@/features/results/components/ShareButton';
-import { UnfinishedTag } from '@/features/sessions/components/SessionRow';
+import { startInWords, UnfinishedTag } from '@/features/sessions/components/SessionRow';
 import { deleteSession, findSession, useSessions } from '@/features/sessions/services/sessionStore';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -19,9 +19,10 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
+import { dotted } from '@/shared/utils/dotted';
 
 export function SessionScreen({ navigation, route }) {
-  const { t, date } = useCopy();
+  const { t, date, number } = useCopy();
   const dialog = useDialog();
   const session = useSessions(({ sessions }) => findSession(sessions, route.params.sessionId));
 
@@ -48,7 +49,13 @@ export function SessionScreen({ navigation, route }) {
       hasFields={countsRounds}
       onBack={navigation.goBack}
     >
-      <Words tint={color.muted}>{date(dateOf(session.day), 'longDay')}</Words>
+      <Words tint={color.muted}>
+        {dotted(
+          date(dateOf(session.day), 'longDay'),
+          startInWords({ t, date }, session),
+          session.bellKg && t('equipment.bell', { weight: number(session.bellKg) }),
+        )}
+      </Words>
       <UnfinishedTag session={session} />
       <StatTiles stats={sessionStats(t, session)} />
       <Rating session={session} />

@@ -16,6 +16,9 @@ export function UnfinishedTag({ session }) {
   return session.status === 'abandoned' && <Tag title={t('session.unfinished')} tint={accent.amber} />;
 }
 
+export const startInWords = ({ t, date }, { startedAt }) =>
+  t('session.at', { time: date(Date.parse(startedAt), 'time') });
+
 function amountOf(t, session) {
   if (traitsOf(session).countsRounds) return scoreInWords(t, session);
   return session.totalReps > 0 && t('units.reps', { count: session.totalReps });
@@ -31,9 +34,10 @@ export function SessionRow({ session, titledByDay, dated, ...rowProps }) {
       title={titledByDay ? day : nameOf(t, session)}
       detail={dotted(
         dated && day,
+        startInWords({ t, date }, session),
         session.logged
           ? t('session.loggedSets', { count: session.sets.length })
-          : clockDuration(session.activeSec),
+          : t('session.took', { time: clockDuration(session.activeSec) }),
         amountOf(t, session),
         session.rating && t(`ratings.${session.rating}`),
       )}

@@ -1,0 +1,26 @@
+import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
+import { createTranslator } from '@/shared/copy/translator';
+import { clockDuration } from '@/shared/utils/durations';
+import { storageOf } from '../support/history';
+import { phoneScreens } from '../support/phoneScreens';
+import { MINUTE } from '../support/runs';
+
+const open = phoneScreens();
+
+test('a kettlebell session shows when it began and the bell that it used, as does its workout’s page', async () => {
+  const phone = await open({ storage: storageOf({ profile: { kbWeightKg: 15.87654, liveCues: false } }) });
+  await phone.start('ultra');
+  await phone.lockFor(46 * MINUTE);
+  await phone.changeProfile({ kbWeightKg: 20 });
+  await phone.press('results-done', 'tab-history');
+  expect(phone.find('history-row')).toHaveTextContent(/at 12:00 · took 45:00 · 450 reps/);
+  await phone.press('history-row');
+  expect(phone.screenText()).toContain('Wednesday 6 January 2027 · at 12:00 · Kettlebell, 15.88 kg');
+  await phone.press('tab-train', 'workout-ultra');
+  expect(phone.screenText()).toContain('Last done 6 Jan 2027 · took 45:00 · 15.88 kg');
+});
+
+test('a duration is written one way', () => {
+  expect([59, 600, 3600, 4409].map(clockDuration)).toEqual(['0:59', '10:00', '1:00:00', '1:13:29']);
+  expect(loggedAmount(createTranslator('en').t, { reps: 0, durationSec: 3600 })).toBe('1:00:00');
+});

@@ -3,7 +3,7 @@ import { createTranslator } from '@/shared/copy/translator';
 import { clockDuration } from '@/shared/utils/durations';
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
-import { MINUTE } from '../support/runs';
+import { HOUR, MINUTE, NOON, workoutSession } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -23,4 +23,12 @@ test('a kettlebell session shows when it began and the bell that it used, as doe
 test('a duration is written one way', () => {
   expect([59, 600, 3600, 4409].map(clockDuration)).toEqual(['0:59', '10:00', '1:00:00', '1:13:29']);
   expect(loggedAmount(createTranslator('en').t, { reps: 0, durationSec: 3600 })).toBe('1:00:00');
+});
+
+test('Home says when sessions are too short for the ring', async () => {
+  const sessions = ['tabata', 'tabata', 'starter'].map((id, index) =>
+    workoutSession(id, NOON - (index + 1) * HOUR),
+  );
+  const phone = await open({ storage: storageOf({ sessions }) });
+  expect(phone.screenText()).toContain('1/3\nWeekly goal\n2 sessions under 5 min do not fill the ring');
 });

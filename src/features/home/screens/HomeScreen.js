@@ -3,7 +3,7 @@ import { UnderWayCards } from '@/features/challenges/components/UnderWayCards';
 import { useTally } from '@/features/progress/hooks/useTally';
 import { currentGoals } from '@/features/progress/services/goals';
 import { streakDays } from '@/features/progress/utils/streak';
-import { weekSummary } from '@/features/progress/utils/week';
+import { RING_MIN_SEC, weekSummary } from '@/features/progress/utils/week';
 import { SessionRow } from '@/features/sessions/components/SessionRow';
 import { isAllRead, isReadSince, useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -52,6 +52,7 @@ export function HomeScreen({ navigation }) {
   const week = weekSummary(history.sessions, today);
   const ifRead = (figure) => (isReadSince(history, week.days[0].day) ? figure : UNKNOWN_FIGURE);
   const streak = tally && goals ? streakDays(tally.streak, { ...goals, today }) : UNKNOWN_FIGURE;
+  const tooShort = week.sessionCount - week.ringCount;
   const last = history.sessions.at(-1);
   const openLast = () => navigation.navigate('Session', { sessionId: last.id });
   return (
@@ -68,6 +69,11 @@ export function HomeScreen({ navigation }) {
     >
       {!last && isAllRead(history) && <Words tint={color.muted}>{t('home.empty')}</Words>}
       <GoalRing count={ifRead(week.ringCount)} goal={goals?.weeklyGoal ?? UNKNOWN_FIGURE} />
+      {tooShort > 0 && (
+        <Words preset="detail" centred>
+          {t('home.tooShort', { count: tooShort, minutes: RING_MIN_SEC / 60 })}
+        </Words>
+      )}
       <StatTiles
         stats={[
           { testID: 'home-streak', value: streak, label: t('stats.dayStreak') },

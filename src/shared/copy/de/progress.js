@@ -8,6 +8,10 @@ export const progress = {
     empty: 'Noch keine Einheiten. Wähle ein Workout.',
     trainedOn: 'Trainiert am %{days}',
     noDays: 'Diese Woche noch kein Trainingstag',
+    tooShort: {
+      one: '%{count} Einheit unter %{minutes} Min. füllt den Ring nicht',
+      other: '%{count} Einheiten unter %{minutes} Min. füllen den Ring nicht',
+    },
   },
   ratings: { easy: 'Zu leicht', right: 'Passend', hard: 'Zu schwer' },
   session: {

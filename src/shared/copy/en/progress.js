@@ -8,6 +8,10 @@ export const progress = {
     empty: 'No sessions yet. Pick a workout.',
     trainedOn: 'Trained on %{days}',
     noDays: 'No training days this week yet',
+    tooShort: {
+      one: '%{count} session under %{minutes} min does not fill the ring',
+      other: '%{count} sessions under %{minutes} min do not fill the ring',
+    },
   },
   ratings: { easy: 'Too easy', right: 'Just right', hard: 'Too hard' },
   session: {

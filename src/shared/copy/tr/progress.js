@@ -8,6 +8,10 @@ export const progress = {
     empty: 'Henüz seans yok. Bir antrenman seç.',
     trainedOn: 'Antrenman günleri: %{days}',
     noDays: 'Bu hafta henüz antrenman günü yok',
+    tooShort: {
+      one: '%{minutes} dk altındaki %{count} seans halkaya sayılmaz',
+      other: '%{minutes} dk altındaki %{count} seans halkaya sayılmaz',
+    },
   },
   ratings: { easy: 'Çok kolay', right: 'Tam kararında', hard: 'Çok zor' },
   session: {

@@ -233,3 +233,24 @@ test('screens whose code fails to load offer to try again', async () => {
   expect(await app.shows('workout-starter')).toBe(true);
   expect(app.errors.splice(0).join()).toContain('Loading module');
 });
+
+test('History returns to the top when its tab is tapped again, and after a new session', async () => {
+  const app = await web.open({ storage: storageOf({ sessions: generateHistory(40, 5, NOON) }) });
+  const titleIs = (shown) =>
+    app.page.waitForFunction(
+      (wanted) =>
+        [...document.querySelectorAll('h1')].some((title) => title.getBoundingClientRect().top > 0) ===
+        wanted,
+      { timeout: 5000 },
+      shown,
+    );
+  await app.tap('tab-history');
+  for (const meanwhile of [() => {}, warmUp]) {
+    await app.wait(1000);
+    await app.find('history-row', 12);
+    await titleIs(false);
+    await meanwhile(app);
+    await app.tap('tab-history');
+    await expect(titleIs(true)).resolves.toBeDefined();
+  }
+});

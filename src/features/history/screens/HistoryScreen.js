@@ -1,4 +1,5 @@
-import { useCallback, useMemo } from 'react';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SessionRow } from '@/features/sessions/components/SessionRow';
 import { useSessions } from '@/features/sessions/services/sessionStore';
@@ -27,6 +28,18 @@ export function HistoryScreen({ navigation }) {
 
   const sessions = useSessions((state) => state.sessions);
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
+  const newestId = newestFirst[0]?.id;
+  const list = useRef(null);
+  useScrollToTop(list);
+
+  // A hidden list cannot be scrolled, so a new session is scrolled to when the tab next shows.
+  const shownNewestId = useRef(newestId);
+  useFocusEffect(
+    useCallback(() => {
+      if (shownNewestId.current !== newestId) list.current.scrollToOffset({ offset: 0, animated: false });
+      shownNewestId.current = newestId;
+    }, [newestId]),
+  );
 
   // Each row brings its own day heading, so opening the list never groups years of sessions.
   const renderItem = useCallback(
@@ -45,6 +58,7 @@ export function HistoryScreen({ navigation }) {
 
   return (
     <ListPage
+      ref={list}
       title={t('tabs.history')}
       data={newestFirst}
       renderItem={renderItem}

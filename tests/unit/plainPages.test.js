@@ -32,3 +32,28 @@ test('Home says when sessions are too short for the ring', async () => {
   const phone = await open({ storage: storageOf({ sessions }) });
   expect(phone.screenText()).toContain('1/3\nWeekly goal\n2 sessions under 5 min do not fill the ring');
 });
+
+test('Reminders does not call them off while the prompt is up, and shows a failure to schedule', async () => {
+  const phone = await open({ permission: 'undetermined' });
+  let answer;
+  phone.notifications.answerToPrompt = new Promise((resolve) => (answer = resolve));
+  await phone.press('tab-you', '=Reminders', '=Remind me');
+  expect(phone.screenText()).not.toContain('off in system settings');
+  await phone.step(() => answer('granted'));
+
+  phone.notifications.broken = true;
+  await phone.press('=Sunday');
+  expect(phone.screenText()).toContain('The reminders could not be set.');
+  phone.notifications.broken = false;
+  await phone.press('=Try again');
+  expect([phone.shows('=Try again'), phone.notifications.pending.size]).toEqual([false, 4]);
+});
+
+test('a failed reset is shown in a dialog', async () => {
+  const phone = await open();
+  phone.disk.fails = (call) => call === 'multiRemove';
+  await phone.press('tab-you', '=Reset app data', 'confirm', 'confirm');
+  expect(phone.screenText()).toBe(
+    'Reset app data\nThe data could not be erased. Try again.\nTry again\nCancel',
+  );
+});

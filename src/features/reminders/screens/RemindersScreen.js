@@ -19,6 +19,7 @@ import { dateOf, daysOfWeek } from '@/shared/utils/days';
 import { readTime } from '@/shared/utils/typedInput';
 import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
+import { syncReminders, useRemindersFailed } from '../services/followReminders';
 import { useReminder } from '../services/reminderStore';
 
 function switchReminders(enabled) {
@@ -57,7 +58,7 @@ export function RemindersScreen({ navigation }) {
   const { enabled, weekdays, time } = useReminder();
   const permission = useNotificationPermission(({ status }) => status);
   const unreadable = useIsUnreadable(KEY.reminder);
-  const blocked = permission === 'denied' || (enabled && permission === 'undetermined');
+  const failed = useRemindersFailed();
   return (
     <Page title={t('reminders.title')} hasFields onBack={navigation.goBack}>
       <ControlsHeld value={unreadable}>
@@ -67,7 +68,19 @@ export function RemindersScreen({ navigation }) {
           value={enabled}
           onChange={switchReminders}
         />
-        {blocked && <NotificationsOff />}
+        {permission === 'denied' && <NotificationsOff />}
+        {enabled && permission === 'undetermined' && (
+          <Notice
+            message={t('reminders.needPermission')}
+            actions={[{ title: t('notifications.allow'), onPress: requestNotificationPermission }]}
+          />
+        )}
+        {failed && (
+          <Notice
+            message={t('reminders.failed')}
+            actions={[{ title: t('actions.tryAgain'), onPress: syncReminders }]}
+          />
+        )}
         {permission === 'unavailable' && <Notice message={t('notifications.unavailable')} />}
         <Section title={t('reminders.days')}>
           <WeekdayToggles weekdays={weekdays} />

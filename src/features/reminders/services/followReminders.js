@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import { hasTrainedOn } from '@/features/progress/utils/week';
 import { useRun } from '@/features/run/services/runStore';
 import { useSessions } from '@/features/sessions/services/sessionStore';
@@ -12,7 +13,9 @@ import { useReminder } from './reminderStore';
 
 const group = createNotificationGroup(scheduler, 'reminder.');
 
-function syncReminders() {
+export const useRemindersFailed = create(() => false);
+
+export async function syncReminders() {
   const now = Date.now();
   // The reminders on the phone are better than any worked out from what has not been read.
   if (!useReminder.isRead()) return;
@@ -27,7 +30,10 @@ function syncReminders() {
     trainedToday: hasTrainedOn(useSessions.getState().sessions, dayOf(now)),
     run: useRun.getState().run,
   };
-  group.sync(reminderTimes(useReminder.getState(), training, now).map((time) => ({ ...time, content })));
+  const worked = await group.sync(
+    reminderTimes(useReminder.getState(), training, now).map((time) => ({ ...time, content })),
+  );
+  useRemindersFailed.setState(!worked);
 }
 
 export function followReminders() {

@@ -52,6 +52,8 @@ export const settings = {
     time: 'Uhrzeit',
     alertTitle: 'Zeit fürs Training',
     alertBody: 'Für heute hast du eine Einheit geplant.',
+    needPermission: 'Erinnerungen brauchen deine Erlaubnis für Mitteilungen.',
+    failed: 'Die Erinnerungen ließen sich nicht einrichten.',
   },
   reset: {
     title: 'App-Daten zurücksetzen',

@@ -52,6 +52,8 @@ export const settings = {
     time: 'Time (24-hour)',
     alertTitle: 'Time to train',
     alertBody: 'You planned a session for today.',
+    needPermission: 'Reminders need your permission to send notifications.',
+    failed: 'The reminders could not be set.',
   },
   reset: {
     title: 'Reset app data',

@@ -52,6 +52,8 @@ export const settings = {
     time: 'Saat',
     alertTitle: 'Antrenman zamanı',
     alertBody: 'Bugün için bir seans planlamıştın.',
+    needPermission: 'Hatırlatıcılar için bildirim izni gerekir.',
+    failed: 'Hatırlatıcılar kurulamadı.',
   },
   reset: {
     title: 'Uygulama verilerini sıfırla',

@@ -9,6 +9,10 @@ export function createPressTracker() {
     release(point) {
       press = releasePress(press, point, Date.now());
     },
+    /** For a long press: its release must not also tap what has opened under the finger. */
+    spend() {
+      press = { ...press, isSecond: true, control: undefined };
+    },
     /** Whether the press that is ending may work `control`. */
     admits(control) {
       // A gesture takes over its touch, whose release is then never reported.

@@ -10,6 +10,7 @@ import { Question } from '@/shared/components/Question';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
+import { screenPresses } from '@/shared/services/presses';
 import { accent, color, flow, space } from '@/shared/theme';
 import { useTemplates } from '../services/templateStore';
 import { planOfTemplate } from '../utils/templatePlan';
@@ -52,9 +53,15 @@ export function TemplateRow({ template }) {
   const plan = planOfTemplate(template);
   const edit = () => navigation.navigate(template.blocks ? 'EditWorkout' : 'EditTimer', { template });
   const openMenu = () => dialog.show(<TemplateMenu template={template} onEdit={edit} />);
+
+  function hold() {
+    screenPresses.spend();
+    openMenu();
+  }
+
   return (
     <View style={[flow.row, { paddingTop: space.sm }]}>
-      <GestureDetector gesture={Gesture.LongPress().runOnJS(true).onStart(openMenu)} touchAction="pan-y">
+      <GestureDetector gesture={Gesture.LongPress().runOnJS(true).onStart(hold)} touchAction="pan-y">
         <View style={flow.fill} collapsable={false}>
           <ListRow
             testID="template-row"
@@ -63,7 +70,7 @@ export function TemplateRow({ template }) {
             trailing={<Icon name="play" size={20} tint={accent.blue} />}
             onPress={() => startRun(plan)}
             // With a handler here, the release after a long press is no tap.
-            onLongPress={openMenu}
+            onLongPress={hold}
           />
         </View>
       </GestureDetector>

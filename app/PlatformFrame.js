@@ -11,7 +11,7 @@ export function PlatformFrame({ children }) {
     <GestureHandlerRootView>
       <View
         style={flow.fill}
-        onTouchStart={(event) => screenPresses.begin(pointOf(event))}
+        onTouchStartCapture={(event) => screenPresses.begin(pointOf(event))}
         onTouchEnd={(event) => screenPresses.release(pointOf(event))}
       >
         <KeyboardProvider>{children}</KeyboardProvider>

@@ -48,8 +48,8 @@ export function phoneScreens() {
       async touch(target, { afterMs = 0, forMs = 50, x = 100 } = {}) {
         const event = { nativeEvent: { pageX: x, pageY: 700, changedTouches: [{}] } };
         await phone.wait(afterMs);
-        const [frame] = library.screen.UNSAFE_root.findAll(({ props }) => props.onTouchStart);
-        frame.props.onTouchStart(event);
+        const [frame] = library.screen.UNSAFE_root.findAll(({ props }) => props.onTouchStartCapture);
+        frame.props.onTouchStartCapture(event);
         await phone.wait(forMs);
         await phone.fire(target, 'press', event);
         frame.props.onTouchEnd(event);

@@ -10,6 +10,7 @@ import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
 import { color, flow, surface, target } from '@/shared/theme';
 import { clamp } from '@/shared/utils/arithmetic';
 import { shortDuration } from '@/shared/utils/durations';
+import { useSliderTouch } from '../hooks/useSliderTouch';
 
 const STEPS = { increment: 1, ArrowRight: 1, ArrowUp: 1, decrement: -1, ArrowLeft: -1, ArrowDown: -1 };
 
@@ -21,6 +22,7 @@ export function RestScaleSlider({ profile }) {
   const { restScale } = profile;
   const { t, number } = useCopy();
   const [focusHandlers, outline] = useFocusOutline();
+  const { key, frameHandlers, onValueChange } = useSliderTouch(restScale, setScale);
   const shown = `${number(restScale)}×`;
   const stepBy = (name) => STEPS[name] && setScale(restScale + STEPS[name] * REST_SCALE.step);
   return (
@@ -48,8 +50,10 @@ export function RestScaleSlider({ profile }) {
         style={outline}
         {...focusHandlers}
       >
-        <View aria-hidden>
+        <View aria-hidden {...frameHandlers}>
+          {' '}
           <Slider
+            key={key}
             style={styles.slider}
             value={restScale}
             minimumValue={REST_SCALE.min}
@@ -59,7 +63,7 @@ export function RestScaleSlider({ profile }) {
             minimumTrackTintColor={color.text}
             maximumTrackTintColor={color.fieldBorder}
             thumbTintColor={color.text}
-            onValueChange={setScale}
+            onValueChange={onValueChange}
           />
         </View>
       </View>

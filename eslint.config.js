@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -24,6 +25,11 @@ const FEATURE_ORDER = [
   'appData',
   'settings',
 ];
+
+const unordered = readdirSync(`${__dirname}/src/features`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && !FEATURE_ORDER.includes(entry.name))
+  .map(({ name }) => name);
+if (unordered.length > 0) throw new Error(`Add ${unordered.join(', ')} to FEATURE_ORDER in eslint.config.js`);
 
 const zones = [
   { target: './src', from: './app' },

@@ -4,6 +4,7 @@ import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, sym
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parse as parsePlist } from 'plist';
+import { LANGUAGES } from '@/shared/copy';
 import { en } from '@/shared/copy/en';
 import { bundleId, scheme } from '../../appIdentity.json';
 import { version } from '../../package.json';
@@ -40,11 +41,11 @@ describe('iOS', () => {
     expect(plistOf(`${WIDGET}/${WIDGET}.entitlements`)).toEqual(appGroup);
   });
 
-  test('asks for background audio and no microphone, and lists the three languages', () => {
+  test('asks for background audio and no microphone, and lists the app’s languages', () => {
     const info = plistOf(`${APP}/Info.plist`);
     expect(info.NSMicrophoneUsageDescription).toBeUndefined();
     expect(info.UIBackgroundModes).toEqual(['audio']);
-    expect(info.CFBundleLocalizations).toEqual(['en', 'de', 'tr']);
+    expect(info.CFBundleLocalizations.sort()).toEqual(LANGUAGES.toSorted());
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(scheme);
   });
 
@@ -124,12 +125,16 @@ describe('Android', () => {
     expect(permissionsIn(manifest())).toContainEqual({ name: 'INTERNET', removed: false });
   });
 
-  test('has no backup, room for the history, and the three languages', () => {
+  test('has no backup, room for the history, and the app’s languages', () => {
     expect(manifest()).toContain('android:allowBackup="false"');
     expect(manifest()).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
     expect(read(`${MAIN}/res/xml/data_extraction_rules.xml`).match(/domain="database"/g)).toHaveLength(2);
     expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=256');
-    expect(read(`${MAIN}/res/xml/locales_config.xml`).match(/(?<=name=")\w+/g)).toEqual(['en', 'de', 'tr']);
+    expect(
+      read(`${MAIN}/res/xml/locales_config.xml`)
+        .match(/(?<=name=")\w+/g)
+        .sort(),
+    ).toEqual(LANGUAGES.toSorted());
   });
 
   test('bundles the sounds', () => {

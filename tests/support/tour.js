@@ -2,8 +2,6 @@ import { createTranslator } from '@/shared/copy/translator';
 import { generateHistory, storageOf } from './history';
 import { amrapSession, challengeSession, DAY, HOUR, MINUTE, NOON, SECOND } from './runs';
 
-const LOCALES = { en: 'en-GB', de: 'de-DE', tr: 'tr-TR' };
-
 const TEMPLATES = [
   { id: 'a', name: 'Hill 30/15', workSec: 30, restSec: 15, rounds: 6 },
   { id: 'b', name: 'Işıl’ın çığ gibi uzun İNTERVALİ', workSec: 600, restSec: 600, rounds: 99 },
@@ -131,7 +129,7 @@ async function tourDialogsAndResults(app, { t }, visit) {
 /** Calls `visit(name, app)` on every screen and dialog of the app. */
 export async function tour(web, { language = 'en', viewport }, visit) {
   const copy = createTranslator(language);
-  const options = { viewport, locale: LOCALES[language], reducedMotion: true };
+  const options = { viewport, locale: language, reducedMotion: true };
   const fresh = await web.open({ ...options, storage: {} });
   await tourSetup(fresh, copy, (name) => visit(name, fresh));
   const used = await web.open({

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { LANGUAGES } from '@/shared/copy';
 import { de } from '@/shared/copy/de';
 import { en } from '@/shared/copy/en';
-import { tr } from '@/shared/copy/tr';
 import { createTranslator } from '@/shared/copy/translator';
 import { launchPhone } from '../support/phone';
 import { NOON } from '../support/runs';
@@ -17,12 +17,22 @@ const placeholders = ([key, text]) => [
   (text.match(/%{\w+}/g) ?? []).filter((name) => !key.endsWith('.one') || name !== '%{count}').sort(),
 ];
 
-test.each([
-  ['German', de],
-  ['Turkish', tr],
-])('%s has the keys and placeholders of English', (_, messages) => {
-  expect(flatten(messages).map(placeholders)).toEqual(flatten(en).map(placeholders));
+const messagesOf = (language) => require(`@/shared/copy/${language}`)[language];
+
+test('a string that a language lacks falls back to English', () => {
+  const { done } = de.player;
+  de.player.done = undefined;
+  expect(createTranslator('de').t('player.done')).toBe('Done');
+  de.player.done = done;
 });
+
+test.each(LANGUAGES.filter((language) => language !== 'en'))(
+  '%s has the keys and placeholders of English',
+  (language) => {
+    const messages = messagesOf(language);
+    expect(flatten(messages).map(placeholders)).toEqual(flatten(en).map(placeholders));
+  },
+);
 
 test('every key that the code spells out exists', () => {
   const keys = flatten(en).map(([key]) => key.replace(/\.(one|other)$/, ''));

@@ -7,19 +7,21 @@ import { de } from './de';
 import { en } from './en';
 import { tr } from './tr';
 
-export const LANGUAGES = ['de', 'en', 'tr'];
-
 const SOURCES = {
   de: () => ({ messages: de, dates: germanDates }),
   en: () => ({ messages: en, dates: englishDates }),
   tr: () => ({ messages: tr, dates: turkishDates }),
 };
 
+export const LANGUAGES = Object.keys(SOURCES);
+
 /** Everything that turns data into words in one language. */
 export function createTranslator(language) {
   const { messages, dates } = SOURCES[language]();
   // The constructor would deep-copy the messages at every launch.
-  const i18n = Object.assign(new I18n({}, { locale: language }), { translations: { [language]: messages } });
+  const i18n = Object.assign(new I18n({}, { locale: language, enableFallback: true }), {
+    translations: { en, [language]: messages },
+  });
   const t = (key, values) => i18n.t(key, values);
   const separators = { delimiter: t('formats.thousands'), separator: t('formats.decimal') };
   return {

@@ -18,7 +18,7 @@ const phone = (platform) => ({
   moduleNameMapper,
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
   transform: { '\\.(wav|ttf)$': '<rootDir>/tests/support/assetPath.js' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],

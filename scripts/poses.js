@@ -1,7 +1,7 @@
-// Writes build/poses.png: every key pose of the form guide, and the frame halfway to the second.
+// Writes build/poses.png: each figure's still and key poses, in the box that the guide gives it.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { FIGURES } from '@/features/guide/constants/poses';
-import { drawFigure } from '@/features/guide/utils/drawFigure';
+import { drawFigure, figureHeight } from '@/features/guide/utils/drawFigure';
 import { drawPng } from '@/shared/drawing/pen';
 import { color } from '@/shared/theme/tokens';
 import { loadNodeSkia } from './nodeSkia';
@@ -11,9 +11,11 @@ const COLUMNS = 12;
 const FONT_FILE = require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf');
 
 const cells = Object.entries(FIGURES).flatMap(([id, figure]) =>
-  [0.5, ...figure.poses.keys()]
-    .sort()
-    .map((position) => ({ label: position === 0 ? id : '', figure, position })),
+  [null, ...figure.poses.keys()].map((position) => ({
+    label: position === null ? id : '',
+    figure,
+    position,
+  })),
 );
 
 loadNodeSkia().then((Skia) => {
@@ -26,7 +28,9 @@ loadNodeSkia().then((Skia) => {
     pen.box(0, 0, width, height, 0, { color: color.card });
     cells.forEach(({ label, figure, position }, index) =>
       pen.placed({ x: (index % COLUMNS) * CELL, y: Math.floor(index / COLUMNS) * CELL }, () => {
-        drawFigure(pen, figure, position, CELL);
+        const box = figureHeight(figure, CELL);
+        pen.box(0, CELL - box, CELL - 1, box, 0, { color: color.border });
+        drawFigure(pen, figure, position, { size: CELL });
         if (label) pen.text(label, 4, 16, font, { color: color.success });
       }),
     );

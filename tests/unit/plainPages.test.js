@@ -3,7 +3,7 @@ import { createTranslator } from '@/shared/copy/translator';
 import { clockDuration } from '@/shared/utils/durations';
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
-import { HOUR, MINUTE, NOON, workoutSession } from '../support/runs';
+import { HOUR, MINUTE, NOON, SECOND, workoutSession } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -56,4 +56,20 @@ test('a failed reset is shown in a dialog', async () => {
   expect(phone.screenText()).toBe(
     'Reset app data\nThe data could not be erased. Try again.\nTry again\nCancel',
   );
+});
+
+test('a figure moves with no render, and not behind a locked screen', async () => {
+  const phone = await open({ reducedMotion: false });
+  await phone.press('tab-train', 'workout-kb-starter', '=Swing');
+  const drawing = jest.spyOn(phone.use('features/guide/utils/drawFigure'), 'drawFigure');
+  const { props } = phone.find('=Figure showing: Swing');
+  await phone.wait(SECOND);
+  const frames = drawing.mock.calls.length;
+  await phone.lock();
+  await phone.wait(SECOND);
+  expect([
+    frames > 50,
+    drawing.mock.calls.length,
+    phone.find('=Figure showing: Swing').props === props,
+  ]).toEqual([true, frames, true]);
 });

@@ -1,12 +1,28 @@
-import { useMemo } from 'react';
+import { Canvas, createPicture, Picture, Skia } from '@shopify/react-native-skia';
+import { useCallback } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { drawWith } from './pen';
-import { createPicture, Skia, SkiaPictureView } from './phoneSkia';
+import { useFrames } from './useFrames';
 
-/** Shows `draw(pen)`, and redraws when `draw` changes. It is decoration: the caller gives the label. */
-export function Drawing({ width, height, draw, style }) {
-  const picture = useMemo(
-    () => createPicture((canvas) => drawWith(Skia, canvas, draw), { width, height }),
-    [width, height, draw],
+const blankPicture = () => createPicture(() => {});
+
+/**
+ * Shows `draw(pen, elapsedMs)`, again when `draw` changes, and every frame for `durationMs`. It is
+ * decoration: the caller gives the label.
+ */
+export function Drawing({ width, height, draw, durationMs, style }) {
+  const picture = useSharedValue(blankPicture);
+  const paint = useCallback(
+    (elapsedMs) =>
+      picture.set(
+        createPicture((canvas) => drawWith(Skia, canvas, (pen) => draw(pen, elapsedMs)), { width, height }),
+      ),
+    [picture, width, height, draw],
   );
-  return <SkiaPictureView picture={picture} style={[{ width, height, pointerEvents: 'none' }, style]} />;
+  useFrames(paint, durationMs);
+  return (
+    <Canvas style={[{ width, height, pointerEvents: 'none' }, style]}>
+      <Picture picture={picture} />
+    </Canvas>
+  );
 }

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { logProblem } from '../services/problems';
 import { loadSkia } from './loadSkia';
 import { drawWith } from './pen';
+import { useFrames } from './useFrames';
 
 const MAX_DENSITY = 2;
 
@@ -20,7 +21,7 @@ function paintCanvas(Skia, element, density, draw) {
   surface.dispose();
 }
 
-export function Drawing({ width, height, draw, style }) {
+export function Drawing({ width, height, draw, durationMs, style }) {
   const element = useRef(null);
   const [Skia, setSkia] = useState(null);
   const density = Math.min(window.devicePixelRatio, MAX_DENSITY);
@@ -29,9 +30,14 @@ export function Drawing({ width, height, draw, style }) {
     loadSkia().then(setSkia, (error) => logProblem('drawing', error));
   }, []);
 
-  useEffect(() => {
-    if (Skia && width >= 1 && height >= 1) paintCanvas(Skia, element.current, density, draw);
-  }, [Skia, width, height, density, draw]);
+  const paint = useCallback(
+    (elapsedMs) => {
+      if (Skia && element.current && width >= 1 && height >= 1)
+        paintCanvas(Skia, element.current, density, (pen) => draw(pen, elapsedMs));
+    },
+    [Skia, width, height, density, draw],
+  );
+  useFrames(paint, durationMs);
 
   return (
     <View style={[{ width, height, pointerEvents: 'none' }, style]} aria-hidden>

@@ -1,3 +1,3 @@
-import { Skia } from './phoneSkia';
+import { Skia } from '@shopify/react-native-skia';
 
 export const loadSkia = async () => Skia;

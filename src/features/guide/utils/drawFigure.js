@@ -2,9 +2,10 @@ import { BELL_GRIP, drawBell } from '@/shared/drawing/bell';
 import { accent, color } from '@/shared/theme/tokens';
 import { along, skeletonAt } from './skeleton';
 
-const SCENE = 150;
+const SCENE = 156;
 const FLOOR_MARGIN = 5;
 const HEADROOM = 16;
+const STRIP_SCALE = 0.7;
 const HEAD_RADIUS = 7;
 const BELL_RADIUS = 6;
 
@@ -15,62 +16,52 @@ const FAR = { color: color.fieldBorder, width: 6 };
 const TORSO = { color: color.text, width: 9 };
 const FIXTURE = { color: accent.blue, width: 2.5 };
 
-function drawScene(pen, figure, { hip, neck, head, legs, arms, bellDegrees }) {
-  const stroke = (points, ink) =>
-    points.slice(1).forEach(([x, y], index) => pen.line(points[index][0], -points[index][1], x, -y, ink));
-  const { front, barY, wallX } = figure;
+const trace = (pen, points, ink) =>
+  points.slice(1).forEach(([x, y], index) => pen.line(points[index][0], -points[index][1], x, -y, ink));
 
-  stroke(
-    [
-      [-70, -1],
-      [70, -1],
-    ],
-    { ...FIXTURE, color: color.muted },
-  );
-  if (barY)
-    stroke(
-      [
-        [-42, -1],
-        [-42, barY],
-        [42, barY],
-        [42, -1],
-      ],
-      FIXTURE,
-    );
-  if (wallX)
-    stroke(
-      [
-        [wallX - 1, -1],
-        [wallX - 1, 105],
-      ],
-      FIXTURE,
-    );
+function drawFixtures(pen, { barY, wallX }) {
+  pen.line(-70, 1, 70, 1, { ...FIXTURE, color: color.muted });
+  if (barY) pen.path(`M -42 1 V ${-barY} H 42 V 1`, FIXTURE);
+  if (wallX) pen.line(wallX - 1, 1, wallX - 1, -80, FIXTURE);
+}
 
+function drawHeldBell(pen, hand, degrees) {
+  const [x, y] = along(hand, degrees, BELL_GRIP * BELL_RADIUS);
+  pen.placed({ x, y: -y, degrees: -90 - degrees, scale: BELL_RADIUS }, () => drawBell(pen, accent.amber));
+}
+
+function drawBody(pen, { front }, { hip, neck, head, legs, arms, bellDegrees, bellBehind }) {
+  const stroke = (points, ink) => trace(pen, points, ink);
+  const drawHead = () => pen.circle(head[0], -head[1], HEAD_RADIUS, { color: color.text });
   for (const limb of [legs[1], arms[1]]) stroke(limb, front ? NEAR : FAR);
   stroke([hip, neck], TORSO);
   stroke([arms[0][0], arms[1][0]], NEAR);
-  pen.circle(head[0], -head[1], HEAD_RADIUS, { color: color.text });
+  drawHead();
   stroke(legs[0], NEAR);
   stroke(arms[0], front ? NEAR : NEAR_ARM);
 
-  if (bellDegrees === null) return;
-  const [x, y] = along(arms[0][2], bellDegrees, BELL_GRIP * BELL_RADIUS);
-  pen.placed({ x, y: -y, degrees: -90 - bellDegrees, scale: BELL_RADIUS }, () => drawBell(pen, accent.amber));
+  if (bellDegrees !== null) drawHeldBell(pen, arms[0][2], bellDegrees);
+  if (bellBehind) drawHead();
 }
 
-/** Draws a movement's figure into a square of `size`. */
-export function drawFigure(pen, figure, position, size) {
+/** Draws a figure at `position`, or its still for null, in a box that is `size` wide. */
+export function drawFigure(pen, figure, position, { size, height = size }) {
   const scale = size / SCENE;
-  pen.placed({ x: size / 2, y: size - FLOOR_MARGIN * scale, scale }, () =>
-    drawScene(pen, figure, skeletonAt(figure, position)),
-  );
+  const { still = 0, stillStrip } = figure;
+  pen.placed({ x: size / 2, y: height - FLOOR_MARGIN * scale, scale }, () => {
+    drawFixtures(pen, figure);
+    if (position !== null || !stillStrip) return drawBody(pen, figure, skeletonAt(figure, position ?? still));
+    return stillStrip.forEach(({ pose, x }) =>
+      pen.placed({ x, scale: STRIP_SCALE }, () => drawBody(pen, figure, skeletonAt(figure, pose))),
+    );
+  });
 }
 
-/** The share of the square, from the floor up, that a movement needs. */
-export function heightShare(figure) {
-  const tops = figure.poses.flatMap((_, position) => {
-    const { head, arms } = skeletonAt(figure, position);
-    return [head[1], ...arms.flat().map(([, y]) => y)];
+/** The height that a movement needs, in a box that is `size` wide. */
+export function figureHeight(figure, size) {
+  const tops = Array.from({ length: 2 * figure.poses.length }, (_, half) => {
+    const { hip, head, arms, legs } = skeletonAt(figure, half / 2);
+    return Math.max(...[hip, head, ...arms.flat(), ...legs.flat()].map(([, y]) => y));
   });
-  return Math.min(1, (Math.max(...tops) + HEADROOM + FLOOR_MARGIN) / SCENE);
+  return Math.round(size * Math.min(1, (Math.max(...tops) + HEADROOM + FLOOR_MARGIN) / SCENE));
 }

@@ -86,6 +86,7 @@ export function skeletonAt(figure, position) {
     head: along(trunk.neck, 90 - lean - between('nod', 0), NECK),
     legs: limbs('legs', 1).map((leg, side) => [...leg, toeOf(leg, front, side)]),
     arms: limbs('arms', elbowsOut ? 1 : -1),
+    bellBehind: between('behind', 0) > 0,
     bellDegrees: from.bell === undefined ? null : mixDirection(from.bell, to.bell, share),
   };
 }

@@ -1,10 +1,12 @@
 import { MUSCLES } from '@/features/guide/constants/muscles';
 import { FIGURES } from '@/features/guide/constants/poses';
+import { drawFigure, figureHeight } from '@/features/guide/utils/drawFigure';
 import { skeletonAt } from '@/features/guide/utils/skeleton';
 import { MOVEMENT_IDS, MOVEMENTS } from '@/features/programme/constants/movements';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { equipmentTag, requiredEquipment } from '@/features/programme/utils/workoutFacts';
 import { en } from '@/shared/copy/en';
+import { drawWith } from '@/shared/drawing/pen';
 
 const framesOf = (figure) =>
   Array.from({ length: figure.poses.length * 10 }, (_, frame) => skeletonAt(figure, frame / 10));
@@ -27,7 +29,42 @@ test('tags and equipment follow from the movements', () => {
   ]);
 });
 
+/** How many pixels of a figure fall outside its box, over all its frames and its still. */
+function pixelsOutside(figure) {
+  const [size, margin] = [150, 40];
+  const [side, height] = [size + 2 * margin, figureHeight(figure, size)];
+  const { Skia } = require('@shopify/react-native-skia');
+  const surface = Skia.Surface.Make(side, side);
+  surface.getCanvas().clear(Skia.Color('transparent'));
+  const positions = [null, ...framesOf(figure).map((_, frame) => frame / 10)];
+  drawWith(Skia, surface.getCanvas(), (pen) =>
+    pen.placed({ x: margin, y: margin }, () =>
+      positions.forEach((position) => drawFigure(pen, figure, position, { size, height })),
+    ),
+  );
+  const pixels = surface.makeImageSnapshot().readPixels();
+  const drawn = [...Array(side * side).keys()].filter((index) => pixels[4 * index + 3] > 0);
+  expect(drawn.length).toBeGreaterThan(500);
+  const isInside = (x, y) => x >= 0 && x < size && y >= 0 && y < height;
+  return drawn.filter((index) => !isInside((index % side) - margin, Math.floor(index / side) - margin))
+    .length;
+}
+
+test('the halo’s bell passes both sides of the head, and behind it', () => {
+  const frames = framesOf(FIGURES.halo);
+  const offsets = frames.map(({ arms, head }) => arms[0][2][0] - head[0]);
+  expect([
+    Math.min(...offsets) < -10,
+    Math.max(...offsets) > 10,
+    frames.some(({ bellBehind }) => bellBehind),
+  ]).toEqual([true, true, true]);
+});
+
 describe.each(MOVEMENT_IDS)('%s', (id) => {
+  test('lies inside its box in every frame', () => {
+    expect(pixelsOutside(FIGURES[id])).toBe(0);
+  });
+
   test('has a name, muscles, three cues and a mistake', () => {
     expect(en.movements[id]).toBeTruthy();
     expect(Object.keys(en.muscles)).toEqual(expect.arrayContaining(MUSCLES[id]));

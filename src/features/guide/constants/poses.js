@@ -3,7 +3,8 @@
 // A pose has `hip` [x, y], `lean` (degrees forward from upright), and `feet` and `hands`, near side first
 // (one stands for both). A foot or hand is a place [x, y], or `reach(degrees, length)` from its own joint,
 // where 0 is forward and 90 is up. `bell` is the direction from the near hand to the kettlebell.
-// A movement loops through its `poses`, `beatMs` apart; `still` is the one shown without motion.
+// A movement loops through its `poses`, `beatMs` apart; `still` is the one shown without motion, unless
+// it takes a `stillStrip` of several. Around a pose that has `behind`, the bell is behind the head.
 const reach = (degrees, length = 48) => ({ degrees, length });
 
 const DOWN = reach(-90);
@@ -87,7 +88,15 @@ const handsOnHips = (x, y, lean) => ({
     [x - 9, y + 5],
   ],
 });
-const haloAt = (degrees, length, bell) => ({ ...stand, hands: [reach(degrees, length)], bell });
+const haloAt = (x, y, bell, behind) => ({
+  ...wide,
+  hands: [
+    [x + 2, y],
+    [x - 2, y],
+  ],
+  bell,
+  behind,
+});
 const rowing = (hand) => ({
   hip: [-14, 44],
   lean: 68,
@@ -179,7 +188,11 @@ export const FIGURES = {
   },
   burpee: {
     beatMs: 480,
-    still: 1,
+    stillStrip: [
+      { pose: 2, x: -35 },
+      { pose: 1, x: 10 },
+      { pose: 6, x: 52 },
+    ],
     poses: [
       { ...stand, hip: [6, 51], feet: [[6, 3]] },
       crouch,
@@ -239,9 +252,11 @@ export const FIGURES = {
   row: { still: 1, poses: [rowing(DOWN), rowing(reach(-128, 17))] },
   'suitcase-carry': { beatMs: 400, poses: walking({ bell: -90, hands: [DOWN, reach(-70)] }) },
   halo: {
+    front: true,
+    steady: true,
     beatMs: 600,
-    still: 2,
-    poses: [haloAt(5, 15, 90), haloAt(70, 18, 150), haloAt(130, 17, 235), haloAt(70, 18, 150)],
+    still: 1,
+    poses: [haloAt(-2, 76, 90), haloAt(13, 99, -10), haloAt(-2, 103, -90, 1), haloAt(-16, 99, 190)],
   },
   'overhead-press': { beatMs: 1000, poses: [rack, lockout], still: 1 },
   'overhead-carry': { beatMs: 400, poses: walking({ hands: [reach(85), DOWN], bell: lockout.bell }) },

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { screenPresses } from '@/shared/services/presses';
-import { flow } from '@/shared/theme';
+import { layout } from '@/shared/theme';
 
 const pointOf = ({ nativeEvent }) => ({ x: nativeEvent.pageX, y: nativeEvent.pageY });
 
@@ -10,7 +10,7 @@ export function PlatformFrame({ children }) {
   return (
     <GestureHandlerRootView>
       <View
-        style={flow.fill}
+        style={layout.fill}
         onTouchStartCapture={(event) => screenPresses.begin(pointOf(event))}
         onTouchEnd={(event) => screenPresses.release(pointOf(event))}
       >

@@ -13,12 +13,12 @@ import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color } from '@/shared/theme';
 import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
-import { laterScreen } from './laterScreen';
+import { lazyScreen } from './lazyScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-const RunRoute = laterScreen('RunRoute');
+const RunRoute = lazyScreen('RunRoute');
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.ground, card: color.card } };
 

@@ -3,7 +3,7 @@ import { putRunAway } from '@/features/run/services/runControl';
 import { useRun } from '@/features/run/services/runStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { accent } from '@/shared/theme';
 import { flushWrites } from '@/storage/writing';
@@ -11,8 +11,8 @@ import { flushWrites } from '@/storage/writing';
 function Stopped({ title, message, children }) {
   return (
     <Page fullScreen footer={children}>
-      <Words preset="pageTitle">{title}</Words>
-      <Words>{message}</Words>
+      <ThemedText preset="pageTitle">{title}</ThemedText>
+      <ThemedText>{message}</ThemedText>
     </Page>
   );
 }

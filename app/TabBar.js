@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { color, flow, space, target } from '@/shared/theme';
+import { color, layout, space, target } from '@/shared/theme';
 import { TABS } from './tabs';
 
 /** The library's own bar has no focus state and clips long labels. */
@@ -30,13 +30,13 @@ export function TabBar({ state, navigation, insets }) {
             role="tab"
             label={t(`tabs.${id}`)}
             aria-selected={selected}
-            style={[flow.centred, styles.tab]}
+            style={[layout.centred, styles.tab]}
             onPress={() => open(key, name)}
           >
             <Icon name={TABS[name].icon} tint={tint} />
-            <Words preset="strong" tint={tint} allowFontScaling={false} style={styles.label}>
+            <ThemedText preset="strong" tint={tint} allowFontScaling={false} style={styles.label}>
               {t(`tabs.${id}`)}
-            </Words>
+            </ThemedText>
           </Tappable>
         );
       })}

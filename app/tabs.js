@@ -1,9 +1,9 @@
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
-import { laterScreen } from './laterScreen';
+import { lazyScreen } from './lazyScreen';
 
-const Session = laterScreen('SessionScreen');
-const EditWorkout = laterScreen('EditWorkoutScreen');
-const Movement = laterScreen('MovementScreen');
+const Session = lazyScreen('SessionScreen');
+const EditWorkout = lazyScreen('EditWorkoutScreen');
+const Movement = lazyScreen('MovementScreen');
 
 /** Each tab's icon and its stack of pages, the first at the root. */
 export const TABS = {
@@ -11,10 +11,10 @@ export const TABS = {
   Train: {
     icon: 'activity',
     pages: {
-      Programme: laterScreen('TrainScreen'),
-      Workout: laterScreen('WorkoutScreen'),
-      Cumulative: laterScreen('CumulativeScreen'),
-      Amrap: laterScreen('AmrapScreen'),
+      Programme: lazyScreen('TrainScreen'),
+      Workout: lazyScreen('WorkoutScreen'),
+      Cumulative: lazyScreen('CumulativeScreen'),
+      Amrap: lazyScreen('AmrapScreen'),
       EditWorkout,
       Movement,
       Session,
@@ -22,17 +22,17 @@ export const TABS = {
   },
   Timer: {
     icon: 'clock',
-    pages: { Timers: laterScreen('TimerScreen'), EditTimer: laterScreen('EditTimerScreen'), EditWorkout },
+    pages: { Timers: lazyScreen('TimerScreen'), EditTimer: lazyScreen('EditTimerScreen'), EditWorkout },
   },
-  History: { icon: 'calendar', pages: { Sessions: laterScreen('HistoryScreen'), Session } },
+  History: { icon: 'calendar', pages: { Sessions: lazyScreen('HistoryScreen'), Session } },
   You: {
     icon: 'user',
     pages: {
-      Settings: laterScreen('YouScreen'),
-      Reminders: laterScreen('RemindersScreen'),
-      Guide: laterScreen('GuideScreen'),
+      Settings: lazyScreen('YouScreen'),
+      Reminders: lazyScreen('RemindersScreen'),
+      Guide: lazyScreen('GuideScreen'),
       Movement,
-      Privacy: laterScreen('PrivacyScreen'),
+      Privacy: lazyScreen('PrivacyScreen'),
     },
   },
 };

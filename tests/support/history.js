@@ -1,4 +1,4 @@
-import { CHALLENGES, TABATA, WARM_UP, WORKOUTS } from '@/features/programme/constants/workouts';
+import { ALL_CHALLENGES, TABATA, WARM_UP, WORKOUTS } from '@/features/programme/constants/workouts';
 import { RATINGS } from '@/features/programme/utils/repTargets';
 import { packSets } from '@/features/sessions/services/sessionSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
@@ -52,7 +52,7 @@ export function generateHistory(count, seed, now) {
 
   return Array.from({ length: count }, (_, index) => {
     const startsAt = now - (count - index) * DAY + random.between(-3, 8) * HOUR;
-    return play(random.pick([...WORKOUTS, ...CHALLENGES, TABATA, WARM_UP]), { now: startsAt });
+    return play(random.pick([...WORKOUTS, ...ALL_CHALLENGES, TABATA, WARM_UP]), { now: startsAt });
   });
 }
 

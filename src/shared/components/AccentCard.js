@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { color, flow, space, surface, wash } from '../theme';
+import { color, layout, panel, space, wash } from '../theme';
 import { Disc } from './Disc';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** A list card in a workout's accent, with a `number` or `icon` in its disc. */
 export function AccentCard({
@@ -18,13 +18,13 @@ export function AccentCard({
 }) {
   return (
     <Tappable
-      style={[surface.card, flow.row, styles.card, { backgroundColor: wash(tint) }]}
+      style={[panel.padded, layout.row, styles.card, { backgroundColor: wash(tint) }]}
       {...tappableProps}
     >
       <Disc number={number} icon={icon} fill={tint} />
       <View style={styles.body}>
-        <Words preset="heading">{title}</Words>
-        {detail && <Words preset="detail">{detail}</Words>}
+        <ThemedText preset="heading">{title}</ThemedText>
+        {detail && <ThemedText preset="detail">{detail}</ThemedText>}
         {children}
       </View>
       <Icon name={trailingIcon} size={20} tint={color.muted} />

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { color, corner, flow, space, target } from '../theme';
+import { color, corner, layout, space, target } from '../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** Filled with `fill` when it is the screen's main action, and outlined without one. */
 export function ActionButton({ title, icon, fill, tint, style, ...tappableProps }) {
@@ -10,13 +10,13 @@ export function ActionButton({ title, icon, fill, tint, style, ...tappableProps 
   return (
     <Tappable
       label={title}
-      style={[flow.row, styles.button, fill ? { backgroundColor: fill } : styles.outlined, style]}
+      style={[layout.row, styles.button, fill ? { backgroundColor: fill } : styles.outlined, style]}
       {...tappableProps}
     >
       {icon && <Icon name={icon} size={20} tint={ink} />}
-      <Words preset="strong" tint={ink} centred style={styles.title}>
+      <ThemedText preset="strong" tint={ink} centred style={styles.title}>
         {title}
-      </Words>
+      </ThemedText>
     </Tappable>
   );
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { color, flow, space, surface } from '../theme';
+import { color, layout, panel, space } from '../theme';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** One of several `{ value, title, detail? }`. Those with a detail line stack; others flow in a row. */
 export function Choices({ label, options, value, onChange }) {
   const stacked = options.some((option) => option.detail);
   return (
-    <View role="radiogroup" aria-label={label} style={stacked ? flow.stack : styles.flowing}>
+    <View role="radiogroup" aria-label={label} style={stacked ? layout.stack : styles.flowing}>
       {options.map((option) => (
         <Choice
           key={option.value}
@@ -27,21 +27,21 @@ export function Choice({ title, detail, chosen, style, ...tappableProps }) {
   return (
     <Tappable
       aria-checked={chosen}
-      style={[surface.inset, styles.choice, detail && styles.roomy, chosen && styles.chosen, style]}
+      style={[panel.sunken, styles.choice, detail && styles.roomy, chosen && styles.chosen, style]}
       {...tappableProps}
     >
-      <Words
+      <ThemedText
         preset={detail ? 'heading' : 'strong'}
         tint={tint}
         centred={!detail}
         style={!detail && styles.title}
       >
         {title}
-      </Words>
+      </ThemedText>
       {detail && (
-        <Words preset="detail" tint={tint}>
+        <ThemedText preset="detail" tint={tint}>
           {detail}
-        </Words>
+        </ThemedText>
       )}
     </Tappable>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { color, space, surface } from '../theme';
-import { Words } from './Words';
+import { color, panel, space } from '../theme';
+import { ThemedText } from './ThemedText';
 
 const HEIGHT = 56;
 const MIN_COLUMN_HEIGHT = 3;
@@ -9,13 +9,13 @@ const MIN_COLUMN_HEIGHT = 3;
 export function ColumnChart({ columns, tint, caption }) {
   const tallest = Math.max(1, ...columns.map(({ value }) => value));
   return (
-    <View style={surface.card}>
+    <View style={panel.padded}>
       <View style={styles.plot}>
         {columns.map(({ value, shown = value, name, spoken }, index) => (
           <View key={index} style={styles.slot} accessible role="img" aria-label={spoken}>
-            <Words preset="number" centred style={styles.text}>
+            <ThemedText preset="number" centred style={styles.text}>
               {shown}
-            </Words>
+            </ThemedText>
             <View
               style={[
                 styles.column,
@@ -25,13 +25,13 @@ export function ColumnChart({ columns, tint, caption }) {
                 },
               ]}
             />
-            <Words preset="detail" centred style={styles.text}>
+            <ThemedText preset="detail" centred style={styles.text}>
               {name}
-            </Words>
+            </ThemedText>
           </View>
         ))}
       </View>
-      <Words preset="detail">{caption}</Words>
+      <ThemedText preset="detail">{caption}</ThemedText>
     </View>
   );
 }

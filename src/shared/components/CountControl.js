@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useCopy } from '../copy';
 import { announce } from '../services/announce';
-import { flow, space, surface } from '../theme';
+import { layout, panel, space } from '../theme';
 import { RoundButton } from './RoundButton';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** A labelled whole number with − and +. */
 export function CountControl({ label, value, min, max, onChange }) {
@@ -13,10 +13,10 @@ export function CountControl({ label, value, min, max, onChange }) {
     announce(`${label}: ${next}`);
   }
   return (
-    <View style={[surface.row, flow.row, styles.row]}>
-      <Words preset="strong" style={flow.fill}>
+    <View style={[panel.plain, layout.row, styles.row]}>
+      <ThemedText preset="strong" style={layout.fill}>
         {label}
-      </Words>
+      </ThemedText>
       <RoundButton
         repeats
         icon="minus"
@@ -24,9 +24,9 @@ export function CountControl({ label, value, min, max, onChange }) {
         disabled={value <= min}
         onPress={() => change(value - 1)}
       />
-      <Words preset="number" centred style={styles.value}>
+      <ThemedText preset="number" centred style={styles.value}>
         {value}
-      </Words>
+      </ThemedText>
       <RoundButton
         repeats
         icon="plus"

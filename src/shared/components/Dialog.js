@@ -3,9 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { useDialog } from '../hooks/useDialog';
 import { useDialogFocus } from '../hooks/useDialogFocus';
-import { color, corner, space, surface } from '../theme';
+import { color, corner, panel, space } from '../theme';
 import { FormScroll } from './FormScroll';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** A sheet for `useDialog().show`, in thumb reach; `atTop` keeps one with a field clear of the keyboard. */
 export function Dialog({ title, message, onDismiss, atTop, children }) {
@@ -28,8 +28,8 @@ export function Dialog({ title, message, onDismiss, atTop, children }) {
         contentContainerStyle={[styles.frame, margins, { justifyContent: atTop ? 'flex-start' : 'flex-end' }]}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={[surface.card, styles.sheet]}>
-          <Words
+        <View style={[panel.padded, styles.sheet]}>
+          <ThemedText
             ref={heading}
             tabIndex={-1}
             preset="heading"
@@ -38,8 +38,8 @@ export function Dialog({ title, message, onDismiss, atTop, children }) {
             style={styles.heading}
           >
             {title}
-          </Words>
-          {message && <Words tint={color.muted}>{message}</Words>}
+          </ThemedText>
+          {message && <ThemedText tint={color.muted}>{message}</ThemedText>}
           {children}
         </View>
       </FormScroll>

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { DialogContext } from '../hooks/useDialog';
-import { flow } from '../theme';
+import { layout } from '../theme';
 
 /**
  * Draws dialogs inside a screen. React Native's Modal is not used: iOS may never show one that comes or
@@ -19,8 +19,8 @@ export function DialogHost({ children }) {
   const covered = isOpen && { inert: true, 'aria-hidden': true };
   return (
     <DialogContext value={controls}>
-      <View style={flow.fill}>
-        <View style={flow.fill} collapsable={false} {...covered}>
+      <View style={layout.fill}>
+        <View style={layout.fill} collapsable={false} {...covered}>
           {children}
         </View>
         {dialog}

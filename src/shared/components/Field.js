@@ -2,9 +2,9 @@ import { use, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useCopy } from '../copy';
 import { announce } from '../services/announce';
-import { color, flow, lettering, space, surface, target } from '../theme';
+import { color, layout, panel, space, target, typography } from '../theme';
 import { ControlsHeld } from './Tappable';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** A labelled text input, with the `problem` from utils/typedInput beside it. */
 export function Field({ label, problem, before, after, onBlur, ...inputProps }) {
@@ -18,18 +18,18 @@ export function Field({ label, problem, before, after, onBlur, ...inputProps }) 
 
   return (
     <View style={styles.field}>
-      <Words preset="detail">{label}</Words>
-      <View style={flow.row}>
+      <ThemedText preset="detail">{label}</ThemedText>
+      <View style={layout.row}>
         {before}
         <TextInput
           editable={!use(ControlsHeld)}
           aria-label={label}
           aria-invalid={Boolean(problem)}
           style={[
-            surface.inset,
-            lettering.strong,
+            panel.sunken,
+            typography.strong,
             styles.input,
-            before && flow.centredText,
+            before && layout.centredText,
             problem && styles.wrong,
             focused && styles.focused,
           ]}
@@ -47,9 +47,9 @@ export function Field({ label, problem, before, after, onBlur, ...inputProps }) 
         {after}
       </View>
       {message && (
-        <Words preset="detail" tint={color.danger}>
+        <ThemedText preset="detail" tint={color.danger}>
           {message}
-        </Words>
+        </ThemedText>
       )}
     </View>
   );
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
     minHeight: target.min,
     paddingHorizontal: space.md,
     borderColor: color.fieldBorder,
-    fontFamily: lettering.body.fontFamily,
+    fontFamily: typography.body.fontFamily,
   },
   wrong: { borderColor: color.danger },
-  focused: { ...surface.focused, outlineWidth: 2, outlineOffset: 0 },
+  focused: { ...panel.focused, outlineWidth: 2, outlineOffset: 0 },
 });

@@ -1,9 +1,9 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGutter } from '../hooks/useGutter';
-import { flow, space } from '../theme';
+import { layout, space } from '../theme';
 import { FormScroll } from './FormScroll';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 const SCREENFUL = 7;
 
@@ -15,7 +15,7 @@ const renderFormScroll = (scrollProps) => <FormScroll {...scrollProps} />;
 export function ListPage({ title, hasFields, children, ...listProps }) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[flow.fill, { paddingTop: insets.top }]}>
+    <View style={[layout.fill, { paddingTop: insets.top }]}>
       <FlatList
         keyExtractor={idOf}
         initialNumToRender={SCREENFUL}
@@ -25,7 +25,7 @@ export function ListPage({ title, hasFields, children, ...listProps }) {
         contentContainerStyle={[styles.list, { paddingHorizontal: useGutter() }]}
         ListHeaderComponent={
           <View style={styles.header}>
-            <Words preset="screenTitle">{title}</Words>
+            <ThemedText preset="screenTitle">{title}</ThemedText>
             {children}
           </View>
         }

@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
-import { color, flow, space, surface, target } from '../theme';
+import { color, layout, panel, space, target } from '../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** A title with an optional `detail` line and `value`. With `onPress` it is a button with a chevron. */
 export function ListRow({ leading, title, detail, below, value, trailing, style, ...tappableProps }) {
   const Frame = tappableProps.onPress ? Tappable : View;
   return (
-    <Frame style={[surface.row, flow.row, styles.row, style]} {...tappableProps}>
+    <Frame style={[panel.plain, layout.row, styles.row, style]} {...tappableProps}>
       {leading}
       <View style={styles.body}>
-        <Words preset="strong">{title}</Words>
-        {detail ? <Words preset="detail">{detail}</Words> : null}
+        <ThemedText preset="strong">{title}</ThemedText>
+        {detail ? <ThemedText preset="detail">{detail}</ThemedText> : null}
         {below}
       </View>
       {value !== undefined && (
-        <Words preset="number" style={styles.value}>
+        <ThemedText preset="number" style={styles.value}>
           {value}
-        </Words>
+        </ThemedText>
       )}
       {trailing ?? (tappableProps.onPress && <Icon name="chevron-right" size={20} tint={color.muted} />)}
     </Frame>

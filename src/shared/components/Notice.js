@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { announce } from '../services/announce';
-import { flow, space, surface, target } from '../theme';
+import { layout, panel, space, target } from '../theme';
 import { ActionButton } from './ActionButton';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** A message that does not block the screen. `actions` are the props of its buttons. */
 export function Notice({ message, actions = [], style }) {
@@ -11,10 +11,10 @@ export function Notice({ message, actions = [], style }) {
     announce(message);
   }, [message]);
   return (
-    <View style={[surface.card, styles.notice, style]}>
-      <Words style={styles.message}>{message}</Words>
+    <View style={[panel.padded, styles.notice, style]}>
+      <ThemedText style={styles.message}>{message}</ThemedText>
       {actions.length > 0 && (
-        <View style={flow.row}>
+        <View style={layout.row}>
           {actions.map((action) => (
             <ActionButton key={action.title} style={styles.action} {...action} />
           ))}

@@ -2,10 +2,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCopy } from '../copy';
 import { useGutter } from '../hooks/useGutter';
-import { color, flow, space } from '../theme';
+import { color, layout, space } from '../theme';
 import { FormScroll } from './FormScroll';
 import { RoundButton } from './RoundButton';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /**
  * A scrolling screen. A tab's first page has a large title; one with `onBack` has a back button and a
@@ -20,7 +20,7 @@ export function Page({ title, tint, onBack, footer, hasFields, fullScreen, scrol
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: fullScreen ? insets.bottom : 0 }]}>
       {onBack && (
-        <View style={[flow.row, styles.bar, sides]}>
+        <View style={[layout.row, styles.bar, sides]}>
           <RoundButton icon="chevron-left" label={t('actions.back')} onPress={onBack} />
         </View>
       )}
@@ -32,9 +32,9 @@ export function Page({ title, tint, onBack, footer, hasFields, fullScreen, scrol
       >
         {title && (
           <View style={styles.titleRow}>
-            <Words preset={onBack ? 'pageTitle' : 'screenTitle'} tint={tint} style={styles.title}>
+            <ThemedText preset={onBack ? 'pageTitle' : 'screenTitle'} tint={tint} style={styles.title}>
               {title}
-            </Words>
+            </ThemedText>
             {beside}
           </View>
         )}

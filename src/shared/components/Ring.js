@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '../drawing/Drawing';
 import { drawRing } from '../drawing/ring';
-import { color, flow } from '../theme';
+import { color, layout } from '../theme';
 
 /** A Skia ring around `children`, which stay ordinary text. */
 export function Ring({ size, thickness, fraction, tint, track = color.border, children, ...viewProps }) {
@@ -13,7 +13,7 @@ export function Ring({ size, thickness, fraction, tint, track = color.border, ch
   // The digits go on screen first, and the ring follows.
   const deferredDraw = useDeferredValue(draw);
   return (
-    <View style={[flow.centred, { width: size, height: size }]} {...viewProps}>
+    <View style={[layout.centred, { width: size, height: size }]} {...viewProps}>
       <Drawing width={size} height={size} draw={deferredDraw} style={StyleSheet.absoluteFill} />
       {children}
     </View>

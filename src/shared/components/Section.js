@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 export function Section({ title, children, ...viewProps }) {
   return (
     <View style={styles.section} {...viewProps}>
-      <Words preset="caps" role="heading" aria-level={2}>
+      <ThemedText preset="caps" role="heading" aria-level={2}>
         {title}
-      </Words>
+      </ThemedText>
       {children}
     </View>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { flow, space, surface } from '../theme';
-import { Words } from './Words';
+import { layout, panel, space } from '../theme';
+import { ThemedText } from './ThemedText';
 
 const MAX_TEXT_SCALE = 1.3;
 
@@ -11,13 +11,18 @@ export function StatTiles({ stats }) {
   return (
     <View style={styles.row}>
       {stats.map(({ value, label, testID }) => (
-        <View key={label} style={[surface.row, flow.centred, styles.tile]} accessible>
-          <Words preset="number" style={styles.value} maxFontSizeMultiplier={MAX_TEXT_SCALE} testID={testID}>
+        <View key={label} style={[panel.plain, layout.centred, styles.tile]} accessible>
+          <ThemedText
+            preset="number"
+            style={styles.value}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            testID={testID}
+          >
             {value}
-          </Words>
-          <Words preset="caps" centred style={styles.label} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          </ThemedText>
+          <ThemedText preset="caps" centred style={styles.label} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {label}
-          </Words>
+          </ThemedText>
         </View>
       ))}
     </View>

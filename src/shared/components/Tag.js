@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { corner, space } from '../theme';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 export function Tag({ title, tint }) {
   return (
     <View style={[styles.tag, { borderColor: tint }]}>
-      <Words preset="strong" tint={tint} style={styles.title}>
+      <ThemedText preset="strong" tint={tint} style={styles.title}>
         {title}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

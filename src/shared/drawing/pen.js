@@ -11,7 +11,7 @@ export function drawWith(Skia, canvas, draw) {
   paint.setStrokeCap(ROUND);
   paint.setStrokeJoin(ROUND);
 
-  const dip = ({ color, width, opacity = 1 }) => {
+  const paintFor = ({ color, width, opacity = 1 }) => {
     paint.setColor(Skia.Color(color));
     paint.setAlphaf(opacity);
     paint.setStyle(width ? STROKE : FILL);
@@ -20,22 +20,22 @@ export function drawWith(Skia, canvas, draw) {
   };
 
   draw({
-    line: (x1, y1, x2, y2, ink) => canvas.drawLine(x1, y1, x2, y2, dip(ink)),
-    circle: (x, y, radius, ink) => canvas.drawCircle(x, y, radius, dip(ink)),
+    line: (x1, y1, x2, y2, ink) => canvas.drawLine(x1, y1, x2, y2, paintFor(ink)),
+    circle: (x, y, radius, ink) => canvas.drawCircle(x, y, radius, paintFor(ink)),
     /** Degrees run clockwise from three o'clock. */
     arc(x, y, radius, start, sweep, ink) {
       const oval = { x: x - radius, y: y - radius, width: radius * 2, height: radius * 2 };
-      canvas.drawArc(oval, start, sweep, false, dip(ink));
+      canvas.drawArc(oval, start, sweep, false, paintFor(ink));
     },
     box(x, y, width, height, radius, ink) {
-      canvas.drawRRect({ rect: { x, y, width, height }, rx: radius, ry: radius }, dip(ink));
+      canvas.drawRRect({ rect: { x, y, width, height }, rx: radius, ry: radius }, paintFor(ink));
     },
     path(svgPath, ink) {
       const path = Skia.Path.MakeFromSVGString(svgPath);
-      canvas.drawPath(path, dip(ink));
+      canvas.drawPath(path, paintFor(ink));
       path.dispose();
     },
-    text: (text, x, baseline, font, ink) => canvas.drawText(text, x, baseline, dip(ink), font),
+    text: (text, x, baseline, font, ink) => canvas.drawText(text, x, baseline, paintFor(ink), font),
     /** Runs `drawInside` with the origin moved to (x, y), then turned and scaled. */
     placed({ x = 0, y = 0, degrees = 0, scale = 1 }, drawInside) {
       canvas.save();

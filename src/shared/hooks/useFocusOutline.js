@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { surface } from '../theme';
+import { panel } from '../theme';
 
 /** Focus handlers for a control, and the outline to show while a keyboard has it focused. */
 export function useFocusOutline() {
@@ -9,5 +9,5 @@ export function useFocusOutline() {
     onFocus: (event) => setFocused(event?.target?.matches?.(':focus-visible') ?? true),
     onBlur: () => setFocused(false),
   };
-  return [handlers, focused && surface.focused];
+  return [handlers, focused && panel.focused];
 }

@@ -1,3 +1,3 @@
 export { face, FONT_FILES } from './fonts';
-export { flow, lettering, surface } from './presets';
+export { layout, typography, panel } from './presets';
 export { accent, color, corner, space, target, wash } from './tokens';

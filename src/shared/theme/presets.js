@@ -5,7 +5,7 @@ import { color, corner, space } from './tokens';
 const regular = { fontFamily: face.regular, color: color.text };
 const bold = { fontFamily: face.bold, color: color.text };
 
-export const lettering = StyleSheet.create({
+export const typography = StyleSheet.create({
   screenTitle: { ...bold, fontSize: 40, letterSpacing: -0.8 },
   pageTitle: { ...bold, fontSize: 30, letterSpacing: -0.5 },
   heading: { ...bold, fontSize: 19, letterSpacing: -0.2 },
@@ -18,14 +18,14 @@ export const lettering = StyleSheet.create({
 
 const bordered = { backgroundColor: color.card, borderWidth: 1, borderColor: color.border };
 
-export const surface = StyleSheet.create({
-  card: { ...bordered, borderRadius: corner.card, padding: space.md, gap: space.sm },
-  row: { ...bordered, borderRadius: corner.row },
-  inset: { ...bordered, borderRadius: corner.row, backgroundColor: color.inset },
+export const panel = StyleSheet.create({
+  padded: { ...bordered, borderRadius: corner.card, padding: space.md, gap: space.sm },
+  plain: { ...bordered, borderRadius: corner.row },
+  sunken: { ...bordered, borderRadius: corner.row, backgroundColor: color.inset },
   focused: { outlineStyle: 'solid', outlineWidth: 3, outlineOffset: 2, outlineColor: color.text },
 });
 
-export const flow = StyleSheet.create({
+export const layout = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stack: { gap: space.sm },

@@ -16,13 +16,13 @@ const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
 const GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** A number within `min` and `max`, with a decimal point or comma. */
-export function readNumber(text, { min, max, whole }) {
+export function readNumber(text, { min, max, integerOnly }) {
   const typed = plain(text);
   if (typed === '') return problem('empty');
-  if (!DECIMAL.test(typed)) return problem(whole ? 'notDigits' : 'notANumber');
+  if (!DECIMAL.test(typed)) return problem(integerOnly ? 'notDigits' : 'notANumber');
   if (GROUPED.test(typed)) return problem('outOfRange', { min, max });
   const value = Number(typed.replace(',', '.')) || 0;
-  if (whole && !Number.isInteger(value)) return problem('notWhole');
+  if (integerOnly && !Number.isInteger(value)) return problem('notWhole');
   return value < min || value > max ? problem('outOfRange', { min, max }) : { value };
 }
 
@@ -35,7 +35,7 @@ const AS_CLOCK = /^(\d*) ?: ?([0-5]\d)$/;
 /** Seconds within `range`, from "90", "90 s", "1:30", "1,5 min" or "1 min 30". */
 function readDuration(text, range) {
   const typed = caseless(text);
-  if (typed === '' || DECIMAL.test(typed)) return readNumber(typed, { ...range, whole: true });
+  if (typed === '' || DECIMAL.test(typed)) return readNumber(typed, { ...range, integerOnly: true });
   const [match, minutes = '0', seconds = '0'] = AS_CLOCK.exec(typed) ?? WITH_UNITS.exec(typed) ?? [];
   if (!match) return problem('notADuration');
   return readDuration(String(Math.round(Number(minutes.replace(',', '.')) * 60) + Number(seconds)), range);
@@ -48,7 +48,7 @@ export function readAmount(text, range) {
   const { value: seconds } = hasUnit ? readDuration(text, { min: 0, max: Infinity }) : {};
   return readNumber(seconds === undefined ? text : String(Number((seconds / 60).toFixed(2))), {
     ...range,
-    whole: true,
+    integerOnly: true,
   });
 }
 

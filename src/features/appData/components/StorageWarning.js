@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Notice } from '@/shared/components/Notice';
-import { Question } from '@/shared/components/Question';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
-import { accent, flow, space } from '@/shared/theme';
+import { accent, layout, space } from '@/shared/theme';
 import { useStorageHealth } from '@/storage/health';
 import { eraseUnreadableData, retryAppData } from '../services/appData';
 
@@ -36,7 +36,7 @@ export function StorageWarning({ children }) {
     title: t('storage.erase'),
     onPress: () =>
       dialog.show(
-        <Question
+        <ConfirmDialog
           title={t('storage.eraseQuestion')}
           message={t('storage.eraseEffect')}
           confirmTitle={t('storage.erase')}
@@ -45,7 +45,7 @@ export function StorageWarning({ children }) {
       ),
   };
   return (
-    <View style={flow.fill}>
+    <View style={layout.fill}>
       {notice && (
         <Notice
           message={notice.message}

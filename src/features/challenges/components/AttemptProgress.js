@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ProgressBar } from '@/shared/components/ProgressBar';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
-import { accent, color, surface } from '@/shared/theme';
+import { accent, color, panel } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
 import { forecastDay, repsLeft, tookInWords } from '../utils/attemptFacts';
 
@@ -15,22 +15,24 @@ export function AttemptProgress({ workout, attempt }) {
   const tint = accent[workout.accent];
   const forecast = forecastDay(workout, attempt, useSessions().sessions, useToday());
   return (
-    <View style={surface.card} accessible>
-      <Words preset="number" style={styles.total} maxFontSizeMultiplier={1.2}>
+    <View style={panel.padded} accessible>
+      <ThemedText preset="number" style={styles.total} maxFontSizeMultiplier={1.2}>
         {attempt.reps}/{target}
-      </Words>
+      </ThemedText>
       <ProgressBar fraction={attempt.reps / target} tint={tint} quarters />
       {attempt.completion ? (
-        <Words preset="strong" tint={color.success}>
+        <ThemedText preset="strong" tint={color.success}>
           {attempt.completion.days
             ? t('challenge.completedInDays', { count: attempt.completion.days })
             : t('challenge.completedIn', { time: tookInWords(t, attempt.completion) })}
-        </Words>
+        </ThemedText>
       ) : (
-        <Words preset="strong">{t('challenge.left', { reps: repsLeft(attempt, target) })}</Words>
+        <ThemedText preset="strong">{t('challenge.left', { reps: repsLeft(attempt, target) })}</ThemedText>
       )}
       {forecast && (
-        <Words preset="detail">{t('challenge.forecast', { date: date(dateOf(forecast), 'shortDay') })}</Words>
+        <ThemedText preset="detail">
+          {t('challenge.forecast', { date: date(dateOf(forecast), 'shortDay') })}
+        </ThemedText>
       )}
     </View>
   );

@@ -8,9 +8,9 @@ import { scoreInWords } from '@/features/sessions/utils/amrapScore';
 import { AccentCard } from '@/shared/components/AccentCard';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { accent, flow } from '@/shared/theme';
+import { accent, layout } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { useCurrentAttempt } from '../hooks/useCurrentAttempt';
 
@@ -27,10 +27,10 @@ function ProgressCard({ workout, screen, kind, fraction, progress, completed }) 
       detail={dotted(t(`tags.${equipmentTag(workout)}`), kind)}
       onPress={() => navigation.navigate(screen, { workoutId: workout.id })}
     >
-      <View style={flow.stack}>
-        <Words preset="detail" tint={tint} testID={`challenge-progress-${workout.id}`}>
+      <View style={layout.stack}>
+        <ThemedText preset="detail" tint={tint} testID={`challenge-progress-${workout.id}`}>
           {dotted(progress, completed && t('challenge.completed'))}
-        </Words>
+        </ThemedText>
         <ProgressBar fraction={fraction} tint={tint} quarters={traitsOf(workout).cumulative} />
       </View>
     </AccentCard>

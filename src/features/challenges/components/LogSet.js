@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { RoundButton } from '@/shared/components/RoundButton';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { color, flow } from '@/shared/theme';
+import { color, layout } from '@/shared/theme';
 import { undoLoggedSet } from '../services/logSet';
 
 export function LogSetButton({ workout, ...buttonProps }) {
@@ -23,10 +23,10 @@ export function LoggedAnswer({ answer }) {
   const { t } = useCopy();
   if (!answer) return null;
   return (
-    <View style={flow.row}>
-      <Words preset="detail" tint={color.success} style={flow.fill}>
+    <View style={layout.row}>
+      <ThemedText preset="detail" tint={color.success} style={layout.fill}>
         {answer.message}
-      </Words>
+      </ThemedText>
       <RoundButton
         icon="rotate-ccw"
         label={t('player.undoSet')}

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { traitsOf } from '@/features/engine';
-import { CHALLENGES } from '@/features/programme/constants/workouts';
+import { CUMULATIVE_CHALLENGES } from '@/features/programme/constants/workouts';
 import { ProgressBar } from '@/shared/components/ProgressBar';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { accent, flow, surface, target, wash } from '@/shared/theme';
+import { accent, layout, panel, target, wash } from '@/shared/theme';
 import { useCurrentAttempt } from '../hooks/useCurrentAttempt';
 import { useSetLogging } from '../hooks/useSetLogging';
 import { LoggedAnswer, LogSetButton } from './LogSet';
@@ -16,13 +15,13 @@ function UnderWayCard({ workout }) {
   if (!attempt?.reps || (attempt.completion && !answer)) return null;
   const tint = accent[workout.accent];
   return (
-    <View style={[surface.card, styles.card, { backgroundColor: wash(tint) }]}>
-      <View style={flow.row}>
-        <View style={flow.fill} accessible>
-          <Words preset="detail">{t(`workouts.${workout.id}`)}</Words>
-          <Words preset="number">
+    <View style={[panel.padded, styles.card, { backgroundColor: wash(tint) }]}>
+      <View style={layout.row}>
+        <View style={layout.fill} accessible>
+          <ThemedText preset="detail">{t(`workouts.${workout.id}`)}</ThemedText>
+          <ThemedText preset="number">
             {attempt.reps}/{workout.target}
-          </Words>
+          </ThemedText>
         </View>
         {!attempt.completion && (
           <LogSetButton workout={workout} fill={tint} style={styles.button} onPress={ask} />
@@ -36,9 +35,7 @@ function UnderWayCard({ workout }) {
 
 /** A card with "Log a set" for each cumulative challenge that is under way. */
 export const UnderWayCards = () =>
-  CHALLENGES.filter((workout) => traitsOf(workout).cumulative).map((workout) => (
-    <UnderWayCard key={workout.id} workout={workout} />
-  ));
+  CUMULATIVE_CHALLENGES.map((workout) => <UnderWayCard key={workout.id} workout={workout} />);
 
 const styles = StyleSheet.create({
   card: { padding: 12 },

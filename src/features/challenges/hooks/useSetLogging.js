@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { MAX_SET_REPS, minSetReps } from '@/features/engine';
 import { sessionsSince } from '@/features/progress/utils/week';
 import { useSessions } from '@/features/sessions/services/sessionStore';
-import { RepsQuestion } from '@/shared/components/RepsQuestion';
+import { RepsDialog } from '@/shared/components/RepsDialog';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useToday } from '@/shared/hooks/useToday';
@@ -23,7 +23,7 @@ export function useSetLogging(workout, attempt) {
 
   const ask = () =>
     dialog.show(
-      <RepsQuestion
+      <RepsDialog
         title={t(`workouts.${workout.id}`)}
         reps={clamp(repsLeft(attempt, workout.target), {
           min: 1,

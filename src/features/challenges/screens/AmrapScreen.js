@@ -11,7 +11,7 @@ import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
 import { AmrapTrend } from '../components/AmrapTrend';
@@ -33,7 +33,7 @@ export function AmrapScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={<StartButton plan={plan} />}
     >
-      <Words tint={color.muted}>{t('challenge.amrapHow', { minutes: workout.minutes })}</Words>
+      <ThemedText tint={color.muted}>{t('challenge.amrapHow', { minutes: workout.minutes })}</ThemedText>
       <StatTiles
         stats={[
           { value: workout.minutes, label: t('stats.minutes') },

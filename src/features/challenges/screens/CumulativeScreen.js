@@ -11,14 +11,14 @@ import { StartButton } from '@/features/run/components/StartButton';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Page } from '@/shared/components/Page';
-import { Question } from '@/shared/components/Question';
 import { StatTiles, UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useToday } from '@/shared/hooks/useToday';
-import { accent, color, flow } from '@/shared/theme';
+import { accent, color, layout } from '@/shared/theme';
 import { daysSpanned } from '@/shared/utils/days';
 import { clockDuration } from '@/shared/utils/durations';
 import { AttemptChart } from '../components/AttemptChart';
@@ -50,7 +50,7 @@ function AttemptPage({ navigation, workout, current }) {
   const restart = () => openNextAttempt(workout, attempt);
   const askToRestart = () =>
     dialog.show(
-      <Question
+      <ConfirmDialog
         title={t('challenge.startAgainQuestion')}
         message={t('challenge.startAgainKeeps')}
         confirmTitle={startAgain.title}
@@ -67,14 +67,14 @@ function AttemptPage({ navigation, workout, current }) {
         attempt.completion ? (
           <ActionButton {...startAgain} fill={tint} onPress={restart} />
         ) : (
-          <View style={flow.row}>
-            <LogSetButton workout={workout} style={flow.fill} onPress={ask} />
-            <StartButton plan={plan} style={flow.fill} />
+          <View style={layout.row}>
+            <LogSetButton workout={workout} style={layout.fill} onPress={ask} />
+            <StartButton plan={plan} style={layout.fill} />
           </View>
         )
       }
     >
-      <Words tint={color.muted}>{t('challenge.cumulativeHow')}</Words>
+      <ThemedText tint={color.muted}>{t('challenge.cumulativeHow')}</ThemedText>
       <AttemptProgress workout={workout} attempt={attempt} />
       <LoggedAnswer answer={answer} />
       <StatTiles
@@ -109,7 +109,7 @@ export function CumulativeScreen({ navigation, route }) {
   if (current) return <AttemptPage navigation={navigation} workout={workout} current={current} />;
   return (
     <Page title={t(`workouts.${workout.id}`)} onBack={navigation.goBack}>
-      <Words tint={color.muted}>{t('challenge.unknown')}</Words>
+      <ThemedText tint={color.muted}>{t('challenge.unknown')}</ThemedText>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useProfile } from '@/features/profile/services/profileStore';
 import { requiredEquipment } from '@/features/programme/utils/workoutFacts';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { dotted } from '@/shared/utils/dotted';
 
@@ -10,7 +10,9 @@ export function EquipmentList({ workout }) {
   const weight = number(useProfile((profile) => profile.kbWeightKg));
   return (
     <Section title={t('equipment.title')}>
-      <Words>{dotted(...requiredEquipment(workout).map((item) => t(`equipment.${item}`, { weight })))}</Words>
+      <ThemedText>
+        {dotted(...requiredEquipment(workout).map((item) => t(`equipment.${item}`, { weight })))}
+      </ThemedText>
     </Section>
   );
 }

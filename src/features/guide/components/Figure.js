@@ -4,7 +4,7 @@ import { movementName } from '@/features/programme/utils/wording';
 import { useCopy } from '@/shared/copy';
 import { Drawing } from '@/shared/drawing/Drawing';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
-import { flow } from '@/shared/theme';
+import { layout } from '@/shared/theme';
 import { FIGURES } from '../constants/poses';
 import { drawFigure, figureHeight } from '../utils/drawFigure';
 import { positionAfter } from '../utils/skeleton';
@@ -21,7 +21,7 @@ export function Figure({ exerciseId, size, still, style }) {
   );
   return (
     <View
-      style={[flow.centred, style]}
+      style={[layout.centred, style]}
       accessible
       role="img"
       aria-label={t('guide.figure', { name: movementName(t, { exerciseId }) })}

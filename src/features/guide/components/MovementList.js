@@ -3,7 +3,7 @@ import { movementName } from '@/features/programme/utils/wording';
 import { Disc } from '@/shared/components/Disc';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 
 /** A workout's movements as numbered rows of `{ exerciseId, target }`, each a link to its form guide. */
@@ -22,7 +22,7 @@ export function MovementList({ title, rows, tint }) {
           onPress={() => navigation.navigate('Movement', { exerciseId })}
         />
       ))}
-      <Words preset="detail">{t('train.tapForGuide')}</Words>
+      <ThemedText preset="detail">{t('train.tapForGuide')}</ThemedText>
     </Section>
   );
 }

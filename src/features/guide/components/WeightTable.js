@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { LEVELS } from '@/features/profile/constants/choices';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { flow, space, surface } from '@/shared/theme';
+import { layout, panel, space } from '@/shared/theme';
 
 // For upper-body and for lower-body movements.
 const STARTING_KG = {
@@ -14,16 +14,16 @@ const STARTING_KG = {
 
 function TableRow({ cells, header }) {
   return (
-    <View role="row" style={[flow.row, styles.row]} accessible>
+    <View role="row" style={[layout.row, styles.row]} accessible>
       {cells.map((cell, index) => (
         <View
           key={index}
           role={header ? 'columnheader' : 'cell'}
-          style={index === 0 ? styles.first : flow.fill}
+          style={index === 0 ? styles.first : layout.fill}
         >
-          <Words preset={header ? 'detail' : 'strong'} style={styles.text}>
+          <ThemedText preset={header ? 'detail' : 'strong'} style={styles.text}>
             {cell}
-          </Words>
+          </ThemedText>
         </View>
       ))}
     </View>
@@ -34,7 +34,7 @@ export function WeightTable() {
   const { t } = useCopy();
   return (
     <Section title={t('guide.weights')}>
-      <View role="table" aria-label={t('guide.weights')} style={surface.card}>
+      <View role="table" aria-label={t('guide.weights')} style={panel.padded}>
         <TableRow header cells={[t('you.level'), t('guide.upperBody'), t('guide.lowerBody')]} />
         {LEVELS.map((level) => (
           <TableRow
@@ -43,7 +43,7 @@ export function WeightTable() {
           />
         ))}
       </View>
-      <Words preset="detail">{t('guide.weightsHow')}</Words>
+      <ThemedText preset="detail">{t('guide.weightsHow')}</ThemedText>
     </Section>
   );
 }

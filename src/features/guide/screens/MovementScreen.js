@@ -3,9 +3,9 @@ import { movementName } from '@/features/programme/utils/wording';
 import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { surface } from '@/shared/theme';
+import { panel } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { Figure } from '../components/Figure';
 import { FormCues } from '../components/FormCues';
@@ -17,15 +17,15 @@ export function MovementScreen({ navigation, route }) {
   const { easierId } = MOVEMENTS[exerciseId];
   return (
     <Page title={movementName(t, { exerciseId })} onBack={navigation.goBack}>
-      <Figure exerciseId={exerciseId} size={254} style={surface.card} />
+      <Figure exerciseId={exerciseId} size={254} style={panel.padded} />
       <Section title={t('guide.muscles')}>
-        <Words>{dotted(...MUSCLES[exerciseId].map((muscle) => t(`muscles.${muscle}`)))}</Words>
+        <ThemedText>{dotted(...MUSCLES[exerciseId].map((muscle) => t(`muscles.${muscle}`)))}</ThemedText>
       </Section>
       <Section title={t('guide.cues')}>
         <FormCues exerciseId={exerciseId} />
       </Section>
       <Section title={t('guide.mistake')}>
-        <Words>{t(`form.${exerciseId}.mistake`)}</Words>
+        <ThemedText>{t(`form.${exerciseId}.mistake`)}</ThemedText>
       </Section>
       {easierId && (
         <ListRow

@@ -2,10 +2,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRecords } from '@/features/progress/services/progressStores';
 import { describeRecord } from '@/features/progress/utils/recordWording';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useGutter } from '@/shared/hooks/useGutter';
-import { space, surface } from '@/shared/theme';
+import { panel, space } from '@/shared/theme';
 
 /** The best of each challenge and workout, challenges first. */
 export function BestResults() {
@@ -25,9 +25,9 @@ export function BestResults() {
         {records.map((record) => {
           const { title, value } = describeRecord(t, record);
           return (
-            <View key={record.key} style={[surface.row, styles.best]} accessible>
-              <Words preset="detail">{title}</Words>
-              <Words preset="number">{value}</Words>
+            <View key={record.key} style={[panel.plain, styles.best]} accessible>
+              <ThemedText preset="detail">{title}</ThemedText>
+              <ThemedText preset="number">{value}</ThemedText>
             </View>
           );
         })}

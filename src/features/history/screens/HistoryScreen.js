@@ -5,7 +5,7 @@ import { SessionRow } from '@/features/sessions/components/SessionRow';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ListPage } from '@/shared/components/ListPage';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
 import { color, space } from '@/shared/theme';
@@ -16,9 +16,9 @@ function DayHeading({ day, today }) {
   const { t, date } = useCopy();
   const nearDays = { [today]: 'history.today', [daysAfter(today, -1)]: 'history.yesterday' };
   return (
-    <Words preset="caps" role="heading" aria-level={2} style={styles.day}>
+    <ThemedText preset="caps" role="heading" aria-level={2} style={styles.day}>
       {nearDays[day] ? t(nearDays[day]) : date(dateOf(day), 'longDay')}
-    </Words>
+    </ThemedText>
   );
 }
 
@@ -64,7 +64,7 @@ export function HistoryScreen({ navigation }) {
       renderItem={renderItem}
       ListEmptyComponent={
         <View style={[styles.empty, styles.day]}>
-          <Words tint={color.muted}>{t('history.empty')}</Words>
+          <ThemedText tint={color.muted}>{t('history.empty')}</ThemedText>
           <ActionButton title={t('history.pickWorkout')} onPress={() => navigation.navigate('Train')} />
         </View>
       }

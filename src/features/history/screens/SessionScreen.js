@@ -11,10 +11,10 @@ import { startInWords, UnfinishedTag } from '@/features/sessions/components/Sess
 import { deleteSession, findSession, useSessions } from '@/features/sessions/services/sessionStore';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { ActionButton } from '@/shared/components/ActionButton';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Page } from '@/shared/components/Page';
-import { Question } from '@/shared/components/Question';
 import { StatTiles } from '@/shared/components/StatTiles';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
@@ -34,7 +34,7 @@ export function SessionScreen({ navigation, route }) {
   const { countsRounds } = traitsOf(session);
   const askToDelete = () =>
     dialog.show(
-      <Question
+      <ConfirmDialog
         title={t('history.deleteQuestion')}
         message={t('history.deleteEffect')}
         confirmTitle={t('actions.delete')}
@@ -49,13 +49,13 @@ export function SessionScreen({ navigation, route }) {
       hasFields={countsRounds}
       onBack={navigation.goBack}
     >
-      <Words tint={color.muted}>
+      <ThemedText tint={color.muted}>
         {dotted(
           date(dateOf(session.day), 'longDay'),
           startInWords({ t, date }, session),
           session.bellKg && t('equipment.bell', { weight: number(session.bellKg) }),
         )}
-      </Words>
+      </ThemedText>
       <UnfinishedTag session={session} />
       <StatTiles stats={sessionStats(t, session)} />
       <Rating session={session} />

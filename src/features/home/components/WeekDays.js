@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/shared/components/Icon';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { color, corner, flow, surface } from '@/shared/theme';
+import { color, corner, layout, panel } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
 
 /** Monday to Sunday, with the training days filled and today outlined. */
@@ -11,13 +11,15 @@ export function WeekDays({ days, today }) {
   const trainedOn = days.filter(({ trained }) => trained).map(({ day }) => date(dateOf(day), 'weekday'));
   const label = trainedOn.length > 0 ? t('home.trainedOn', { days: trainedOn.join(', ') }) : t('home.noDays');
   return (
-    <View style={[surface.card, styles.strip]} accessible role="img" aria-label={label}>
+    <View style={[panel.padded, styles.strip]} accessible role="img" aria-label={label}>
       {days.map(({ day, trained }) => (
         <View key={day} style={styles.day}>
-          <View style={[flow.centred, styles.box, trained && styles.trained, day === today && styles.today]}>
+          <View
+            style={[layout.centred, styles.box, trained && styles.trained, day === today && styles.today]}
+          >
             {trained && <Icon name="check" size={18} tint={color.onAccent} />}
           </View>
-          <Words
+          <ThemedText
             preset="detail"
             tint={day === today ? color.text : undefined}
             centred
@@ -25,7 +27,7 @@ export function WeekDays({ days, today }) {
             style={styles.name}
           >
             {date(dateOf(day), 'shortWeekday')}
-          </Words>
+          </ThemedText>
         </View>
       ))}
     </View>

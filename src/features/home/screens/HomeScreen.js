@@ -11,10 +11,10 @@ import { Page } from '@/shared/components/Page';
 import { Ring } from '@/shared/components/Ring';
 import { Section } from '@/shared/components/Section';
 import { StatTiles, UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
-import { accent, color, flow } from '@/shared/theme';
+import { accent, color, layout } from '@/shared/theme';
 import { WeekDays } from '../components/WeekDays';
 
 function GoalRing({ count, goal }) {
@@ -22,7 +22,7 @@ function GoalRing({ count, goal }) {
   const met = count >= goal;
   const size = Math.min(220, Math.round(useWindowDimensions().height / 4));
   return (
-    <View style={flow.centred}>
+    <View style={layout.centred}>
       <Ring
         size={size}
         thickness={size / 12}
@@ -32,12 +32,17 @@ function GoalRing({ count, goal }) {
         role="img"
         aria-label={t('home.ringLabel', { current: count, total: goal })}
       >
-        <Words testID="home-ring" preset="number" allowFontScaling={false} style={{ fontSize: size / 4 }}>
+        <ThemedText
+          testID="home-ring"
+          preset="number"
+          allowFontScaling={false}
+          style={{ fontSize: size / 4 }}
+        >
           {`${count}/${goal}`}
-        </Words>
-        <Words preset="detail" allowFontScaling={false} style={{ fontSize: Math.min(14, size / 12) }}>
+        </ThemedText>
+        <ThemedText preset="detail" allowFontScaling={false} style={{ fontSize: Math.min(14, size / 12) }}>
           {t(met ? 'home.goalMet' : 'home.weeklyGoal')}
-        </Words>
+        </ThemedText>
       </Ring>
     </View>
   );
@@ -67,12 +72,12 @@ export function HomeScreen({ navigation }) {
         />
       }
     >
-      {!last && isAllRead(history) && <Words tint={color.muted}>{t('home.empty')}</Words>}
+      {!last && isAllRead(history) && <ThemedText tint={color.muted}>{t('home.empty')}</ThemedText>}
       <GoalRing count={ifRead(week.ringCount)} goal={goals?.weeklyGoal ?? UNKNOWN_FIGURE} />
       {tooShort > 0 && (
-        <Words preset="detail" centred>
+        <ThemedText preset="detail" centred>
           {t('home.tooShort', { count: tooShort, minutes: RING_MIN_SEC / 60 })}
-        </Words>
+        </ThemedText>
       )}
       <StatTiles
         stats={[

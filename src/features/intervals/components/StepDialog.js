@@ -4,10 +4,10 @@ import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { movementName } from '@/features/programme/utils/wording';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Choice, Choices } from '@/shared/components/Choices';
-import { Question } from '@/shared/components/Question';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
-import { accent, color, flow, space } from '@/shared/theme';
+import { accent, color, layout, space } from '@/shared/theme';
 import { useForm } from '../hooks/useForm';
 import { guideMovementNamed, suggestedMovements } from '../utils/movementSearch';
 import { RANGES, textsOf } from '../utils/timerRules';
@@ -55,7 +55,7 @@ export function StepDialog({ step, number, settings, isNew, onDone }) {
   }
 
   const otherAnswers = !isNew && (
-    <View style={flow.row}>
+    <View style={layout.row}>
       <ActionButton title={t('editor.duplicate')} style={styles.half} onPress={() => keep(2)} />
       <ActionButton
         title={t('editor.remove')}
@@ -67,7 +67,7 @@ export function StepDialog({ step, number, settings, isNew, onDone }) {
   );
 
   return (
-    <Question
+    <ConfirmDialog
       atTop
       staysOpen
       title={t('editor.step', { number })}
@@ -92,7 +92,7 @@ export function StepDialog({ step, number, settings, isNew, onDone }) {
       {settings.map((field) => (
         <FormField key={field} form={form} field={field} />
       ))}
-    </Question>
+    </ConfirmDialog>
   );
 }
 

@@ -7,11 +7,11 @@ import { Dialog } from '@/shared/components/Dialog';
 import { ListRow } from '@/shared/components/ListRow';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { announce } from '@/shared/services/announce';
-import { flow, space } from '@/shared/theme';
+import { layout, space } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { shortDuration } from '@/shared/utils/durations';
 import { MAX_STEPS } from '../utils/ownWorkouts';
@@ -68,7 +68,7 @@ export function StepList({ rows, settings, onChange }) {
       {rows.map(({ key, step }, index) => {
         const name = `${index + 1}. ${movementName(t, step)}`;
         return (
-          <View key={key} style={[flow.row, styles.row]}>
+          <View key={key} style={[layout.row, styles.row]}>
             <ListRow
               title={name}
               detail={describeStep(t, step)}
@@ -98,7 +98,7 @@ export function StepList({ rows, settings, onChange }) {
         disabled={isFull}
         onPress={() => edit(rows.length)}
       />
-      {isFull && <Words preset="detail">{full}</Words>}
+      {isFull && <ThemedText preset="detail">{full}</ThemedText>}
     </Section>
   );
 }

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { startRun } from '@/features/run/services/runControl';
 import { ActionButton } from '@/shared/components/ActionButton';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Dialog } from '@/shared/components/Dialog';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
-import { Question } from '@/shared/components/Question';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { screenPresses } from '@/shared/services/presses';
-import { accent, color, flow, space } from '@/shared/theme';
+import { accent, color, layout, space } from '@/shared/theme';
 import { useTemplates } from '../services/templateStore';
 import { planOfTemplate } from '../utils/templatePlan';
 import { describeTimer } from '../utils/timerWording';
@@ -27,7 +27,7 @@ function TemplateMenu({ template, onEdit }) {
 
   const askToDelete = () =>
     dialog.show(
-      <Question
+      <ConfirmDialog
         title={t('timer.deleteQuestion')}
         message={template.name}
         confirmTitle={t('actions.delete')}
@@ -60,9 +60,9 @@ export function TemplateRow({ template }) {
   }
 
   return (
-    <View style={[flow.row, { paddingTop: space.sm }]}>
+    <View style={[layout.row, { paddingTop: space.sm }]}>
       <GestureDetector gesture={Gesture.LongPress().runOnJS(true).onStart(hold)} touchAction="pan-y">
-        <View style={flow.fill} collapsable={false}>
+        <View style={layout.fill} collapsable={false}>
           <ListRow
             testID="template-row"
             title={template.name}

@@ -2,10 +2,10 @@ import { Keyboard, View } from 'react-native';
 import { startRun } from '@/features/run/services/runControl';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { announce } from '@/shared/services/announce';
-import { accent, surface } from '@/shared/theme';
+import { accent, panel } from '@/shared/theme';
 import { caseless } from '@/shared/utils/typedInput';
 import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
@@ -45,13 +45,13 @@ export function TimerForm({ form, id, onSaved }) {
   }
 
   return (
-    <View style={surface.card}>
+    <View style={panel.padded}>
       {TIMER_FIELDS.map((field) => (
         <FormField key={field} testID={TEST_IDS[field]} form={form} field={field} />
       ))}
-      <Words preset="strong">
+      <ThemedText preset="strong">
         {t('timer.total', { total: typed ? totalOf(t, planOf(typed)) : UNKNOWN_FIGURE })}
-      </Words>
+      </ThemedText>
       {!id && <ActionButton icon="play" title={t('timer.startUnsaved')} fill={accent.blue} onPress={start} />}
       <FormField testID="timer-name" form={form} field="name" />
       <ActionButton

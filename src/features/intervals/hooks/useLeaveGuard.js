@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { Question } from '@/shared/components/Question';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 
@@ -15,7 +15,7 @@ export function useLeaveGuard(isChanged, route) {
     const leave = () => navigation.dispatch(data.action);
     if (mayLeave.current) return leave();
     return dialog.show(
-      <Question
+      <ConfirmDialog
         title={t('editor.leaveQuestion')}
         confirmTitle={t('editor.leave')}
         cancelTitle={t('editor.keepEditing')}

@@ -4,7 +4,7 @@ import { traitsOf } from '@/features/engine';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { announce } from '@/shared/services/announce';
 import { accent, color } from '@/shared/theme';
@@ -51,12 +51,14 @@ export function EditWorkoutScreen({ navigation, route }) {
   const footer = (
     <>
       {problem && (triedSaving || blocks.length > 0) && (
-        <Words preset="detail" tint={color.danger}>
+        <ThemedText preset="detail" tint={color.danger}>
           {t(problem.key, problem.values)}
-        </Words>
+        </ThemedText>
       )}
       {draft && !problem && (
-        <Words preset="strong">{t('timer.total', { total: totalOf(t, planOfWorkout(draft)) })}</Words>
+        <ThemedText preset="strong">
+          {t('timer.total', { total: totalOf(t, planOfWorkout(draft)) })}
+        </ThemedText>
       )}
       <ActionButton title={t('actions.save')} fill={accent.blue} disabled={unreadable} onPress={save} />
     </>

@@ -6,9 +6,9 @@ import { AccentCard } from '@/shared/components/AccentCard';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ListPage } from '@/shared/components/ListPage';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { accent, flow, space } from '@/shared/theme';
+import { accent, layout, space } from '@/shared/theme';
 import { TemplateRow } from '../components/TemplateRow';
 import { NewTimerForm } from '../components/TimerForm';
 import { useTemplates } from '../services/templateStore';
@@ -45,7 +45,7 @@ export function TimerScreen({ navigation }) {
         <NewTimerForm />
       </Section>
       <Section title={t('editor.build')}>
-        <View style={flow.row}>
+        <View style={layout.row}>
           {EDITABLE_TYPES.map((type) => (
             <ActionButton
               key={type}
@@ -57,7 +57,7 @@ export function TimerScreen({ navigation }) {
         </View>
       </Section>
       <Section title={t('timer.yours')}>
-        {templates.length === 0 && <Words preset="detail">{t('timer.none')}</Words>}
+        {templates.length === 0 && <ThemedText preset="detail">{t('timer.none')}</ThemedText>}
       </Section>
     </ListPage>
   );

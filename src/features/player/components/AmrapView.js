@@ -1,16 +1,16 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { movementName, setTarget } from '@/features/programme/utils/wording';
 import { useCopy } from '@/shared/copy';
-import { flow, target } from '@/shared/theme';
+import { layout, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { MIN_DIGIT_SIZE } from '../utils/dialLayout';
 import { Countdown } from './Digits';
+import { HeldWithSets } from './HeldWithSets';
 import { PaceLine } from './PaceLine';
 import { PauseButton } from './PauseButton';
 import { PlayerButton } from './PlayerButton';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 import { PausedCounter, RoundCounter } from './RoundCounter';
-import { SetControls } from './SetControls';
 
 const SHOWN_LINES = 4.5;
 
@@ -18,7 +18,7 @@ export function AmrapDisplay() {
   const { run, compact, wide } = usePlayer();
   const isOverAnHour = run.plan.blocks[0].timeSec >= 3600;
   return (
-    <View style={wide && [flow.fill, styles.beside]}>
+    <View style={wide && [layout.fill, styles.beside]}>
       <Countdown size={(compact && !wide) || isOverAnHour ? MIN_DIGIT_SIZE : 104} />
       {wide && <PaceLine />}
     </View>
@@ -36,11 +36,15 @@ function RoundContents() {
   const { run, compact } = usePlayer();
   const size = compact ? 14 : 18;
   return (
-    <ScrollView nestedScrollEnabled tabIndex={0} style={[flow.fill, { maxHeight: SHOWN_LINES * size * 1.2 }]}>
+    <ScrollView
+      nestedScrollEnabled
+      tabIndex={0}
+      style={[layout.fill, { maxHeight: SHOWN_LINES * size * 1.2 }]}
+    >
       {run.plan.movements.map((movement, index) => (
-        <PlayerWords key={index} size={size} centred>
+        <PlayerText key={index} size={size} centred>
           {movementLine(t, movement)}
-        </PlayerWords>
+        </PlayerText>
       ))}
     </ScrollView>
   );
@@ -54,10 +58,10 @@ export function AmrapControls() {
   const button = { width: side, height: side };
   return (
     <>
-      <View style={flow.row}>
+      <View style={layout.row}>
         {run.pausedAt === null ? <PauseButton small={compact} style={button} /> : <View style={button} />}
         <RoundContents />
-        <SetControls>
+        <HeldWithSets>
           <PlayerButton
             testID="amrap-undo"
             small={compact}
@@ -66,7 +70,7 @@ export function AmrapControls() {
             style={button}
             onPress={() => act({ type: 'uncountRound' })}
           />
-        </SetControls>
+        </HeldWithSets>
       </View>
       {!wide && <PaceLine />}
       {run.pausedAt === null ? <RoundCounter /> : <PausedCounter />}

@@ -8,10 +8,10 @@ import { Dialog } from '@/shared/components/Dialog';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
-import { flow, space, target } from '@/shared/theme';
+import { layout, space, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { setCaption } from '../utils/setCaption';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 
 // Of the type size, for a typed name that may be all in capitals.
 const LETTER_WIDTH = 0.66;
@@ -55,14 +55,14 @@ export function Caption() {
   };
   const Frame = opensCues ? Tappable : View;
   return (
-    <Frame style={[flow.centred, { minHeight: target.min }]} accessible {...opensCues}>
-      <PlayerWords size={size} centred style={styles.headline}>
+    <Frame style={[layout.centred, { minHeight: target.min }]} accessible {...opensCues}>
+      <PlayerText size={size} centred style={styles.headline}>
         {headline}
-      </PlayerWords>
+      </PlayerText>
       {Boolean(detail) && !cramped && (
-        <PlayerWords preset="detail" size={compact ? 13 : 16} centred>
+        <PlayerText preset="detail" size={compact ? 13 : 16} centred>
           {detail}
-        </PlayerWords>
+        </PlayerText>
       )}
     </Frame>
   );

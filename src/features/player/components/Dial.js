@@ -4,12 +4,12 @@ import { Figure } from '@/features/guide/components/Figure';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { Ring } from '@/shared/components/Ring';
 import { useCopy } from '@/shared/copy';
-import { flow } from '@/shared/theme';
+import { layout } from '@/shared/theme';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { clockText, showsPlainSeconds } from '../utils/clockFace';
 import { dialLayout } from '../utils/dialLayout';
 import { Countdown } from './Digits';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 
 const fractionLeft = (run, now) => (1000 * secondsLeft(run, now)) / phaseLengthMs(run);
 
@@ -41,17 +41,17 @@ export function Dial({ box }) {
   );
   if (!ringSize) return <Countdown size={digitSize} />;
   return (
-    <View style={[flow.centred, beside && styles.beside]}>
+    <View style={[layout.centred, beside && styles.beside]}>
       <DrainingRing size={ringSize}>
         <Countdown size={digitSize} />
         {showsPlainSeconds(run) && (
-          <PlayerWords
+          <PlayerText
             size={Math.round(ringSize / 14)}
             allowFontScaling={false}
             style={[styles.unit, { marginTop: digitSize * 0.6 }]}
           >
             {t('player.seconds')}
-          </PlayerWords>
+          </PlayerText>
         )}
       </DrainingRing>
       {figureSize > 0 && <Figure exerciseId={exerciseId} size={figureSize} still={run.pausedAt !== null} />}

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMeasuredSize } from '@/shared/hooks/useMeasuredSize';
-import { flow, space } from '@/shared/theme';
+import { layout, space } from '@/shared/theme';
 import { MIN_DIAL_HEIGHT } from '../utils/dialLayout';
 
 /** Takes the space that the controls leave, and calls `children` with its size. */
@@ -12,7 +12,7 @@ export function DialSpace({ children }) {
   });
   return (
     <View style={styles.space} onLayout={onLayout}>
-      <View style={[StyleSheet.absoluteFill, flow.centred]}>{children(box)}</View>
+      <View style={[StyleSheet.absoluteFill, layout.centred]}>{children(box)}</View>
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import { answerIfFinished } from '@/features/run/services/runControl';
-import { Question } from '@/shared/components/Question';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { useCopy } from '@/shared/copy';
 import { color } from '@/shared/theme';
 
 export function DidYouFinish() {
   const { t } = useCopy();
   return (
-    <Question
+    <ConfirmDialog
       title={t('player.didYouFinish')}
       message={t('player.didYouFinishWhy')}
       confirmTitle={t('player.yesFinished')}

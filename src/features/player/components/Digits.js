@@ -1,10 +1,10 @@
 import { useReadout } from '../hooks/usePlayer';
 import { clockText } from '../utils/clockFace';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 
 /** Numbers that are sized to their space, so the system's text size leaves them alone. */
-export function Digits(wordsProps) {
-  return <PlayerWords preset="number" centred allowFontScaling={false} {...wordsProps} />;
+export function Digits(textProps) {
+  return <PlayerText preset="number" centred allowFontScaling={false} {...textProps} />;
 }
 
 export function Countdown({ size }) {

@@ -17,11 +17,11 @@ import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
-import { color, flow, space, target } from '@/shared/theme';
+import { color, layout, space, target } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { usePlayer } from '../hooks/usePlayer';
-import { PlayerWords } from './PlayerWords';
-import { SetControls } from './SetControls';
+import { HeldWithSets } from './HeldWithSets';
+import { PlayerText } from './PlayerText';
 
 function LastSetDialog({ setNumber }) {
   const { t } = useCopy();
@@ -36,7 +36,7 @@ function LastSetDialog({ setNumber }) {
 
   return (
     <Dialog title={t('player.lastDone', { what: movementName(t, block) })}>
-      <SetControls>
+      <HeldWithSets>
         <CountControl
           label={t(block.perSide ? 'player.repsEachSide' : 'session.reps')}
           value={run.sets[setNumber].reps / sidesOf(block)}
@@ -44,7 +44,7 @@ function LastSetDialog({ setNumber }) {
           max={MAX_SET_REPS}
           onChange={(count) => act({ type: 'correctLastSet', reps: count * sidesOf(block) })}
         />
-      </SetControls>
+      </HeldWithSets>
       <ActionButton testID="confirm" title={t('actions.ok')} fill={color.text} onPress={close} />
     </Dialog>
   );
@@ -69,16 +69,16 @@ export function LastSetRow() {
     ? setTarget(t, { ...blockOfSet(run.plan, setNumber), reps: set.reps })
     : loggedAmount(t, set);
   return (
-    <View style={[flow.row, styles.row]}>
+    <View style={[layout.row, styles.row]}>
       {canUndoSet(run) && (
-        <Tappable label={t('player.undoSet')} style={flow.centred} onPress={() => act({ type: 'undoSet' })}>
+        <Tappable label={t('player.undoSet')} style={layout.centred} onPress={() => act({ type: 'undoSet' })}>
           <Icon name="rotate-ccw" size={20} tint={palette.quiet} />
         </Tappable>
       )}
-      <Frame style={[flow.row, flow.fill]} {...opensDialog}>
-        <PlayerWords preset="detail" size={14} numberOfLines={2} style={flow.fill}>
+      <Frame style={[layout.row, layout.fill]} {...opensDialog}>
+        <PlayerText preset="detail" size={14} numberOfLines={2} style={layout.fill}>
           {dotted(t('player.lastDone', { what: movementName(t, set) }), amount)}
-        </PlayerWords>
+        </PlayerText>
         {correctable && <Icon name="edit-2" size={18} tint={palette.quiet} />}
       </Frame>
     </View>

@@ -3,13 +3,13 @@ import { awaitsTap, blockOfSet, EXTRA_REST_MS, restSecAfterSet, setCount } from 
 import { Figure } from '@/features/guide/components/Figure';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { useCopy } from '@/shared/copy';
-import { flow, space, target } from '@/shared/theme';
+import { layout, space, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { afterThisSet } from '../utils/setCaption';
+import { HeldWithSets } from './HeldWithSets';
 import { PauseButton } from './PauseButton';
 import { PlayerButton } from './PlayerButton';
-import { PlayerWords } from './PlayerWords';
-import { SetControls } from './SetControls';
+import { PlayerText } from './PlayerText';
 
 const ROOMY_HEIGHT = 80;
 
@@ -24,14 +24,14 @@ function RestButtons() {
         repeats
         title={`+${t('units.seconds', { count: seconds })}`}
         accessibilityHint={t('player.addRest', { seconds })}
-        style={flow.fill}
+        style={layout.fill}
         onPress={() => act({ type: 'extendRest' })}
       />
       <PlayerButton
         testID="rest-skip"
         title={t('player.skip')}
         primary={run.pausedAt === null}
-        style={flow.fill}
+        style={layout.fill}
         onPress={() => act({ type: 'skipRest' })}
       />
     </>
@@ -47,10 +47,10 @@ function UpNext() {
   const followsAtOnce =
     sets.length + 1 < setCount(plan) && restSecAfterSet(plan, sets.length, restScale) === 0;
   return (
-    <View style={[flow.fill, flow.row]}>
-      <PlayerWords size={compact ? 16 : 19} centred numberOfLines={3} style={flow.fill}>
+    <View style={[layout.fill, layout.row]}>
+      <PlayerText size={compact ? 16 : 19} centred numberOfLines={3} style={layout.fill}>
         {afterThisSet(t, run)}
-      </PlayerWords>
+      </PlayerText>
       {followsAtOnce && !compact && exerciseId in MOVEMENTS && (
         <Figure exerciseId={exerciseId} size={64} still />
       )}
@@ -66,7 +66,7 @@ export function MainRow() {
   if (run.pausedAt !== null && run.phase !== 'rest') {
     return (
       <View style={row}>
-        <PauseButton title={t('player.resume')} style={flow.fill} />
+        <PauseButton title={t('player.resume')} style={layout.fill} />
       </View>
     );
   }
@@ -76,15 +76,15 @@ export function MainRow() {
       {run.phase === 'rest' && <RestButtons />}
       {run.phase === 'work' && !awaitsTap(run) && <UpNext />}
       {awaitsTap(run) && (
-        <SetControls>
+        <HeldWithSets>
           <PlayerButton
             testID="set-done"
             title={t('player.done')}
             primary
-            style={flow.fill}
+            style={layout.fill}
             onPress={() => act({ type: 'finishSet' })}
           />
-        </SetControls>
+        </HeldWithSets>
       )}
     </View>
   );

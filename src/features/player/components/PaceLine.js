@@ -8,7 +8,7 @@ import { dotted } from '@/shared/utils/dotted';
 import { clockDuration } from '@/shared/utils/durations';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { Digits } from './Digits';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 
 function leadText(t, lead) {
   if (lead === Infinity) return t('player.recordBeaten');
@@ -34,12 +34,12 @@ export function PaceLine() {
           {lead === null ? UNKNOWN_FIGURE : leadText(t, lead)}
         </Digits>
       )}
-      <PlayerWords preset="detail" size={compact ? 14 : 16} centred>
+      <PlayerText preset="detail" size={compact ? 14 : 16} centred>
         {dotted(
           `${t('player.lastRound')} ${lastRound === undefined ? UNKNOWN_FIGURE : clockDuration(lastRound)}`,
           `${t('player.projected')} ${projected ?? UNKNOWN_FIGURE}`,
         )}
-      </PlayerWords>
+      </PlayerText>
     </View>
   );
 }

@@ -2,19 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import { counter, counterUnit, traitsOf } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 
 function Count({ size, labelled }) {
   const { t } = useCopy();
   const { run } = usePlayer();
   const { current, total } = counter(run);
   return (
-    <PlayerWords size={16}>
+    <PlayerText size={16}>
       {labelled && `${t(`player.${counterUnit(run.plan)}`)} `}
-      <PlayerWords testID="player-count" preset="number" size={size}>
+      <PlayerText testID="player-count" preset="number" size={size}>
         {total === Infinity ? current : `${current}/${total}`}
-      </PlayerWords>
-    </PlayerWords>
+      </PlayerText>
+    </PlayerText>
   );
 }
 
@@ -26,9 +26,9 @@ export function PhaseLine() {
   const [size, pausedSize] = compact ? [24, 32] : [34, 42];
   return (
     <View style={styles.line}>
-      <PlayerWords testID="player-phase" size={paused ? pausedSize : size}>
+      <PlayerText testID="player-phase" size={paused ? pausedSize : size}>
         {t(paused ? 'player.paused' : `phases.${run.phase}`)}
-      </PlayerWords>
+      </PlayerText>
       {!traitsOf(run.plan).countsRounds && <Count size={paused ? 24 : size} labelled={!paused} />}
     </View>
   );

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
-import { color, corner, flow, space } from '@/shared/theme';
+import { color, corner, layout, space } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 
 /** Shows its `title`, or else its `icon`. `small` and `outlined` ones are secondary controls. */
 export function PlayerButton({
@@ -23,7 +23,7 @@ export function PlayerButton({
     <Tappable
       label={label}
       style={[
-        flow.centred,
+        layout.centred,
         styles.button,
         outlined
           ? { borderWidth: 1, borderColor: palette.outline }
@@ -33,9 +33,9 @@ export function PlayerButton({
       {...tappableProps}
     >
       {title ? (
-        <PlayerWords size={small ? (outlined && !compact ? 18 : 14) : largeSize} tint={ink} centred>
+        <PlayerText size={small ? (outlined && !compact ? 18 : 14) : largeSize} tint={ink} centred>
           {title}
-        </PlayerWords>
+        </PlayerText>
       ) : (
         <Icon name={icon} size={small ? 22 : 30} tint={ink} />
       )}

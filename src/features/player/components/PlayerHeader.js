@@ -10,11 +10,11 @@ import {
 import { nameOf } from '@/features/programme/utils/wording';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { useCopy } from '@/shared/copy';
-import { flow, space } from '@/shared/theme';
+import { layout, space } from '@/shared/theme';
 import { clockDuration } from '@/shared/utils/durations';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { PlayerButton } from './PlayerButton';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 
 function WorkoutTime() {
   const { t } = useCopy();
@@ -25,9 +25,9 @@ function WorkoutTime() {
   const time = clockDuration(seconds);
   const left = isFullyTimed(plan) ? 'player.timeLeft' : 'player.aboutTimeLeft';
   return (
-    <PlayerWords preset="detail" style={styles.time}>
+    <PlayerText preset="detail" style={styles.time}>
       {plan.challenge ? time : t(left, { time })}
-    </PlayerWords>
+    </PlayerText>
   );
 }
 
@@ -49,12 +49,12 @@ export function PlayerHeader({ onEnd }) {
   const { run, act, cramped } = usePlayer();
   return (
     <View style={{ gap: cramped ? space.xs : space.sm }}>
-      <View style={flow.row}>
+      <View style={layout.row}>
         <PlayerButton testID="end" small title={t('player.end')} style={styles.end} onPress={onEnd} />
-        <View style={flow.fill}>
-          <PlayerWords size={14} role="heading" numberOfLines={2}>
+        <View style={layout.fill}>
+          <PlayerText size={14} role="heading" numberOfLines={2}>
             {nameOf(t, run.plan)}
-          </PlayerWords>
+          </PlayerText>
           {!traitsOf(run.plan).countsRounds && <WorkoutTime />}
         </View>
         {run.plan.challenge && (

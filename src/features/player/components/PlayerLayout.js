@@ -7,11 +7,11 @@ import { Notice } from '@/shared/components/Notice';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useGutter } from '@/shared/hooks/useGutter';
-import { flow, space } from '@/shared/theme';
+import { layout, space } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { AmrapControls, AmrapDisplay } from './AmrapView';
 import { DidYouFinish } from './DidYouFinish';
-import { EndQuestion } from './EndQuestion';
+import { EndDialog } from './EndDialog';
 import { PhaseLine } from './PhaseLine';
 import { PlayerHeader } from './PlayerHeader';
 import { SetsControls, SetsDisplay } from './SetsView';
@@ -22,7 +22,7 @@ export function PlayerLayout({ notice }) {
   const { show, close, isOpen } = useDialog();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
-  const askToEnd = () => askingIfFinished || show(<EndQuestion />);
+  const askToEnd = () => askingIfFinished || show(<EndDialog />);
   useBackPress(askToEnd);
 
   useLayoutEffect(() => {
@@ -54,11 +54,11 @@ export function PlayerLayout({ notice }) {
       <PlayerHeader onEnd={askToEnd} />
       {wide ? (
         <View style={[styles.growing, styles.columns]}>
-          <View style={[flow.fill, { gap }]}>
+          <View style={[layout.fill, { gap }]}>
             <PhaseLine />
             <Display />
           </View>
-          <View style={[flow.fill, styles.controls, { gap }]}>
+          <View style={[layout.fill, styles.controls, { gap }]}>
             {shownNotice}
             <Controls />
           </View>

@@ -1,5 +1,5 @@
 import { MAX_SET_REPS, minSetReps } from '@/features/engine';
-import { RepsQuestion } from '@/shared/components/RepsQuestion';
+import { RepsDialog } from '@/shared/components/RepsDialog';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 
@@ -8,7 +8,7 @@ export function RepEntry() {
   const { t } = useCopy();
   const { run, act } = usePlayer();
   return (
-    <RepsQuestion
+    <RepsDialog
       autoFocus
       title={t('player.entryTitle')}
       reps={run.reps}

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { currentBlock, sidesOf } from '@/features/engine';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
-import { color, corner, flow, space } from '@/shared/theme';
+import { color, corner, layout, space } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { fittingSize } from '../utils/dialLayout';
 import { Digits } from './Digits';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 import { RepButton } from './RepButton';
 
 const STEPPER_WIDTH = 52;
@@ -28,7 +28,7 @@ export function RepPlate({ box }) {
       <RepButton by={-1} style={stepper} />
       <Tappable
         accessibilityHint={t('player.done')}
-        style={[flow.centred, styles.plate, { width, height, backgroundColor: palette.ink }]}
+        style={[layout.centred, styles.plate, { width, height, backgroundColor: palette.ink }]}
         onPress={() => act({ type: 'finishSet' })}
       >
         <Digits
@@ -38,9 +38,9 @@ export function RepPlate({ box }) {
         >
           {count}
         </Digits>
-        <PlayerWords size={20} tint={color.onAccent} allowFontScaling={false}>
+        <PlayerText size={20} tint={color.onAccent} allowFontScaling={false}>
           {t(block.perSide ? 'player.eachSide' : 'player.reps', { count: run.reps })}
-        </PlayerWords>
+        </PlayerText>
       </Tappable>
       <RepButton by={1} style={stepper} />
     </View>

@@ -6,10 +6,10 @@ import { isFromPointer, Tappable } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
 import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
 import { screenPresses } from '@/shared/services/presses';
-import { color, corner, flow } from '@/shared/theme';
+import { color, corner, layout } from '@/shared/theme';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { Digits } from './Digits';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 
 // A tired hand lingers and slides.
 const LONGEST_TAP_MS = 10_000;
@@ -22,9 +22,9 @@ function Rounds({ caption, tint }) {
       <Digits testID="amrap-rounds" size={cramped ? 56 : Math.round(height / 5.5)} tint={tint}>
         {run.splitsMs.length}
       </Digits>
-      <PlayerWords size={cramped ? 18 : 24} tint={tint} centred>
+      <PlayerText size={cramped ? 18 : 24} tint={tint} centred>
         {caption}
-      </PlayerWords>
+      </PlayerText>
     </>
   );
 }
@@ -35,7 +35,7 @@ export function PausedCounter() {
   return (
     <Tappable
       testID="resume"
-      style={[flow.centred, styles.button, { backgroundColor: palette.primary }]}
+      style={[layout.centred, styles.button, { backgroundColor: palette.primary }]}
       onPress={() => act({ type: 'resume' })}
     >
       <Rounds caption={t('player.resume')} tint={color.onAccent} />
@@ -75,7 +75,7 @@ export function RoundCounter() {
         onClick={(event) => isFromPointer(event) || count()}
         {...focusHandlers}
         style={[
-          flow.centred,
+          layout.centred,
           styles.button,
           { backgroundColor: ready ? palette.inset : palette.primary },
           pressed && styles.pressed,

@@ -3,15 +3,15 @@ import { awaitsTap, canCutShort, currentBlock, restSecAfterSet, sidesOf, traitsO
 import { REST_SCALE } from '@/features/profile/constants/choices';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
-import { flow, space, target } from '@/shared/theme';
+import { layout, space, target } from '@/shared/theme';
 import { shortDuration } from '@/shared/utils/durations';
 import { usePlayer } from '../hooks/usePlayer';
 import { Digits } from './Digits';
+import { HeldWithSets } from './HeldWithSets';
 import { PlayerButton } from './PlayerButton';
-import { PlayerWords } from './PlayerWords';
+import { PlayerText } from './PlayerText';
 import { RepButton } from './RepButton';
 import { RepEntry } from './RepEntry';
-import { SetControls } from './SetControls';
 
 const EMOM_REPS_SIZE = 72;
 
@@ -23,7 +23,7 @@ function ScaleButton({ direction, ...buttonProps }) {
       outlined
       repeats
       disabled={restScale < REST_SCALE.min || restScale > REST_SCALE.max}
-      style={flow.fill}
+      style={layout.fill}
       onPress={() => act({ type: 'scaleRest', restScale })}
       {...buttonProps}
     />
@@ -36,11 +36,11 @@ function RestScale() {
   return (
     <>
       <ScaleButton testID="rest-scale-down" direction={-1} title={t('player.shorter')} />
-      <View style={[styles.middle, flow.centred]} accessible>
+      <View style={[styles.middle, layout.centred]} accessible>
         <Digits size={22}>{number(restScale)}×</Digits>
-        <PlayerWords preset="detail" size={14}>
+        <PlayerText preset="detail" size={14}>
           {shortDuration(t, restSecAfterSet(plan, sets.length - 1, restScale))}
-        </PlayerWords>
+        </PlayerText>
       </View>
       <ScaleButton testID="rest-scale-up" direction={1} title={t('player.longer')} />
     </>
@@ -53,16 +53,16 @@ function EmomReps() {
   const block = currentBlock(run);
   return (
     <>
-      <RepButton by={-1} style={flow.fill} />
-      <View style={[flow.row, flow.centred, styles.emomReps]} accessible>
+      <RepButton by={-1} style={layout.fill} />
+      <View style={[layout.row, layout.centred, styles.emomReps]} accessible>
         <Digits testID="set-reps" size={cramped ? 40 : EMOM_REPS_SIZE}>
           {run.reps / sidesOf(block)}
         </Digits>
-        <PlayerWords size={13} allowFontScaling={false} style={styles.emomUnit}>
+        <PlayerText size={13} allowFontScaling={false} style={styles.emomUnit}>
           {t(block.perSide ? 'player.eachSide' : 'player.reps', { count: run.reps })}
-        </PlayerWords>
+        </PlayerText>
       </View>
-      <RepButton by={1} style={flow.fill} />
+      <RepButton by={1} style={layout.fill} />
     </>
   );
 }
@@ -103,9 +103,9 @@ export function SecondRow() {
     <View style={[styles.row, { height }]}>
       {run.phase === 'rest' && <RestScale />}
       {run.phase === 'work' && (
-        <SetControls>
+        <HeldWithSets>
           <SetButton />
-        </SetControls>
+        </HeldWithSets>
       )}
     </View>
   );

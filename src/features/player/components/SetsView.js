@@ -4,11 +4,11 @@ import { usePlayer } from '../hooks/usePlayer';
 import { Caption } from './Caption';
 import { Dial } from './Dial';
 import { DialSpace } from './DialSpace';
+import { HeldWithSets } from './HeldWithSets';
 import { LastSetRow } from './LastSetRow';
 import { MainRow } from './MainRow';
 import { RepPlate } from './RepPlate';
 import { SecondRow } from './SecondRow';
-import { SetControls } from './SetControls';
 
 export function SetsDisplay() {
   const { run } = usePlayer();
@@ -17,9 +17,9 @@ export function SetsDisplay() {
       <DialSpace>
         {(box) =>
           awaitsTap(run) ? (
-            <SetControls>
+            <HeldWithSets>
               <RepPlate box={box} />
-            </SetControls>
+            </HeldWithSets>
           ) : (
             <Dial box={box} />
           )
@@ -36,9 +36,9 @@ export function SetsControls() {
   return (
     <>
       {(allowsUndo || carriesCount) && (
-        <SetControls>
+        <HeldWithSets>
           <LastSetRow />
-        </SetControls>
+        </HeldWithSets>
       )}
       <SecondRow />
       <MainRow />

@@ -4,10 +4,10 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { Field } from '@/shared/components/Field';
 import { Page } from '@/shared/components/Page';
 import { ProgressBar } from '@/shared/components/ProgressBar';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useBackButton } from '@/shared/hooks/useBackButton';
-import { accent, color, flow } from '@/shared/theme';
+import { accent, color, layout } from '@/shared/theme';
 import { readNumber } from '@/shared/utils/typedInput';
 import { ProfileChoice, WeeklyGoalControl } from '../components/ProfileChoices';
 import { BELL_KG } from '../constants/choices';
@@ -35,12 +35,12 @@ export function SetupScreen() {
   }
 
   const footer = (
-    <View style={flow.row}>
+    <View style={layout.row}>
       {stepIndex > 0 && <ActionButton title={t('actions.back')} onPress={stepBack} />}
       <ActionButton
         title={t(isLast ? 'setup.finish' : 'setup.next')}
         fill={accent.red}
-        style={flow.fill}
+        style={layout.fill}
         onPress={isLast ? finish : () => setStepIndex(stepIndex + 1)}
       />
     </View>
@@ -48,10 +48,10 @@ export function SetupScreen() {
 
   return (
     <Page fullScreen hasFields footer={footer}>
-      <View style={flow.row}>
-        <Words preset="caps" style={flow.fill}>
+      <View style={layout.row}>
+        <ThemedText preset="caps" style={layout.fill}>
           {t('setup.step', { current: stepIndex + 1, total: STEPS.length })}
-        </Words>
+        </ThemedText>
         <ActionButton
           testID="onboarding-skip"
           title={t('setup.skip')}
@@ -59,10 +59,10 @@ export function SetupScreen() {
         />
       </View>
       <ProgressBar fraction={(stepIndex + 1) / STEPS.length} tint={accent.red} />
-      <Words preset="pageTitle">{t(`setup.${step}Title`)}</Words>
+      <ThemedText preset="pageTitle">{t(`setup.${step}Title`)}</ThemedText>
       {isLast ? (
         <>
-          <Words tint={color.muted}>{t('setup.weekWhy')}</Words>
+          <ThemedText tint={color.muted}>{t('setup.weekWhy')}</ThemedText>
           <WeeklyGoalControl profile={setup} onChange={change} />
           <Field
             label={t('you.bellWeight')}

@@ -118,9 +118,13 @@ export const WORKOUTS = [
   },
 ];
 
-export const CHALLENGES = [
+// Their type is stored as 'challenge'.
+export const CUMULATIVE_CHALLENGES = [
   { id: 'pullups-500', type: 'challenge', accent: 'blue', target: 500, blocks: [reps('pull-up', 5, 60)] },
   { id: 'pushups-1000', type: 'challenge', accent: 'amber', target: 1000, blocks: [reps('push-up', 10, 60)] },
+];
+
+const AMRAP_CHALLENGES = [
   {
     id: 'cindy',
     type: 'amrap',
@@ -136,6 +140,8 @@ export const CHALLENGES = [
     blocks: [reps('swing', 10), reps('goblet-squat', 8), reps('clean-and-press', 3)],
   },
 ];
+
+export const ALL_CHALLENGES = [...CUMULATIVE_CHALLENGES, ...AMRAP_CHALLENGES];
 
 export const TABATA = {
   id: 'tabata',
@@ -165,5 +171,5 @@ export const WARM_UP = {
 };
 
 export const WORKOUT_BY_ID = Object.fromEntries(
-  [...WORKOUTS, ...CHALLENGES, TABATA, WARM_UP].map((workout) => [workout.id, workout]),
+  [...WORKOUTS, ...ALL_CHALLENGES, TABATA, WARM_UP].map((workout) => [workout.id, workout]),
 );

@@ -1,5 +1,5 @@
 import { useProfile } from '@/features/profile/services/profileStore';
-import { CHALLENGES } from '@/features/programme/constants/workouts';
+import { ALL_CHALLENGES } from '@/features/programme/constants/workouts';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { challengeProgress, recordsOf } from '../utils/tally';
 import { openedAttempt, useAchievements, useChallengeProgress, useRecords } from './progressStores';
@@ -18,7 +18,7 @@ export function rebuildProgress() {
   // Only the stored progress knows of an attempt that has no session yet.
   const stored = useChallengeProgress.getState().items;
   useChallengeProgress.replace(
-    CHALLENGES.map((workout) => challengeProgress(tally, workout, openedAttempt(stored, workout))).filter(
+    ALL_CHALLENGES.map((workout) => challengeProgress(tally, workout, openedAttempt(stored, workout))).filter(
       ({ attempt, repsDone }) => attempt > 1 || repsDone > 0,
     ),
   );

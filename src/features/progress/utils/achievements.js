@@ -1,4 +1,4 @@
-import { CHALLENGES } from '@/features/programme/constants/workouts';
+import { ALL_CHALLENGES } from '@/features/programme/constants/workouts';
 
 // Each rule sees the history as it stood after one completed session.
 const RULES = [
@@ -14,7 +14,7 @@ const RULES = [
   { id: 'ultra', icon: 'activity', met: ({ workoutId }) => workoutId === 'ultra' },
 ];
 
-export const ACHIEVEMENTS = [...RULES, ...CHALLENGES.map(({ id }) => ({ id, icon: 'award' }))];
+export const ACHIEVEMENTS = [...RULES, ...ALL_CHALLENGES.map(({ id }) => ({ id, icon: 'award' }))];
 
 export const withAchievement = (earned, id, session) =>
   earned[id] ? earned : { ...earned, [id]: { id, unlockedAt: session.endedAt, sessionId: session.id } };

@@ -1,6 +1,6 @@
 import { traitsOf } from '@/features/engine';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
-import { CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
+import { ALL_CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
 
 /** The key of a built-in workout's own record. */
 const recordKeyOf = (workout) => `${traitsOf(workout).record}:${workout.id}`;
@@ -9,7 +9,7 @@ export const bestSetKeyOf = (exerciseId) => `maxReps:${exerciseId}`;
 
 /** Every record there can be, in the order that they are listed. */
 export const RECORD_KEYS = [
-  ...[...CHALLENGES, ...WORKOUTS].filter((workout) => traitsOf(workout).record).map(recordKeyOf),
+  ...[...ALL_CHALLENGES, ...WORKOUTS].filter((workout) => traitsOf(workout).record).map(recordKeyOf),
   ...MOVEMENT_IDS.map(bestSetKeyOf),
 ];
 

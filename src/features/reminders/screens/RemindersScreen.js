@@ -7,7 +7,7 @@ import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { ControlsHeld } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
 import {
@@ -84,7 +84,7 @@ export function RemindersScreen({ navigation }) {
         {permission === 'unavailable' && <Notice message={t('notifications.unavailable')} />}
         <Section title={t('reminders.days')}>
           <WeekdayToggles weekdays={weekdays} />
-          {weekdays.length === 0 && <Words preset="detail">{t('reminders.noDays')}</Words>}
+          {weekdays.length === 0 && <ThemedText preset="detail">{t('reminders.noDays')}</ThemedText>}
         </Section>
         <SettingField
           label={t('reminders.time')}

@@ -13,7 +13,7 @@ import { isAllRead, useSessions } from '@/features/sessions/services/sessionStor
 import { scoreInWords, withAmrapScore } from '@/features/sessions/utils/amrapScore';
 import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 
 const keyOf = (session) => amrapKeyOf(session, session.activeSec);
@@ -52,7 +52,7 @@ export function AmrapScore({ session }) {
           onSave={(extraReps) => correct({ extraReps })}
         />
         {isCompleted(session) && isAllRead(history) && (
-          <Words>{againstBest(t, session, history.sessions)}</Words>
+          <ThemedText>{againstBest(t, session, history.sessions)}</ThemedText>
         )}
       </Section>
       <SplitsChart session={session} />

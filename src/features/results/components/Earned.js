@@ -1,22 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { describeRecord } from '@/features/progress/utils/recordWording';
 import { Icon } from '@/shared/components/Icon';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { accent, flow, surface, wash } from '@/shared/theme';
+import { accent, layout, panel, wash } from '@/shared/theme';
 
 function Banner({ icon, title, lines }) {
   if (lines.length === 0) return null;
   return (
-    <View style={[surface.card, styles.banner]} accessible>
-      <View style={flow.row}>
+    <View style={[panel.padded, styles.banner]} accessible>
+      <View style={layout.row}>
         <Icon name={icon} tint={accent.amber} />
-        <Words preset="heading" tint={accent.amber} style={flow.fill}>
+        <ThemedText preset="heading" tint={accent.amber} style={layout.fill}>
           {title}
-        </Words>
+        </ThemedText>
       </View>
       {lines.map((line) => (
-        <Words key={line}>{line}</Words>
+        <ThemedText key={line}>{line}</ThemedText>
       ))}
     </View>
   );

@@ -8,14 +8,14 @@ import { isSetOfReps, loggedAmount } from '@/features/sessions/utils/loggedAmoun
 import { setIndexesByRound } from '@/features/sessions/utils/rounds';
 import { withoutSet, withSetCount } from '@/features/sessions/utils/setCorrections';
 import { ActionButton } from '@/shared/components/ActionButton';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Disc } from '@/shared/components/Disc';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
-import { Question } from '@/shared/components/Question';
-import { RepsQuestion } from '@/shared/components/RepsQuestion';
+import { RepsDialog } from '@/shared/components/RepsDialog';
 import { Section } from '@/shared/components/Section';
 import { ShortList } from '@/shared/components/ShortList';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
@@ -36,7 +36,7 @@ function SetDialog({ session, index }) {
 
   if (!isSetOfReps(set))
     return (
-      <Question
+      <ConfirmDialog
         title={title}
         message={loggedAmount(t, set)}
         confirmTitle={t('session.removeSet')}
@@ -45,7 +45,7 @@ function SetDialog({ session, index }) {
     );
   const sides = sidesOf(MOVEMENTS[set.exerciseId] ?? {});
   return (
-    <RepsQuestion
+    <RepsDialog
       title={title}
       message={sides > 1 && t('session.bothSides')}
       reps={set.reps}
@@ -68,9 +68,9 @@ export function LoggedSets({ session }) {
   const renderSet = (set, index) => (
     <Fragment key={index}>
       {roundOpenedBy.has(index) && (
-        <Words preset="strong" role="heading" aria-level={3}>
+        <ThemedText preset="strong" role="heading" aria-level={3}>
           {t('session.roundNumber', { number: roundOpenedBy.get(index) })}
-        </Words>
+        </ThemedText>
       )}
       <ListRow
         leading={<Disc number={index + 1} fill={accentOf(session)} size={28} />}

@@ -2,7 +2,7 @@ import { RATINGS } from '@/features/programme/utils/repTargets';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { Choices } from '@/shared/components/Choices';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { rateSession, ratingSetsReps } from '../services/rateSession';
 
@@ -17,7 +17,9 @@ export function Rating({ session }) {
         value={session.rating}
         onChange={(rating) => rateSession(session, rating)}
       />
-      <Words preset="detail">{t(setsReps ? 'results.ratingAdjusts' : 'results.ratingIsANote')}</Words>
+      <ThemedText preset="detail">
+        {t(setsReps ? 'results.ratingAdjusts' : 'results.ratingIsANote')}
+      </ThemedText>
     </Section>
   );
 }

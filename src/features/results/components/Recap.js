@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { movementName } from '@/features/programme/utils/wording';
 import { isSetOfReps, loggedAmount } from '@/features/sessions/utils/loggedAmount';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { flow, surface } from '@/shared/theme';
+import { layout, panel } from '@/shared/theme';
 
 function totalsByMovement(sets) {
   const totals = new Map();
@@ -18,12 +18,12 @@ function totalsByMovement(sets) {
 export function Recap({ session }) {
   const { t } = useCopy();
   return (
-    <View style={surface.card}>
-      <Words preset="caps">{t('session.totals')}</Words>
+    <View style={panel.padded}>
+      <ThemedText preset="caps">{t('session.totals')}</ThemedText>
       {totalsByMovement(session.sets).map((total) => (
-        <View key={total.key} style={flow.row} accessible>
-          <Words style={flow.fill}>{movementName(t, total)}</Words>
-          <Words preset="strong">{loggedAmount(t, total)}</Words>
+        <View key={total.key} style={layout.row} accessible>
+          <ThemedText style={layout.fill}>{movementName(t, total)}</ThemedText>
+          <ThemedText preset="strong">{loggedAmount(t, total)}</ThemedText>
         </View>
       ))}
     </View>

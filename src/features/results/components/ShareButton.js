@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { Failure } from '@/shared/components/Failure';
+import { FailureDialog } from '@/shared/components/FailureDialog';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { logProblem } from '@/shared/services/problems';
@@ -19,7 +19,9 @@ export function ShareButton({ session }) {
       await shareResult(session, records);
     } catch (error) {
       logProblem('share', error);
-      dialog.show(<Failure title={t('results.share')} message={t('results.shareFailed')} onRetry={share} />);
+      dialog.show(
+        <FailureDialog title={t('results.share')} message={t('results.shareFailed')} onRetry={share} />,
+      );
     }
     setSharing(false);
   }

@@ -13,11 +13,11 @@ import { Disc } from '@/shared/components/Disc';
 import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
 import { ControlsHeld } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
-import { accent, color, flow, wash } from '@/shared/theme';
+import { accent, color, layout, wash } from '@/shared/theme';
 import { AmrapScore } from '../components/AmrapScore';
 import { Confetti } from '../components/Confetti';
 import { Earned } from '../components/Earned';
@@ -75,16 +75,16 @@ export function ResultsScreen({ session }) {
   );
 
   return (
-    <View style={flow.fill}>
+    <View style={layout.fill}>
       <Page fullScreen hasFields={countsRounds} footer={!countsRounds && done}>
-        <View style={flow.row}>
+        <View style={layout.row}>
           <Disc icon={isCompleted(session) ? 'check' : 'flag'} fill={wash(tint)} tint={tint} size={56} />
-          <Words preset="caps" tint={tint} style={flow.fill}>
+          <ThemedText preset="caps" tint={tint} style={layout.fill}>
             {t(isCompleted(session) ? 'results.complete' : 'results.over')}
-          </Words>
+          </ThemedText>
           {countsRounds && done}
         </View>
-        <Words preset="pageTitle">{nameOf(t, session)}</Words>
+        <ThemedText preset="pageTitle">{nameOf(t, session)}</ThemedText>
         <StatTiles
           stats={sessionStats(t, session).map((stat) => ({
             ...stat,
@@ -93,7 +93,7 @@ export function ResultsScreen({ session }) {
         />
         <ControlsHeld value={justRanOut}>
           <Rating session={session} />
-          {note && <Words tint={isCompleted(session) ? color.muted : tint}>{note}</Words>}
+          {note && <ThemedText tint={isCompleted(session) ? color.muted : tint}>{note}</ThemedText>}
           {countsRounds && <AmrapScore session={session} />}
           {cumulative && workout && <ChallengeStanding workout={workout} />}
           <Earned records={records} achievements={achievements} />

@@ -3,9 +3,9 @@ import { useAchievements } from '@/features/progress/services/progressStores';
 import { ACHIEVEMENTS } from '@/features/progress/utils/achievements';
 import { Disc } from '@/shared/components/Disc';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { accent, color, space, surface } from '@/shared/theme';
+import { accent, color, panel, space } from '@/shared/theme';
 
 export function AchievementGrid() {
   const { t } = useCopy();
@@ -19,7 +19,7 @@ export function AchievementGrid() {
           return (
             <View
               key={id}
-              style={[surface.row, styles.cell]}
+              style={[panel.plain, styles.cell]}
               accessible
               role="img"
               aria-label={`${title}: ${t(unlocked ? 'you.unlocked' : 'you.locked')}`}
@@ -30,9 +30,9 @@ export function AchievementGrid() {
                 tint={unlocked ? color.onAccent : color.muted}
                 size={36}
               />
-              <Words preset="detail" tint={unlocked ? color.text : undefined} centred>
+              <ThemedText preset="detail" tint={unlocked ? color.text : undefined} centred>
                 {title}
-              </Words>
+              </ThemedText>
             </View>
           );
         })}

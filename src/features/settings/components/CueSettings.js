@@ -7,13 +7,13 @@ import { ListRow } from '@/shared/components/ListRow';
 import { NotificationsOff } from '@/shared/components/NotificationsOff';
 import { Section } from '@/shared/components/Section';
 import { SwitchRow } from '@/shared/components/SwitchRow';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import {
   requestNotificationPermission,
   useNotificationPermission,
 } from '@/shared/services/scheduler/permission';
-import { flow, space, target } from '@/shared/theme';
+import { layout, space, target } from '@/shared/theme';
 
 const SWITCHES = ['sound', 'voice', 'haptics'];
 
@@ -38,8 +38,8 @@ export function CueSettings({ profile }) {
           onChange={(liveCues) => changeProfile({ liveCues })}
         />
       )}
-      <Words preset="detail">{t('you.tryCues')}</Words>
-      <View style={[flow.row, styles.tries]}>
+      <ThemedText preset="detail">{t('you.tryCues')}</ThemedText>
+      <View style={[layout.row, styles.tries]}>
         {Object.keys(CUES).map((kind) => {
           const name = t(`cues.kinds.${kind}`);
           return (

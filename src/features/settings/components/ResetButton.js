@@ -1,16 +1,16 @@
 import { resetAppData } from '@/features/appData/services/appData';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { Failure } from '@/shared/components/Failure';
-import { Question } from '@/shared/components/Question';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
+import { FailureDialog } from '@/shared/components/FailureDialog';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
 
-function ResetQuestion({ stage, onConfirm }) {
+function ResetDialog({ stage, onConfirm }) {
   const { t } = useCopy();
   return (
-    <Question
-      title={t(`reset.${stage}Question`)}
+    <ConfirmDialog
+      title={t(`reset.${stage}ConfirmDialog`)}
       message={t(`reset.${stage}Warning`)}
       confirmTitle={t(`reset.${stage}Confirm`)}
 
@@ -24,15 +24,15 @@ export function ResetButton() {
   const { show } = useDialog();
   const reset = () =>
     resetAppData().catch(() =>
-      show(<Failure title={t('reset.title')} message={t('reset.failed')} onRetry={reset} />),
+      show(<FailureDialog title={t('reset.title')} message={t('reset.failed')} onRetry={reset} />),
     );
-  const askAgain = () => show(<ResetQuestion key="second" stage="second" onConfirm={reset} />);
+  const askAgain = () => show(<ResetDialog key="second" stage="second" onConfirm={reset} />);
   return (
     <ActionButton
       icon="trash-2"
       title={t('reset.title')}
       tint={color.danger}
-      onPress={() => show(<ResetQuestion stage="first" onConfirm={askAgain} />)}
+      onPress={() => show(<ResetDialog stage="first" onConfirm={askAgain} />)}
     />
   );
 }

@@ -4,10 +4,10 @@ import { effectiveRestSec, WRITTEN_REST_BASE_SEC } from '@/features/engine';
 import { REST_SCALE } from '@/features/profile/constants/choices';
 import { changeProfile } from '@/features/profile/services/profileStore';
 import { restBaseSec } from '@/features/profile/utils/restBase';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useFocusOutline } from '@/shared/hooks/useFocusOutline';
-import { color, flow, surface, target } from '@/shared/theme';
+import { color, layout, panel, target } from '@/shared/theme';
 import { clamp } from '@/shared/utils/arithmetic';
 import { shortDuration } from '@/shared/utils/durations';
 import { useSliderTouch } from '../hooks/useSliderTouch';
@@ -26,12 +26,12 @@ export function RestScaleSlider({ profile }) {
   const shown = `${number(restScale)}×`;
   const stepBy = (name) => STEPS[name] && setScale(restScale + STEPS[name] * REST_SCALE.step);
   return (
-    <View style={surface.card}>
-      <View style={flow.row}>
-        <Words preset="strong" style={flow.fill}>
+    <View style={panel.padded}>
+      <View style={layout.row}>
+        <ThemedText preset="strong" style={layout.fill}>
           {t('you.restScale')}
-        </Words>
-        <Words preset="number">{shown}</Words>
+        </ThemedText>
+        <ThemedText preset="number">{shown}</ThemedText>
       </View>
       {/* The library's slider has no keys and no spoken value on the web, so its frame is the control. */}
       <View
@@ -67,11 +67,11 @@ export function RestScaleSlider({ profile }) {
           />
         </View>
       </View>
-      <Words preset="detail">
+      <ThemedText preset="detail">
         {t('you.restExample', {
           time: shortDuration(t, effectiveRestSec(WRITTEN_REST_BASE_SEC, restBaseSec(profile), restScale)),
         })}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

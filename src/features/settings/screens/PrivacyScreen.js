@@ -1,6 +1,6 @@
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useProblems } from '@/shared/services/problems';
 
@@ -11,16 +11,16 @@ export function PrivacyScreen({ navigation }) {
   const problems = useProblems(({ entries }) => entries);
   return (
     <Page title={t('privacy.title')} onBack={navigation.goBack}>
-      <Words>{t('privacy.summary')}</Words>
+      <ThemedText>{t('privacy.summary')}</ThemedText>
       {TOPICS.map((topic) => (
         <Section key={topic} title={t(`privacy.${topic}Title`)}>
-          <Words>{t(`privacy.${topic}`)}</Words>
+          <ThemedText>{t(`privacy.${topic}`)}</ThemedText>
         </Section>
       ))}
       {problems.map(({ at, source, detail }) => (
-        <Words key={source + detail} preset="detail" selectable>
+        <ThemedText key={source + detail} preset="detail" selectable>
           {`${date(at, 'shortDay')} · ${source} · ${detail}`}
-        </Words>
+        </ThemedText>
       ))}
     </Page>
   );

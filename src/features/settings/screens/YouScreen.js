@@ -11,7 +11,7 @@ import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
 import { ShortList } from '@/shared/components/ShortList';
 import { ControlsHeld } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { LANGUAGES, useCopy } from '@/shared/copy';
 import { readNumber } from '@/shared/utils/typedInput';
 import { useIsUnreadable } from '@/storage/health';
@@ -32,7 +32,7 @@ function Records() {
   const { items } = useRecords();
   return (
     <Section title={t('you.records')}>
-      {items.length === 0 && <Words preset="detail">{t('you.noRecords')}</Words>}
+      {items.length === 0 && <ThemedText preset="detail">{t('you.noRecords')}</ThemedText>}
       <ShortList items={items} renderItem={(record) => <RecordRow key={record.key} record={record} />} />
     </Section>
   );

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ChallengeCard } from '@/features/challenges/components/ChallengeCard';
-import { CHALLENGES, WORKOUTS } from '@/features/programme/constants/workouts';
+import { ALL_CHALLENGES, WORKOUTS } from '@/features/programme/constants/workouts';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { AccentCard } from '@/shared/components/AccentCard';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -59,7 +59,7 @@ export function TrainScreen({ navigation }) {
         title={t('train.challenges')}
         onLayout={({ nativeEvent }) => (challengesTop.current = nativeEvent.layout.y - space.sm)}
       >
-        {CHALLENGES.map((workout) => (
+        {ALL_CHALLENGES.map((workout) => (
           <ChallengeCard key={workout.id} workout={workout} />
         ))}
       </Section>

@@ -11,7 +11,7 @@ import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
-import { Words } from '@/shared/components/Words';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
@@ -26,14 +26,14 @@ function LastTime({ workout }) {
   );
   if (!last) return null;
   return (
-    <Words preset="detail">
+    <ThemedText preset="detail">
       {dotted(
         t('train.lastTime', { date: date(dateOf(last.day), 'shortDay') }),
         t('session.took', { time: clockDuration(last.activeSec) }),
         last.bellKg && `${number(last.bellKg)} kg`,
         last.rating && t(`ratings.${last.rating}`),
       )}
-    </Words>
+    </ThemedText>
   );
 }
 
@@ -60,13 +60,13 @@ export function WorkoutScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={<StartButton plan={plan} />}
     >
-      <Words tint={color.muted}>
+      <ThemedText tint={color.muted}>
         {dotted(
           t(`tagNames.${equipmentTag(workout)}`),
           t(`difficulty.${workout.difficulty}`),
           t(`train.${workout.type}How`),
         )}
-      </Words>
+      </ThemedText>
       <StatTiles
         stats={[
           { value: minutes, label: t('stats.minutes') },

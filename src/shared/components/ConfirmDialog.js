@@ -5,7 +5,7 @@ import { ActionButton } from './ActionButton';
 import { Dialog } from './Dialog';
 
 /** A yes-or-no dialog. An answer closes it, unless `staysOpen` leaves that to `onConfirm`. */
-export function Question({
+export function ConfirmDialog({
   confirmTitle,
   cancelTitle,
   fill = color.danger,

@@ -4,10 +4,10 @@ import { useDialog } from '../hooks/useDialog';
 import { color } from '../theme';
 import { readAmount } from '../utils/typedInput';
 import { AmountField } from './AmountField';
-import { Question } from './Question';
+import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks for a count within `range`, by steppers or the keyboard. It opens on `reps`. */
-export function RepsQuestion({ reps, range, autoFocus, onConfirm, ...question }) {
+export function RepsDialog({ reps, range, autoFocus, onConfirm, ...question }) {
   const { t } = useCopy();
   const dialog = useDialog();
   const [entry, setEntry] = useState({ text: String(reps) });
@@ -20,7 +20,7 @@ export function RepsQuestion({ reps, range, autoFocus, onConfirm, ...question })
   }
 
   return (
-    <Question atTop={autoFocus} staysOpen fill={color.text} onConfirm={submit} {...question}>
+    <ConfirmDialog atTop={autoFocus} staysOpen fill={color.text} onConfirm={submit} {...question}>
       <AmountField
         autoFocus={autoFocus}
         label={t('player.entryLabel', range)}
@@ -30,6 +30,6 @@ export function RepsQuestion({ reps, range, autoFocus, onConfirm, ...question })
         onChangeText={(text) => setEntry({ text })}
         onSubmitEditing={submit}
       />
-    </Question>
+    </ConfirmDialog>
   );
 }

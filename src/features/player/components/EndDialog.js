@@ -1,16 +1,16 @@
 import { hasLogged } from '@/features/engine';
 import { discardRun } from '@/features/run/services/runControl';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { Question } from '@/shared/components/Question';
+import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { useCopy } from '@/shared/copy';
 import { color } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 
-export function EndQuestion() {
+export function EndDialog() {
   const { t } = useCopy();
   const { run, act } = usePlayer();
   return (
-    <Question
+    <ConfirmDialog
       title={t('player.endQuestion')}
       message={t(run.plan.challenge ? 'player.endKeepsReps' : 'player.endSavesUnfinished')}
       confirmTitle={t('player.endConfirm')}

@@ -5,13 +5,13 @@ import { needingRestart } from './StoppedPages';
 const useScreens = create(() => ({ screens: null, failure: null }));
 
 // The browser fetches and parses this bundle while the first screen is drawn.
-import('./laterScreens').then(
+import('./lazyScreens').then(
   (screens) => useScreens.setState({ screens }),
   (error) => useScreens.setState({ failure: needingRestart(error) }),
 );
 
-export const laterScreen = (name) =>
-  function LaterScreen(props) {
+export const lazyScreen = (name) =>
+  function LazyScreen(props) {
     const { screens, failure } = useScreens();
     if (failure) throw failure;
     const Screen = screens?.[name];

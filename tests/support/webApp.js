@@ -49,10 +49,10 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
     return result;
   }
 
-  async function launch(time) {
+  async function launch(time, firstScript = '') {
     if (script) await page.removeScriptToEvaluateOnNewDocument(script.identifier);
     script = await page.evaluateOnNewDocument(
-      `${startScript(time, locale)}; window.findShown = ${findShown}`,
+      `${firstScript}${startScript(time, locale)}; window.findShown = ${findShown}`,
     );
     await page.goto(origin);
     await page.waitForFunction(() => document.querySelector('#root').innerText.length > 0);
@@ -92,6 +92,12 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
     },
     /** Kills the app and opens it again `awayMs` later. */
     relaunch: async (awayMs = 0) => launch((await app.now()) + awayMs),
+    /** Returns a function that opens the app again on the storage and the clock of this moment. */
+    async snapshot() {
+      const [storage, time] = [await app.storage(), await app.now()];
+      return () =>
+        launch(time, `localStorage.clear(); Object.assign(localStorage, ${JSON.stringify(storage)});`);
+    },
     openSecondTab: async () => {
       const tab = await page.browserContext().newPage();
       await tab.setViewport(page.viewport());
@@ -146,8 +152,13 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
 export async function startWeb() {
   const [server, browser] = await Promise.all([serve('dist'), launchBrowser()]);
   return {
-    async open({ storage = storageOf(), timeZone, reducedMotion, ...options } = {}) {
+    async open({ storage = storageOf(), timeZone, reducedMotion, drawings = true, ...options } = {}) {
       const page = await openProfile(browser, server.origin, { storage, ...options });
+      // Starting CanvasKit is most of the time that a launch takes here.
+      if (!drawings)
+        await page.evaluateOnNewDocument(
+          () => (WebAssembly.instantiateStreaming = () => new Promise(() => {})),
+        );
       if (timeZone) await page.emulateTimezone(timeZone);
       await page.emulateMediaFeatures([
         { name: 'prefers-reduced-motion', value: reducedMotion ? 'reduce' : 'no-preference' },

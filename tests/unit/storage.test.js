@@ -1,8 +1,10 @@
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { isExpendable, KEY } from '@/storage/keyRegistry';
+import FORMAT_1_RUNS from '../fixtures/format-1-runs.json';
 import FORMAT_1 from '../fixtures/format-1.json';
 import { generateHistory, sessionsIn, storageOf } from '../support/history';
 import { createPhone, launchPhone } from '../support/phone';
-import { HOUR, MINUTE, NOON, timerPlan } from '../support/runs';
+import { HOUR, MINUTE, NOON, playOut, timerPlan } from '../support/runs';
 
 // The sample was stored at this moment, in a paused rest.
 const SAMPLE = { storage: FORMAT_1, now: Date.parse('2027-01-06T12:10:00Z') };
@@ -58,6 +60,17 @@ test('the sample of format 1 opens whole, and opening it changes nothing', async
   expect(phone.run()).toMatchObject(without(unpacked(linesOf(KEY.run)[0]), ['countedAt', 'uncountedAt']));
   expect(without(phone.disk.copy(), [KEY.runSeen])).toEqual(without(FORMAT_1, [KEY.runSeen]));
 });
+
+test.each(Object.entries(FORMAT_1_RUNS))(
+  'a run stored by 1.0.0 finishes as it did there: %s',
+  async (_, { stored, finished }) => {
+    const phone = await launchPhone({
+      storage: { ...storageOf(), [KEY.run]: stored },
+      now: JSON.parse(stored).seenAt,
+    });
+    expect([sessionOfRun(playOut(phone.run())), phone.problems()]).toMatchObject([finished, []]);
+  },
+);
 
 test('a run and sessions outlive their workout and its movements', async () => {
   const retired = JSON.stringify(FORMAT_1).replaceAll('"starter', '"retired').replaceAll('air-squat', 'gone');

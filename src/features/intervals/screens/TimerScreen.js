@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TABATA, WARM_UP } from '@/features/programme/constants/workouts';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
@@ -11,7 +12,7 @@ import { useCopy } from '@/shared/copy';
 import { accent, layout, space } from '@/shared/theme';
 import { TemplateRow } from '../components/TemplateRow';
 import { NewTimerForm } from '../components/TimerForm';
-import { useTemplates } from '../services/templateStore';
+import { takeUnseenTemplate, useTemplates } from '../services/templateStore';
 import { EDITABLE_TYPES } from '../utils/ownWorkouts';
 import { describeTimer } from '../utils/timerWording';
 
@@ -35,8 +36,21 @@ const renderTemplate = ({ item }) => <TemplateRow template={item} />;
 export function TimerScreen({ navigation }) {
   const { t } = useCopy();
   const templates = useTemplates(({ items }) => items);
+  const list = useRef(null);
+
+  function showNewest(_, height) {
+    if (height > 0 && takeUnseenTemplate()) list.current.scrollToOffset({ offset: height, animated: false });
+  }
+
   return (
-    <ListPage title={t('tabs.timer')} hasFields data={templates} renderItem={renderTemplate}>
+    <ListPage
+      ref={list}
+      onContentSizeChange={showNewest}
+      title={t('tabs.timer')}
+      hasFields
+      data={templates}
+      renderItem={renderTemplate}
+    >
       <Section title={t('timer.oneTap')}>
         <OneTapTimer testID="timer-tabata" workout={TABATA} icon="zap" />
         <OneTapTimer workout={WARM_UP} icon="sun" />

@@ -48,4 +48,16 @@ export const namesOtherThan = (id) =>
     .items.filter((template) => template.id !== id)
     .map(({ name }) => name);
 
-export const saveTemplate = ({ id = nanoid(12), ...template }) => useTemplates.put({ id, ...template });
+let isNewestUnseen = false;
+
+export function saveTemplate({ id, ...template }) {
+  isNewestUnseen = !id;
+  useTemplates.put({ id: id ?? nanoid(12), ...template });
+}
+
+/** True once after a template is added, which may be before the list is on screen. */
+export function takeUnseenTemplate() {
+  const unseen = isNewestUnseen;
+  isNewestUnseen = false;
+  return unseen;
+}

@@ -18,11 +18,13 @@ const NO_INSETS = {
 // Storage is read while React starts.
 const opening = openApp().catch(needingRestart);
 
+// Naming them here also runs their code during that wait.
+const PAGES = { ready: RootNavigator, newerData: NewerData, otherTab: OtherTab };
+
 function Opened({ status, onTakeOver }) {
   if (status instanceof Error) throw status;
-  if (status === 'newerData') return <NewerData />;
-  if (status === 'otherTab') return <OtherTab onTakeOver={onTakeOver} />;
-  return status === 'ready' && <RootNavigator />;
+  const FirstPage = PAGES[status];
+  return FirstPage ? <FirstPage onTakeOver={onTakeOver} /> : null;
 }
 
 export function App() {

@@ -34,9 +34,7 @@ async function openStorage() {
 async function openRun() {
   const status = await openStorage();
   followLanguage();
-  if (status !== 'ready') return status;
-  followSessions();
-  followRun();
+  if (useRun.getState().run) followRun();
   return status;
 }
 
@@ -53,6 +51,8 @@ export async function openApp() {
 
 /** What can wait until the first screen is showing. */
 export async function finishOpening() {
+  followRun();
+  followSessions();
   refreshNotificationPermission();
   onForegroundChange((inForeground) => inForeground && refreshNotificationPermission());
   if (!currentTally()) await readRecentHistory();

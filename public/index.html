@@ -22,6 +22,7 @@
         max-width: 560px;
         margin: 0 auto;
       }
+
       @media (max-height: 499px) {
         #root {
           max-width: none;
@@ -36,6 +37,10 @@
         clip-path: inset(50%);
       }
     </style>
+    <!-- A browser loads all of localStorage at its first use. Let that be while the app's code downloads. -->
+    <script>
+      localStorage.length;
+    </script>
   </head>
   <body>
     <main id="root"></main>

@@ -33,7 +33,7 @@ async function reopen(phone, moveMs = 0) {
 
 test('Home needs only the recent months, and no more bytes for ten times the history', async () => {
   const [short, long] = [await reopen(await withHistory(100)), await reopen(await withHistory(1000))];
-  expect(long.months).toEqual(['2026-12', '2027-01']);
+  expect(long.months).toEqual(['2027-01']);
   expect(long.bytes).toBeLessThan(1.15 * short.bytes);
 });
 

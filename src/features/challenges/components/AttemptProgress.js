@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSessions } from '@/features/sessions/services/sessionStore';
+import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
@@ -13,7 +13,8 @@ export function AttemptProgress({ workout, attempt }) {
   const { t, date } = useCopy();
   const { target } = workout;
   const tint = accent[workout.accent];
-  const forecast = forecastDay(workout, attempt, useSessions().sessions, useToday());
+  const [history, today] = [useSessions(), useToday()];
+  const forecast = isAllRead(history) && forecastDay(workout, attempt, history.sessions, today);
   return (
     <View style={panel.padded} accessible>
       <ThemedText preset="number" style={styles.total} maxFontSizeMultiplier={1.2}>

@@ -1,11 +1,8 @@
 import { isAllRead, readHistory, useSessions } from '@/features/sessions/services/sessionStore';
-import { dayOf, daysAfter, monthOf } from '@/shared/utils/days';
+import { dayOf, mondayOf, monthOf } from '@/shared/utils/days';
 import { EMPTY_TALLY, tallyOf } from '../utils/tally';
 import { TALLY_VERSION, useCheckpoints } from './checkpointStore';
 import { currentGoals } from './goals';
-
-// Home shows this week, and a challenge's pace is that of the last two.
-const RECENT_DAYS = 14;
 
 // With no goals, the streak in the tally means nothing and is not shown.
 const NO_GOALS = { weeklyGoal: Infinity, pastGoals: [] };
@@ -31,9 +28,9 @@ function tallyMonths(months, start = EMPTY_TALLY) {
   return months.reduce((tally, month) => tallyMonth(tally, month, rules), start);
 }
 
-/** The stored months that the first screen has no use for. */
+/** The stored months that Home has no use for. It shows this week and the last session. */
 function earlierMonths() {
-  const firstRecent = monthOf(daysAfter(dayOf(Date.now()), -RECENT_DAYS));
+  const firstRecent = monthOf(mondayOf(dayOf(Date.now())));
   return useSessions
     .getState()
     .storedMonths.slice(0, -1)

@@ -20,6 +20,7 @@ import { useRun } from './runStore';
 // The question goes away if it came of a wrong clock that is then corrected.
 const RECHECK_QUESTION_MS = 1_000;
 
+let isFollowing = false;
 let wakeAt = null;
 let wakeTimer;
 
@@ -73,6 +74,8 @@ function putDownRun() {
 
 /** Keeps the run ticking, on screen or off, and the phone in step with it. */
 export function followRun() {
+  if (isFollowing) return;
+  isFollowing = true;
   useRun.subscribe((state, before) => {
     scheduleWake();
     if (state.run !== before.run || state.askingIfFinished !== before.askingIfFinished) syncWithPhone();

@@ -76,6 +76,8 @@ describe('KB SHOULDERS, with 20 s for each set of reps', () => {
     const byNotification = phone.notifications.delivered
       .filter(({ vibrates }) => vibrates)
       .map(({ at }) => [secondOf(at), 'system']);
+    // A second post straight after would cut the vibration short. The one other is the card shown on locking.
+    expect(phone.notifications.delivered.length).toBeLessThanOrEqual(byNotification.length + 1);
     const hasOwnPattern = (second) => Platform.OS === 'android' || state === 'open' || second === 0;
     expect([...logged('vibrations'), ...byNotification]).toEqual(
       CUE_LIST.map(([second, kind]) => [

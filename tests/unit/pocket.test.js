@@ -195,7 +195,28 @@ describe('lock-screen buttons', () => {
     expect([phone.app.state, phone.run().sets.length]).toEqual(['active', 2]);
   });
 
+  if (!isAndroid) {
+    test('are posted once a change, on the notification that vibrates for it', async () => {
+      const phone = await pocketed(timerPlan(20, 10, 2));
+      await phone.wait(MINUTE);
+      expect(phone.notifications.delivered.map(({ title, vibrates }) => [title, vibrates])).toEqual([
+        ['Get ready', false],
+        ...['Work · Round 1 of 2', 'Rest, 10 seconds', 'Work · Round 2 of 2', 'Workout complete'].map(
+          (title) => [title, true],
+        ),
+      ]);
+    });
+  }
+
   if (isAndroid) {
+    test('are posted again once notifications are allowed, since Android dropped them before', async () => {
+      const phone = await launchPhone({ permission: 'undetermined' });
+      await phone.start('starter');
+      const { posts } = phone.service;
+      await phone.step(phone.use('shared/services/scheduler/permission').requestNotificationPermission);
+      expect(phone.service.posts).toBe(posts + 1);
+    });
+
     test('can start the app with no screen, and wait for the stored run', async () => {
       const phone = await pocketed('starter');
       const [done] = phone.lockScreen()[0].buttons;

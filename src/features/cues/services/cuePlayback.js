@@ -8,7 +8,7 @@ import { spokenCue } from '../utils/cueWording';
 import { canVibrateInBackground } from './lockScreen';
 import { playSound, prepareSounds } from './sound';
 import { hush, say } from './speech';
-import { repostCard } from './stayLive';
+import { buzzByCard } from './stayLive';
 import { lightTap, stopVibrating, vibrate } from './vibration';
 
 /** Runs `effect` if its switch in You is on. Never throws, and resolves to something falsy if it failed. */
@@ -24,7 +24,7 @@ const speak = (words) => ifOn('voice', () => say(words, useCopy.getState().langu
 
 function buzz(pulsesMs) {
   if (pulsesMs.length === 0) return canVibrate() && lightTap();
-  return canVibrate() ? vibrate(pulsesMs) : repostCard({ buzzing: true });
+  return canVibrate() ? vibrate(pulsesMs) : buzzByCard();
 }
 
 /** Plays a row of the cue table and says `words`, as far as the switches allow. Falsy if its sound failed. */

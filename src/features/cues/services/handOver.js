@@ -12,7 +12,7 @@ import {
   notificationIdOf,
   notificationTimeOf,
 } from './scheduledCues';
-import { stayLiveThroughFinish } from './stayLive';
+import { stayLiveFor } from './stayLive';
 
 const LIVE_WITHIN_MS = 500;
 // "Ten seconds", said much later, is false.
@@ -40,7 +40,8 @@ export function giveCue(cue, now) {
   if (!isOursToPlay(cue, now)) return false;
   const sounded = playCue(cue);
   if (cue.kind === 'countdown') return true;
-  if (cue.kind === 'finish') stayLiveThroughFinish(cue.run);
+  // At once, so that a card that vibrates for this cue is that of its phase.
+  stayLiveFor(cue.run);
   played = [...played.slice(1 - REMEMBERED_CUES), { id: notificationIdOf(cue), sounded }];
   sounded.then((worked) => worked && cancelScheduledCue(cue));
   dismissDeliveredCues();

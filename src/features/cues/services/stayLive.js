@@ -50,9 +50,10 @@ function update() {
   return queue;
 }
 
-/** `run` is the one in progress, or null. */
+/** `run` is the one in progress, one whose finish is being played, or null. */
 export function stayLiveFor(run) {
-  currentRun = run;
+  if (run?.phase === 'done') finished = run;
+  currentRun = run === finished ? null : run;
   return update();
 }
 
@@ -61,14 +62,15 @@ export function letGoIfIdle(now) {
   if (!run || hasWaitedLong(run, now)) update();
 }
 
-export function stayLiveThroughFinish(run) {
-  finished = run;
+/** Has the card posted again at the next update, though it has not changed. */
+export function forgetShownCard() {
+  shownCard = undefined;
 }
 
-/** Posts the card though it has not changed: iOS removes it when a button is pressed, and vibrates by it. */
-export function repostCard({ buzzing = false } = {}) {
-  shownCard = undefined;
-  buzzes ||= buzzing;
+/** iOS lets only a notification vibrate in the background. */
+export function buzzByCard() {
+  forgetShownCard();
+  buzzes = true;
   return update();
 }
 

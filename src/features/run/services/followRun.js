@@ -7,7 +7,12 @@ import {
   recheckScheduledCues,
   syncScheduledCues,
 } from '@/features/cues/services/scheduledCues';
-import { forgetFailedService, letGoIfIdle, stayLiveFor } from '@/features/cues/services/stayLive';
+import {
+  forgetFailedService,
+  forgetShownCard,
+  letGoIfIdle,
+  stayLiveFor,
+} from '@/features/cues/services/stayLive';
 import { nextWakeAt, TICK } from '@/features/engine';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
@@ -81,6 +86,7 @@ export function followRun() {
     if (state.run !== before.run || state.askingIfFinished !== before.askingIfFinished) syncWithPhone();
   });
   for (const store of [useCopy, useNotificationPermission, useLiveStatus]) store.subscribe(syncWithPhone);
+  useNotificationPermission.subscribe(({ status }, before) => status !== before.status && forgetShownCard());
   startHandOver(() => {
     tick();
     return feedbackGiven();

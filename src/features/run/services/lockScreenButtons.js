@@ -1,6 +1,6 @@
 import { onCardButton } from '@/features/cues/services/lockScreen';
 import { dismissDeliveredCues } from '@/features/cues/services/scheduledCues';
-import { repostCard } from '@/features/cues/services/stayLive';
+import { forgetShownCard } from '@/features/cues/services/stayLive';
 import { buttonsOf, targetOf } from '@/features/cues/utils/lockScreenCard';
 import { TICK } from '@/features/engine';
 import { createPressTracker } from '@/shared/services/presses';
@@ -19,13 +19,15 @@ function isIntended(type, target) {
 }
 
 async function press(type, target) {
+  // iOS removes a notification when one of its buttons is pressed.
+  forgetShownCard();
   dispatch(TICK);
   const { run } = useRun.getState();
   if (isIntended(type, target) && run && target === targetOf(run) && buttonsOf(run).includes(type)) {
     dispatch({ type, phaseSerial: run.phaseSerial });
   }
   // Android may end a process that it started for this press as soon as it is handled.
-  await Promise.all([flushWrites(), dismissDeliveredCues(), syncWithPhone().then(() => repostCard())]);
+  await Promise.all([flushWrites(), dismissDeliveredCues(), syncWithPhone()]);
 }
 
 /** Must be called as the app's code loads, since a press may be what started it. */

@@ -89,3 +89,12 @@ test('14 + 20 after 14 + 3 is 17 reps better, on a chart that shows and speaks i
   expect(phone.screenText()).toContain('14+3\n4 Jan\n14+20\n5 Jan\n17 reps more than the attempt before');
   expect(phone.shows('=5 Jan 2027: 14 rounds + 20')).toBe(true);
 });
+
+test('Results does not call an AMRAP with no round complete', async () => {
+  const phone = await open();
+  await phone.start('kb-amrap');
+  await phone.lockFor(13 * MINUTE);
+  expect(phone.screenText()).toMatch(
+    /WORKOUT OVER[^]*changes no target here[^]*did not complete the challenge/,
+  );
+});

@@ -5,6 +5,7 @@ import { useCurrentAttempt } from '@/features/challenges/hooks/useCurrentAttempt
 import { traitsOf } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
+import { completesAmrap } from '@/features/progress/utils/amrapAttempts';
 import { fillsRing, isCompleted, RING_MIN_SEC } from '@/features/progress/utils/week';
 import { closeResults } from '@/features/run/services/runControl';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
@@ -63,7 +64,8 @@ export function ResultsScreen({ session }) {
 
   const workout = WORKOUT_BY_ID[session.workoutId];
   const { countsRounds, cumulative } = traitsOf(session);
-  const tint = isCompleted(session) ? color.success : accent.amber;
+  const succeeded = countsRounds ? completesAmrap(session) : isCompleted(session);
+  const tint = succeeded ? color.success : accent.amber;
   const note = noteOn(t, session);
   const done = (
     <ActionButton
@@ -78,9 +80,9 @@ export function ResultsScreen({ session }) {
     <View style={layout.fill}>
       <Page fullScreen hasFields={countsRounds} footer={!countsRounds && done}>
         <View style={layout.row}>
-          <Disc icon={isCompleted(session) ? 'check' : 'flag'} fill={wash(tint)} tint={tint} size={56} />
+          <Disc icon={succeeded ? 'check' : 'flag'} fill={wash(tint)} tint={tint} size={56} />
           <ThemedText preset="caps" tint={tint} style={layout.fill}>
-            {t(isCompleted(session) ? 'results.complete' : 'results.over')}
+            {t(succeeded ? 'results.complete' : 'results.over')}
           </ThemedText>
           {countsRounds && done}
         </View>
@@ -93,7 +95,11 @@ export function ResultsScreen({ session }) {
         />
         <ControlsHeld value={justRanOut}>
           <Rating session={session} />
-          {note && <ThemedText tint={isCompleted(session) ? color.muted : tint}>{note}</ThemedText>}
+          {note && (
+            <ThemedText preset="detail" tint={succeeded ? color.muted : tint}>
+              {note}
+            </ThemedText>
+          )}
           {countsRounds && <AmrapScore session={session} />}
           {cumulative && workout && <ChallengeStanding workout={workout} />}
           <Earned records={records} achievements={achievements} />

@@ -1,6 +1,8 @@
+import { packSets } from '@/features/sessions/services/sessionSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { isExpendable, KEY } from '@/storage/keyRegistry';
 import FORMAT_1_RUNS from '../fixtures/format-1-runs.json';
+import FORMAT_1_1 from '../fixtures/format-1.1.json';
 import FORMAT_1 from '../fixtures/format-1.json';
 import { generateHistory, sessionsIn, storageOf } from '../support/history';
 import { createPhone, launchPhone } from '../support/phone';
@@ -71,6 +73,21 @@ test.each(Object.entries(FORMAT_1_RUNS))(
     expect([sessionOfRun(playOut(phone.run())), phone.problems()]).toMatchObject([finished, []]);
   },
 );
+
+test('the sample of release 1.1.0 opens whole', async () => {
+  const storedLines = (key) => FORMAT_1_1[key].split('\n').map((line) => JSON.parse(line));
+  const phone = await launchPhone({ storage: FORMAT_1_1, now: storedLines(KEY.run)[0].seenAt });
+  expect(phone.sessions().map(packSets)).toEqual(sessionsIn(FORMAT_1_1));
+  expect([
+    [packSets(phone.run())],
+    [phone.profile()],
+    phone.use('features/intervals/services/templateStore').useTemplates.getState().items,
+    ...['useRecords', 'useAchievements', 'useChallengeProgress'].map(phone.progress),
+  ]).toEqual(
+    [KEY.run, KEY.profile, KEY.templates, KEY.records, KEY.achievements, KEY.challenges].map(storedLines),
+  );
+  expect(phone.problems()).toEqual([]);
+});
 
 test('a run and sessions outlive their workout and its movements', async () => {
   const retired = JSON.stringify(FORMAT_1).replaceAll('"starter', '"retired').replaceAll('air-squat', 'gone');

@@ -227,3 +227,14 @@ test.each(LANGUAGES)('every spoken line of every workout is whole in %s, with 0,
     ),
   ).toEqual([]);
 });
+
+test('"Ten seconds" is not said on unlocking with five left', async () => {
+  const phone = await launchPhone({
+    permission: 'denied',
+    storage: storageOf({ profile: { liveCues: false } }),
+  });
+  await phone.start('starter');
+  await phone.tap('finishSet');
+  await phone.lockFor(55 * SECOND);
+  expect(lines(phone)).not.toContain('Ten seconds');
+});

@@ -1,6 +1,10 @@
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { withSetCount } from '@/features/sessions/utils/setCorrections';
 import { storageOf } from '../support/history';
+import { launchPhone } from '../support/phone';
 import { phoneScreens } from '../support/phoneScreens';
-import { amrapSession, challengeSession, DAY, MINUTE, NOON, workoutSession } from '../support/runs';
+import { progressFrom } from '../support/progress';
+import { amrapSession, challengeSession, DAY, HOUR, MINUTE, NOON, workoutSession } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -64,4 +68,28 @@ test('Results says when too little was done, and correcting a passed set can mak
   ]);
   await phone.press('=Correct a set', '=Correct this set', '=Reps (0–200): one more', 'confirm');
   expect(phone.storedSessions()[0].status).toBe('completed');
+});
+
+test('a correction leaves an achievement that a deleted session earned', async () => {
+  const sessions = [
+    amrapSession('cindy', [MINUTE], { now: NOON - DAY }),
+    workoutSession('starter', NOON - HOUR),
+  ];
+  const phone = await launchPhone({ storage: storageOf({ sessions }) });
+  phone.use('features/sessions/services/sessionStore').deleteSession(sessions[0]);
+  phone.use('features/progress/services/correctSession').correctSession(withSetCount(sessions[1], 0, 5));
+  expect(idsOf(phone)).toContain('cindy');
+});
+
+test('a finish that was corrected away does not let an unfinished session complete the challenge', () => {
+  const corrected = withSetCount(
+    challengeSession('pullups-500', [200, 200, 100], { now: NOON - DAY }),
+    2,
+    90,
+  );
+  const sessions = [corrected, challengeSession('pullups-500', [20], { leave: 'end' })];
+  expect(progressFrom(WORKOUT_BY_ID['pullups-500'], sessions)).toMatchObject({
+    repsDone: 510,
+    completedAt: undefined,
+  });
 });

@@ -1,4 +1,5 @@
 import { advance, quarterJustPassed, secondsLeft, workoutSecondsLeft } from '@/features/engine';
+import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
 import { restBaseSec } from '@/features/profile/utils/restBase';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { recordsFrom } from '../support/progress';
@@ -40,6 +41,21 @@ describe('rest', () => {
     const scaled = tap(tap(inRest('pullups-500'), 'extendRest', 10 * SECOND), scale(1.5), 10 * SECOND);
     expect(left(scaled)).toBe(85);
     expect(left(tap(tap(scaled, 'skipRest'), 'finishSet'))).toBe(90);
+  });
+
+  test('the scale keeps every +15 s of this rest, and none of an earlier one', () => {
+    const scaled = ['extendRest', 'extendRest', scale(1.5)].reduce(
+      (run, action) => tap(run, action, 0),
+      inRest('pullups-500'),
+    );
+    const later = ['skipRest', 'finishSet', scale(0.5)].reduce((run, action) => tap(run, action, 0), scaled);
+    expect([scaled, later].map(left)).toEqual([120, 30]);
+  });
+
+  test('between rounds replaces the last step’s: four Tabatas with 60 s between are 18:20', () => {
+    const blocks = [{ exerciseId: 'burpee', timeSec: 20, sets: 8, restSec: 10 }];
+    const plan = planOfTemplate({ name: 'Mine', type: 'circuit', rounds: 4, roundRestSec: 60, blocks });
+    expect(sessionOfRun(playOut(begin(plan))).activeSec).toBe(1100);
   });
 
   test('a scale whose end has passed ends the rest now', () => {
@@ -112,6 +128,19 @@ describe('sets', () => {
     const lowered = tap(wait(begin(workoutPlan('ultra')), 5 * SECOND), step(-1), 30 * SECOND);
     const { sets } = playOut(tap(lowered, correctTo(9), 2 * MINUTE));
     expect(sets.map((set) => set.reps)).toEqual(Array(9).fill([14, 9, 10, 5, 8]).flat());
+  });
+
+  test('in an EMOM of one movement, correcting the previous minute changes this one too', () => {
+    const plan = planOfTemplate({
+      name: 'Mine',
+      type: 'emom',
+      intervalSec: 60,
+      intervals: 3,
+      blocks: [{ exerciseId: 'swing', baseReps: 10 }],
+    });
+    expect(playOut(tap(begin(plan), correctTo(8), 90 * SECOND)).sets.map((set) => set.reps)).toEqual([
+      8, 8, 8,
+    ]);
   });
 
   test('a one-arm set is scaled and stepped per side, and logged as a total', () => {

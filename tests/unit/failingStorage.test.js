@@ -161,3 +161,16 @@ test.each([...Array(Number(process.env.PROPERTY_RUNS ?? 12)).keys()])(
     expect(phone.profile()).toMatchObject({ weeklyGoal: 2, level: 'advanced' });
   },
 );
+
+test('a month of 1000-set sessions stays under what Android can read in one value', async () => {
+  const phone = await launchPhone();
+  const sets = Array(1000).fill({ exerciseId: null, name: '💪'.repeat(30), reps: 200, durationSec: 600 });
+  for (let hour = 0; hour < 25; hour += 1) {
+    phone
+      .use('features/sessions/services/sessionStore')
+      .addSession(workoutSession('starter', NOON - hour * HOUR, { sets }));
+  }
+  await phone.wait(0);
+  await phone.relaunch();
+  expect([phone.sessions().length, phone.health().unreadable]).toEqual([25, []]);
+});

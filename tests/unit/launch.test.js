@@ -73,3 +73,9 @@ test('finishing a session tallies its own month only', async () => {
   await phone.wait(MINUTE);
   expect([...touched]).toEqual(['2027-01']);
 });
+
+test('the checkpoint gives no tally while a month since it cannot be read', async () => {
+  const phone = await withHistory();
+  phone.disk.fails = (_, key) => key.endsWith('2027-01');
+  expect((await reopen(phone)).tally).toBeNull();
+});

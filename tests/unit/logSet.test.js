@@ -46,3 +46,10 @@ test('the page’s best set is the record, and the player opens on the last coun
   await phone.press('start');
   expect(phone.find('set-reps')).toHaveTextContent('12');
 });
+
+test('after Start again, the same day’s sets go to the new attempt', async () => {
+  const phone = await underWay([10]);
+  const logOne = ['log-set-pullups-500', 'confirm'];
+  await phone.press('tab-train', 'workout-pullups-500', ...logOne, '=Start again', 'confirm', ...logOne);
+  expect(phone.progress('useChallengeProgress')).toMatchObject([{ attempt: 2, repsDone: 10 }]);
+});

@@ -85,6 +85,23 @@ describe('live cues', () => {
     expect(phone.lockScreen()).toHaveLength(1);
   });
 
+  test('a call just before a change does not have Android move its notification 5 s ahead', async () => {
+    const phone = await pocketed('tabata');
+    await phone.wait(24 * SECOND);
+    await phone.step(phone.out.audio.startCall);
+    await phone.wait(7 * SECOND);
+    expect(phone.notifications.cues().map(({ at }) => at - NOON)).toEqual([isAndroid ? 26_000 : 25_000]);
+  });
+
+  test('the watchdog plays a loop that a call has left paused', async () => {
+    const phone = await launchPhone();
+    await phone.start('tabata');
+    await phone.step(phone.out.audio.startCall);
+    phone.out.audio.endCall({ resumes: false });
+    await phone.wait(2 * SECOND);
+    expect(phone.out.audio.isLooping()).toBe(true);
+  });
+
   test('after a kill the notifications take over, one second behind', async () => {
     const phone = await pocketed('tabata');
     phone.kill();

@@ -42,7 +42,8 @@ export function createStorageDouble(entries = {}) {
     getItem: (key) =>
       call('getItem', key, () => {
         const value = disk.entries.get(key) ?? null;
-        if (value?.length > ANDROID_ROW_BYTES) throw new Error('Row too big to fit into CursorWindow');
+        if (Buffer.byteLength(value ?? '') > ANDROID_ROW_BYTES)
+          throw new Error('Row too big to fit into CursorWindow');
         disk.reads.push({ key, bytes: value?.length ?? 0 });
         return value;
       }),

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StorageWarning, useStorageNotice } from '@/features/appData/components/StorageWarning';
 import { PlayerScreen } from '@/features/player/screens/PlayerScreen';
 import { ResultsScreen } from '@/features/results/screens/ResultsScreen';
-import { closeResults } from '@/features/run/services/runControl';
+import { closeResults } from '@/features/run/services/runEnding';
 import { useRun } from '@/features/run/services/runStore';
 import { findSession, useSessions } from '@/features/sessions/services/sessionStore';
 

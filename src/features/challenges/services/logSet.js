@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { playCueKind } from '@/features/cues/services/cuePlayback';
 import { quarterPassed } from '@/features/engine';
 import { correctSession } from '@/features/progress/services/correctSession';
-import { showResults } from '@/features/run/services/runControl';
+import { showResults } from '@/features/run/services/runEnding';
 import { addSession, updateSession, useSessions } from '@/features/sessions/services/sessionStore';
 import { withoutSet } from '@/features/sessions/utils/setCorrections';
 import { useCopy } from '@/shared/copy';

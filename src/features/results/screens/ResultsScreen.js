@@ -7,7 +7,7 @@ import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
 import { completesAmrap } from '@/features/progress/utils/amrapAttempts';
 import { fillsRing, isCompleted, RING_MIN_SEC } from '@/features/progress/utils/week';
-import { closeResults } from '@/features/run/services/runControl';
+import { closeResults } from '@/features/run/services/runEnding';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Disc } from '@/shared/components/Disc';

@@ -18,7 +18,8 @@ import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { isInForeground, onForegroundChange } from '@/shared/services/foreground';
 import { useNotificationPermission } from '@/shared/services/scheduler/permission';
-import { concludeRun, dispatch, dropRunIfSaved, noteRunSeen } from './runControl';
+import { dispatch, noteRunSeen } from './runControl';
+import { concludeRun, dropRunIfSaved } from './runEnding';
 import { feedbackGiven } from './runFeedback';
 import { useRun } from './runStore';
 

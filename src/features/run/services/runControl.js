@@ -3,19 +3,12 @@ import { shallow } from 'zustand/shallow';
 import { stopCues } from '@/features/cues/services/cuePlayback';
 import { advance, createRun, followsProfileRest, hasLogged, isFinishInDoubt, TICK } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
-import {
-  addSession,
-  findSession,
-  isReadSince,
-  readHistory,
-  useSessions,
-} from '@/features/sessions/services/sessionStore';
-import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
-import { dayOf, monthOf } from '@/shared/utils/days';
+import { dayOf } from '@/shared/utils/days';
 import { withRightDate } from '../utils/runDate';
+import { closeResults, concludeRun, leaveRun } from './runEnding';
 import { giveFeedback, giveOpeningFeedback } from './runFeedback';
-import { clearRun, saveLastSeen, saveResultsId, saveRun } from './runStorage';
-import { NO_RUN, useRun } from './runStore';
+import { clearRun, saveLastSeen, saveRun } from './runStorage';
+import { useRun } from './runStore';
 import { startingPlan } from './startingPlan';
 
 const LAST_SEEN_EVERY_MS = 5_000;
@@ -25,35 +18,6 @@ let lastSeenSavedAt = 0;
 function lastSeenRun() {
   const { run, seenAt } = useRun.getState();
   return run && { ...run, seenAt };
-}
-
-function savedSessionOf({ day, sessionId }) {
-  const months = useSessions.getState().months.filter(({ month }) => month >= monthOf(day));
-  return findSession(
-    months.flatMap(({ sessions }) => sessions),
-    sessionId,
-  );
-}
-
-/** The stored run is removed only once its session is stored, so a kill at any point loses nothing. */
-export async function keepAsSession(run) {
-  if (!isReadSince(useSessions.getState(), run.day)) await readHistory(monthOf(run.day));
-  addSession(savedSessionOf(run) ?? sessionOfRun(run)).then(() => clearRun(run));
-}
-
-function leaveRun(run) {
-  if (useRun.getState().run?.sessionId !== run.sessionId) return;
-  const resultsId = run.status === 'completed' ? run.sessionId : null;
-  saveResultsId(resultsId);
-  useRun.setState({ ...NO_RUN, resultsId, ranOutAt: run.openedByClock ? run.phaseOpenedAt : 0 });
-}
-
-export const concludeRun = (run) => keepAsSession(run).then(() => leaveRun(run));
-
-/** A run whose last write failed comes back after a kill, though its session was saved. */
-export function dropRunIfSaved() {
-  const { run } = useRun.getState();
-  if (run && run.phase !== 'done' && savedSessionOf(run)) concludeRun(run);
 }
 
 export function noteRunSeen() {
@@ -127,13 +91,6 @@ export function discardRun() {
   clearRun(run);
   return leaveRun(run);
 }
-
-export function showResults(sessionId) {
-  saveResultsId(sessionId);
-  useRun.setState({ resultsId: sessionId, ranOutAt: 0 });
-}
-
-export const closeResults = () => showResults(null);
 
 /** Leaves the player or Results for Home. A run in progress is saved as unfinished. */
 export async function putRunAway() {

@@ -1,6 +1,6 @@
 import { advance } from '@/features/engine';
 import { KEY } from '@/storage/keyRegistry';
-import { closeResults, keepAsSession } from './runControl';
+import { closeResults, keepAsSession } from './runEnding';
 import { forgetStoredRuns, readResultsId, readRuns } from './runStorage';
 import { NO_RUN, useRun } from './runStore';
 

@@ -142,7 +142,9 @@ export function createPhone({
       expect.extend(require('@testing-library/react-native/matchers'));
       around = (step) => library.act(step);
       library.render(require('react').createElement(require('../../app/App').App));
-      // After Expo has installed its own.
+      // After the libraries have installed their own, whose frames would carry the real time.
+      global.requestAnimationFrame = (callback) => setTimeout(() => callback(Date.now()), 16);
+      global.cancelAnimationFrame = clearTimeout;
       global.fetch = out.fetchFile;
       await phone.wait(0);
       return library;

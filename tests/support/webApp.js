@@ -141,6 +141,7 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
         () => document.fonts.status === 'loaded' && (window.CanvasKit || !document.querySelector('canvas')),
       );
       await settle();
+      await settle();
       await page.screenshot({ path });
     },
   };

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '../drawing/Drawing';
 import { drawRing } from '../drawing/ring';
@@ -10,11 +10,10 @@ export function Ring({ size, thickness, fraction, tint, track = color.border, ch
     (pen) => drawRing(pen, { size, thickness, fraction, tint, track }),
     [size, thickness, fraction, tint, track],
   );
-  // The digits go on screen first, and the ring follows.
-  const deferredDraw = useDeferredValue(draw);
+
   return (
     <View style={[layout.centred, { width: size, height: size }]} {...viewProps}>
-      <Drawing width={size} height={size} draw={deferredDraw} style={StyleSheet.absoluteFill} />
+      <Drawing width={size} height={size} draw={draw} style={StyleSheet.absoluteFill} />
       {children}
     </View>
   );

@@ -1,17 +1,23 @@
 import { useEffect } from 'react';
 import { isInForeground, onForegroundChange } from '../services/foreground';
 
-/** Calls `paint(elapsedMs)` at once and then every frame for `durationMs`, with no render. */
-export function useFrames(paint, durationMs) {
+// About 30 a second, whatever the screen's rate, which leaves time for taps and spares the battery.
+const MIN_FRAME_MS = 30;
+
+/** Calls `paint(elapsedMs)` once, or frame by frame for `durationMs`, with no render. */
+export function useFrames(paint, durationMs = 0) {
   useEffect(() => {
-    paint(0);
-    if (!durationMs) return undefined;
     let start;
     let frame;
+    let paintedAt = -Infinity;
     function step(time) {
-      start ??= time;
-      paint(time - start);
-      if (time - start < durationMs) frame = requestAnimationFrame(step);
+      // The first frame is left to the text, so digits never wait for a drawing.
+      if (start === undefined) start = time;
+      else if (time - paintedAt >= MIN_FRAME_MS) {
+        paintedAt = time;
+        paint(time - start);
+      }
+      if (paintedAt - start < durationMs) frame = requestAnimationFrame(step);
     }
     // Under Android's service, frames would go on in a pocket.
     function follow(inForeground) {

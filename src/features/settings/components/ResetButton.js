@@ -10,7 +10,7 @@ function ResetDialog({ stage, onConfirm }) {
   const { t } = useCopy();
   return (
     <ConfirmDialog
-      title={t(`reset.${stage}ConfirmDialog`)}
+      title={t(`reset.${stage}Question`)}
       message={t(`reset.${stage}Warning`)}
       confirmTitle={t(`reset.${stage}Confirm`)}
 

@@ -76,7 +76,7 @@ export function LastSetRow() {
         </Tappable>
       )}
       <Frame style={[layout.row, layout.fill]} {...opensDialog}>
-        <PlayerText preset="detail" size={14} numberOfLines={2} style={layout.fill}>
+        <PlayerText preset="detail" size={13} numberOfLines={3} style={layout.fill}>
           {dotted(t('player.lastDone', { what: movementName(t, set) }), amount)}
         </PlayerText>
         {correctable && <Icon name="edit-2" size={18} tint={palette.quiet} />}

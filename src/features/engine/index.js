@@ -41,5 +41,5 @@ export {
   secondsLeft,
   workoutSecondsLeft,
 } from './readouts';
-export { advance, createRun, TICK } from './run';
+export { advance, createRun, endWhereLastSeen, TICK } from './run';
 export { adaptsToRatings, followsProfileRest, traitsOf, WORKOUT_TYPES } from './workoutTypes';

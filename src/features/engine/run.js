@@ -48,3 +48,6 @@ export function advance(seenRun, action, now) {
   const next = apply(run, action, now);
   return next === run ? run : { ...next, touchedAt: now };
 }
+
+/** Ends a run with nothing counted for the time since it was last seen. */
+export const endWhereLastSeen = (run) => advance(run, { type: 'end' }, run.seenAt);

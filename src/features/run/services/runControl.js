@@ -1,7 +1,15 @@
 import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
 import { stopCues } from '@/features/cues/services/cuePlayback';
-import { advance, createRun, followsProfileRest, hasLogged, isFinishInDoubt, TICK } from '@/features/engine';
+import {
+  advance,
+  createRun,
+  endWhereLastSeen,
+  followsProfileRest,
+  hasLogged,
+  isFinishInDoubt,
+  TICK,
+} from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
 import { dayOf } from '@/shared/utils/days';
 import { withRightDate } from '../utils/runDate';
@@ -76,10 +84,7 @@ export function startRun(plan) {
 export function answerIfFinished(finished) {
   if (!useRun.getState().askingIfFinished) return;
   const before = lastSeenRun();
-  commit(
-    before,
-    finished ? advance(before, TICK, Date.now()) : advance(before, { type: 'end' }, before.seenAt),
-  );
+  commit(before, finished ? advance(before, TICK, Date.now()) : endWhereLastSeen(before));
 }
 
 /** Ends the run with no session. One that has logged anything meanwhile is saved as unfinished instead. */
@@ -95,6 +100,6 @@ export function discardRun() {
 /** Leaves the player or Results for Home. A run in progress is saved as unfinished. */
 export async function putRunAway() {
   const run = lastSeenRun();
-  if (run) await concludeRun(advance(run, { type: 'end' }, run.seenAt));
+  if (run) await concludeRun(endWhereLastSeen(run));
   closeResults();
 }

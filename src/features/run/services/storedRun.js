@@ -1,11 +1,11 @@
-import { advance } from '@/features/engine';
+import { endWhereLastSeen } from '@/features/engine';
 import { KEY } from '@/storage/keyRegistry';
 import { closeResults, keepAsSession } from './runEnding';
 import { forgetStoredRuns, readResultsId, readRuns } from './runStorage';
 import { NO_RUN, useRun } from './runStore';
 
 // A run whose key could not be read or cleared in time, and after which another began.
-const putAway = ({ run, seenAt }) => keepAsSession(advance({ ...run, seenAt }, { type: 'end' }, seenAt));
+const putAway = ({ run, seenAt }) => keepAsSession(endWhereLastSeen({ ...run, seenAt }));
 
 export const storedRun = {
   keys: [KEY.run, KEY.runSeen],

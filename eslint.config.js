@@ -58,6 +58,13 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          message: 'A phone refuses text outside a text component, though a browser shows it.',
+        },
+      ],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },

@@ -51,7 +51,6 @@ export function RestScaleSlider({ profile }) {
         {...focusHandlers}
       >
         <View aria-hidden {...frameHandlers}>
-          {' '}
           <Slider
             key={key}
             style={styles.slider}

@@ -1,4 +1,5 @@
 import { common } from './common';
+import { cues } from './cues';
 import { guide } from './guide';
 import { movements } from './movements';
 import { playing } from './playing';
@@ -6,4 +7,4 @@ import { progress } from './progress';
 import { settings } from './settings';
 import { training } from './training';
 
-export const de = { ...common, ...guide, movements, ...playing, ...progress, ...settings, ...training };
+export const de = { ...common, cues, ...guide, movements, ...playing, ...progress, ...settings, ...training };

@@ -1,0 +1,16 @@
+export const problems = {
+  empty: 'Gib eine Zahl ein.',
+  notDigits: 'Das ist keine Zahl. Verwende nur Ziffern.',
+  notANumber: 'Das ist keine Zahl. Schreib etwa 12 oder 12,5.',
+  notWhole: 'Gib eine ganze Zahl ein.',
+  outOfRange: 'Erlaubt sind %{min} bis %{max}.',
+  noName: 'Gib einen Namen ein.',
+  nameTooLong: 'Zu lang. Erlaubt sind höchstens %{max} Zeichen.',
+  nameTaken: 'Name schon vergeben',
+  notATime: 'Gib eine Uhrzeit von 00:00 bis 23:59 ein, etwa 18:30.',
+  notADuration: 'Das ist keine Zeit. Schreib etwa 90, 90 s, 1:30 oder 2 Min.',
+  noSteps: 'Füge mindestens einen Schritt hinzu.',
+  tooManySteps: 'Ein Workout hat höchstens %{max} Schritte.',
+  tooManySets: 'Das sind %{sets} Sätze. Ein Workout hat höchstens %{max}.',
+  stepTooLong: 'Ein Schritt dauert länger als das Intervall.',
+};

@@ -1,0 +1,16 @@
+export const problems = {
+  empty: 'Enter a number.',
+  notDigits: 'That is not a number. Use digits only.',
+  notANumber: 'That is not a number. Write it like 12 or 12.5.',
+  notWhole: 'Use a whole number.',
+  outOfRange: 'Must be between %{min} and %{max}.',
+  noName: 'Enter a name.',
+  nameTooLong: 'Too long. Use at most %{max} characters.',
+  nameTaken: 'Name already used',
+  notATime: 'Enter a time from 00:00 to 23:59, such as 18:30.',
+  notADuration: 'That is not a time. Write it like 90, 90 s, 1:30 or 2 min.',
+  noSteps: 'Add at least one step.',
+  tooManySteps: 'A workout has at most %{max} steps.',
+  tooManySets: 'That makes %{sets} sets. A workout has at most %{max}.',
+  stepTooLong: 'A step’s time is longer than the interval.',
+};

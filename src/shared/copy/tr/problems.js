@@ -1,0 +1,16 @@
+export const problems = {
+  empty: 'Bir sayı gir.',
+  notDigits: 'Bu bir sayı değil. Yalnızca rakam kullan.',
+  notANumber: 'Bu bir sayı değil. 12 ya da 12,5 gibi yaz.',
+  notWhole: 'Tam sayı gir.',
+  outOfRange: '%{min} ile %{max} arasında olmalı.',
+  noName: 'Bir ad gir.',
+  nameTooLong: 'Çok uzun. En fazla %{max} karakter kullan.',
+  nameTaken: 'Bu ad zaten kullanılıyor',
+  notATime: '00:00 ile 23:59 arasında bir saat gir, örneğin 18:30.',
+  notADuration: 'Bu bir süre değil. 90, 90 sn, 1:30 ya da 2 dk gibi yaz.',
+  noSteps: 'En az bir adım ekle.',
+  tooManySteps: 'Bir antrenmanda en fazla %{max} adım olur.',
+  tooManySets: 'Bu %{sets} set eder. Bir antrenmanda en fazla %{max} set olur.',
+  stepTooLong: 'Bir adımın süresi aralıktan uzun.',
+};

@@ -1,4 +1,5 @@
 // Writes build/poses.png: each figure's still and key poses, in the box that the guide gives it.
+// `npm run poses -- snatch clean` draws only those, with the frames between their key poses.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { FIGURES } from '@/features/guide/constants/poses';
 import { drawFigure, figureHeight } from '@/features/guide/utils/drawFigure';
@@ -10,13 +11,14 @@ const CELL = 150;
 const COLUMNS = 12;
 const FONT_FILE = require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf');
 
-const cells = Object.entries(FIGURES).flatMap(([id, figure]) =>
-  [null, ...figure.poses.keys()].map((position) => ({
-    label: position === null ? id : '',
-    figure,
-    position,
-  })),
-);
+const chosenIds = process.argv.slice(2);
+const [ids, offsets] = chosenIds.length > 0 ? [chosenIds, [0, 0.5]] : [Object.keys(FIGURES), [0]];
+
+const cells = ids.flatMap((id) => {
+  const figure = FIGURES[id];
+  const positions = figure.poses.flatMap((_, pose) => offsets.map((offset) => pose + offset));
+  return [null, ...positions].map((position) => ({ label: position === null ? id : '', figure, position }));
+});
 
 loadNodeSkia().then((Skia) => {
   const font = Skia.Font(

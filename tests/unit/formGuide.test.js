@@ -3,7 +3,7 @@ import { FIGURES } from '@/features/guide/constants/poses';
 import { drawFigure, figureHeight } from '@/features/guide/utils/drawFigure';
 import { skeletonAt } from '@/features/guide/utils/skeleton';
 import { MOVEMENT_IDS, MOVEMENTS } from '@/features/programme/constants/movements';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
 import { equipmentTag, requiredEquipment } from '@/features/programme/utils/workoutFacts';
 import { en } from '@/shared/copy/en';
 import { drawWith } from '@/shared/drawing/pen';
@@ -11,11 +11,31 @@ import { drawWith } from '@/shared/drawing/pen';
 const framesOf = (figure) =>
   Array.from({ length: figure.poses.length * 10 }, (_, frame) => skeletonAt(figure, frame / 10));
 
-test('the guide has exactly the movements of the programme, and the negative pull-up', () => {
+const OWN_LIFTS = ['turkish-get-up', 'snatch', 'clean', 'one-arm-swing', 'front-squat', 'thruster'];
+
+test('the guide has exactly the movements of the programme, and those for own workouts', () => {
   const used = Object.values(WORKOUT_BY_ID).flatMap(({ blocks }) =>
     blocks.flatMap(({ exerciseId }) => exerciseId ?? []),
   );
-  expect(new Set([...used, 'negative-pull-up'])).toEqual(new Set(MOVEMENT_IDS));
+  expect(new Set([...used, 'negative-pull-up', 'dead-hang', ...OWN_LIFTS])).toEqual(new Set(MOVEMENT_IDS));
+});
+
+test('the lifts for own workouts take one bell on each side, and the dead hang is timed on the bar', () => {
+  for (const id of OWN_LIFTS) expect(MOVEMENTS[id]).toEqual({ equipment: 'kb', perSide: true });
+  expect(MOVEMENTS['dead-hang']).toEqual({ equipment: 'bw', needsBar: true, timed: true });
+});
+
+test('a movement is marked as timed if the workouts time it, the warm-up apart', () => {
+  const blocks = WORKOUTS.flatMap((workout) => workout.blocks);
+  expect(blocks.filter(({ timeSec }) => timeSec).length).toBeGreaterThan(5);
+  expect(blocks.filter(({ exerciseId, timeSec }) => !timeSec !== !MOVEMENTS[exerciseId].timed)).toEqual([]);
+});
+
+test('the get-up’s bell stays on a straight arm over the shoulder', () => {
+  for (const { arms } of framesOf(FIGURES['turkish-get-up'])) {
+    const [shoulder, , hand] = arms[0];
+    expect(hand[1] - shoulder[1]).toBeGreaterThan(31.5);
+  }
 });
 
 test('tags and equipment follow from the movements', () => {

@@ -15,6 +15,9 @@ const squat = { hip: [-15, 23], lean: 35, feet: PLANTED };
 const hinge = { hip: [-18, 43], lean: 70, feet: PLANTED };
 const rack = { ...stand, hands: [[9, 81], DOWN], bell: -60 };
 const lockout = { ...stand, hands: [[3, 113], DOWN], bell: 215 };
+const backswing = { ...hinge, hands: [reach(-130), reach(-170)], bell: -130 };
+const highPull = { ...stand, lean: -3, hands: [reach(-8, 26), reach(-115)], bell: 0 };
+const rackSquat = { hip: [-13, 22], lean: 24, feet: PLANTED, hands: [[9, 50], reach(-25)], bell: -60 };
 
 /** A body that is straight from `pivot`, `length` below the hip, at `degrees` above the floor. */
 function straight([x, y], length, degrees) {
@@ -108,6 +111,23 @@ const rowing = (hand) => ({
   bell: -90,
 });
 
+const gettingUp = (hip, lean, freeFoot, freeHand) => ({
+  hip,
+  lean,
+  feet: [[26, 3], freeFoot],
+  hands: [reach(88), freeHand],
+  bell: lockout.bell,
+});
+const GET_UP = [
+  gettingUp([0, 6], -90, [48, 4], [2, 3]),
+  gettingUp([0, 6], -58, [48, 4], [-10, 3]),
+  gettingUp([0, 6], -30, [48, 4], [-26, 3]),
+  gettingUp([2, 24], -70, [46, 4], [-26, 3]),
+  gettingUp([-2, 27], -75, [-22, 8], [-26, 3]),
+  gettingUp([1, 28], 0, [-22, 8], DOWN),
+  gettingUp([26, 51], 0, [26, 3], DOWN),
+];
+
 export const FIGURES = {
   'air-squat': { still: 1, poses: [stand, { ...squat, hands: [reach(0)] }] },
   'knee-push-up': { poses: [onKnees(34), onKnees(8)] },
@@ -131,6 +151,7 @@ export const FIGURES = {
     still: 1,
     poses: [hang, { ...hang, hip: [4, 62.5], lean: -10, feet: [reach(-28, 28)] }],
   },
+  'dead-hang': { front: true, barY: BAR_Y, beatMs: 1600, poses: [63.6, 62.8].map(onBar) },
   'reverse-lunge': {
     still: 1,
     poses: [
@@ -262,8 +283,52 @@ export const FIGURES = {
   'overhead-carry': { beatMs: 400, poses: walking({ hands: [reach(85), DOWN], bell: lockout.bell }) },
   'clean-and-press': {
     beatMs: 700,
+    stillStrip: [
+      { pose: 0, x: -42 },
+      { pose: 1, x: 5 },
+      { pose: 2, x: 50 },
+    ],
+    poses: [backswing, rack, lockout, rack],
+  },
+  'one-arm-swing': {
+    beatMs: 650,
     still: 1,
-    poses: [{ ...hinge, hands: [reach(-130), reach(-170)], bell: -130 }, rack, lockout, rack],
+    poses: [backswing, { ...stand, lean: -2, hands: [reach(-3), reach(-115)], bell: -3 }],
+  },
+  clean: {
+    beatMs: 700,
+    stillStrip: [
+      { pose: 0, x: -24 },
+      { pose: 1, x: 28 },
+    ],
+    poses: [backswing, rack],
+  },
+  snatch: {
+    beatMs: 420,
+    steady: true,
+    stillStrip: [
+      { pose: 0, x: -44 },
+      { pose: 1, x: -2 },
+      { pose: 2, x: 52 },
+    ],
+    poses: [backswing, highPull, lockout, lockout, highPull],
+  },
+  'front-squat': { still: 1, beatMs: 1100, poses: [rack, rackSquat] },
+  thruster: {
+    beatMs: 600,
+    stillStrip: [
+      { pose: 0, x: -26 },
+      { pose: 2, x: 28 },
+    ],
+    poses: [rackSquat, rack, lockout, rack],
+  },
+  'turkish-get-up': {
+    stillStrip: [
+      { pose: 2, x: -50 },
+      { pose: 5, x: 14 },
+      { pose: 6, x: 40 },
+    ],
+    poses: [...GET_UP, ...GET_UP.slice(1, -1).reverse()],
   },
   'march-in-place': {
     beatMs: 400,

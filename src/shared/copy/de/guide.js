@@ -156,6 +156,48 @@ export const guide = {
       cue3: 'Halte kurz, spann an und drück sie über den Kopf.',
       mistake: 'Die Kugel überschlägt sich und prallt auf den Unterarm.',
     },
+    'one-arm-swing': {
+      cue1: 'Schwing die Kugel mit einer Hand hoch zwischen den Oberschenkeln nach hinten.',
+      cue2: 'Streck die Hüfte explosiv und lass die Kugel auf Brusthöhe schweben.',
+      cue3: 'Halte die Schultern gerade und zieh die arbeitende nach unten.',
+      mistake: 'Die Kugel zieht die Schulter nach vorn und verdreht den Rücken.',
+    },
+    clean: {
+      cue1: 'Schwing die Kugel nach hinten und streck die Hüfte explosiv.',
+      cue2: 'Lass den Ellbogen an den Rippen und führ die Kugel nah am Körper hoch.',
+      cue3: 'Führ die Hand um sie herum, damit sie weich vor der Schulter landet.',
+      mistake: 'Die Kugel mit dem Arm hochziehen oder auf den Unterarm prallen lassen.',
+    },
+    snatch: {
+      cue1: 'Schwing die Kugel nach hinten und streck die Hüfte wie beim Swing.',
+      cue2: 'Beug den Ellbogen, damit sie nah am Körper steigt.',
+      cue3: 'Stoß die Hand nach oben durch und streck den Arm mit geradem Handgelenk.',
+      mistake: 'Ein weiter Bogen, sodass die Kugel auf den Unterarm schlägt.',
+    },
+    'front-squat': {
+      cue1: 'Halte die Kugel vor der Schulter, das Handgelenk gerade, den Ellbogen eng.',
+      cue2: 'Spann den Rumpf an und setz dich zwischen die Fersen.',
+      cue3: 'Steh mit hoher Brust und waagerechten Schultern auf.',
+      mistake: 'Die Kugel zieht den Oberkörper nach vorn oder zur Seite.',
+    },
+    thruster: {
+      cue1: 'Geh mit der Kugel vor der Schulter in die Hocke, die Fersen am Boden.',
+      cue2: 'Steh schnell auf und treib sie aus den Beinen über den Kopf.',
+      cue3: 'Streck den Arm ganz und senk sie zur nächsten Kniebeuge ab.',
+      mistake: 'Drücken, bevor Hüfte und Knie gestreckt sind.',
+    },
+    'turkish-get-up': {
+      cue1: 'Leg dich hin, streck die Kugel nach oben und stell das Bein derselben Seite auf.',
+      cue2: 'Roll auf den Ellbogen, dann auf die Hand, und heb die Hüfte.',
+      cue3: 'Zieh das gestreckte Bein durch, knie dich hin und steh auf. Geh genauso zurück.',
+      mistake: 'Hetzen, sodass der Arm einknickt oder aus der Senkrechten kippt.',
+    },
+    'dead-hang': {
+      cue1: 'Greif die Stange schulterbreit, die Daumen umschließen sie.',
+      cue2: 'Häng mit gestreckten Armen und lass die Rippen unten.',
+      cue3: 'Atme gleichmäßig und steig ab, bevor der Griff nachlässt.',
+      mistake: 'Pendeln oder die Luft anhalten.',
+    },
     'march-in-place': {
       cue1: 'Steh aufrecht.',
       cue2: 'Heb jedes Knie auf Hüfthöhe.',

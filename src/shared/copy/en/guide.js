@@ -156,6 +156,48 @@ export const guide = {
       cue3: 'Pause, brace and press it overhead.',
       mistake: 'The bell flips over and bangs the forearm.',
     },
+    'one-arm-swing': {
+      cue1: 'Hike the bell back with one hand, high between your thighs.',
+      cue2: 'Snap your hips forward and let it float to chest height.',
+      cue3: 'Keep your shoulders square and the working one pulled down.',
+      mistake: 'The bell drags the shoulder forward and twists the back.',
+    },
+    clean: {
+      cue1: 'Hike the bell back, then snap your hips forward.',
+      cue2: 'Keep your elbow at your ribs and guide the bell up close.',
+      cue3: 'Slip your hand around it, so that it lands softly in the rack.',
+      mistake: 'Curling the bell, or letting it flip onto the forearm.',
+    },
+    snatch: {
+      cue1: 'Hike the bell back and snap your hips, as in a swing.',
+      cue2: 'Bend your elbow to keep it close as it rises.',
+      cue3: 'Punch your hand through and lock out with a straight wrist.',
+      mistake: 'A wide arc, so that the bell crashes onto the forearm.',
+    },
+    'front-squat': {
+      cue1: 'Hold the bell in the rack, wrist straight and elbow in.',
+      cue2: 'Brace and sit down between your heels.',
+      cue3: 'Stand up with your chest high and your shoulders level.',
+      mistake: 'The bell pulls the torso forward or to one side.',
+    },
+    thruster: {
+      cue1: 'Squat with the bell in the rack and your heels down.',
+      cue2: 'Stand up fast and let your legs drive it overhead.',
+      cue3: 'Lock out, then lower it to the rack for the next squat.',
+      mistake: 'Pressing before the hips and knees are straight.',
+    },
+    'turkish-get-up': {
+      cue1: 'Lie with the bell pressed up and the knee on that side bent.',
+      cue2: 'Roll to your elbow, then your hand, and lift your hips.',
+      cue3: 'Sweep the straight leg under you, kneel and stand. Go back the same way.',
+      mistake: 'Rushing, so that the arm bends or tips away from upright.',
+    },
+    'dead-hang': {
+      cue1: 'Grip the bar at shoulder width, thumbs around it.',
+      cue2: 'Hang with straight arms and your ribs down.',
+      cue3: 'Breathe evenly, and step down before your grip fails.',
+      mistake: 'Swinging, or holding the breath.',
+    },
     'march-in-place': {
       cue1: 'Stand tall.',
       cue2: 'Lift each knee to hip height.',

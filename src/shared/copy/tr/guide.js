@@ -156,6 +156,48 @@ export const guide = {
       cue3: 'Dur, gövdeni sık ve başının üstüne it.',
       mistake: 'Ağırlık takla atıp ön kola çarpar.',
     },
+    'one-arm-swing': {
+      cue1: 'Ağırlığı tek elle uyluklarının arasından yüksekte geriye savur.',
+      cue2: 'Kalçanı hızla öne it, ağırlık göğüs hizasına süzülsün.',
+      cue3: 'Omuzların karşıya baksın, çalışan omzunu aşağıda tut.',
+      mistake: 'Ağırlık omzu öne çeker ve sırtı döndürür.',
+    },
+    clean: {
+      cue1: 'Ağırlığı geriye savur, sonra kalçanı hızla öne it.',
+      cue2: 'Dirseğini kaburgalarında tut, ağırlığı vücuduna yakın yükselt.',
+      cue3: 'Elini çevresinden geçir, omzuna yumuşakça otursun.',
+      mistake: 'Ağırlığı kolla çekmek ya da ön kola çarptırmak.',
+    },
+    snatch: {
+      cue1: 'Ağırlığı geriye savur ve swing’deki gibi kalçanı hızla öne it.',
+      cue2: 'Yükselirken yakında kalması için dirseğini bük.',
+      cue3: 'Elini yukarı it, bileğin düzken kolunu kilitle.',
+      mistake: 'Geniş bir yay çizip ağırlığı ön kola çarptırmak.',
+    },
+    'front-squat': {
+      cue1: 'Ağırlığı omzunun önünde tut; bileğin düz, dirseğin içeride olsun.',
+      cue2: 'Gövdeni sık ve topuklarının arasına otur.',
+      cue3: 'Göğsün dik, omuzların aynı hizadayken kalk.',
+      mistake: 'Ağırlık gövdeyi öne ya da yana çeker.',
+    },
+    thruster: {
+      cue1: 'Ağırlık omzunun önünde, topukların yerdeyken çömel.',
+      cue2: 'Hızla kalk, bacakların ağırlığı başının üstüne sürsün.',
+      cue3: 'Kolunu kilitle, sonraki squat için ağırlığı omzuna indir.',
+      mistake: 'Kalça ve dizler düzleşmeden itmeye başlamak.',
+    },
+    'turkish-get-up': {
+      cue1: 'Sırtüstü yat, ağırlığı yukarı it ve o taraftaki dizini bük.',
+      cue2: 'Önce dirseğine, sonra eline dayan ve kalçanı kaldır.',
+      cue3: 'Düz bacağını altından geçir, diz çök ve kalk. Aynı yoldan geri dön.',
+      mistake: 'Acele edip kolu bükmek ya da dik konumdan kaçırmak.',
+    },
+    'dead-hang': {
+      cue1: 'Barı omuz genişliğinde, başparmakların sarılı olarak tut.',
+      cue2: 'Kolların düz, kaburgaların aşağıdayken asıl.',
+      cue3: 'Düzenli nefes al ve tutuşun gevşemeden in.',
+      mistake: 'Sallanmak ya da nefesi tutmak.',
+    },
     'march-in-place': {
       cue1: 'Dik dur.',
       cue2: 'Her dizini kalça hizasına kaldır.',

@@ -1,7 +1,7 @@
 import { readForm, TIMER_FIELDS } from '@/features/intervals/utils/timerRules';
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { createTranslator } from '@/shared/copy/translator';
-import { readNumber, readTime } from '@/shared/utils/typedInput';
+import { readAmount, readTime, readWeight } from '@/shared/utils/typedInput';
 
 const { t } = createTranslator('en');
 const outcome = ({ value, problem }) => (problem ? t(problem.key, problem.values) : value);
@@ -25,8 +25,17 @@ test.each([
   ['3²', 'That is not a number. Write it like 12 or 12.5.'],
   ['3,9', 'Must be between 4 and 48.'],
   ['', 'Enter a number.'],
+  ...['16 kg', '16KG', '16 Kilo', '16 kilograms', '16 Kilogramm', '16 KİLO'].map((text) => [text, 16]),
+  ...['35 lb', '35lbs.', '35 Pounds', '35 Pfund', '35 LİBRE'].map((text) => [text, 16]),
+  ['12,3 kg', 12.3],
+  ['25 lb', 11.5],
+  ['106 lb', 48],
+  ['8 lb', 'Must be between 4 and 48 kg.'],
+  ['60 kg', 'Must be between 4 and 48 kg.'],
+  ['16 stone', 'That is not a weight. Write it like 16 kg or 35 lb.'],
+  ['kg', 'That is not a weight. Write it like 16 kg or 35 lb.'],
 ])('a weight of "%s"', (text, expected) => {
-  expect(outcome(readNumber(text, BELL_KG))).toBe(expected);
+  expect(outcome(readWeight(text, BELL_KG))).toBe(expected);
 });
 
 test.each([
@@ -44,9 +53,13 @@ test.each([
     '90 Sek.',
     '90 SANİYE',
     '1 dk 30 sn',
+    '1:30 min',
+    '1:30 DK',
+    '1:30s',
+    '0:01:30',
   ].map((text) => ['workSec', text, 90]),
-  ...['2 min', '2 Minuten', '2 DAKİKA', '2m'].map((text) => ['workSec', text, 120]),
-  ...['abc', '0x20', '1:5', '1:75', '2 h', 'min'].map((text) => [
+  ...['2 min', '2 Minuten', '2 DAKİKA', '2m', '2.00 min'].map((text) => ['workSec', text, 120]),
+  ...['abc', '0x20', '1:5', '1:75', '1:75:00', '2 km', 'min'].map((text) => [
     'workSec',
     text,
     'That is not a time. Write it like 90, 90 s, 1:30 or 2 min.',
@@ -71,6 +84,38 @@ test.each([
   ['name', 'x'.repeat(31), 'Too long. Use at most 30 characters.'],
 ])('a timer’s %s of "%s"', (field, text, expected) => {
   expect(timerField(field, text)).toBe(expected);
+});
+
+test.each(['10000', '10,000', '10.000', '10 000'])('a count of "%s" is ten thousand', (text) => {
+  expect(readAmount(text, { min: 1, max: 100000 })).toEqual({ value: 10000 });
+});
+
+const ambiguous = (clock) => `That can be read in two ways. Write it with a colon, like ${clock}.`;
+
+test.each([
+  ...['1:30:00', '90:00', '1,5 h', '1 h 30', '1h30min', '1:30 Std.', '1 SAAT 30 dk', '1:30:00 h'].map(
+    (text) => ['seconds', text, 5400],
+  ),
+  ['seconds', '1 h', 3600],
+  ['seconds', '1 hour 30 s', 3630],
+  ['seconds', '1 h 2 min 3', 3723],
+  ['seconds', '3 Stunden', 10800],
+  ['seconds', '1.75 min', 105],
+  ['seconds', '3:00:01', 'Must be between 0 and 10800.'],
+  ['seconds', '1,000 min', 'Must be between 0 and 10800.'],
+  ['seconds', '2.00', ambiguous('2:00')],
+  ['seconds', '1,30', ambiguous('1:30')],
+  ['seconds', '1.30 min', ambiguous('1:30')],
+  ['seconds', '1.30 h', ambiguous('1:30:00')],
+  ['minutes', '20:00', 20],
+  ['minutes', '20:00 min', 20],
+  ['minutes', '20.00', 20],
+  ['minutes', '1 h', 60],
+  ['minutes', '1:30:00', 90],
+  ['minutes', '1,30 Std', ambiguous('1:30:00')],
+  ['minutes', 'long', 'That is not a time. Write it like 20, 20 min or 1 h.'],
+])('%s typed as "%s"', (unit, text, expected) => {
+  expect(outcome(readAmount(text, { min: 0, max: 10800, unit }))).toBe(expected);
 });
 
 test.each([
@@ -99,7 +144,16 @@ test.each([
   ['24:00', undefined],
   ['7:5', undefined],
   ['7:60', undefined],
-  ['6 pm', undefined],
+  ['6pm', '18:00'],
+  ['6:30 PM', '18:30'],
+  ['6.30 a.m.', '06:30'],
+  ['12 am', '00:00'],
+  ['12:15pm', '12:15'],
+  ['ÖS 6:30', '18:30'],
+  ['6:30 öö', '06:30'],
+  ['18.30 Uhr', '18:30'],
+  ['18 am', undefined],
+  ['0 pm', undefined],
 ])('a time of "%s"', (text, expected) => {
   expect(readTime(text).value).toBe(expected);
 });

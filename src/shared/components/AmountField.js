@@ -21,7 +21,7 @@ export function AmountField({ range, onStep, ...fieldProps }) {
 
   return (
     <Field
-      {...(range.unit === 'seconds' ? { keyboardType: 'numbers-and-punctuation' } : { inputMode: 'numeric' })}
+      keypad={range.unit === 'seconds' ? 'clock' : 'whole'}
       selectTextOnFocus
       before={
         <RoundButton

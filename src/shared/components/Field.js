@@ -3,13 +3,15 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useCopy } from '../copy';
 import { announce } from '../services/announce';
 import { color, layout, panel, space, target, typography } from '../theme';
-import { ControlsHeld } from './Tappable';
+import { KEYPADS } from './keypads';
+import { ControlsHeld, Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
-/** A labelled text input, with the `problem` from utils/typedInput beside it. */
-export function Field({ label, problem, before, after, onBlur, ...inputProps }) {
+/** A labelled text input, with the `problem` from utils/typedInput beside it. `keypad` names one of KEYPADS. */
+export function Field({ label, problem, keypad, before, after, onBlur, ...inputProps }) {
   const { t } = useCopy();
   const [focused, setFocused] = useState(false);
+  const { addsColon, ...keypadProps } = KEYPADS[keypad] ?? {};
   const message = problem && t(problem.key, problem.values);
 
   useEffect(() => {
@@ -42,8 +44,18 @@ export function Field({ label, problem, before, after, onBlur, ...inputProps }) 
             setFocused(false);
             onBlur?.();
           }}
+          {...keypadProps}
           {...inputProps}
         />
+        {addsColon && focused && (
+          <Tappable
+            label={t('field.colon')}
+            style={[panel.sunken, layout.centred]}
+            onPress={() => inputProps.onChangeText(`${inputProps.value}:`)}
+          >
+            <ThemedText preset="heading">:</ThemedText>
+          </Tappable>
+        )}
         {after}
       </View>
       {message && (

@@ -8,7 +8,7 @@ import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useBackButton } from '@/shared/hooks/useBackButton';
 import { accent, color, layout } from '@/shared/theme';
-import { readNumber } from '@/shared/utils/typedInput';
+import { readWeight } from '@/shared/utils/typedInput';
 import { ProfileChoice, WeeklyGoalControl } from '../components/ProfileChoices';
 import { BELL_KG } from '../constants/choices';
 import { changeProfile, DEFAULT_SETUP } from '../services/profileStore';
@@ -29,7 +29,7 @@ export function SetupScreen() {
   useBackButton(stepBack, stepIndex > 0);
 
   function finish() {
-    const { value, problem } = readNumber(weight.text, BELL_KG);
+    const { value, problem } = readWeight(weight.text, BELL_KG);
     if (problem) setWeight({ ...weight, problem });
     else finishSetup({ ...setup, kbWeightKg: value });
   }
@@ -66,7 +66,7 @@ export function SetupScreen() {
           <WeeklyGoalControl profile={setup} onChange={change} />
           <Field
             label={t('you.bellWeight')}
-            inputMode="decimal"
+            keypad="withUnit"
             value={weight.text}
             problem={weight.problem}
             onChangeText={(text) => setWeight({ text })}

@@ -88,7 +88,7 @@ export function RemindersScreen({ navigation }) {
         </Section>
         <SettingField
           label={t('reminders.time')}
-          inputMode="decimal"
+          keypad="clock"
           value={time}
           read={readTime}
           onSave={(value) => useReminder.update({ time: value })}

@@ -13,7 +13,7 @@ import { ShortList } from '@/shared/components/ShortList';
 import { ControlsHeld } from '@/shared/components/Tappable';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { LANGUAGES, useCopy } from '@/shared/copy';
-import { readNumber } from '@/shared/utils/typedInput';
+import { readWeight } from '@/shared/utils/typedInput';
 import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
 import { AchievementGrid } from '../components/AchievementGrid';
@@ -49,10 +49,10 @@ export function YouScreen({ navigation }) {
           <WeeklyGoalControl profile={profile} onChange={changeProfile} />
           <SettingField
             label={t('you.bellWeight')}
-            inputMode="decimal"
+            keypad="withUnit"
             value={profile.kbWeightKg}
             format={number}
-            read={(text) => readNumber(text, BELL_KG)}
+            read={(text) => readWeight(text, BELL_KG)}
             onSave={(kbWeightKg) => changeProfile({ kbWeightKg })}
           />
         </Section>

@@ -2,6 +2,7 @@ export const settings = {
   goals: { strength: 'Kraft', conditioning: 'Ausdauer', general: 'Allgemein' },
   levels: { beginner: 'Anfänger', intermediate: 'Geübt', advanced: 'Erfahren' },
   languages: { system: 'System', de: 'Deutsch', en: 'English', tr: 'Türkçe' },
+  field: { colon: 'Doppelpunkt' },
   setup: {
     step: 'Schritt %{current} von %{total}',
     skip: 'Überspringen',

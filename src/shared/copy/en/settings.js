@@ -2,6 +2,7 @@ export const settings = {
   goals: { strength: 'Strength', conditioning: 'Conditioning', general: 'General' },
   levels: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
   languages: { system: 'System', de: 'Deutsch', en: 'English', tr: 'Türkçe' },
+  field: { colon: 'Colon' },
   setup: {
     step: 'Step %{current} of %{total}',
     skip: 'Skip',

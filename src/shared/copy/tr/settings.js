@@ -2,6 +2,7 @@ export const settings = {
   goals: { strength: 'Kuvvet', conditioning: 'Kondisyon', general: 'Genel' },
   levels: { beginner: 'Başlangıç', intermediate: 'Orta', advanced: 'İleri' },
   languages: { system: 'Sistem', de: 'Deutsch', en: 'English', tr: 'Türkçe' },
+  field: { colon: 'İki nokta' },
   setup: {
     step: 'Adım %{current}/%{total}',
     skip: 'Atla',

@@ -225,7 +225,8 @@ describe('cutting a set short', () => {
   test('a plank dropped at 15 s logs 15 s, has its rest, and can be undone', () => {
     const stopped = tap(inPlank, 'stopSet', 15 * SECOND);
     expect([stopped.sets[4].durationSec, stopped.phase, left(stopped)]).toEqual([15, 'rest', 60]);
-    expect(left(tap(stopped, 'undoSet'))).toBe(40);
+    const undone = tap(stopped, 'undoSet');
+    expect([undone.phase, left(wait(undone, 5 * SECOND))]).toEqual(['ready', 40]);
   });
 
   test('a passed set logs 0 and has no rest, and undo reopens it on its target', () => {
@@ -255,5 +256,23 @@ describe('cutting a set short', () => {
 
   test('is not possible in a challenge', () => {
     expect(tap(begin(workoutPlan('pullups-500')), 'passSet').sets).toEqual([]);
+  });
+});
+
+describe('Get ready', () => {
+  test('has +15 s and Skip, and none of it is active time', () => {
+    const longer = tap(begin(workoutPlan('ultra')), 'extendRest', 2 * SECOND);
+    const skipped = tap(longer, 'skipRest', 10 * SECOND);
+    expect([left(longer), skipped.phase, left(skipped), skipped.activeMs]).toEqual([18, 'work', 60, 0]);
+  });
+
+  test('opens a timed set that Pass reaches', () => {
+    const passed = ['passSet', 'passSet'].reduce(
+      (run, action) => tap(run, action),
+      begin(workoutPlan('starter')),
+    );
+    const working = wait(passed, 5 * SECOND);
+    expect([passed.phase, left(passed), working.phase, left(working)]).toEqual(['ready', 5, 'work', 45]);
+    expect(workoutSecondsLeft(passed, passed.seenAt)).toBe(workoutSecondsLeft(working, working.seenAt));
   });
 });

@@ -8,7 +8,7 @@ import {
   closePhase,
   closeWork,
   finish,
-  openWork,
+  openWithGetReady,
   outcomeOf,
   restMs,
   runClock,
@@ -48,13 +48,13 @@ function correctLastSet(run, reps, now) {
 
 function undoSet(run, now) {
   if (!canUndoSet(run)) return run;
-  const reopened = openWork({ ...run, sets: run.sets.slice(0, -1) }, now);
+  const reopened = openWithGetReady({ ...run, sets: run.sets.slice(0, -1) }, now);
   const { reps, outcome } = run.sets.at(-1);
   return reopened.reps === null || outcome === 'passed' ? reopened : { ...reopened, reps };
 }
 
 function extendRest(run) {
-  if (run.phase !== 'rest') return run;
+  if (run.phase === 'work') return run;
   return { ...shift(run, ['phaseEndsAt'], EXTRA_REST_MS), extraRestMs: run.extraRestMs + EXTRA_REST_MS };
 }
 
@@ -108,9 +108,9 @@ export const SET_ACTIONS = {
   uncountRound,
 };
 
-/** These carry the `phaseSerial` too. */
+/** These carry the `phaseSerial` too. Get ready has all but the scale. */
 export const REST_ACTIONS = {
-  skipRest: (run, _, now) => (run.phase === 'rest' ? endRest(run, now) : run),
+  skipRest: (run, _, now) => (run.phase === 'work' ? run : endRest(run, now)),
   extendRest,
   scaleRest: (run, { restScale }, now) => scaleRest(run, restScale, now),
 };

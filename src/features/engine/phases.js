@@ -1,6 +1,6 @@
 // Moves a run from one phase to the next. Each work phase logs one set, so `sets.length` is the position.
 // `at` is on the run's own clock, which stands still at `pausedAt`.
-import { LONGEST_SET_MS } from './limits';
+import { GET_READY_MS, LONGEST_SET_MS } from './limits';
 import { blockOfSet, ESTIMATED_SEC_PER_REP, minSetReps, restSecAfterSet, setCount, sumReps } from './plan';
 import { traitsOf } from './workoutTypes';
 
@@ -58,6 +58,12 @@ export function openWork(run, at) {
   };
 }
 
+/** Opens the next set with no rest before it, so a timed one gives the trainee a moment to get in place. */
+export const openWithGetReady = (run, at) =>
+  blockOfSet(run.plan, run.sets.length).timeSec === null
+    ? openWork(run, at)
+    : openPhase(run, 'ready', at, GET_READY_MS);
+
 export const finish = (run, at, status) => ({ ...openPhase(run, 'done', at, null), pausedAt: null, status });
 
 export const restMs = (run) => restSecAfterSet(run.plan, run.sets.length - 1, run.restScale) * 1000;
@@ -79,9 +85,8 @@ export function closeWork(run, at, outcome = outcomeOf(run.reps)) {
   if (logged.sets.length >= setCount(run.plan) || challengeRepsLeft(logged) <= 0) {
     return finish(logged, at, 'completed');
   }
-  return outcome !== 'passed' && restMs(logged) > 0
-    ? openPhase(logged, 'rest', at, restMs(logged))
-    : openWork(logged, at);
+  if (outcome === 'passed') return openWithGetReady(logged, at);
+  return restMs(logged) > 0 ? openPhase(logged, 'rest', at, restMs(logged)) : openWork(logged, at);
 }
 
 /** Ends the running phase at `at` and opens the one that follows. */

@@ -23,7 +23,7 @@ export const counter = (run) => counterOfSet(run.plan, run.sets.length - (run.ph
 export function workoutSecondsLeft(run, now) {
   const { plan, restScale } = run;
   const set = run.sets.length;
-  if (run.phase === 'ready') return expectedSec(plan, restScale);
+  if (run.phase === 'ready') return expectedSec(plan, restScale, set);
   if (run.phase === 'rest') return secondsLeft(run, now) + expectedSec(plan, restScale, set);
   const ofThisSet = secondsLeft(run, now) ?? expectedSetSec(currentBlock(run));
   return ofThisSet + restSecAfterSet(plan, set, restScale) + expectedSec(plan, restScale, set + 1);

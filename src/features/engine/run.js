@@ -1,7 +1,6 @@
 import { REST_ACTIONS, RUN_ACTIONS, SET_ACTIONS } from './actions';
 import { catchUp, holdsSets } from './clock';
-import { GET_READY_MS } from './limits';
-import { openPhase, openWork } from './phases';
+import { openWithGetReady } from './phases';
 
 /** `day` is the local date, which the engine carries but never works out. */
 export function createRun(plan, { sessionId, day, restScale }, now) {
@@ -20,12 +19,9 @@ export function createRun(plan, { sessionId, day, restScale }, now) {
     waited: false,
     sets: [],
     splitsMs: [],
-
     status: null,
   };
-  return plan.blocks[0].timeSec === null
-    ? openWork(unopened, now)
-    : openPhase(unopened, 'ready', now, GET_READY_MS);
+  return openWithGetReady(unopened, now);
 }
 
 function isAllowed(run, { type, phaseSerial }, now) {

@@ -63,7 +63,7 @@ export function MainRow() {
   const { t } = useCopy();
   const { run, act, compact } = usePlayer();
   const row = [styles.row, { height: compact ? target.player : ROOMY_HEIGHT }];
-  if (run.pausedAt !== null && run.phase !== 'rest') {
+  if (run.pausedAt !== null && run.phase === 'work') {
     return (
       <View style={row}>
         <PauseButton title={t('player.resume')} style={layout.fill} />
@@ -73,7 +73,7 @@ export function MainRow() {
   return (
     <View style={row}>
       <PauseButton style={styles.pause} />
-      {run.phase === 'rest' && <RestButtons />}
+      {run.phase !== 'work' && <RestButtons />}
       {run.phase === 'work' && !awaitsTap(run) && <UpNext />}
       {awaitsTap(run) && (
         <HeldWithSets>

@@ -229,6 +229,14 @@ describe('cutting a set short', () => {
     expect([undone.phase, left(wait(undone, 5 * SECOND))]).toEqual(['ready', 40]);
   });
 
+  test('End 25 s into a plank logs the hold', () => {
+    expect(sessionOfRun(tap(inPlank, 'end', 25 * SECOND))).toMatchObject({
+      status: 'abandoned',
+      activeSec: 33,
+      sets: [{}, {}, {}, {}, { exerciseId: 'plank', durationSec: 25, outcome: 'stopped' }],
+    });
+  });
+
   test('a passed set logs 0 and has no rest, and undo reopens it on its target', () => {
     const passed = tap(fullBody, 'passSet');
     expect(passed).toMatchObject({ phase: 'work', reps: 10, sets: [{ exerciseId: 'pull-up', reps: 0 }] });

@@ -3,6 +3,7 @@ import { hasWaitedLong } from './absence';
 import { shift, waitingSince } from './clock';
 import { EXTRA_REST_MS, MAX_AMRAP_ROUNDS } from './limits';
 import {
+  activeMsOfPhase,
   awaitsTap,
   challengeRepsLeft,
   closePhase,
@@ -13,6 +14,7 @@ import {
   restMs,
   runClock,
   suggestedReps,
+  withSetLogged,
 } from './phases';
 import { allowsReps, blockOfSet, isCutShort, sidesOf } from './plan';
 import { traitsOf } from './workoutTypes';
@@ -94,13 +96,21 @@ function finishForToday(run, now) {
   return leave(run, now, 'completed', awaitsTap(run) ? run.phaseStartedAt : undefined);
 }
 
+const canStop = (run) => canCutShort(run) && !awaitsTap(run);
+
+function end(run, now) {
+  const at = runClock(run, now);
+  const wasHeld = canStop(run) && activeMsOfPhase(run, at) >= 1000;
+  return leave(wasHeld ? withSetLogged(run, at, 'stopped') : run, now, 'abandoned');
+}
+
 /** The controls that change what is logged. Their actions carry the `phaseSerial` that the trainee saw. */
 export const SET_ACTIONS = {
   finishSet: (run, { reps = run.reps }, now) =>
     awaitsTap(run) && allowsReps(run.plan, run.sets.length, reps) ? closeWork({ ...run, reps }, now) : run,
   stepReps: (run, { by }) => (steppedReps(run, by) === null ? run : { ...run, reps: steppedReps(run, by) }),
   correctLastSet: (run, { reps }, now) => correctLastSet(run, reps, now),
-  stopSet: (run, _, now) => (canCutShort(run) && !awaitsTap(run) ? closeWork(run, now, 'stopped') : run),
+  stopSet: (run, _, now) => (canStop(run) ? closeWork(run, now, 'stopped') : run),
   passSet: (run, _, now) =>
     canCutShort(run) && awaitsTap(run) ? closeWork({ ...run, reps: 0 }, now, 'passed') : run,
   undoSet: (run, _, now) => undoSet(run, now),
@@ -121,5 +131,5 @@ export const RUN_ACTIONS = {
   pause: (run, _, now) => (run.pausedAt === null ? { ...run, pausedAt: now } : run),
   resume: (run, _, now) => resume(run, now),
   finishForToday: (run, _, now) => finishForToday(run, now),
-  end: (run, _, now) => leave(run, now, 'abandoned'),
+  end: (run, _, now) => end(run, now),
 };

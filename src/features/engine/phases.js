@@ -71,7 +71,8 @@ export const restMs = (run) => restSecAfterSet(run.plan, run.sets.length - 1, ru
 /** The `outcome` of a set of this count, or of a timed one for null. */
 export const outcomeOf = (reps) => (reps === 0 ? 'failed' : undefined);
 
-export function closeWork(run, at, outcome = outcomeOf(run.reps)) {
+/** The run with its open set logged, and the phase still to be closed. */
+export function withSetLogged(run, at, outcome) {
   const estimatedMs = isWaitedThrough(run, at) ? run.reps * ESTIMATED_SEC_PER_REP * 1000 : 0;
   const { exerciseId, name, holdSec } = blockOfSet(run.plan, run.sets.length);
   const set = {
@@ -81,7 +82,11 @@ export function closeWork(run, at, outcome = outcomeOf(run.reps)) {
     durationSec: holdSec ?? Math.round((activeMsOfPhase(run, at) + estimatedMs) / 1000),
     outcome,
   };
-  const logged = { ...run, sets: [...run.sets, set], activeMs: run.activeMs + estimatedMs };
+  return { ...run, sets: [...run.sets, set], activeMs: run.activeMs + estimatedMs };
+}
+
+export function closeWork(run, at, outcome = outcomeOf(run.reps)) {
+  const logged = withSetLogged(run, at, outcome);
   if (logged.sets.length >= setCount(run.plan) || challengeRepsLeft(logged) <= 0) {
     return finish(logged, at, 'completed');
   }

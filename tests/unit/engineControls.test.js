@@ -143,6 +143,11 @@ describe('sets', () => {
     ]);
   });
 
+  test('an EMOM minute corrected to 0 is that minute alone', () => {
+    const { sets } = playOut(tap(begin(workoutPlan('ultra')), correctTo(0), 90 * SECOND));
+    expect([0, 5, 10].map((minute) => sets[minute].reps)).toEqual([0, 15, 15]);
+  });
+
   test('a one-arm set is scaled and stepped per side, and logged as a total', () => {
     const press = tap(begin(workoutPlan('kb-shoulders', { repFactor: 1.1 })), 'passSet');
     expect([press.reps, tap(tap(press, step(-1)), 'finishSet').sets[1].reps]).toEqual([12, 10]);

@@ -30,7 +30,7 @@ export function suggestedReps(run) {
   const { plan, sets } = run;
   const block = blockOfSet(plan, sets.length);
   if (block.reps === null || !traitsOf(plan).carriesCount) return block.reps;
-  const last = sets.findLast((_, number) => isSameStep(blockOfSet(plan, number), block));
+  const last = sets.findLast(({ reps }, number) => reps > 0 && isSameStep(blockOfSet(plan, number), block));
   return Math.max(minSetReps(plan), Math.min(last?.reps ?? block.reps, challengeRepsLeft(run)));
 }
 

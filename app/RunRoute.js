@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { StorageWarning, useStorageNotice } from '@/features/appData/components/StorageWarning';
+import { isSettled } from '@/features/engine';
+import { EndedInDoubtScreen } from '@/features/player/screens/EndedInDoubtScreen';
 import { PlayerScreen } from '@/features/player/screens/PlayerScreen';
 import { ResultsScreen } from '@/features/results/screens/ResultsScreen';
 import { closeResults } from '@/features/run/services/runEnding';
@@ -24,5 +26,10 @@ export function RunRoute() {
         <ResultsScreen session={session} />
       </StorageWarning>
     );
-  return run && run.phase !== 'done' && <PlayerScreen run={run} storageNotice={storageNotice} />;
+  if (!run || isSettled(run)) return null;
+  return run.phase === 'done' ? (
+    <EndedInDoubtScreen run={run} />
+  ) : (
+    <PlayerScreen run={run} storageNotice={storageNotice} />
+  );
 }

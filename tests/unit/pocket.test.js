@@ -394,7 +394,7 @@ test('whenever the phone is locked, covered, interrupted, denied or killed, each
 
         await moves.lock();
         await open();
-        await phone.control('answerIfFinished', true);
+        await phone.tap({ type: 'answerDoubt', counts: true }, 0);
         await phone.wait(10 * SECOND);
         expect(phone.storedSessions()).toMatchObject([{ activeSec: 232 }]);
         expectNothingLeft(phone);

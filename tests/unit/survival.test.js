@@ -96,7 +96,7 @@ describe('a run that ended over 30 minutes ago', () => {
     await phone.lock();
     await phone.relaunch(2 * HOUR);
     await phone.relaunch(MINUTE);
-    expect([phone.player().askingIfFinished, phone.storedSessions()]).toEqual([true, []]);
+    expect([phone.run().doubts.length, phone.storedSessions()]).toEqual([1, []]);
     return phone;
   }
 
@@ -105,7 +105,7 @@ describe('a run that ended over 30 minutes ago', () => {
     [false, { status: 'abandoned', activeSec: 42, endedAt: new Date(NOON + 47 * SECOND).toISOString() }],
   ])('is saved by the answer %s to "did you finish?"', async (finished, session) => {
     const phone = await comeBackLate();
-    await phone.control('answerIfFinished', finished);
+    await phone.tap({ type: 'answerDoubt', counts: finished });
     expect(phone.storedSessions()).toMatchObject([session]);
   });
 });

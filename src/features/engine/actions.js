@@ -9,6 +9,8 @@ import {
   closePhase,
   closeWork,
   finish,
+  isWaitedThrough,
+  keepingSets,
   openWithGetReady,
   outcomeOf,
   restMs,
@@ -50,7 +52,7 @@ function correctLastSet(run, reps, now) {
 
 function undoSet(run, now) {
   if (!canUndoSet(run)) return run;
-  const reopened = openWithGetReady({ ...run, sets: run.sets.slice(0, -1) }, now);
+  const reopened = openWithGetReady({ ...run, ...keepingSets(run, run.sets.length - 1) }, now);
   const { reps, outcome } = run.sets.at(-1);
   return reopened.reps === null || outcome === 'passed' ? reopened : { ...reopened, reps };
 }
@@ -81,6 +83,9 @@ const uncountRound = (run) =>
   run.splitsMs.length > 0 ? { ...run, splitsMs: run.splitsMs.slice(0, -1) } : run;
 
 function resume(run, now) {
+  // Taken up after a long wait, a set begins again without it.
+  if (hasWaitedLong(run, now) && isWaitedThrough(run, runClock(run, now)))
+    return { ...run, phaseStartedAt: now, pausedAt: null, waited: true };
   const pausedMs = now - runClock(run, now);
   return { ...shift(run, ['phaseStartedAt', 'phaseEndsAt'], pausedMs), pausedAt: null };
 }
@@ -98,7 +103,7 @@ function finishForToday(run, now) {
 
 const canStop = (run) => canCutShort(run) && !awaitsTap(run);
 
-function end(run, now) {
+export function end(run, now) {
   const at = runClock(run, now);
   const wasHeld = canStop(run) && activeMsOfPhase(run, at) >= 1000;
   return leave(wasHeld ? withSetLogged(run, at, 'stopped') : run, now, 'abandoned');

@@ -1,4 +1,4 @@
-export { hasWaitedLong, isFinishInDoubt } from './absence';
+export { hasWaitedLong } from './absence';
 export {
   canCorrectLastSet,
   canCutShort,
@@ -41,5 +41,5 @@ export {
   secondsLeft,
   workoutSecondsLeft,
 } from './readouts';
-export { advance, createRun, endWhereLastSeen, TICK } from './run';
+export { advance, createRun, endWhereLastSeen, isSettled, TICK } from './run';
 export { adaptsToRatings, followsProfileRest, traitsOf, WORKOUT_TYPES } from './workoutTypes';

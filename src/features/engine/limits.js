@@ -4,10 +4,10 @@ export const EXTRA_REST_MS = 15_000;
 /** After a phase opens by itself, nothing logs or ends a set for this long: the tap was meant for the last. */
 export const SETTLING_MS = 1_000;
 
-/** An untimed set that stands open for longer than this was waited through, not trained. */
+/** An untimed set that stands open for longer than this may have been waited through. */
 export const LONGEST_SET_MS = 10 * 60_000;
 
-/** A run that ends after the app has been dead for longer than this may have been given up. */
+/** Timed work that passes while the app is closed for longer than this may have been given up. */
 export const LONGEST_DEAD_MS = 2 * 60_000;
 
 /** After this long without the trainee, the app asks before it assumes. */

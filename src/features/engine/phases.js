@@ -71,19 +71,36 @@ export const restMs = (run) => restSecAfterSet(run.plan, run.sets.length - 1, ru
 /** The `outcome` of a set of this count, or of a timed one for null. */
 export const outcomeOf = (reps) => (reps === 0 ? 'failed' : undefined);
 
+/** A set that was waited through counts by its reps, until the trainee says that it did take that long. */
+function doubtingItsLength(run, at) {
+  const doubt = { kind: 'longSet', setNumber: run.sets.length, tookMs: at - run.phaseStartedAt };
+  return {
+    ...run,
+    phaseStartedAt: at - Math.min(doubt.tookMs, run.reps * ESTIMATED_SEC_PER_REP * 1000),
+    doubts: [...run.doubts, doubt],
+  };
+}
+
 /** The run with its open set logged, and the phase still to be closed. */
-export function withSetLogged(run, at, outcome) {
-  const estimatedMs = isWaitedThrough(run, at) ? run.reps * ESTIMATED_SEC_PER_REP * 1000 : 0;
+export function withSetLogged(open, at, outcome) {
+  const run = isWaitedThrough(open, at) && outcome !== 'passed' ? doubtingItsLength(open, at) : open;
   const { exerciseId, name, holdSec } = blockOfSet(run.plan, run.sets.length);
+  const tookMs = at - run.phaseStartedAt;
   const set = {
     exerciseId,
     name,
     reps: run.reps ?? 0,
-    durationSec: holdSec ?? Math.round((activeMsOfPhase(run, at) + estimatedMs) / 1000),
+    durationSec: holdSec ?? Math.round(tookMs / 1000),
     outcome,
   };
-  return { ...run, sets: [...run.sets, set], activeMs: run.activeMs + estimatedMs };
+  return { ...run, sets: [...run.sets, set], activeMs: run.activeMs + tookMs, phaseStartedAt: at };
 }
+
+/** The `sets` and `doubts` of a run that goes back to its first `count` sets. */
+export const keepingSets = ({ sets, doubts }, count) => ({
+  sets: sets.slice(0, count),
+  doubts: doubts.filter(({ setNumber = -1 }) => setNumber < count),
+});
 
 export function closeWork(run, at, outcome = outcomeOf(run.reps)) {
   const logged = withSetLogged(run, at, outcome);

@@ -49,7 +49,8 @@ export function quarterJustPassed(run) {
 
 /** When the display next changes. Null if it never will. */
 export function nextWakeAt(run, now) {
-  if (run.phase === 'done') return null;
+  // A doubt goes away if it came of a wrong clock that is then corrected.
+  if (run.phase === 'done') return run.doubts.length > 0 ? now + 1000 : null;
   const settledAt = isSettling(run, now) ? run.phaseOpenedAt + SETTLING_MS : Infinity;
   const wakeAt = Math.min(settledAt, nextTickAt(run, now));
   return wakeAt === Infinity ? null : wakeAt;

@@ -1,5 +1,6 @@
 import { REST_ACTIONS, RUN_ACTIONS, SET_ACTIONS } from './actions';
-import { catchUp, holdsSets } from './clock';
+import { holdsSets } from './clock';
+import { answerDoubt, catchUpDoubting } from './doubts';
 import { openWithGetReady } from './phases';
 
 /** `day` is the local date, which the engine carries but never works out. */
@@ -19,31 +20,43 @@ export function createRun(plan, { sessionId, day, restScale }, now) {
     waited: false,
     sets: [],
     splitsMs: [],
+    doubts: [],
     status: null,
   };
   return openWithGetReady(unopened, now);
 }
 
 function isAllowed(run, { type, phaseSerial }, now) {
+  if (type in ANSWERS) return true;
   if (run.phase === 'done') return false;
   if (type in RUN_ACTIONS) return true;
   return phaseSerial === run.phaseSerial && (type in REST_ACTIONS || !holdsSets(run, now));
 }
 
-/** The action that only lets time pass. */
+/** The action that only lets time pass. With `wasClosed`, the app was not running meanwhile. */
 export const TICK = { type: 'tick' };
 
-const ACTIONS = new Map(Object.entries({ ...SET_ACTIONS, ...REST_ACTIONS, ...RUN_ACTIONS }));
+const ANSWERS = { answerDoubt: (run, { counts }, now) => answerDoubt(run, counts, now) };
+
+const ACTIONS = new Map(Object.entries({ ...SET_ACTIONS, ...REST_ACTIONS, ...RUN_ACTIONS, ...ANSWERS }));
 
 /** The engine: the next run from a run, an action and the time. The same object if nothing changes. */
 export function advance(seenRun, action, now) {
   const apply = ACTIONS.get(action.type);
   if (!apply) throw new Error(`Unknown action: ${action.type}`);
-  const run = catchUp(seenRun, now);
+  const run = catchUpDoubting(seenRun, now, action.wasClosed);
   if (!isAllowed(run, action, now)) return run;
   const next = apply(run, action, now);
-  return next === run ? run : { ...next, touchedAt: now };
+  // An answer does not take the run up again, which may move its date.
+  return next === run || action.type in ANSWERS ? next : { ...next, touchedAt: now };
 }
 
-/** Ends a run with nothing counted for the time since it was last seen. */
-export const endWhereLastSeen = (run) => advance(run, { type: 'end' }, run.seenAt);
+/** Ends a run where nobody can be asked: with nothing that is in doubt, and no time since it was last seen. */
+export function endWhereLastSeen(seenRun) {
+  let run = advance(seenRun, { type: 'end' }, seenRun.seenAt);
+  while (run.doubts.length > 0) run = answerDoubt(run, false, run.seenAt);
+  return run;
+}
+
+/** Whether the run can become a session. */
+export const isSettled = (run) => run.phase === 'done' && run.doubts.length === 0;

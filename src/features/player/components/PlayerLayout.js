@@ -1,8 +1,6 @@
-import { useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { traitsOf } from '@/features/engine';
-import { useRun } from '@/features/run/services/runStore';
 import { Notice } from '@/shared/components/Notice';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useDialog } from '@/shared/hooks/useDialog';
@@ -10,7 +8,7 @@ import { useGutter } from '@/shared/hooks/useGutter';
 import { layout, space } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
 import { AmrapControls, AmrapDisplay } from './AmrapView';
-import { DidYouFinish } from './DidYouFinish';
+import { DoubtQuestion } from './DoubtQuestion';
 import { EndDialog } from './EndDialog';
 import { PhaseLine } from './PhaseLine';
 import { PlayerHeader } from './PlayerHeader';
@@ -18,18 +16,11 @@ import { SetsControls, SetsDisplay } from './SetsView';
 
 export function PlayerLayout({ notice }) {
   const { run, palette, wide, compact, cramped } = usePlayer();
-  const askingIfFinished = useRun((state) => state.askingIfFinished);
-  const { show, close, isOpen } = useDialog();
+  const { show, isOpen } = useDialog();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
-  const askToEnd = () => askingIfFinished || show(<EndDialog />);
+  const askToEnd = () => run.doubts.length > 0 || show(<EndDialog />);
   useBackPress(askToEnd);
-
-  useLayoutEffect(() => {
-    if (!askingIfFinished) return undefined;
-    show(<DidYouFinish />);
-    return close;
-  }, [askingIfFinished, show, close]);
 
   const gap = cramped ? space.xs : space.sm;
   const frame = {
@@ -51,6 +42,7 @@ export function PlayerLayout({ notice }) {
       contentContainerStyle={[styles.growing, frame]}
       bounces={false}
     >
+      <DoubtQuestion run={run} />
       <PlayerHeader onEnd={askToEnd} />
       {wide ? (
         <View style={[styles.growing, styles.columns]}>

@@ -13,7 +13,7 @@ import {
   letGoIfIdle,
   stayLiveFor,
 } from '@/features/cues/services/stayLive';
-import { nextWakeAt, TICK } from '@/features/engine';
+import { isSettled, nextWakeAt, TICK } from '@/features/engine';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { isInForeground, onForegroundChange } from '@/shared/services/foreground';
@@ -23,9 +23,6 @@ import { concludeRun, dropRunIfSaved } from './runEnding';
 import { feedbackGiven } from './runFeedback';
 import { useRun } from './runStore';
 
-// The question goes away if it came of a wrong clock that is then corrected.
-const RECHECK_QUESTION_MS = 1_000;
-
 let isFollowing = false;
 let wakeAt = null;
 let wakeTimer;
@@ -34,8 +31,8 @@ const tick = () => dispatch(TICK);
 
 function scheduleWake() {
   clearTimeout(wakeTimer);
-  const { run, seenAt, askingIfFinished } = useRun.getState();
-  wakeAt = run && (askingIfFinished ? Date.now() + RECHECK_QUESTION_MS : nextWakeAt(run, seenAt));
+  const { run, seenAt } = useRun.getState();
+  wakeAt = run && nextWakeAt(run, seenAt);
   // Capped at the wait from the last tick, in case the clock has just been set back.
   if (wakeAt !== null && isInForeground())
     wakeTimer = setTimeout(tick, wakeAt - Math.max(seenAt, Date.now()));
@@ -51,8 +48,8 @@ function onBeat() {
 export async function syncWithPhone() {
   // The digits and the cue come first: wording 49 notifications must hold up neither.
   await feedbackGiven();
-  const { run, seenAt, askingIfFinished } = useRun.getState();
-  const running = run?.phase === 'done' || askingIfFinished ? null : run;
+  const { run, seenAt } = useRun.getState();
+  const running = run?.phase === 'done' ? null : run;
   await Promise.all([stayLiveFor(running), syncScheduledCues(running, running ? seenAt : Date.now())]);
 }
 
@@ -63,7 +60,7 @@ export function pickUpRun() {
   recheckScheduledCues();
   forgetFailedService();
   if (run) prepareCues();
-  if (run?.phase === 'done') concludeRun(run);
+  if (run && isSettled(run)) concludeRun(run);
   else if (run) {
     // From where it was last seen, so that a notification about to fire is known and kept.
     syncScheduledCues(run, seenAt);
@@ -84,7 +81,7 @@ export function followRun() {
   isFollowing = true;
   useRun.subscribe((state, before) => {
     scheduleWake();
-    if (state.run !== before.run || state.askingIfFinished !== before.askingIfFinished) syncWithPhone();
+    if (state.run !== before.run) syncWithPhone();
   });
   for (const store of [useCopy, useNotificationPermission, useLiveStatus]) store.subscribe(syncWithPhone);
   useNotificationPermission.subscribe(({ status }, before) => status !== before.status && forgetShownCard());

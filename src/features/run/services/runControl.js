@@ -7,7 +7,7 @@ import {
   endWhereLastSeen,
   followsProfileRest,
   hasLogged,
-  isFinishInDoubt,
+  isSettled,
   TICK,
 } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
@@ -38,13 +38,14 @@ export function noteRunSeen() {
 function commit(before, after) {
   const { seenAt } = after;
   if (shallow({ ...before, seenAt }, after)) {
-    useRun.setState({ seenAt, askingIfFinished: false });
+    useRun.setState({ seenAt, wasClosed: false });
     if (Math.abs(seenAt - lastSeenSavedAt) >= LAST_SEEN_EVERY_MS) noteRunSeen();
     return;
   }
-  useRun.setState({ run: after, seenAt, askingIfFinished: false });
+  useRun.setState({ run: after, seenAt, wasClosed: false });
   saveRun(after);
-  if (after.phase === 'done') concludeRun(after);
+  lastSeenSavedAt = seenAt;
+  if (isSettled(after)) concludeRun(after);
 }
 
 const step = (run, action, now) => withRightDate(run, advance(run, action, now));
@@ -52,13 +53,9 @@ const step = (run, action, now) => withRightDate(run, advance(run, action, now))
 /** Applies an action to the run at the present time. */
 export function dispatch(action) {
   const before = lastSeenRun();
-  if (!before || before.phase === 'done') return;
+  if (!before || isSettled(before)) return;
   const now = Date.now();
-  if (isFinishInDoubt(before, now, useRun.getState().restoredAt)) {
-    useRun.setState({ askingIfFinished: true });
-    return;
-  }
-  const ticked = step(before, TICK, now);
+  const ticked = step(before, { ...TICK, wasClosed: useRun.getState().wasClosed }, now);
   const after = step(ticked, action, now);
 
   commit(before, after);
@@ -75,16 +72,9 @@ export function startRun(plan) {
   const now = Date.now();
   const restScale = followsProfileRest(plan) ? useProfile.getState().restScale : 1;
   const run = createRun(startingPlan(plan), { sessionId: nanoid(12), day: dayOf(now), restScale }, now);
-  useRun.setState({ run, seenAt: now, restoredAt: 0, resultsId: null });
+  useRun.setState({ run, seenAt: now, wasClosed: false, resultsId: null });
   saveRun(run);
   giveOpeningFeedback(run);
-}
-
-/** The answer to "did you finish?" for a run that ended unseen. */
-export function answerIfFinished(finished) {
-  if (!useRun.getState().askingIfFinished) return;
-  const before = lastSeenRun();
-  commit(before, finished ? advance(before, TICK, Date.now()) : endWhereLastSeen(before));
 }
 
 /** Ends the run with no session. One that has logged anything meanwhile is saved as unfinished instead. */

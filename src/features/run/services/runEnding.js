@@ -1,3 +1,4 @@
+import { isSettled } from '@/features/engine';
 import {
   addSession,
   findSession,
@@ -36,7 +37,7 @@ export const concludeRun = (run) => keepAsSession(run).then(() => leaveRun(run))
 /** A run whose last write failed comes back after a kill, though its session was saved. */
 export function dropRunIfSaved() {
   const { run } = useRun.getState();
-  if (run && run.phase !== 'done' && savedSessionOf(run)) concludeRun(run);
+  if (run && !isSettled(run) && savedSessionOf(run)) concludeRun(run);
 }
 
 export function showResults(sessionId) {

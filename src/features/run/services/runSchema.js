@@ -1,4 +1,17 @@
-import { boolean, check, nullable, object, optional, picklist, pipe, string, transform } from 'valibot';
+import {
+  array,
+  boolean,
+  check,
+  literal,
+  nullable,
+  object,
+  optional,
+  picklist,
+  pipe,
+  string,
+  transform,
+  union,
+} from 'valibot';
 import { isFullyTimed, setCount, traitsOf } from '@/features/engine';
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { restScaleSchema } from '@/features/profile/services/profileSchemas';
@@ -72,30 +85,42 @@ function isCoherentRun({ plan, phase, phaseEndsAt, reps, sets, status }) {
   return phaseEndsAt !== null && (phase === 'ready' || sets.length > 0);
 }
 
+const STATE_FIELDS = {
+  restScale: restScaleSchema,
+  startedAt: milliseconds,
+  seenAt: milliseconds,
+  touchedAt: milliseconds,
+  phase: picklist(['ready', 'work', 'rest', 'done']),
+  phaseSerial: wholeNumber(),
+  phaseOpenedAt: milliseconds,
+  openedByClock: optional(boolean(), false),
+  phaseStartedAt: milliseconds,
+  phaseEndsAt: nullable(milliseconds),
+  pausedAt: nullable(milliseconds),
+  extraRestMs: milliseconds,
+  activeMs: milliseconds,
+  waited: optional(boolean(), false),
+  reps: nullable(wholeNumber()),
+  splitsMs: splitsSchema,
+  status: nullable(statusSchema),
+};
+
+const doubtSchema = union([
+  object({
+    kind: picklist(['closed', 'endedUnseen']),
+    lastSeen: object({ ...STATE_FIELDS, setsLogged: wholeNumber() }),
+  }),
+  object({ kind: literal('longSet'), setNumber: wholeNumber(), tookMs: milliseconds }),
+]);
+
 export const runSchema = pipe(
   object({
     sessionId: string(),
     plan: planSchema,
     day: localDay,
-    restScale: restScaleSchema,
-    startedAt: milliseconds,
-    seenAt: milliseconds,
-    touchedAt: milliseconds,
-    phase: picklist(['ready', 'work', 'rest', 'done']),
-    phaseSerial: wholeNumber(),
-    phaseOpenedAt: milliseconds,
-    openedByClock: optional(boolean(), false),
-    phaseStartedAt: milliseconds,
-    phaseEndsAt: nullable(milliseconds),
-    pausedAt: nullable(milliseconds),
-    extraRestMs: milliseconds,
-    activeMs: milliseconds,
-    waited: optional(boolean(), false),
-    reps: nullable(wholeNumber()),
+    ...STATE_FIELDS,
     sets: packedSetsSchema,
-    splitsMs: splitsSchema,
-
-    status: nullable(statusSchema),
+    doubts: optional(array(doubtSchema), []),
   }),
   check(isCoherentRun, 'The run does not fit its phase'),
 );

@@ -14,8 +14,7 @@ export const storedRun = {
   async load(allKeys) {
     const found = await readRuns(allKeys);
     const { run } = useRun.getState();
-    if (!run && found.length > 0)
-      useRun.setState({ ...found.pop(), restoredAt: Date.now(), resultsId: null });
+    if (!run && found.length > 0) useRun.setState({ ...found.pop(), wasClosed: true, resultsId: null });
     found.filter((other) => other.run.sessionId !== run?.sessionId).forEach(putAway);
   },
   forget() {

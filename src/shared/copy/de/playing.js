@@ -1,5 +1,25 @@
 export const playing = {
   phases: { ready: 'Achtung', work: 'Los', rest: 'Pause' },
+  doubt: {
+    closed: {
+      question: 'Hast du weitertrainiert?',
+      why: 'Die App wurde bei %{time} geschlossen, und der Timer lief weiter.',
+      yes: 'Ja, mitzählen',
+      no: 'Nein, zurück zu %{time}',
+    },
+    ended: {
+      question: 'Hast du dieses Workout geschafft?',
+      why: 'Der Timer ist abgelaufen, während die App geschlossen oder nicht zu sehen war.',
+      yes: 'Ja, geschafft',
+      no: 'Nein, unvollendet speichern',
+    },
+    longSet: {
+      question: 'Hat der Satz %{time} gedauert?',
+      why: '%{name} war über 10 Minuten offen. Ohne die Wartezeit zählt die Einheit nicht als Bestzeit.',
+      yes: 'Ja, Zeit mitzählen',
+      no: 'Nein, ohne Wartezeit',
+    },
+  },
   player: {
     round: 'Runde',
     minute: 'Minute',
@@ -44,10 +64,6 @@ export const playing = {
       'Es wird als unvollendet gespeichert. Deine Wiederholungen zählen trotzdem für die Challenge.',
     endConfirm: 'Workout beenden',
     keepGoing: 'Weitermachen',
-    didYouFinish: 'Hast du dieses Workout geschafft?',
-    didYouFinishWhy: 'Der Timer ist abgelaufen, während die App geschlossen oder nicht zu sehen war.',
-    yesFinished: 'Ja, geschafft',
-    notFinished: 'Nein, unvollendet speichern',
     waitedLong: 'Dieses Workout wartet seit über 30 Minuten.',
     saveUnfinished: 'Unvollendet speichern',
     addRound: '+1 Runde',

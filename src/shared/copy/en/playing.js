@@ -1,5 +1,25 @@
 export const playing = {
   phases: { ready: 'Get ready', work: 'Work', rest: 'Rest' },
+  doubt: {
+    closed: {
+      question: 'Did you keep training?',
+      why: 'The app was closed at %{time}, and the timer ran on.',
+      yes: 'Yes, count it',
+      no: 'No, go back to %{time}',
+    },
+    ended: {
+      question: 'Did you finish this workout?',
+      why: 'Its timer ran out while the app was closed or out of sight.',
+      yes: 'Yes, I finished',
+      no: 'No, save as unfinished',
+    },
+    longSet: {
+      question: 'Did that set take %{time}?',
+      why: '%{name} was open for over 10 minutes. Without the wait, the session sets no best time.',
+      yes: 'Yes, count the time',
+      no: 'No, leave out the wait',
+    },
+  },
   player: {
     round: 'Round',
     minute: 'Minute',
@@ -43,10 +63,6 @@ export const playing = {
     endKeepsReps: 'It is saved as unfinished. Your reps still count towards the challenge.',
     endConfirm: 'End workout',
     keepGoing: 'Keep going',
-    didYouFinish: 'Did you finish this workout?',
-    didYouFinishWhy: 'Its timer ran out while the app was closed or out of sight.',
-    yesFinished: 'Yes, I finished',
-    notFinished: 'No, save as unfinished',
     waitedLong: 'This workout has been waiting for over 30 minutes.',
     saveUnfinished: 'Save as unfinished',
     addRound: '+1 round',

@@ -1,5 +1,25 @@
 export const playing = {
   phases: { ready: 'Hazırlan', work: 'Çalış', rest: 'Dinlen' },
+  doubt: {
+    closed: {
+      question: 'Antrenmana devam ettin mi?',
+      why: 'Uygulama, süre %{time} iken kapandı ve sayaç işlemeye devam etti.',
+      yes: 'Evet, sayılsın',
+      no: 'Hayır, geri dön: %{time}',
+    },
+    ended: {
+      question: 'Bu antrenmanı bitirdin mi?',
+      why: 'Sayaç, uygulama kapalıyken ya da ekranda değilken bitti.',
+      yes: 'Evet, bitirdim',
+      no: 'Hayır, yarım olarak kaydet',
+    },
+    longSet: {
+      question: 'Bu set %{time} sürdü mü?',
+      why: '%{name} 10 dakikadan uzun süre açık kaldı. Bekleme çıkarılırsa seans en iyi süre sayılmaz.',
+      yes: 'Evet, süre sayılsın',
+      no: 'Hayır, beklemeyi çıkar',
+    },
+  },
   player: {
     round: 'Tur',
     minute: 'Dakika',
@@ -43,10 +63,6 @@ export const playing = {
     endKeepsReps: 'Yarım kaldı olarak kaydedilir. Tekrarların yine de meydan okumaya sayılır.',
     endConfirm: 'Antrenmanı bitir',
     keepGoing: 'Devam et',
-    didYouFinish: 'Bu antrenmanı bitirdin mi?',
-    didYouFinishWhy: 'Sayaç, uygulama kapalıyken ya da ekranda değilken bitti.',
-    yesFinished: 'Evet, bitirdim',
-    notFinished: 'Hayır, yarım olarak kaydet',
     waitedLong: 'Bu antrenman 30 dakikadan uzun süredir bekliyor.',
     saveUnfinished: 'Yarım olarak kaydet',
     addRound: '+1 tur',

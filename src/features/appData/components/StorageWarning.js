@@ -40,6 +40,7 @@ export function StorageWarning({ children }) {
           title={t('storage.eraseQuestion')}
           message={t('storage.eraseEffect')}
           confirmTitle={t('storage.erase')}
+          deletes
           onConfirm={eraseUnreadableData}
         />,
       ),

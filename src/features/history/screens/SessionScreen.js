@@ -38,6 +38,7 @@ export function SessionScreen({ navigation, route }) {
         title={t('history.deleteQuestion')}
         message={t('history.deleteEffect')}
         confirmTitle={t('actions.delete')}
+        deletes
         onConfirm={() => deleteSession(session)}
       />,
     );

@@ -31,7 +31,7 @@ function TemplateMenu({ template, onEdit }) {
         title={t('timer.deleteQuestion')}
         message={template.name}
         confirmTitle={t('actions.delete')}
-
+        deletes
         onConfirm={() => useTemplates.remove(template.id)}
       />,
     );

@@ -16,6 +16,7 @@ export function EndDialog() {
       confirmTitle={t('player.endConfirm')}
       cancelTitle={t('player.keepGoing')}
       onConfirm={() => act({ type: 'end' })}
+      deletes="other"
       otherAnswer={
         !hasLogged(run) && (
           <ActionButton title={t('player.discard')} tint={color.danger} onPress={discardRun} />

@@ -78,22 +78,22 @@ export function ResultsScreen({ session }) {
 
   return (
     <View style={layout.fill}>
-      <Page fullScreen hasFields={countsRounds} footer={!countsRounds && done}>
-        <View style={layout.row}>
-          <Disc icon={succeeded ? 'check' : 'flag'} fill={wash(tint)} tint={tint} size={56} />
-          <ThemedText preset="caps" tint={tint} style={layout.fill}>
-            {t(succeeded ? 'results.complete' : 'results.over')}
-          </ThemedText>
-          {countsRounds && done}
-        </View>
-        <ThemedText preset="pageTitle">{nameOf(t, session)}</ThemedText>
-        <StatTiles
-          stats={sessionStats(t, session).map((stat) => ({
-            ...stat,
-            testID: stat.id && `results-${stat.id}`,
-          }))}
-        />
-        <ControlsHeld value={justRanOut}>
+      <ControlsHeld value={justRanOut}>
+        <Page fullScreen hasFields={countsRounds} footer={!countsRounds && done}>
+          <View style={layout.row}>
+            <Disc icon={succeeded ? 'check' : 'flag'} fill={wash(tint)} tint={tint} size={56} />
+            <ThemedText preset="caps" tint={tint} style={layout.fill}>
+              {t(succeeded ? 'results.complete' : 'results.over')}
+            </ThemedText>
+            {countsRounds && done}
+          </View>
+          <ThemedText preset="pageTitle">{nameOf(t, session)}</ThemedText>
+          <StatTiles
+            stats={sessionStats(t, session).map((stat) => ({
+              ...stat,
+              testID: stat.id && `results-${stat.id}`,
+            }))}
+          />
           <Rating session={session} />
           {note && (
             <ThemedText preset="detail" tint={succeeded ? color.muted : tint}>
@@ -105,8 +105,8 @@ export function ResultsScreen({ session }) {
           <Earned records={records} achievements={achievements} />
           {!countsRounds && <SetsToCorrect session={session} />}
           <ShareButton session={session} />
-        </ControlsHeld>
-      </Page>
+        </Page>
+      </ControlsHeld>
       {records.length + achievements.length > 0 && !reducedMotion && <Confetti />}
     </View>
   );

@@ -6,15 +6,14 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
 
-function ResetDialog({ stage, onConfirm }) {
+function ResetDialog({ stage, ...answers }) {
   const { t } = useCopy();
   return (
     <ConfirmDialog
       title={t(`reset.${stage}Question`)}
       message={t(`reset.${stage}Warning`)}
       confirmTitle={t(`reset.${stage}Confirm`)}
-
-      onConfirm={onConfirm}
+      {...answers}
     />
   );
 }
@@ -26,7 +25,9 @@ export function ResetButton() {
     resetAppData().catch(() =>
       show(<FailureDialog title={t('reset.title')} message={t('reset.failed')} onRetry={reset} />),
     );
-  const askAgain = () => show(<ResetDialog key="second" stage="second" onConfirm={reset} />);
+  // Cancel takes the place of the first confirmation's button, so no run of taps on one spot passes both.
+  const askAgain = () =>
+    show(<ResetDialog key="second" stage="second" deletes cancelFirst onConfirm={reset} />);
   return (
     <ActionButton
       icon="trash-2"

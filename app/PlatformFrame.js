@@ -4,15 +4,28 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { screenPresses } from '@/shared/services/presses';
 import { layout } from '@/shared/theme';
 
-const pointOf = ({ nativeEvent }) => ({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+// The system stamps a touch with its uptime in milliseconds. Gesture Handler's events carry no time.
+const touchOf = ({ nativeEvent: { pageX, pageY, timestamp } }) => ({ x: pageX, y: pageY, at: timestamp });
+
+let bootedAt;
+
+function begin(event) {
+  bootedAt = Date.now() - event.nativeEvent.timestamp;
+  screenPresses.begin(touchOf(event));
+}
+
+// A gesture that takes a touch cancels it. That event has no place on Android, and on iOS may repeat an old time.
+const cancel = ({ nativeEvent }) =>
+  screenPresses.release({ at: Math.max(nativeEvent.timestamp, Date.now() - bootedAt) });
 
 export function PlatformFrame({ children }) {
   return (
     <GestureHandlerRootView>
       <View
         style={layout.fill}
-        onTouchStartCapture={(event) => screenPresses.begin(pointOf(event))}
-        onTouchEnd={(event) => screenPresses.release(pointOf(event))}
+        onTouchStartCapture={begin}
+        onTouchEnd={(event) => screenPresses.release(touchOf(event))}
+        onTouchCancel={cancel}
       >
         <KeyboardProvider>{children}</KeyboardProvider>
       </View>

@@ -1,5 +1,11 @@
 import { createPhone } from './phone';
-import { SECOND } from './runs';
+import { DAY, NOON, SECOND } from './runs';
+
+const BOOTED_AT = NOON - 30 * DAY;
+
+const touchEvent = (pageX, agoMs) => ({
+  nativeEvent: { pageX, pageY: 700, changedTouches: [{}], timestamp: Date.now() - agoMs - BOOTED_AT },
+});
 
 /** The real screens on a made-up phone. A target is a test id, or `=` and a control's text, label or hint. */
 export function phoneScreens() {
@@ -24,6 +30,8 @@ export function phoneScreens() {
     return element;
   }
 
+  const frame = () => library.screen.UNSAFE_root.find(({ props }) => props.onTouchStartCapture).props;
+
   return async function open(options, prepare) {
     const phone = createPhone(options);
     prepare?.(phone);
@@ -44,15 +52,27 @@ export function phoneScreens() {
         for (let length = 0; length <= text.length; length += 1)
           await phone.fire(target, 'changeText', text.slice(0, length));
       },
-      /** A finger at `x`, in the order that a phone reports it. `press` is a screen reader's action. */
-      async touch(target, { afterMs = 0, forMs = 50, x = 100 } = {}) {
-        const event = { nativeEvent: { pageX: x, pageY: 700, changedTouches: [{}] } };
-        await phone.wait(afterMs);
-        const [frame] = library.screen.UNSAFE_root.findAll(({ props }) => props.onTouchStartCapture);
-        frame.props.onTouchStartCapture(event);
+      /**
+       * A finger at `x`, in the order that a phone reports it. `press` is a screen reader's action.
+       * JavaScript gets to the touch `lateMs` after it happened.
+       */
+      async touch(target, { afterMs = 0, forMs = 50, x = 100, lateMs = 0 } = {}) {
+        await phone.wait(afterMs + lateMs);
+        frame().onTouchStartCapture(touchEvent(x, lateMs));
         await phone.wait(forMs);
-        await phone.fire(target, 'press', event);
-        frame.props.onTouchEnd(event);
+        await phone.fire(target, 'press', touchEvent(x, lateMs));
+        frame().onTouchEnd(touchEvent(x, lateMs));
+      },
+      /** A finger whose touch the gesture `id` takes over as it lifts. */
+      async touchGesture(id, { afterMs = 0, forMs = 50 } = {}) {
+        const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
+        await phone.wait(afterMs);
+        const start = touchEvent(100, 0);
+        frame().onTouchStartCapture(start);
+        await phone.wait(forMs);
+        // The worst of both: Android's has no place, and iOS's has the time of the start.
+        frame().onTouchCancel({ nativeEvent: { ...start.nativeEvent, pageX: 0, pageY: 0 } });
+        await phone.step(() => fireGestureHandler(getByGestureTestId(id)));
       },
       async relaunch(awayMs = 0) {
         phone.kill();

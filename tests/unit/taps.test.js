@@ -6,19 +6,20 @@ import { HOUR, MINUTE, NOON } from '../support/runs';
 const open = phoneScreens();
 
 describe('the rule', () => {
+  const NOTHING = null;
   const DONE = { id: 'done' };
   const PLUS = { id: 'plus', repeats: true };
   const MINUS = { id: 'minus', repeats: true };
 
   /** Each press is [control, ms since the last release, x]. */
   function admitted(...presses) {
-    jest.useFakeTimers({ now: NOON });
+    let at = NOON;
     const tracker = createPressTracker();
     return presses.map(([control, gapMs = 0, x = 0]) => {
-      jest.setSystemTime(Date.now() + gapMs);
-      tracker.begin({ x, y: 0 });
-      jest.setSystemTime(Date.now() + 100);
-      return tracker.admits(control);
+      tracker.begin({ x, y: 0, at: (at += gapMs) });
+      const acts = control !== NOTHING && tracker.admits(control);
+      tracker.release({ x, y: 0, at: (at += 100) });
+      return acts;
     });
   }
 
@@ -42,6 +43,28 @@ describe('the rule', () => {
     ]);
   });
 
+  test('after a press on nothing, a repeatable control takes a whole burst, and no other acts', () => {
+    expect(admitted([NOTHING], [PLUS, 50], [PLUS, 50])).toEqual([false, true, true]);
+    expect(admitted([NOTHING], [DONE, 50])).toEqual([false, false]);
+  });
+
+  test('a triple tap does not work the stepper that comes under it', () => {
+    expect(admitted([DONE], [PLUS, 50], [PLUS, 50])).toEqual([true, false, false]);
+  });
+
+  test('two fingers that land together work a control', () => {
+    const tracker = createPressTracker();
+    for (const offset of [0, 20]) tracker.begin({ x: offset, y: 0, at: offset });
+    expect(tracker.admits(DONE)).toBe(true);
+  });
+
+  test('the release of a long press works not even a stepper', () => {
+    const tracker = createPressTracker();
+    tracker.begin({ x: 0, y: 0, at: 0 });
+    tracker.spend();
+    expect(tracker.admits(PLUS)).toBe(false);
+  });
+
   test('an ignored press counts as the last one, but for no longer than a second', () => {
     expect(admitted(...Array(6).fill([DONE, 200]))).toEqual([true, false, false, false, true, false]);
   });
@@ -62,6 +85,24 @@ describe('on a phone', () => {
     expect([phone.run().phase, phone.run().sets.length]).toEqual(['work', 1]);
     await phone.fire('set-done', 'press');
     expect(phone.run().sets).toHaveLength(2);
+  });
+
+  test('a double tap is still one when a slow frame comes between its halves', async () => {
+    const phone = await inRest();
+    await phone.touch('rest-skip');
+    await phone.touch('set-done', { afterMs: 150, lateMs: 600 });
+    expect([phone.run().phase, phone.run().sets.length]).toEqual(['work', 1]);
+  });
+
+  test('two 130 ms presses on the round counter are one round 399 ms apart, and two at 400', async () => {
+    const phone = await open();
+    await phone.start('cindy');
+    const rounds = [];
+    for (const afterMs of [MINUTE, 399, MINUTE, 400]) {
+      await phone.touchGesture('count-round', { afterMs, forMs: 130 });
+      rounds.push(phone.run().splitsMs.length);
+    }
+    expect(rounds).toEqual([1, 1, 2, 3]);
   });
 
   test('Done looks inactive for a second after the rest runs out', async () => {

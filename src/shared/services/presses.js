@@ -1,23 +1,24 @@
-import { beginPress, NO_PRESS, pressOn, releasePress } from '../utils/doubleTap';
+import { beginPress, NO_PRESS, pressOn, releasePress, spendPress } from '../utils/doubleTap';
 
+/** It reads no clock: JavaScript may get to a touch long after it happened, so each brings its own time. */
 export function createPressTracker() {
   let press = NO_PRESS;
   return {
-    begin(point) {
-      press = beginPress(press, point, Date.now());
+    begin(touch) {
+      press = beginPress(press, touch);
     },
-    release(point) {
-      press = releasePress(press, point, Date.now());
+    release(touch) {
+      press = releasePress(press, touch);
     },
     /** For a long press: its release must not also tap what has opened under the finger. */
     spend() {
-      press = { ...press, isSecond: true, control: undefined };
+      press = spendPress(press);
     },
     /** Whether the press that is ending may work `control`. */
     admits(control) {
-      // A gesture takes over its touch, whose release is then never reported.
-      const released = releasePress(press, press, Date.now());
-      const acted = pressOn(released, control, Date.now());
+      // On a phone a control hears of the release before the frame does, and the lock screen reports none.
+      const released = releasePress(press);
+      const acted = pressOn(released, control);
       press = acted ?? released;
       return acted !== null;
     },

@@ -14,7 +14,7 @@ const presses = createPressTracker();
 
 // The system does not say where a press fell, and its buttons change places with the phase.
 function isIntended(type, target) {
-  presses.begin({ x: 0, y: 0 });
+  presses.begin({ x: 0, y: 0, at: Date.now() });
   return presses.admits({ id: `${type} ${target}`, repeats: type === 'extendRest' });
 }
 

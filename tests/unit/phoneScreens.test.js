@@ -154,7 +154,7 @@ test('every cue can be tried in You, and a control outside the player gives a li
   expect(phone.out.haptics).toEqual(['light']);
   await press(...Object.keys(CUES).map((kind) => `=Try it: ${en.cues.kinds[kind]}`));
   expect(phone.out.heard).toEqual(Object.keys(CUES).map((kind) => `cue_${kind}`));
-  expect(phone.out.vibrations[1]).toEqual(Platform.OS === 'ios' ? [0] : [0, 900]);
+  expect(phone.out.vibrations[1]).toEqual(Platform.OS === 'ios' ? [0] : [0, 900, 0, 0]);
 });
 
 test('the widget’s link opens Home', async () => {

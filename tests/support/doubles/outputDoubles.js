@@ -2,6 +2,9 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createAudioDouble } from './audioDouble';
 
+// With Touch feedback off, Android drops whatever is this short (VibrationEffect.isHapticFeedbackCandidate).
+const isTouchFeedback = (pattern) => pattern.length <= 3 && pattern.reduce((sum, ms) => sum + ms) <= 1000;
+
 /** Sound, speech, touch, sharing and the widget: what came out of the phone, and the modules that feed it. */
 export function createOutputDoubles(platform, app, service) {
   const out = {
@@ -32,7 +35,12 @@ export function createOutputDoubles(platform, app, service) {
   out.audio = createAudioDouble(platform, { app, service, out });
 
   const feel = (kind, value) => void ((app.isVisible() || service.running) && out.note(kind, value));
-  out.vibration = { vibrate: (pattern) => feel('vibrations', pattern), cancel: () => out.note('stilled') };
+  out.vibration = {
+    vibrate(pattern) {
+      if (platform !== 'android' || !isTouchFeedback(pattern)) feel('vibrations', pattern);
+    },
+    cancel: () => out.note('stilled'),
+  };
 
   const guarded = (name, calls) =>
     Object.fromEntries(

@@ -30,3 +30,28 @@ test('the service’s library is linked on Android only, since on iOS it takes t
     'react-native-notify-kit' in autolinking('react-native-config', platform).dependencies;
   expect(['android', 'ios'].map(isLinked)).toEqual([true, false]);
 });
+
+describe('the patched foreground service', () => {
+  const java = readFileSync(
+    'node_modules/react-native-notify-kit/android/src/main/java/app/notifee/core/ForegroundService.java',
+    'utf8',
+  );
+  const [onUpdate] = /if \(mCurrentNotificationId.equals\(notificationModel[^]*?FG_ALREADY_EXIST/.exec(java);
+
+  test('forgets its notification when the system destroys it, and tells the app by event 9', () => {
+    expect(java).toMatch(/void onDestroy\(\) {[^}]*handleTimeout\(/);
+    expect(java).toMatch(/void handleTimeout\([^]*mCurrentNotificationId = null[^]*TYPE_FG_TIMEOUT/);
+    const events = 'android/src/main/java/app/notifee/core/event/NotificationEvent.java';
+    expect(readFileSync(`node_modules/react-native-notify-kit/${events}`, 'utf8')).toContain(
+      'TYPE_FG_TIMEOUT = 9;',
+    );
+  });
+
+  test('goes foreground at every update, since the system may have sent it to the background', () => {
+    expect(onUpdate).toMatch(/} else {\s+Trace.beginSection\("notifee:startForeground"\)/);
+  });
+
+  test('puts the latest card back after a swipe', () => {
+    expect(onUpdate).toContain('mCurrentNotification = notification;');
+  });
+});

@@ -49,8 +49,7 @@ export async function openApp() {
   return status;
 }
 
-/** What can wait until the first screen is showing. */
-export async function finishOpening() {
+async function followEverything() {
   followRun();
   followSessions();
   refreshNotificationPermission();
@@ -60,3 +59,8 @@ export async function finishOpening() {
   followWidget();
   await readAllHistory();
 }
+
+let following;
+
+/** What can wait until the first screen is showing. Android shows a first screen for each new Activity. */
+export const finishOpening = () => (following ??= followEverything());

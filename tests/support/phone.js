@@ -8,6 +8,8 @@ import { createStorageDouble } from './doubles/storageDouble';
 import { sessionsIn, storageOf } from './history';
 import { NOON, SECOND, workoutPlan } from './runs';
 
+const renderApp = ({ render }) => render(require('react').createElement(require('../../app/App').App));
+
 export function createPhone({
   storage = storageOf(),
   now = NOON,
@@ -35,13 +37,6 @@ export function createPhone({
       'expo-notifications': notifications.api,
       'expo-localization': { getLocales: () => phone.locales.map((languageCode) => ({ languageCode })) },
       'expo-font': { loadAsync: async () => {}, isLoaded: () => true },
-      'expo-keep-awake': {
-        useKeepAwake: () =>
-          require('react').useEffect(() => {
-            out.awake += 1;
-            return () => void (out.awake -= 1);
-          }, []),
-      },
     };
     for (const [name, double] of Object.entries(modules)) jest.doMock(name, () => double);
     jest.doMock('react-native-notify-kit', () => {
@@ -141,7 +136,7 @@ export function createPhone({
       jest.doMock('@testing-library/react-native', () => library);
       expect.extend(require('@testing-library/react-native/matchers'));
       around = (step) => library.act(step);
-      library.render(require('react').createElement(require('../../app/App').App));
+      renderApp(library);
       // After the libraries have installed their own, whose frames would carry the real time.
       global.requestAnimationFrame = (callback) => setTimeout(() => callback(Date.now()), 16);
       global.cancelAnimationFrame = clearTimeout;
@@ -149,6 +144,18 @@ export function createPhone({
       await phone.wait(0);
       return library;
     },
+    /** Swipes the screens from recents, which the process outlives, and opens them again. */
+    async reopenFromRecents() {
+      const library = require('@testing-library/react-native/pure');
+      app.hasActivity = false;
+      await phone.lock();
+      await library.cleanupAsync();
+      await phone.unlock();
+      renderApp(library);
+      await phone.wait(0);
+      await phone.wait(SECOND);
+    },
+    appStateListeners: () => appStateListeners.size,
     kill() {
       app.become('dead');
       disk.writesLeft = Infinity;

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createAudioDouble } from './audioDouble';
+import { createKeepAwakeDouble } from './keepAwakeDouble';
 
 // With Touch feedback off, Android drops whatever is this short (VibrationEffect.isHapticFeedbackCandidate).
 const isTouchFeedback = (pattern) => pattern.length <= 3 && pattern.reduce((sum, ms) => sum + ms) <= 1000;
@@ -62,6 +63,7 @@ export function createOutputDoubles(platform, app, service) {
     ...Object.fromEntries(
       Object.entries(out.audio.modules).map(([name, calls]) => [name, guarded(name, calls)]),
     ),
+    'expo-keep-awake': createKeepAwakeDouble(app, out),
     'expo-haptics': {
       ImpactFeedbackStyle: { Light: 'light', Heavy: 'heavy' },
       ...guarded('expo-haptics', { impactAsync: async (style) => feel('haptics', style) }),

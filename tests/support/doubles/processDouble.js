@@ -11,10 +11,12 @@ export function createProcessDouble() {
   const app = {
     state: 'dead',
     changedAt: 0,
+    hasActivity: false,
     /** Called after each change of state, by the doubles of what dies or pauses with the process. */
     watchers: [],
     become(state) {
       Object.assign(app, { state, changedAt: Date.now() });
+      if (state !== 'background') app.hasActivity = state !== 'dead';
       app.watchers.forEach((watcher) => watcher(state));
       if (state === 'dead') [...timers.keys()].forEach(global.clearTimeout);
     },

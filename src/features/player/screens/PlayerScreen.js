@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { dispatch } from '@/features/run/services/runControl';
@@ -9,6 +8,7 @@ import { PlayerLayout } from '../components/PlayerLayout';
 import { PlayerContext } from '../hooks/usePlayer';
 import { usePlayerNotice } from '../hooks/usePlayerNotice';
 import { usePlayerSpace } from '../hooks/usePlayerSpace';
+import { useScreenAwake } from '../hooks/useScreenAwake';
 
 const WORK_PALETTE = {
   ground: color.work,
@@ -29,7 +29,7 @@ const DARK_PALETTE = {
 export function PlayerScreen({ run, storageNotice }) {
   const notice = usePlayerNotice(storageNotice);
   const { wide, compact, cramped } = usePlayerSpace(Boolean(notice));
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
 
   const player = useMemo(
     () => ({

@@ -43,9 +43,9 @@ describe('KB SHOULDERS, with 20 s for each set of reps', () => {
     [70, 'rest', 'Rest, 60 seconds. Next: Row, 6 each side'],
     [120, 'soon', 'Ten seconds'],
     [130, 'work', 'Work. Row, 6 each side'],
-    [150, 'rest', 'Rest, 30 seconds. Next: Overhead carry, 40 seconds'],
+    [150, 'rest', 'Rest, 30 seconds. Next: Overhead carry, 40 seconds, half on each side'],
     [170, 'soon', 'Ten seconds'],
-    [180, 'work', `${carry}. Overhead carry, 40 seconds`],
+    [180, 'work', `${carry}. Overhead carry, 40 seconds, half on each side`],
     [200, 'switch', 'Switch sides'],
   ];
   const between = [
@@ -134,6 +134,8 @@ test.each([
   ['starter', [], 'Resumed. Air squat, 10 reps'],
   ['starter', ['finishSet'], 'Resumed. Rest, 50 seconds left. Next: Knee push-up, 8 reps'],
   ['warm-up', [], 'Resumed. March in place, 25 seconds left'],
+  ['ultra', [], 'Resumed. Minute 1. Swing, 15 reps, 55 seconds left'],
+  ['tabata', [], 'Resumed. Round 1 of 8. 15 seconds left'],
 ])('Resume in %s after %j says what is running', async (id, actions, words) => {
   const phone = await playing(id);
   for (const action of [...actions, 'pause', 'resume']) await phone.tap(action, 10 * SECOND);

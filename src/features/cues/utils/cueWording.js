@@ -17,12 +17,13 @@ import { hasMovement, movementName, nameOf, setTarget } from '@/features/program
 import { leadSeconds } from '@/features/sessions/utils/amrapPace';
 import { statusOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { spokenDuration } from '@/shared/utils/durations';
-import { phaseCue } from './runCues';
+import { phaseCue, switchesSides } from './runCues';
 
 /** The set being worked or about to be, in words that can be read aloud. */
 function setInWords(t, run) {
   const block = currentBlock(run);
-  const amount = setTarget(t, { ...block, reps: run.reps ?? suggestedReps(run) }, { spoken: true });
+  const target = setTarget(t, { ...block, reps: run.reps ?? suggestedReps(run) }, { spoken: true });
+  const amount = switchesSides(block) ? t('cues.bothSides', { time: target }) : target;
   return hasMovement(block) ? `${movementName(t, block)}, ${amount}` : amount;
 }
 
@@ -90,11 +91,19 @@ export function spokenCue(t, cue) {
 
 const timeLeft = (t, run) => t('player.timeLeft', { time: spokenDuration(t, secondsLeft(run, run.seenAt)) });
 
-function resumedInWords(t, run) {
-  if (awaitsTap(run)) return sentences(t('player.resumed'), setInWords(t, run));
-  const working = run.phase === 'work';
-  const what = working ? movementName(t, currentBlock(run)) : t(`phases.${run.phase}`);
-  return sentences(t('player.resumed'), `${what}, ${timeLeft(t, run)}`, !working && nextInWords(t, run));
+function timedWorkInWords(t, run) {
+  const block = currentBlock(run);
+  const title = workTitle(t, run);
+  const what = run.reps === null ? hasMovement(block) && movementName(t, block) : setInWords(t, run);
+  if (!what) return sentences(title, timeLeft(t, run));
+  return sentences(title !== t('phases.work') && title, `${what}, ${timeLeft(t, run)}`);
+}
+
+/** What is running, for a trainee who may have lost track. */
+function standingInWords(t, run) {
+  if (awaitsTap(run)) return setInWords(t, run);
+  if (run.phase === 'work') return timedWorkInWords(t, run);
+  return sentences(`${t(`phases.${run.phase}`)}, ${timeLeft(t, run)}`, nextInWords(t, run));
 }
 
 const TAP_WORDING = {
@@ -105,7 +114,7 @@ const TAP_WORDING = {
   correctLastSet: ({ t }, run) => t('units.repsLong', { count: run.sets.at(-1).reps }),
   uncountRound: ({ t }, run) => t('units.rounds', { count: run.splitsMs.length }),
   pause: ({ t }) => t('player.paused'),
-  resume: ({ t }, run) => resumedInWords(t, run),
+  resume: ({ t }, run) => sentences(t('player.resumed'), standingInWords(t, run)),
 };
 
 /** What a tap that had no cue did. One that opens a phase has none only while paused. */

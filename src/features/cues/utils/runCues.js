@@ -27,16 +27,19 @@ export const phaseCue = (run) => ({
   run,
 });
 
+/** Whether a set is timed, with half of its time on each side. */
+export const switchesSides = ({ reps, perSide }) => Boolean(perSide) && reps === null;
+
 /** The calls within the running phase. Of two at the same moment, the first in the table is made. */
 function callsOf(run) {
   if (!isCountingDown(run)) return [];
-  const { reps, perSide, holdSec } = currentBlock(run);
+  const block = currentBlock(run);
   const phase = {
     phase: run.phase,
     lengthSec: phaseLengthMs(run) / 1000,
     countsRounds: isCountingRounds(run),
-    perSide: perSide && reps === null,
-    holdSec,
+    perSide: switchesSides(block),
+    holdSec: block.holdSec,
   };
   return CALLS.filter(({ secondOf }) => secondOf(phase))
     .map(({ kind, call, secondOf }) => ({ kind, call, at: run.phaseStartedAt + secondOf(phase) * 1000, run }))

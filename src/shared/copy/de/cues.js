@@ -1,6 +1,7 @@
 export const cues = {
   round: 'Runde %{current} von %{total}',
   next: 'Danach: %{what}',
+  bothSides: '%{time}, die Hälfte je Seite',
   finish: 'Workout geschafft',
   kinds: {
     work: 'Belastung',

@@ -1,6 +1,7 @@
 export const cues = {
   round: 'Round %{current} of %{total}',
   next: 'Next: %{what}',
+  bothSides: '%{time}, half on each side',
   finish: 'Workout complete',
   kinds: {
     work: 'Work',

@@ -1,6 +1,7 @@
 export const cues = {
   round: 'Tur %{current}/%{total}',
   next: 'Sırada: %{what}',
+  bothSides: '%{time}, her tarafa yarısı',
   finish: 'Antrenman tamamlandı',
   kinds: {
     work: 'Çalışma',

@@ -9,7 +9,8 @@ const FOLDER = 'assets/sounds';
 
 const SOUNDS = [
   ...Object.entries(CUES).map(([kind, { notes }]) => [soundNameOf(kind), notes]),
-  ['silent.wav', '0:0.5'],
+  // Short, since iOS may lower other audio while a notification sounds.
+  ['silent.wav', '0:0.05'],
 ];
 
 function samplesOf(note) {

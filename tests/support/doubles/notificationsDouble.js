@@ -95,13 +95,16 @@ export function createNotificationsDouble(platform, app) {
     if (trigger?.type === 'weekly') hold(request, nextWeekly(trigger, at));
     if (system.permission !== 'granted') return;
     if (asksTheApp() && !(await handler?.handleNotification({ request }))?.shouldShowBanner) return;
-    const shown = { id: identifier, at, ...content, ...effectsOf(request) };
+    const category = categories.get(content.categoryIdentifier);
+    // By default an iPhone hides previews until it has seen its owner's face.
+    const showsTitle = platform === 'android' || Boolean(category?.showTitle);
+    const shown = { id: identifier, at, ...content, ...effectsOf(request), showsTitle };
     system.delivered.push(shown);
     system.tray.delete(identifier);
     system.tray.set(identifier, {
       ...shown,
       request,
-      actions: categories.get(content.categoryIdentifier) ?? [],
+      actions: category?.actions ?? [],
     });
   }
 
@@ -166,9 +169,10 @@ export function createNotificationsDouble(platform, app) {
     getPresentedNotificationsAsync: late(() => [...system.tray.values()]),
     dismissNotificationAsync: late(([id]) => void system.tray.delete(id)),
     dismissAllNotificationsAsync: late(() => system.tray.clear()),
-    setNotificationCategoryAsync: late(([id, actions]) => {
-      if (/[:-]/.test(id) || actions.length === 0) throw new Error(`Invalid category ${id}`);
-      categories.set(id, actions);
+    setNotificationCategoryAsync: late(([id, actions, options]) => {
+      if (/[:-]/.test(id) || (platform === 'android' && actions.length === 0))
+        throw new Error(`Invalid category ${id}`);
+      categories.set(id, { actions, ...options });
     }),
     setNotificationHandler: (wanted) => void (handler = wanted),
     addNotificationResponseReceivedListener: (listener) => void (responseListener = listener),

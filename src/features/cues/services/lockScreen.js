@@ -15,7 +15,7 @@ export const canVibrateInBackground = () => false;
 /** Shows `card`, or nothing for null. A card that `buzzes` vibrates in the app's place. */
 export async function showCard(card, buzzes) {
   if (!card) return scheduler.dismissDelivered(ID);
-  return scheduler.schedule(ID, null, { ...card, urgent: true, vibration: buzzes });
+  return scheduler.schedule(ID, null, { ...card, urgent: buzzes, passive: !buzzes, vibration: buzzes });
 }
 
 export const onCardButton = (listener) => scheduler.onButtonPress(listener);

@@ -2,7 +2,7 @@
  * The scheduler interface, kept in memory. The web build uses it, since a page cannot schedule alerts.
  *
  * - `when` is `{ at }` in epoch ms, `{ weekday, time }` to repeat weekly (1 is Monday; `HH:mm`), or null for now.
- * - `content` is `{ title, body, channel, sound?, vibration?, urgent?, controls? }`. `channel` is
+ * - `content` is `{ title, body, channel, sound?, vibration?, urgent?, passive?, controls? }`. `channel` is
  *   `{ id, name }`, and `controls` is `{ buttons: [{ type, title }], target, opensApp }`.
  * - `onButtonPress` is told the button's `type` and its notification's `target`.
  * - The system delays a notification that is scheduled less than `minLeadMs` ahead.

@@ -22,9 +22,9 @@ function toTrigger({ at, weekday, time }) {
     : { type: types.DATE, date: at };
 }
 
-function toContent({ title, body, sound, vibration, urgent }) {
+function toContent({ title, body, sound, vibration, urgent, passive }) {
   if (Platform.OS === 'ios') {
-    const interruptionLevel = urgent ? 'timeSensitive' : 'active';
+    const interruptionLevel = (urgent && 'timeSensitive') || (passive ? 'passive' : 'active');
     return { title, body, interruptionLevel, sound: sound ?? (vibration ? SILENT_SOUND : false) };
   }
   // Without a pattern here, Android silences a soundless notification whatever its channel says.
@@ -45,6 +45,9 @@ function toChannel({ channel, sound, vibration, urgent }) {
     audioAttributes: { usage: urgent ? AndroidAudioUsage.ALARM : AndroidAudioUsage.NOTIFICATION },
   };
 }
+
+// On iOS it is also what shows the title while previews are hidden. Android refuses one with no buttons.
+const needsCategory = ({ controls }) => controls && (Platform.OS === 'ios' || controls.buttons.length > 0);
 
 /** The scheduler interface (see memoryScheduler.js) on expo-notifications. */
 export function createPhoneScheduler() {
@@ -68,7 +71,7 @@ export function createPhoneScheduler() {
       options: { opensAppToForeground: opensApp },
     }));
     if (categories.get(id) !== JSON.stringify(actions))
-      await Notifications.setNotificationCategoryAsync(id, actions);
+      await Notifications.setNotificationCategoryAsync(id, actions, { showTitle: true });
     categories.set(id, JSON.stringify(actions));
     return { categoryIdentifier: id, data: { target } };
   }
@@ -85,7 +88,7 @@ export function createPhoneScheduler() {
     async schedule(id, when, content) {
       if ((await permission()) !== 'granted') return 'denied';
       await ensureChannel(content);
-      const buttons = content.controls?.buttons.length > 0 && (await registerButtons(content.controls));
+      const buttons = needsCategory(content) && (await registerButtons(content.controls));
       if (when?.at <= Date.now()) return 'past';
       await Notifications.scheduleNotificationAsync({
         identifier: id,

@@ -1,3 +1,6 @@
+const { readdirSync, readFileSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 const UNTRANSPILED = [
@@ -10,6 +13,14 @@ const UNTRANSPILED = [
   '@bittingz/.*',
   'nanoid',
 ];
+
+// A unit file runs under Android too if it asks for the platform, names the widget's library, or says `@android`.
+const DIFFERS_ON_ANDROID = /Platform\.OS|expo-widgets|@android/;
+
+const androidTests = readdirSync(`${__dirname}/tests/unit`, { recursive: true })
+  .filter((name) => name.endsWith('.test.js'))
+  .filter((name) => DIFFERS_ON_ANDROID.test(readFileSync(`${__dirname}/tests/unit/${name}`, 'utf8')))
+  .map((name) => `<rootDir>/tests/unit/${name}`);
 
 const phone = (platform) => ({
   displayName: platform,
@@ -38,9 +49,11 @@ const desktop = (displayName, folder) => ({
 module.exports = {
   // With a cold cache, the first test of the screens also compiles all of React Native.
   testTimeout: 600_000,
+  maxWorkers: Math.min(4, availableParallelism()),
+  workerIdleMemoryLimit: '700MB',
   projects: [
     phone('ios'),
-    phone('android'),
+    { ...phone('android'), testMatch: androidTests },
     desktop('native-config', 'native'),
     desktop('browser', 'browser'),
   ],

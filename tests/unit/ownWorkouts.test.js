@@ -90,6 +90,36 @@ describe('the editor', () => {
     await phone.press(way, 'confirm', 'tab-timer');
     expect([phone.shows('template-row'), stored(phone).name]).toEqual([true, 'Mine']);
   });
+
+  test('asks before leaving a change to a step alone', async () => {
+    const phone = await open();
+    await phone.press('tab-train', 'workout-starter', '=Copy and edit', '=1. Air squat');
+    await phone.type('=Reps (1–200)', '11');
+    await phone.press('confirm', '=Back');
+    expect(phone.shows('=Leave without saving?')).toBe(true);
+  });
+
+  test('Copy and edit keeps a one-arm movement’s reps each side', async () => {
+    const phone = await open();
+    await phone.press('tab-train', 'workout-kb-starter', '=Copy and edit', '=4. Row');
+    expect(phone.find('=Reps each side (1–200)')).toHaveDisplayValue('6');
+  });
+
+  test('refuses a step longer than its interval, and takes one as long', async () => {
+    const phone = await open();
+    await phone.press('tab-timer', '=EMOM');
+    await phone.type('=Name', 'A');
+    await phone.press('=Add a step');
+    await phone.type('=Movement: pick one or type a name', 'Run');
+    await phone.press('=Time');
+    await phone.type('=Time in seconds (5–600)', '61');
+    await phone.press('confirm', '=Save');
+    expect(phone.shows('=A step’s time is longer than the interval.')).toBe(true);
+    await phone.press('=1. Run');
+    await phone.type('=Time in seconds (5–600)', '60');
+    await phone.press('confirm', '=Save');
+    expect(phone.shows('template-row')).toBe(true);
+  });
 });
 
 describe('an own workout', () => {

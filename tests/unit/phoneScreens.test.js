@@ -91,6 +91,25 @@ test('End offers Discard only while nothing is logged, and that leaves no sessio
   expect(phone.shows('=Discard')).toBe(false);
 });
 
+test('Discard keeps a set that the clock logged behind the End dialog, before a tick has shown it', async () => {
+  await open();
+  await phone.start('tabata');
+  await press('end');
+  await phone.wait(SECOND);
+  jest.setSystemTime(Date.now() + 24 * SECOND);
+  await phone.fire('=Discard', 'press');
+  await press('tab-history');
+  expect(phone.find('history-row')).toHaveTextContent(/Tabata.*Unfinished/i);
+});
+
+test('a kettlebell AMRAP is saved with its bell’s weight', async () => {
+  await open();
+  await press('tab-train', 'workout-kb-amrap', 'start');
+  await phone.moveClock(13 * MINUTE);
+  await press('results-done', 'tab-history', 'history-row');
+  expect(phone.screenText()).toContain('Kettlebell, 12 kg');
+});
+
 test('a tick redraws the clock and not the controls', async () => {
   await open();
   await phone.start('starter');

@@ -172,3 +172,22 @@ describe('a run’s date', () => {
     expect(phone.storedSessions()).toMatchObject([{ day: '2027-01-06', totalReps: 10 }]);
   });
 });
+
+test.each([[[]], [['pause']]])(
+  '500 pull-ups left open overnight after %j can only be finished, on its own date',
+  async (actions) => {
+    const phone = await open();
+    await phone.start('pullups-500');
+    for (const action of ['finishSet', ...actions]) await phone.tap(action, 30 * SECOND);
+    await phone.relaunch(HOUR);
+    expect(['confirm', 'cancel'].map((id) => phone.find(id).props.accessibilityLabel)).toEqual([
+      'Resume',
+      'Finish for today',
+    ]);
+    await phone.relaunch(20 * HOUR);
+    for (const action of ['resume', 'skipRest', 'finishSet']) await phone.tap(action);
+    expect([phone.shows('=Resume'), phone.shows('set-done')]).toEqual([false, false]);
+    await phone.press('=Finish for 6 Jan');
+    expect(phone.storedSessions()).toMatchObject([{ day: '2027-01-06', status: 'completed', totalReps: 5 }]);
+  },
+);

@@ -44,7 +44,9 @@ export function PlayerLayout({ notice }) {
     >
       <DoubtQuestion run={run} />
       <PlayerHeader onEnd={askToEnd} />
-      {wide ? (
+      {notice?.standsAlone ? (
+        shownNotice
+      ) : wide ? (
         <View style={[styles.growing, styles.columns]}>
           <View style={[layout.fill, { gap }]}>
             <PhaseLine />

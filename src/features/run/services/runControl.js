@@ -2,7 +2,6 @@ import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
 import { stopCues } from '@/features/cues/services/cuePlayback';
 import {
-  advance,
   createRun,
   endWhereLastSeen,
   followsProfileRest,
@@ -12,7 +11,7 @@ import {
 } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
 import { dayOf } from '@/shared/utils/days';
-import { withRightDate } from '../utils/runDate';
+import { advanceDated } from '../utils/runDate';
 import { closeResults, concludeRun, leaveRun } from './runEnding';
 import { giveFeedback, giveOpeningFeedback } from './runFeedback';
 import { clearRun, saveLastSeen, saveRun } from './runStorage';
@@ -48,15 +47,13 @@ function commit(before, after) {
   if (isSettled(after)) concludeRun(after);
 }
 
-const step = (run, action, now) => withRightDate(run, advance(run, action, now));
-
 /** Applies an action to the run at the present time. */
 export function dispatch(action) {
   const before = lastSeenRun();
   if (!before || isSettled(before)) return;
   const now = Date.now();
-  const ticked = step(before, { ...TICK, wasClosed: useRun.getState().wasClosed }, now);
-  const after = step(ticked, action, now);
+  const ticked = advanceDated(before, { ...TICK, wasClosed: useRun.getState().wasClosed }, now);
+  const after = advanceDated(ticked, action, now);
 
   commit(before, after);
   if (after.restScale !== before.restScale && followsProfileRest(after.plan)) {

@@ -76,5 +76,7 @@ export const playing = {
     pass: 'Auslassen',
     eachSide: 'je Seite',
     repsEachSide: 'Wdh. je Seite',
+    pastItsDate: 'Diese Sätze sind vom %{day} und zählen für diesen Tag.',
+    finishOn: 'Für den %{day} abschließen',
   },
 };

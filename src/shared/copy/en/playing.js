@@ -75,5 +75,7 @@ export const playing = {
     pass: 'Pass',
     eachSide: 'each side',
     repsEachSide: 'Reps each side',
+    pastItsDate: 'These sets were done on %{day}, and count for that day.',
+    finishOn: 'Finish for %{day}',
   },
 };

@@ -75,5 +75,7 @@ export const playing = {
     pass: 'Pas geç',
     eachSide: 'her taraf',
     repsEachSide: 'Her tarafa tekrar',
+    pastItsDate: 'Bu setler %{day} günü yapıldı ve o güne sayılır.',
+    finishOn: '%{day} için bitir',
   },
 };

@@ -1,5 +1,7 @@
 // Everything that runs as sets and rests.
-import { awaitsTap, traitsOf } from '@/features/engine';
+import { useState } from 'react';
+import { awaitsTap, followsProfileRest, traitsOf } from '@/features/engine';
+import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { Caption } from './Caption';
 import { Dial } from './Dial';
@@ -7,8 +9,21 @@ import { DialSpace } from './DialSpace';
 import { HeldWithSets } from './HeldWithSets';
 import { LastSetRow } from './LastSetRow';
 import { MainRow } from './MainRow';
+import { PlayerText } from './PlayerText';
 import { RepPlate } from './RepPlate';
 import { SecondRow } from './SecondRow';
+
+function ScaleSaved() {
+  const { t } = useCopy();
+  const { plan, restScale } = usePlayer().run;
+  const [scaleAtFirst] = useState(restScale);
+  if (restScale === scaleAtFirst || !followsProfileRest(plan)) return null;
+  return (
+    <PlayerText preset="detail" size={13} centred aria-live="polite">
+      {t('player.scaleSaved')}
+    </PlayerText>
+  );
+}
 
 export function SetsDisplay() {
   const { run } = usePlayer();
@@ -26,6 +41,7 @@ export function SetsDisplay() {
         }
       </DialSpace>
       <Caption />
+      <ScaleSaved key={run.phaseSerial} />
     </>
   );
 }

@@ -78,5 +78,6 @@ export const playing = {
     repsEachSide: 'Wdh. je Seite',
     pastItsDate: 'Diese Sätze sind vom %{day} und zählen für diesen Tag.',
     finishOn: 'Für den %{day} abschließen',
+    scaleSaved: 'Pausenlänge auch für später gespeichert',
   },
 };

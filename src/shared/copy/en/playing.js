@@ -77,5 +77,6 @@ export const playing = {
     repsEachSide: 'Reps each side',
     pastItsDate: 'These sets were done on %{day}, and count for that day.',
     finishOn: 'Finish for %{day}',
+    scaleSaved: 'Rest length saved for next time too',
   },
 };

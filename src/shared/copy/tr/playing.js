@@ -77,5 +77,6 @@ export const playing = {
     repsEachSide: 'Her tarafa tekrar',
     pastItsDate: 'Bu setler %{day} günü yapıldı ve o güne sayılır.',
     finishOn: '%{day} için bitir',
+    scaleSaved: 'Dinlenme süresi ayar olarak kaydedildi',
   },
 };

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { traitsOf } from '@/features/engine';
+import { isCountingRounds } from '@/features/engine';
 import { Notice } from '@/shared/components/Notice';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useDialog } from '@/shared/hooks/useDialog';
@@ -30,7 +30,7 @@ export function PlayerLayout({ notice }) {
     paddingRight: insets.right + gutter,
     gap,
   };
-  const [Display, Controls] = traitsOf(run.plan).countsRounds
+  const [Display, Controls] = isCountingRounds(run)
     ? [AmrapDisplay, AmrapControls]
     : [SetsDisplay, SetsControls];
   const shownNotice = notice && !isOpen && <Notice {...notice} />;

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { loadAppData } from '@/features/appData/services/appData';
 import { followLanguage } from '@/features/profile/services/followLanguage';
 import { followSessions } from '@/features/progress/services/followSessions';
-import { currentTally, readAllHistory, readRecentHistory } from '@/features/progress/services/tallying';
+import { currentTally, readAllHistory, readRecentHistory } from '@/features/progress/services/tallyStore';
 import { followReminders } from '@/features/reminders/services/followReminders';
 import { followRun } from '@/features/run/services/followRun';
 import { followLockScreenButtons } from '@/features/run/services/lockScreenButtons';

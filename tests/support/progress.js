@@ -13,3 +13,7 @@ export const progressFrom = (workout, sessions, opened) =>
 
 export const streakOn = (sessions, goals, today) =>
   streakDays(tallyOn(sessions, today, goals).streak, { ...goals, today });
+
+/** The records of a running app. */
+export const recordsOn = (phone) =>
+  recordsOf(phone.use('features/progress/services/tallyStore').currentTally());

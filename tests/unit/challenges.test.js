@@ -9,7 +9,7 @@ import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { anySteps, SEED } from '../support/arbitraries';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
-import { progressFrom, recordsFrom, tallyOn } from '../support/progress';
+import { progressFrom, recordsFrom, recordsOn, tallyOn } from '../support/progress';
 import {
   amrapSession,
   begin,
@@ -63,11 +63,11 @@ describe('500 pull-ups', () => {
     expect(phone.progress('useChallengeProgress')).toMatchObject([
       { repsDone: 500, completedAt: last.endedAt },
     ]);
-    expect(recordOf(phone.progress('useRecords'), 'bestTime:pullups-500')).toMatchObject({
+    expect(recordOf(recordsOn(phone), 'bestTime:pullups-500')).toMatchObject({
       value: 170,
       sessionId: last.id,
     });
-    expect(recordOf(phone.progress('useRecords'), 'maxReps:pull-up').value).toBe(100);
+    expect(recordOf(recordsOn(phone), 'maxReps:pull-up').value).toBe(100);
     expect(phone.progress('useAchievements').filter(({ id }) => id === 'pullups-500')).toHaveLength(1);
   });
 
@@ -105,7 +105,7 @@ describe('500 pull-ups', () => {
 
   test('Start again opens an empty attempt that survives a restart, and keeps what was earned', async () => {
     const phone = await launchPhone({ storage: storageOf({ sessions: [pullUps([200, 200, 100], -1)] }) });
-    const earned = [phone.progress('useRecords'), phone.progress('useAchievements')];
+    const earned = [recordsOn(phone), phone.progress('useAchievements')];
     await phone.step(() =>
       phone.use('features/progress/services/progressStores').openNextAttempt(PULL_UPS, { number: 1 }),
     );
@@ -113,7 +113,7 @@ describe('500 pull-ups', () => {
     expect(phone.progress('useChallengeProgress')).toEqual([
       { workoutId: 'pullups-500', attempt: 2, repsDone: 0 },
     ]);
-    expect([phone.progress('useRecords'), phone.progress('useAchievements')]).toEqual(earned);
+    expect([recordsOn(phone), phone.progress('useAchievements')]).toEqual(earned);
   });
 
   test('its page has today’s reps and the days', () => {
@@ -196,10 +196,7 @@ describe('an AMRAP', () => {
 
   test('needs the full clock and a round', () => {
     const sessions = [cindy(0), { ...cindy(9, 1), status: 'abandoned' }];
-    expect([recordsFrom(sessions), progressFrom(WORKOUT_BY_ID.cindy, sessions).completedAt]).toEqual([
-      [],
-      undefined,
-    ]);
+    expect([recordsFrom(sessions), tallyOn(sessions).earned.cindy]).toEqual([[], undefined]);
   });
 
   test('projects rounds from the pace, and lowers them in a slow round', () => {
@@ -261,7 +258,7 @@ describe('records', () => {
       await phone.step(() => phone.use('features/sessions/services/sessionStore').deleteSession(session));
     }
     await phone.relaunch();
-    expect(phone.progress('useRecords').map(({ key, value }) => [key, value])).toEqual([
+    expect(recordsOn(phone).map(({ key, value }) => [key, value])).toEqual([
       ['maxRounds:cindy', 10],
       ['maxReps:pull-up', 200],
     ]);

@@ -3,14 +3,13 @@ import { withSetCount } from '@/features/sessions/utils/setCorrections';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
 import { phoneScreens } from '../support/phoneScreens';
-import { progressFrom } from '../support/progress';
+import { progressFrom, recordsOn } from '../support/progress';
 import { amrapSession, challengeSession, DAY, HOUR, MINUTE, NOON, workoutSession } from '../support/runs';
 
 const open = phoneScreens();
 
 const idsOf = (phone) => phone.progress('useAchievements').map(({ id }) => id);
-const recordsIn = (phone) =>
-  Object.fromEntries(phone.progress('useRecords').map(({ key, value }) => [key, value]));
+const recordsIn = (phone) => Object.fromEntries(recordsOn(phone).map(({ key, value }) => [key, value]));
 
 test('on Results, which a relaunch returns to, a typed 55 becomes 5 and takes the challenge’s completion along', async () => {
   const sessions = [challengeSession('pullups-500', Array(15).fill(30), { now: NOON - DAY })];

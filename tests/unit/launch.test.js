@@ -1,12 +1,13 @@
 import { isCompleted } from '@/features/progress/utils/week';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { dayOf, monthOf } from '@/shared/utils/days';
+import { KEY } from '@/storage/keyRegistry';
 import { generateHistory, storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
 import { tallyOn } from '../support/progress';
-import { DAY, MINUTE, NOON, timerPlan } from '../support/runs';
+import { DAY, MINUTE, NOON, timerPlan, workoutSession } from '../support/runs';
 
-const tallyIn = (phone) => phone.use('features/progress/services/tallying').currentTally();
+const tallyIn = (phone) => phone.use('features/progress/services/tallyStore').currentTally();
 const historyReads = ({ disk }) =>
   disk.reads.filter(({ key }) => key.includes('sessions')).map(({ key }) => key.slice(-7));
 
@@ -74,8 +75,39 @@ test('finishing a session tallies its own month only', async () => {
   expect([...touched]).toEqual(['2027-01']);
 });
 
-test('the checkpoint gives no tally while a month since it cannot be read', async () => {
+test('there is no tally while a month since the stored one cannot be read', async () => {
   const phone = await withHistory();
   phone.disk.fails = (_, key) => key.endsWith('2027-01');
   expect((await reopen(phone)).tally).toBeNull();
+});
+
+describe('the stored tally', () => {
+  async function countAfter(change) {
+    const phone = await withHistory(100);
+    const stored = JSON.parse(phone.disk.entries.get(KEY.tally));
+    const planted = { ...stored, tally: { ...stored.tally, count: 5000 } };
+    phone.disk.entries.set(KEY.tally, JSON.stringify({ ...planted, ...change(stored, phone.disk) }));
+    return (await reopen(phone)).tally.count;
+  }
+
+  test('is what the first screen opens with', async () => {
+    expect(await countAfter(() => ({}))).toBeGreaterThan(5000);
+  });
+
+  test.each([
+    ['other rules made it', ({ version }) => ({ version: version - 1 })],
+    ['a month that it covers has gone', (_, disk) => void disk.entries.delete('kb1.sessions.2026-10')],
+  ])('is not used if %s', async (_, change) => {
+    expect(await countAfter(change)).toBeLessThanOrEqual(100);
+  });
+});
+
+test('a remembered tally is worked out again for another goal, and for another date', async () => {
+  const sessions = [-2, -1, 3].map((day) => workoutSession('starter', NOON + day * DAY));
+  const phone = await launchPhone({ storage: storageOf({ sessions }) });
+  expect(tallyIn(phone).streak).toMatchObject({ days: 2, metWeeks: 0 });
+  await phone.changeProfile({ weeklyGoal: 2 });
+  expect(tallyIn(phone).streak.metWeeks).toBe(1);
+  await phone.moveClock(3 * DAY);
+  expect(tallyIn(phone).streak.days).toBe(3);
 });

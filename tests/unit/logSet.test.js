@@ -1,5 +1,6 @@
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
+import { recordsOn } from '../support/progress';
 import { challengeSession, DAY, NOON } from '../support/runs';
 
 const open = phoneScreens();
@@ -32,7 +33,7 @@ test('the set that reaches the target completes the challenge in days, with no b
     expect.stringContaining('500/500\nCompleted in 2 days'),
     true,
   ]);
-  expect(phone.progress('useRecords').map(({ key }) => key)).toEqual(['maxReps:pull-up']);
+  expect(recordsOn(phone).map(({ key }) => key)).toEqual(['maxReps:pull-up']);
   await phone.press('results-done', '=Undo last set');
   expect([phone.screenText(), hasAchievement()]).toEqual([expect.stringContaining('490/500'), false]);
 });

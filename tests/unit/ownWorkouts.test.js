@@ -4,6 +4,7 @@ import { KEY } from '@/storage/keyRegistry';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
 import { phoneScreens } from '../support/phoneScreens';
+import { recordsOn } from '../support/progress';
 import { begin, DAY, MINUTE, NOON, playOut, SECOND, tap } from '../support/runs';
 
 const open = phoneScreens();
@@ -162,6 +163,6 @@ describe('an own workout', () => {
       'And rest',
       'Round 3 of 3. Row, 4 each side',
     ]);
-    expect(phone.progress('useRecords')).toMatchObject([{ key: 'maxReps:row', value: 8 }]);
+    expect(recordsOn(phone)).toMatchObject([{ key: 'maxReps:row', value: 8 }]);
   });
 });

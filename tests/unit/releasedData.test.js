@@ -3,6 +3,7 @@ import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import HISTORY from '../fixtures/format-1.1-history.json';
 import RUNS from '../fixtures/format-1.1-runs.json';
 import { launchPhone } from '../support/phone';
+import { recordsOn } from '../support/progress';
 import { playOut, SECOND, tap } from '../support/runs';
 
 const storedLines = (key) => HISTORY.storage[key].split('\n').map((line) => JSON.parse(line));
@@ -27,7 +28,7 @@ test('the history of 1.1.0 has the same ring, streak, records, achievements and 
   await phone.wait(SECOND);
   expect([phone.sessions().length, phone.problems()]).toEqual([20, []]);
   expect(phone.out.widget).toMatchObject({ sessions: HISTORY.ring, streak: HISTORY.streak });
-  expect(phone.progress('useRecords')).toEqual(
+  expect(recordsOn(phone)).toEqual(
     expect.arrayContaining(storedLines('kb1.records').map((held) => expect.objectContaining(held))),
   );
   expect(phone.progress('useAchievements')).toEqual(storedLines('kb1.achievements'));

@@ -6,6 +6,7 @@ import FORMAT_1_1 from '../fixtures/format-1.1.json';
 import FORMAT_1 from '../fixtures/format-1.json';
 import { generateHistory, sessionsIn, storageOf } from '../support/history';
 import { createPhone, launchPhone } from '../support/phone';
+import { recordsOn } from '../support/progress';
 import { HOUR, MINUTE, NOON, playOut, timerPlan } from '../support/runs';
 
 // The sample was stored at this moment, in a paused rest.
@@ -14,7 +15,12 @@ const THIS_MONTH = 'kb1.sessions.2027-01';
 const DERIVED = [KEY.tally, KEY.records, KEY.achievements, KEY.challenges];
 
 const idsOf = (sessions) => sessions.map(({ id }) => id).sort();
-const linesOf = (key) => FORMAT_1[key].split('\n').map((line) => JSON.parse(line));
+// An AMRAP has no attempt to keep, so its line among the challenges is no longer written.
+const linesOf = (key) =>
+  FORMAT_1[key]
+    .split('\n')
+    .map((line) => JSON.parse(line))
+    .filter(({ workoutId }) => key !== KEY.challenges || workoutId !== 'cindy');
 const without = (entries, keys) =>
   Object.fromEntries(Object.entries(entries).filter(([key]) => !keys.includes(key)));
 const appData = (phone) => phone.use('features/appData/services/appData');
@@ -46,7 +52,7 @@ test('the sample of format 1 opens whole, and opening it changes nothing', async
     repFactors: state('programme/services/repFactorStore', 'useRepFactors').items,
     templates: state('intervals/services/templateStore', 'useTemplates').items,
     challenges: phone.progress('useChallengeProgress'),
-    records: phone.progress('useRecords'),
+    records: recordsOn(phone),
     achievements: phone.progress('useAchievements'),
     reminder: [state('reminders/services/reminderStore', 'useReminder')],
     cueNotices: [state('player/services/cueNoticeStore', 'useCueNotices')],
@@ -60,7 +66,9 @@ test('the sample of format 1 opens whole, and opening it changes nothing', async
     ),
   );
   expect(phone.run()).toMatchObject(without(unpacked(linesOf(KEY.run)[0]), ['countedAt', 'uncountedAt']));
-  expect(without(phone.disk.copy(), [KEY.runSeen, KEY.tally])).toEqual(without(FORMAT_1, [KEY.runSeen]));
+  expect(without(phone.disk.copy(), [KEY.runSeen, ...DERIVED])).toEqual(
+    without(FORMAT_1, [KEY.runSeen, ...DERIVED]),
+  );
 });
 
 test.each(Object.entries(FORMAT_1_RUNS))(
@@ -82,7 +90,8 @@ test('the sample of release 1.1.0 opens whole', async () => {
     [without(packSets(phone.run()), ['doubts'])],
     [phone.profile()],
     phone.use('features/intervals/services/templateStore').useTemplates.getState().items,
-    ...['useRecords', 'useAchievements', 'useChallengeProgress'].map(phone.progress),
+    recordsOn(phone),
+    ...['useAchievements', 'useChallengeProgress'].map(phone.progress),
   ]).toEqual(
     [KEY.run, KEY.profile, KEY.templates, KEY.records, KEY.achievements, KEY.challenges].map(storedLines),
   );
@@ -207,7 +216,7 @@ test('when the keys cannot be listed, a new session goes beside the history and 
   phone.disk.fails = (call) => call === 'getAllKeys';
   await phone.launch();
   await finishAWorkout(phone);
-  expect(phone.progress('useRecords')).toEqual(linesOf(KEY.records));
+  expect(phone.disk.copy()[KEY.records]).toBe(FORMAT_1[KEY.records]);
   phone.disk.fails = () => false;
   await phone.relaunch();
   expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length + 2);

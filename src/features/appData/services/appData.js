@@ -2,14 +2,14 @@ import { useTemplates } from '@/features/intervals/services/templateStore';
 import { useCueNotices } from '@/features/player/services/cueNoticeStore';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { useRepFactors } from '@/features/programme/services/repFactorStore';
-import { useCheckpoints } from '@/features/progress/services/checkpointStore';
 import { rebuildProgress } from '@/features/progress/services/followSessions';
 import {
+  storedRecords,
   useAchievements,
   useChallengeProgress,
-  useRecords,
 } from '@/features/progress/services/progressStores';
-import { readAllHistory } from '@/features/progress/services/tallying';
+import { useStoredTally } from '@/features/progress/services/storedTally';
+import { readAllHistory } from '@/features/progress/services/tallyStore';
 import { useReminder } from '@/features/reminders/services/reminderStore';
 import { removeSentImage } from '@/features/results/services/sendImage';
 import { pickUpRun } from '@/features/run/services/followRun';
@@ -29,9 +29,9 @@ const SLICES = [
   useRepFactors,
   useTemplates,
   useChallengeProgress,
-  useRecords,
+  storedRecords,
   useAchievements,
-  useCheckpoints,
+  useStoredTally,
   useReminder,
   useCueNotices,
   storedProblemLog,

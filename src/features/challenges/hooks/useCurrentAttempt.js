@@ -1,5 +1,5 @@
-import { useTally } from '@/features/progress/hooks/useTally';
 import { openedAttempt, useChallengeProgress } from '@/features/progress/services/progressStores';
+import { useTally } from '@/features/progress/services/tallyStore';
 import { currentAttempt } from '@/features/progress/utils/tally';
 
 /** A cumulative challenge's current attempt, or null while what it rests on has not been read. */

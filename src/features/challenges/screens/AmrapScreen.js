@@ -4,7 +4,7 @@ import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { setTarget } from '@/features/programme/utils/wording';
 import { repsPerRound } from '@/features/programme/utils/workoutFacts';
-import { useRecordOf } from '@/features/progress/services/progressStores';
+import { useRecordOf } from '@/features/progress/services/tallyStore';
 import { sessionsOf } from '@/features/progress/utils/attempts';
 import { StartButton } from '@/features/run/components/StartButton';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';

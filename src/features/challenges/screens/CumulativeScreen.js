@@ -4,7 +4,8 @@ import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { RecordRow } from '@/features/progress/components/RecordRow';
-import { openNextAttempt, useRecordOf, useRecords } from '@/features/progress/services/progressStores';
+import { openNextAttempt } from '@/features/progress/services/progressStores';
+import { useRecordOf, useRecords } from '@/features/progress/services/tallyStore';
 import { attemptsAt } from '@/features/progress/utils/attempts';
 import { bestSetKeyOf } from '@/features/progress/utils/records';
 import { StartButton } from '@/features/run/components/StartButton';
@@ -41,7 +42,7 @@ function AttemptPage({ navigation, workout, current }) {
   };
   const plan = usePlannedWorkout(workout, attempt);
   const record = useRecordOf(workout);
-  const bestSet = useRecords().items.find(({ key }) => key === bestSetKeyOf(workout.blocks[0].exerciseId));
+  const bestSet = useRecords().find(({ key }) => key === bestSetKeyOf(workout.blocks[0].exerciseId));
   const { ask, answer } = useSetLogging(workout, attempt);
   const dialog = useDialog();
   const tint = accent[workout.accent];

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useRecords } from '@/features/progress/services/progressStores';
+import { useRecords } from '@/features/progress/services/tallyStore';
 import { describeRecord } from '@/features/progress/utils/recordWording';
 import { Section } from '@/shared/components/Section';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -11,7 +11,7 @@ import { panel, space } from '@/shared/theme';
 export function BestResults() {
   const { t } = useCopy();
   const gutter = useGutter();
-  const records = useRecords().items.filter(({ key }) => !key.startsWith('maxReps:'));
+  const records = useRecords().filter(({ key }) => !key.startsWith('maxReps:'));
   if (records.length === 0) return null;
   return (
     <Section title={t('history.bests')}>

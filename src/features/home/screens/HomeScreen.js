@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { UnderWayCards } from '@/features/challenges/components/UnderWayCards';
-import { useTally } from '@/features/progress/hooks/useTally';
 import { currentGoals } from '@/features/progress/services/goals';
+import { useTally } from '@/features/progress/services/tallyStore';
 import { streakDays } from '@/features/progress/utils/streak';
 import { RING_MIN_SEC, weekSummary } from '@/features/progress/utils/week';
 import { SessionRow } from '@/features/sessions/components/SessionRow';

@@ -1,6 +1,6 @@
 import { deleteSession, updateSession } from '@/features/sessions/services/sessionStore';
 import { useAchievements } from './progressStores';
-import { currentTally } from './tallying';
+import { currentTally } from './tallyStore';
 
 /** Saves a corrected session, and withdraws any achievement that only the wrong value earned. */
 export function correctSession(corrected) {

@@ -1,28 +1,30 @@
 import { useProfile } from '@/features/profile/services/profileStore';
-import { ALL_CHALLENGES } from '@/features/programme/constants/workouts';
+import { CUMULATIVE_CHALLENGES } from '@/features/programme/constants/workouts';
 import { useSessions } from '@/features/sessions/services/sessionStore';
-import { challengeProgress, recordsOf } from '../utils/tally';
-import { openedAttempt, useAchievements, useChallengeProgress, useRecords } from './progressStores';
-import { currentTally, saveCheckpoint } from './tallying';
+import { challengeProgress, EMPTY_TALLY, recordsOf } from '../utils/tally';
+import { openedAttempt, storedRecords, useAchievements, useChallengeProgress } from './progressStores';
+import { currentTally, storeTally } from './tallyStore';
+
+let savedRecords = EMPTY_TALLY.records;
 
 export function rebuildProgress() {
   const tally = currentTally();
-
   if (!tally) return;
   const unlocked = useAchievements.getState().items;
   const newlyEarned = Object.values(tally.earned).filter(
     (earned) => !unlocked.some(({ id }) => id === earned.id),
   );
   useAchievements.replace([...unlocked, ...newlyEarned]);
-  useRecords.replace(recordsOf(tally));
+  if (tally.records !== savedRecords) storedRecords.save(recordsOf(tally));
+  savedRecords = tally.records;
   // Only the stored progress knows of an attempt that has no session yet.
   const stored = useChallengeProgress.getState().items;
   useChallengeProgress.replace(
-    ALL_CHALLENGES.map((workout) => challengeProgress(tally, workout, openedAttempt(stored, workout))).filter(
-      ({ attempt, repsDone }) => attempt > 1 || repsDone > 0,
-    ),
+    CUMULATIVE_CHALLENGES.map((workout) =>
+      challengeProgress(tally, workout, openedAttempt(stored, workout)),
+    ).filter(({ attempt, repsDone }) => attempt > 1 || repsDone > 0),
   );
-  saveCheckpoint();
+  storeTally();
 }
 
 /** Keeps the stored records, challenge progress and achievements in step with the sessions. */

@@ -2,16 +2,8 @@ import { object, optional, picklist, string } from 'valibot';
 import { instant, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
+import { writeRecords } from '@/storage/writing';
 import { ACHIEVEMENTS } from '../utils/achievements';
-import { findRecord, RECORD_KEYS } from '../utils/records';
-
-export const recordSchema = object({
-  key: shortText,
-  value: wholeNumber(),
-  sessionId: string(),
-  date: instant,
-  totalReps: optional(wholeNumber()),
-});
 
 export const achievementSchema = object({
   id: picklist(ACHIEVEMENTS.map(({ id }) => id)),
@@ -19,11 +11,13 @@ export const achievementSchema = object({
   sessionId: string(),
 });
 
-export const useRecords = createStoredList(
-  KEY.records,
-  object({ ...recordSchema.entries, key: picklist(RECORD_KEYS) }),
-  'key',
-);
+/** A copy of the tally's records, in the shape of the data model. The app itself reads the tally. */
+export const storedRecords = {
+  keys: [KEY.records],
+  load() {},
+  forget() {},
+  save: (records) => writeRecords(KEY.records, records),
+};
 
 export const useAchievements = createStoredList(KEY.achievements, achievementSchema, 'id');
 
@@ -40,8 +34,6 @@ export const useChallengeProgress = createStoredList(
 
 export const openedAttempt = (progress, workout) =>
   progress.find(({ workoutId }) => workoutId === workout.id)?.attempt ?? 1;
-
-export const useRecordOf = (workout) => useRecords(({ items }) => findRecord(items, workout));
 
 /** "Start again": the attempt after `attempt` becomes the current one. */
 export const openNextAttempt = (workout, attempt) =>

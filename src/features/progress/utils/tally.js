@@ -19,8 +19,6 @@ export const EMPTY_TALLY = {
   cumulative: {},
   /** `amrapKeyOf` → the best attempt's score and splits. */
   bestAmraps: {},
-  /** Challenge id → its reps in all. */
-  amrapReps: {},
 };
 
 function withCumulative(tally, session, workout) {
@@ -45,11 +43,6 @@ function withCumulative(tally, session, workout) {
 
 function withAmrap(before, session, workout) {
   const tally = { ...before };
-  if (workout)
-    tally.amrapReps = {
-      ...tally.amrapReps,
-      [workout.id]: (tally.amrapReps[workout.id] ?? 0) + session.totalReps,
-    };
   if (!completesAmrap(session)) return tally;
   if (workout) tally.earned = withAchievement(tally.earned, workout.id, session);
   const key = amrapKeyOf(session, session.activeSec);
@@ -89,17 +82,8 @@ export function currentAttempt(tally, workout, opened = 1) {
   return { ...attempt, lastReps: lastSet?.reps };
 }
 
-/** The ChallengeProgress record of a challenge of either kind. */
+/** What is stored of a cumulative challenge. */
 export function challengeProgress(tally, workout, opened) {
-  const workoutId = workout.id;
-  if (traitsOf(workout).countsRounds) {
-    return {
-      workoutId,
-      attempt: 1,
-      repsDone: tally.amrapReps[workoutId] ?? 0,
-      completedAt: tally.earned[workoutId]?.unlockedAt,
-    };
-  }
   const { number, reps, completion } = currentAttempt(tally, workout, opened);
-  return { workoutId, attempt: number, repsDone: reps, completedAt: completion?.endedAt };
+  return { workoutId: workout.id, attempt: number, repsDone: reps, completedAt: completion?.endedAt };
 }

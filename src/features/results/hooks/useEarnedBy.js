@@ -1,7 +1,8 @@
-import { useAchievements, useRecords } from '@/features/progress/services/progressStores';
+import { useAchievements } from '@/features/progress/services/progressStores';
+import { useRecords } from '@/features/progress/services/tallyStore';
 
 /** The records that a session holds, and the achievements that it unlocked. */
 export function useEarnedBy(session) {
   const isOwn = ({ sessionId }) => sessionId === session.id;
-  return { records: useRecords().items.filter(isOwn), achievements: useAchievements().items.filter(isOwn) };
+  return { records: useRecords().filter(isOwn), achievements: useAchievements().items.filter(isOwn) };
 }

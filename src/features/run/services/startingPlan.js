@@ -1,6 +1,6 @@
 import { useProfile } from '@/features/profile/services/profileStore';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
-import { currentTally } from '@/features/progress/services/tallying';
+import { currentTally } from '@/features/progress/services/tallyStore';
 import { amrapKeyOf } from '@/features/progress/utils/amrapAttempts';
 import { splitsToBeat } from '@/features/sessions/utils/amrapPace';
 

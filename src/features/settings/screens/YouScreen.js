@@ -2,7 +2,7 @@ import { ProfileChoice, WeeklyGoalControl } from '@/features/profile/components/
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
 import { RecordRow } from '@/features/progress/components/RecordRow';
-import { useRecords } from '@/features/progress/services/progressStores';
+import { useRecords } from '@/features/progress/services/tallyStore';
 import { Choices } from '@/shared/components/Choices';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
@@ -29,7 +29,7 @@ const LINKS = [
 
 function Records() {
   const { t } = useCopy();
-  const { items } = useRecords();
+  const items = useRecords();
   return (
     <Section title={t('you.records')}>
       {items.length === 0 && <ThemedText preset="detail">{t('you.noRecords')}</ThemedText>}

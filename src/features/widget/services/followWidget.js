@@ -1,6 +1,6 @@
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { currentGoals } from '@/features/progress/services/goals';
-import { currentTally } from '@/features/progress/services/tallying';
+import { currentTally } from '@/features/progress/services/tallyStore';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { onForegroundChange } from '@/shared/services/foreground';

@@ -4,10 +4,18 @@ import { splitsSchema } from '@/features/sessions/services/sessionSchema';
 import { instant, localDay, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
-import { achievementSchema, recordSchema } from './progressStores';
+import { achievementSchema } from './progressStores';
 
 /** Raise this when a rule of the tally changes, so that stored ones are worked out again. */
 export const TALLY_VERSION = 1;
+
+const recordSchema = object({
+  key: string(),
+  value: wholeNumber(),
+  sessionId: string(),
+  date: instant,
+  totalReps: optional(wholeNumber()),
+});
 
 const finisher = { id: shortText, day: localDay, endedAt: instant };
 
@@ -46,11 +54,10 @@ const tallySchema = object({
     string(),
     object({ rounds: wholeNumber(1, MAX_AMRAP_ROUNDS), extraReps: wholeNumber(), splitsMs: splitsSchema }),
   ),
-  amrapReps: record(string(), wholeNumber()),
 });
 
 /** At most one item: the `tally` of the `monthCount` stored months up to and including `lastMonth`. */
-export const useCheckpoints = createStoredList(
+export const useStoredTally = createStoredList(
   KEY.tally,
   object({ version: wholeNumber(), lastMonth: shortText, monthCount: wholeNumber(), tally: tallySchema }),
   'version',

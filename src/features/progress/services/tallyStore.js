@@ -1,8 +1,11 @@
+import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { isAllRead, readHistory, useSessions } from '@/features/sessions/services/sessionStore';
+import { useToday } from '@/shared/hooks/useToday';
 import { dayOf, mondayOf, monthOf } from '@/shared/utils/days';
-import { EMPTY_TALLY, tallyOf } from '../utils/tally';
-import { TALLY_VERSION, useCheckpoints } from './checkpointStore';
+import { findRecord } from '../utils/records';
+import { EMPTY_TALLY, recordsOf, tallyOf } from '../utils/tally';
 import { currentGoals } from './goals';
+import { TALLY_VERSION, useStoredTally } from './storedTally';
 
 // With no goals, the streak in the tally means nothing and is not shown.
 const NO_GOALS = { weeklyGoal: Infinity, pastGoals: [] };
@@ -37,9 +40,9 @@ function earlierMonths() {
     .filter((month) => month < firstRecent);
 }
 
-function usableCheckpoint() {
+function usableStoredTally() {
   const months = earlierMonths();
-  return useCheckpoints
+  return useStoredTally
     .getState()
     .items.find(
       ({ version, lastMonth, monthCount }) =>
@@ -47,24 +50,41 @@ function usableCheckpoint() {
     );
 }
 
-/** From the sessions if all are read, or else from the checkpoint and the months since. Otherwise null. */
+/** From the sessions if all are read, or else from the stored tally and the months since. Otherwise null. */
 export function currentTally() {
   const history = useSessions.getState();
   if (isAllRead(history)) return tallyMonths(history.months);
-  const checkpoint = usableCheckpoint();
-  if (!checkpoint || history.readAfter > checkpoint.lastMonth) return null;
+  const stored = usableStoredTally();
+  if (!stored || history.readAfter > stored.lastMonth) return null;
   return tallyMonths(
-    history.months.filter(({ month }) => month > checkpoint.lastMonth),
-    checkpoint.tally,
+    history.months.filter(({ month }) => month > stored.lastMonth),
+    stored.tally,
   );
 }
 
-export function saveCheckpoint() {
+/** `currentTally`, for a screen. Records, the streak and challenges are all read from here. */
+export function useTally() {
+  useToday();
+  useSessions();
+  usePastGoals();
+  useProfile();
+  return currentTally();
+}
+
+/** The records in the order that they are listed. */
+export function useRecords() {
+  const tally = useTally();
+  return tally ? recordsOf(tally) : [];
+}
+
+export const useRecordOf = (workout) => findRecord(useRecords(), workout);
+
+export function storeTally() {
   const history = useSessions.getState();
   if (!isAllRead(history) || !currentGoals()) return;
   const months = history.months.slice(0, earlierMonths().length);
-  const checkpoint = { version: TALLY_VERSION, lastMonth: months.at(-1)?.month, monthCount: months.length };
-  useCheckpoints.replace(months.length === 0 ? [] : [{ ...checkpoint, tally: tallyMonths(months) }]);
+  const stored = { version: TALLY_VERSION, lastMonth: months.at(-1)?.month, monthCount: months.length };
+  useStoredTally.replace(months.length === 0 ? [] : [{ ...stored, tally: tallyMonths(months) }]);
 }
 
 /** Tallies each month as it comes, so that years of history never hold up a timer in one piece. */
@@ -74,10 +94,8 @@ export async function readAllHistory() {
   await readHistory('', (month) => (tally = tallyMonths([month], tally)));
 }
 
-/** Reads as little of the history as gives the tally: the months since the checkpoint, if there is one. */
+/** Reads as little of the history as gives the tally: the months since the stored tally, if there is one. */
 export function readRecentHistory() {
-  const checkpoint = usableCheckpoint();
-  return checkpoint
-    ? readHistory(useSessions.getState().storedMonths[checkpoint.monthCount])
-    : readAllHistory();
+  const stored = usableStoredTally();
+  return stored ? readHistory(useSessions.getState().storedMonths[stored.monthCount]) : readAllHistory();
 }

@@ -79,14 +79,28 @@ describe('500 pull-ups', () => {
     expect(progressFrom(PULL_UPS, [...abandoned, next]).completedAt).toBe(next.endedAt);
   });
 
-  test('400 reps ended, the date moved back a day, and 100 more complete it', async () => {
-    const phone = await launchPhone();
-    await doSession(phone, [200, 200], 'end');
-    await phone.moveClock(-2 * DAY);
-    await doSession(phone, [100]);
+  test('goes by date, and then by when a session last had a set added', async () => {
+    const phone = await launchPhone({ storage: storageOf({ sessions: [pullUps([200, 200], -1)] }) });
+    const logSet = (reps) =>
+      phone.step(() =>
+        phone
+          .use('features/challenges/services/logSet')
+          .logSet(PULL_UPS, currentAttempt(tallyOn(phone.sessions()), PULL_UPS), reps),
+      );
+    await logSet(10);
+    await phone.start('pullups-500');
+    for (const action of [{ type: 'finishSet', reps: 80 }, 'end']) await phone.tap(action);
+    await phone.wait(MINUTE);
+    await logSet(10);
+    expect(phone.sessions().at(-1).logged).toBe(true);
     expect(phone.progress('useChallengeProgress')).toMatchObject([
-      { repsDone: 500, completedAt: phone.sessions()[0].endedAt },
+      { repsDone: 500, completedAt: phone.sessions().at(-1).endedAt },
     ]);
+  });
+
+  test('a new attempt opens on the challenge’s own count, not the last one’s leftover', () => {
+    const attempt = currentAttempt(tallyOn([pullUps([200, 200, 98, 2], 0)]), PULL_UPS, 2);
+    expect(begin(workoutPlan('pullups-500', { attempt })).reps).toBe(5);
   });
 
   test('a faster second attempt is the record, and a slower third is not', () => {

@@ -92,3 +92,25 @@ test('a finish that was corrected away does not let an unfinished session comple
     completedAt: undefined,
   });
 });
+
+test('400 and 100, with the first corrected to 390 and 20 more ended, need one more set', async () => {
+  const sessions = [
+    withSetCount(challengeSession('pullups-500', [200, 200], { now: NOON - 3 * DAY }), 0, 190),
+    challengeSession('pullups-500', [100], { now: NOON - 2 * DAY, attempt: { number: 1, reps: 400 } }),
+    challengeSession('pullups-500', [20], { now: NOON - DAY, leave: 'end' }),
+  ];
+  const phone = await open({ storage: storageOf({ sessions }) });
+  await phone.press('tab-train', 'workout-pullups-500');
+  expect(phone.screenText()).toMatch(/510\/500\n.*one more set finishes it/);
+});
+
+test('1000 push-ups corrected down to 1002 stay completed', () => {
+  const sessions = [
+    challengeSession('pushups-1000', [200, 200, 200, 200, 195], { now: NOON - DAY, leave: 'end' }),
+    withSetCount(challengeSession('pushups-1000', [10], { attempt: { number: 1, reps: 995 } }), 0, 7),
+  ];
+  expect(progressFrom(WORKOUT_BY_ID['pushups-1000'], sessions)).toMatchObject({
+    repsDone: 1002,
+    completedAt: sessions[1].endedAt,
+  });
+});

@@ -28,7 +28,11 @@ export function AttemptProgress({ workout, attempt }) {
             : t('challenge.completedIn', { time: tookInWords(t, attempt.completion) })}
         </ThemedText>
       ) : (
-        <ThemedText preset="strong">{t('challenge.left', { reps: repsLeft(attempt, target) })}</ThemedText>
+        <ThemedText preset="strong">
+          {t(attempt.reps < target ? 'challenge.left' : 'challenge.oneMoreSet', {
+            reps: repsLeft(attempt, target),
+          })}
+        </ThemedText>
       )}
       {forecast && (
         <ThemedText preset="detail">

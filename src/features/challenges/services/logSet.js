@@ -24,7 +24,7 @@ export function logSet(workout, attempt, reps) {
   const message = dotted(t('challenge.logged', { reps, total: `${total}/${workout.target}` }), milestone);
   announce(message);
   if (milestone) playCueKind('round', milestone);
-  if (session.reachedTarget) {
+  if (total >= workout.target) {
     playCueKind('finish', t(`achievements.${workout.id}`));
     showResults(session.id);
   }

@@ -18,9 +18,9 @@ export const tookInWords = (t, { days, activeSec }) =>
 
 export const repsLeft = (attempt, target) => Math.max(0, target - attempt.reps);
 
-/** The day that the last two weeks' reps a day would finish it on. Null with no such reps, or once complete. */
+/** The day that the last two weeks' reps a day would finish it on. Null with no such reps, or none left. */
 export function forecastDay(workout, attempt, sessions, today) {
-  if (attempt.completion || attempt.reps === 0) return null;
+  if (attempt.reps >= workout.target || attempt.reps === 0) return null;
   const days = Math.min(daysSpanned(attempt.firstDay, today), PACE_DAYS);
   const recent = sessionsOf(sessionsSince(sessions, daysAfter(today, 1 - days)), workout);
   const reps = sumOf(recent, (session) => (session.attempt === attempt.number ? session.totalReps : 0));

@@ -26,6 +26,5 @@ export function withLoggedSet({ workout, attempt, sessions, reps, newId }, now) 
     endedAt: time,
     sets,
     totalReps: sumReps(sets),
-    reachedTarget: attempt.reps + reps >= workout.target,
   };
 }

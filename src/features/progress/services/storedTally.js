@@ -1,4 +1,4 @@
-import { array, boolean, object, optional, record, string } from 'valibot';
+import { array, boolean, check, literal, object, optional, pipe, record, string, union } from 'valibot';
 import { MAX_AMRAP_ROUNDS } from '@/features/engine';
 import { splitsSchema } from '@/features/sessions/services/sessionSchema';
 import { instant, localDay, shortText, wholeNumber } from '@/storage/fieldSchemas';
@@ -7,7 +7,7 @@ import { createStoredList } from '@/storage/storedState';
 import { achievementSchema } from './progressStores';
 
 /** Raise this when a rule of the tally changes, so that stored ones are worked out again. */
-export const TALLY_VERSION = 1;
+export const TALLY_VERSION = 2;
 
 const recordSchema = object({
   key: string(),
@@ -17,17 +17,23 @@ const recordSchema = object({
   totalReps: optional(wholeNumber()),
 });
 
-const finisher = { id: shortText, day: localDay, endedAt: instant };
-
 const attemptSchema = object({
   number: wholeNumber(1),
   reps: wholeNumber(),
   activeSec: wholeNumber(),
   firstDay: localDay,
   untimed: optional(boolean()),
-  finisher: optional(object(finisher)),
+  noBestTime: optional(boolean()),
+  lastSessionId: shortText,
+  lastReps: optional(wholeNumber()),
   completion: optional(
-    object({ ...finisher, activeSec: optional(wholeNumber()), days: optional(wholeNumber()) }),
+    object({
+      id: shortText,
+      day: localDay,
+      endedAt: instant,
+      activeSec: optional(wholeNumber()),
+      days: optional(wholeNumber()),
+    }),
   ),
 });
 
@@ -47,7 +53,7 @@ const tallySchema = object({
     string(),
     object({
       attempts: array(attemptSchema),
-      lastSet: optional(object({ reps: wholeNumber(), at: instant })),
+      completions: wholeNumber(),
     }),
   ),
   bestAmraps: record(
@@ -59,6 +65,20 @@ const tallySchema = object({
 /** At most one item: the `tally` of the `monthCount` stored months up to and including `lastMonth`. */
 export const useStoredTally = createStoredList(
   KEY.tally,
-  object({ version: wholeNumber(), lastMonth: shortText, monthCount: wholeNumber(), tally: tallySchema }),
+  union([
+    object({
+      version: literal(TALLY_VERSION),
+      lastMonth: shortText,
+      monthCount: wholeNumber(),
+      tally: tallySchema,
+    }),
+    // One that other rules made is of no use, but it is not damaged.
+    object({
+      version: pipe(
+        wholeNumber(),
+        check((version) => version !== TALLY_VERSION),
+      ),
+    }),
+  ]),
   'version',
 );

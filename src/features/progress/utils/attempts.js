@@ -19,15 +19,15 @@ export function attemptAfter(before, session, target) {
     activeSec: before.activeSec + session.activeSec,
     firstDay: before.firstDay ?? day,
     untimed: before.untimed || session.logged,
-    // The session that reached the target need not be the last by date: the clock may have been set back.
-    finisher: session.reachedTarget && isCompleted(session) ? { id, day, endedAt } : before.finisher,
+    noBestTime: before.noBestTime || session.logged || session.noBestTime,
+    lastSessionId: id,
+    lastReps: session.sets.at(-1)?.reps ?? before.lastReps,
   };
-  const finisher = attempt.finisher ?? (isCompleted(session) && { id, day, endedAt });
-  if (attempt.completion || attempt.reps < target || !finisher) return attempt;
+  if (attempt.completion || attempt.reps < target || !isCompleted(session)) return attempt;
   const took = attempt.untimed
     ? { days: daysSpanned(attempt.firstDay, day) }
     : { activeSec: attempt.activeSec };
-  return { ...attempt, completion: { ...finisher, ...took } };
+  return { ...attempt, completion: { id, day, endedAt, ...took } };
 }
 
 /** Every attempt with its `sessions`, oldest first. */

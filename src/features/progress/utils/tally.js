@@ -15,29 +15,32 @@ export const EMPTY_TALLY = {
   streak: NO_STREAK,
   records: {},
   earned: {},
-  /** Workout id → `{ attempts, lastSet }`: the latest attempt and any left incomplete, by number. */
+  /** Workout id → its latest `attempts`, and the number of `completions` of all. */
   cumulative: {},
   /** `amrapKeyOf` → the best attempt's score and splits. */
   bestAmraps: {},
 };
 
+// More than one, since a clock that was set back can date a session among those of earlier attempts.
+const KEPT_ATTEMPTS = 3;
+
 function withCumulative(tally, session, workout) {
-  const { attempts: before = [], lastSet: earlierSet } = tally.cumulative[workout.id] ?? {};
+  const { attempts: before = [], completions = 0 } = tally.cumulative[workout.id] ?? {};
   const old = before.find(({ number }) => number === session.attempt) ?? emptyAttempt(session.attempt);
   const attempt = attemptAfter(old, session, workout.target);
-  const attempts = [...before.filter((other) => other !== old), attempt]
-    .sort((a, b) => a.number - b.number)
-    .filter((other, index, all) => !other.completion || index === all.length - 1);
-  const isLatest = session.sets.length > 0 && session.endedAt >= (earlierSet?.at ?? '');
-  const lastSet = isLatest ? { reps: session.sets.at(-1).reps, at: session.endedAt } : earlierSet;
-  const next = { ...tally, cumulative: { ...tally.cumulative, [workout.id]: { attempts, lastSet } } };
-
-  const { completion, untimed } = attempt;
-  if (!completion || old.completion) return next;
+  const attempts = [...before.filter((other) => other !== old), attempt].sort((a, b) => a.number - b.number);
+  const completes = Boolean(attempt.completion && !old.completion);
+  const challenge = {
+    attempts: attempts.slice(-KEPT_ATTEMPTS),
+    completions: completions + Number(completes),
+  };
+  const next = { ...tally, cumulative: { ...tally.cumulative, [workout.id]: challenge } };
+  if (!completes) return next;
+  const { completion, noBestTime } = attempt;
   return {
     ...next,
     earned: withAchievement(next.earned, workout.id, completion),
-    records: untimed ? next.records : withTime(next.records, workout, completion, workout.target),
+    records: noBestTime ? next.records : withTime(next.records, workout, completion, workout.target),
   };
 }
 
@@ -77,9 +80,8 @@ export const recordsOf = (tally) => RECORD_KEYS.flatMap((key) => tally.records[k
 
 /** A cumulative challenge's latest attempt, or the one numbered `opened` if that has no session yet. */
 export function currentAttempt(tally, workout, opened = 1) {
-  const { attempts = [], lastSet } = tally.cumulative[workout.id] ?? {};
-  const attempt = attempts.at(-1)?.number >= opened ? attempts.at(-1) : emptyAttempt(opened);
-  return { ...attempt, lastReps: lastSet?.reps };
+  const latest = tally.cumulative[workout.id]?.attempts.at(-1);
+  return latest?.number >= opened ? latest : emptyAttempt(opened);
 }
 
 /** What is stored of a cumulative challenge. */

@@ -89,7 +89,6 @@ export const sessionSchema = pipe(
     noBestTime: orElse(boolean()),
     attempt: orElse(wholeNumber(1)),
     logged: orElse(boolean()),
-    reachedTarget: orElse(boolean()),
     movements: orElse(listOf(object(MOVEMENT_FIELDS), 1, 30)),
     rounds: orElse(wholeNumber(0, MAX_AMRAP_ROUNDS)),
     extraReps: orElse(wholeNumber()),

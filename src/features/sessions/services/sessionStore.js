@@ -29,7 +29,8 @@ const monthOfKey = (key) => monthOf(key.slice(SESSIONS_PREFIX.length));
 const keysOf = (month) => [...shards.keys()].filter((key) => monthOfKey(key) === month).sort();
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
-const byStart = (a, b) => compareText(a.day, b.day) || compareText(a.startedAt, b.startedAt);
+// A date's logged sets are one session, which ends anew with each of them.
+const byTraining = (a, b) => compareText(a.day, b.day) || compareText(a.endedAt, b.endedAt);
 
 function collectMonth(month) {
   // Of two copies of a session, the one under the month's own key is the later.
@@ -38,7 +39,7 @@ function collectMonth(month) {
     .flatMap((key) => shards.get(key) ?? []);
   months.set(month, {
     month,
-    sessions: [...new Map(all.map((session) => [session.id, session])).values()].sort(byStart),
+    sessions: [...new Map(all.map((session) => [session.id, session])).values()].sort(byTraining),
   });
   return months.get(month);
 }

@@ -1,4 +1,4 @@
-import { challengeReps, isCutShort, isEnoughDone, setsPerRound, sumReps, traitsOf } from '@/features/engine';
+import { isCutShort, isEnoughDone, setsPerRound, sumReps, traitsOf } from '@/features/engine';
 import { withAmrapScore } from './amrapScore';
 import { roundSizesOf } from './rounds';
 
@@ -23,7 +23,7 @@ export function sessionOfRun(run) {
     totalReps: sumReps(run.sets),
     roundSizes: roundSizesOf(run.sets.length, setsPerRound(run.plan)),
     ...((run.waited || run.sets.some(isCutShort)) && { noBestTime: true }),
-    ...(challenge && { attempt: challenge.attempt, reachedTarget: challengeReps(run) >= challenge.target }),
+    ...(challenge && { attempt: challenge.attempt }),
   };
   if (!movements) return session;
   return withAmrapScore(

@@ -2,7 +2,7 @@ import { isEnoughDone, outcomeOf, sumReps } from '@/features/engine';
 import { setIndexesByRound } from './rounds';
 
 function withSets(session, sets) {
-  const { plannedSets, status, reachedTarget } = session;
+  const { plannedSets, status } = session;
   const totalReps = sumReps(sets);
   const isEnough = plannedSets ? isEnoughDone(sets, plannedSets) : status === 'completed' && sets.length > 0;
   return {
@@ -10,7 +10,6 @@ function withSets(session, sets) {
     sets,
     totalReps,
     status: isEnough ? 'completed' : 'abandoned',
-    reachedTarget: reachedTarget && totalReps >= session.totalReps,
   };
 }
 

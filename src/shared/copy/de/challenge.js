@@ -27,4 +27,6 @@ export const challenge = {
   logSet: 'Satz eintragen',
   logged: '+%{reps}, jetzt %{total}',
   completedInDays: { one: 'Geschafft an einem Tag', other: 'Geschafft in %{count} Tagen' },
+  oneMoreSet:
+    'Das Ziel wurde in einer unvollendeten Einheit erreicht. Ein weiterer Satz schließt die Challenge ab.',
 };

@@ -26,4 +26,5 @@ export const challenge = {
   logSet: 'Log a set',
   logged: '+%{reps}, now %{total}',
   completedInDays: { one: 'Completed in %{count} day', other: 'Completed in %{count} days' },
+  oneMoreSet: 'An unfinished session reached the target, so one more set finishes it.',
 };

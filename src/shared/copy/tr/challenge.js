@@ -26,4 +26,5 @@ export const challenge = {
   logSet: 'Set kaydet',
   logged: '+%{reps}, şimdi %{total}',
   completedInDays: { one: '%{count} günde tamamlandı', other: '%{count} günde tamamlandı' },
+  oneMoreSet: 'Hedefe yarım kalan bir seansta ulaşıldı. Bir set daha yaparsan tamamlanır.',
 };

@@ -1,6 +1,6 @@
 import { array, assert, boolean, integer, property, record } from 'fast-check';
 import { leadSeconds, splitsToBeat } from '@/features/sessions/utils/amrapPace';
-import { countedSplitsMs, roundSeconds, withAmrapScore } from '@/features/sessions/utils/amrapScore';
+import { roundSeconds, splitsFor, withAmrapScore } from '@/features/sessions/utils/amrapScore';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { SEED } from '../support/arbitraries';
 import { storageOf } from '../support/history';
@@ -40,8 +40,24 @@ describe('the pace after a correction', () => {
 
   test('loses a stray tap, not the last round', async () => {
     const session = scored('kb-amrap', [88, 89, 176, 264, 352, 440, 528, 616, 704], 8);
-    expect(roundSeconds(countedSplitsMs(session))).toEqual(Array(8).fill(88));
+    expect(roundSeconds(session.splitsMs)).toEqual(Array(8).fill(88));
     expect(await gapsAfter([session], 85)).toEqual([3, 6, 9, 12, 15, 18, 21, 24]);
+  });
+
+  test('does not get a slip back from − and then +', async () => {
+    const corrected = withAmrapScore(scored('kb-amrap', [80, 160, 164, 240, 320], 4), {
+      rounds: 5,
+      extraReps: 0,
+    });
+    expect((await gapsAfter([corrected], 78)).slice(0, 4)).toEqual([2, 4, 6, 8]);
+  });
+
+  test('halves the round in which a tap was missed, and shares the end among further ones', () => {
+    const addOne = (session) => withAmrapScore(session, { rounds: session.rounds + 1, extraReps: 0 });
+    const session = addOne(addOne(scored('kb-amrap', [80, 160, 320, 400], 5)));
+    expect(splitsToBeat(session, LENGTH_MS).map((ms) => ms / SECOND)).toEqual([
+      80, 160, 240, 320, 400, 560, 720,
+    ]);
   });
 
   test('is against the attempt with more part reps, while the record stays with the first', async () => {
@@ -70,7 +86,13 @@ describe('the pace after a correction', () => {
           const splitsMs = real.flatMap((ms, index) =>
             added === 0 && rounds[index].strayTap ? [ms, ms + SECOND] : ms,
           );
-          const toBeat = splitsToBeat({ splitsMs, rounds: real.length + added }, LENGTH_MS);
+          const toBeat = splitsToBeat(
+            {
+              splitsMs: splitsFor({ splitsMs, rounds: splitsMs.length }, real.length),
+              rounds: real.length + added,
+            },
+            LENGTH_MS,
+          );
           expect(next.map((ms, index) => leadSeconds(next.slice(0, index + 1), ms, toBeat))).toEqual(
             next.map((ms, index) => (real[index] - ms) / SECOND),
           );
@@ -97,4 +119,19 @@ test('Results does not call an AMRAP with no round complete', async () => {
   expect(phone.screenText()).toMatch(
     /WORKOUT OVER[^]*changes no target here[^]*did not complete the challenge/,
   );
+});
+
+test('CINDY at 14 + 20 is 75 pull-ups, 150 push-ups and 215 squats', () => {
+  expect(scored('cindy', [60], 14, 20).sets.map(({ reps }) => reps)).toEqual([75, 150, 215]);
+});
+
+test('typing 11 rounds over 12 does not pass through one round', async () => {
+  const phone = await open({
+    storage: storageOf({
+      sessions: [amrapSession('cindy', [...Array(11).fill(MINUTE), SECOND], { now: NOON - DAY })],
+    }),
+  });
+  await phone.press('tab-history', 'history-row');
+  await phone.type('=Rounds', '11');
+  expect(roundSeconds(phone.sessions()[0].splitsMs)).toEqual(Array(11).fill(60));
 });

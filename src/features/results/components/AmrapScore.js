@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { MAX_AMRAP_ROUNDS } from '@/features/engine';
 import { repsPerRound } from '@/features/programme/utils/workoutFacts';
 import { correctSession } from '@/features/progress/services/correctSession';
@@ -11,10 +12,12 @@ import { isCompleted } from '@/features/progress/utils/week';
 import { SplitsChart } from '@/features/sessions/components/SplitsChart';
 import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
 import { scoreInWords, withAmrapScore } from '@/features/sessions/utils/amrapScore';
+import { AmountField } from '@/shared/components/AmountField';
 import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
+import { readAmount } from '@/shared/utils/typedInput';
 
 const keyOf = (session) => amrapKeyOf(session, session.activeSec);
 
@@ -29,27 +32,55 @@ function againstBest(t, session, sessions) {
   return t(`results.${key}`, { best: scoreInWords(t, best), gap: scoreGapInWords(t, session, best) });
 }
 
+const ROUNDS = { min: 0, max: MAX_AMRAP_ROUNDS };
+
+/** Each keystroke corrects the splits as they stood before the typing, since the 1 of a 12 would drop all but one. */
+function RoundsField({ session }) {
+  const { t } = useCopy();
+  const [draft, setDraft] = useState(null);
+  const correct = (rounds, from) =>
+    correctSession(withAmrapScore({ ...session, ...from }, { ...session, rounds }));
+
+  function type(text) {
+    const from = draft?.from ?? { rounds: session.rounds, splitsMs: session.splitsMs };
+    const { value = from.rounds, problem } = readAmount(text, ROUNDS);
+    setDraft({ text, from, problem: text === '' ? undefined : problem });
+    correct(value, from);
+  }
+
+  function step(rounds) {
+    setDraft(null);
+    correct(rounds);
+  }
+
+  return (
+    <AmountField
+      label={t('results.rounds')}
+      range={ROUNDS}
+      value={draft?.text ?? String(session.rounds)}
+      problem={draft?.problem}
+      onChangeText={type}
+      onStep={step}
+      onBlur={() => draft?.problem || setDraft(null)}
+    />
+  );
+}
+
 /** An AMRAP's score, to be corrected, and its splits. */
 export function AmrapScore({ session }) {
   const { t } = useCopy();
   const history = useSessions();
-  const correct = (score) => correctSession(withAmrapScore(session, { ...session, ...score }));
   // All of a round's reps are the whole round, unless a timed step is still to do.
   const mostPartReps = repsPerRound(session) - Number(session.movements.at(-1).reps !== null);
   return (
     <>
       <Section title={t('results.score')}>
-        <SettingField
-          label={t('results.rounds')}
-          value={session.rounds}
-          range={{ min: 0, max: MAX_AMRAP_ROUNDS }}
-          onSave={(rounds) => correct({ rounds })}
-        />
+        <RoundsField session={session} />
         <SettingField
           label={t('results.partRound')}
           value={session.extraReps}
           range={{ min: 0, max: mostPartReps }}
-          onSave={(extraReps) => correct({ extraReps })}
+          onSave={(extraReps) => correctSession(withAmrapScore(session, { ...session, extraReps }))}
         />
         {isCompleted(session) && isAllRead(history) && (
           <ThemedText>{againstBest(t, session, history.sessions)}</ThemedText>

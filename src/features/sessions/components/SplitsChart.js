@@ -3,12 +3,12 @@ import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
 import { clockDuration } from '@/shared/utils/durations';
-import { countedSplitsMs, roundSeconds } from '../utils/amrapScore';
+import { roundSeconds } from '../utils/amrapScore';
 
 /** The time of each round of an AMRAP. */
 export function SplitsChart({ session }) {
   const { t } = useCopy();
-  const seconds = roundSeconds(countedSplitsMs(session));
+  const seconds = roundSeconds(session.splitsMs);
   if (seconds.length === 0) return null;
   const columns = seconds.map((value, index) => ({
     value,

@@ -13,6 +13,7 @@ import {
   shortText,
   wholeNumber,
 } from '@/storage/fieldSchemas';
+import { withAmrapScore } from '../utils/amrapScore';
 import { upgradeSession } from '../utils/firstRelease';
 
 const MAX_SETS = 10_000;
@@ -65,7 +66,8 @@ function withDefaults(stored) {
   const session = stored.type ? stored : upgradeSession(stored);
   if (!session.movements) return session;
   const { splitsMs = [], rounds = splitsMs.length, extraReps = 0 } = session;
-  return { ...session, splitsMs, rounds, extraReps };
+  // Earlier releases kept stray taps, and left the part round out of the sets.
+  return withAmrapScore({ ...session, splitsMs, rounds }, { rounds, extraReps });
 }
 
 export const sessionSchema = pipe(

@@ -1,5 +1,3 @@
-import { countedSplitsMs } from './amrapScore';
-
 /** The rounds that this pace gives, or null before the first. A slow round under way lowers it. */
 export function projectedRounds(splitsMs, elapsedMs, lengthMs) {
   const rounds = splitsMs.length;
@@ -10,7 +8,7 @@ export function projectedRounds(splitsMs, elapsedMs, lengthMs) {
 
 /** The best attempt's splits. Rounds that were added afterwards share the time after its last tap evenly. */
 export function splitsToBeat(attempt, lengthMs) {
-  const tapped = countedSplitsMs(attempt);
+  const tapped = attempt.splitsMs;
   const added = attempt.rounds - tapped.length;
   const from = tapped.at(-1) ?? 0;
   return [

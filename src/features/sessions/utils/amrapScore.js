@@ -1,30 +1,66 @@
-import { sumReps } from '@/features/engine';
+// An AMRAP's score is its `rounds`, the `extraReps` of a part round, and `splitsMs`, the clock at the end of each
+// round. Rounds that were added after the last tap have no split.
+import { outcomeOf, sumReps } from '@/features/engine';
+import { clamp, median, sumOf } from '@/shared/utils/arithmetic';
 
-/** An AMRAP session with this score. Its sets are each movement's total over the whole rounds. */
-export function withAmrapScore(session, { rounds, extraReps }) {
-  const sets = session.movements.map(({ exerciseId, name, reps, timeSec }) => ({
-    exerciseId,
-    name,
-    reps: (reps ?? 0) * rounds,
-    durationSec: (timeSec ?? 0) * rounds,
-    outcome: reps && rounds === 0 ? 'failed' : undefined,
-  }));
-  return { ...session, rounds, extraReps, sets, totalReps: sumReps(sets) + extraReps };
-}
+// A round this much longer than the others is taken for two, with the tap between them missed.
+const MISSED_TAP_FACTOR = 1.6;
 
 const roundLengths = (splitsMs) => splitsMs.map((split, index) => split - (splitsMs[index - 1] ?? 0));
 
 export const roundSeconds = (splitsMs) => roundLengths(splitsMs).map((ms) => Math.round(ms / 1000));
 
-/** The clock at each tap that still counts. A round taken away is the shortest, which a stray tap made. */
-export function countedSplitsMs({ splitsMs, rounds }) {
-  const counted = [...splitsMs];
-  while (counted.length > rounds) {
-    const lengths = roundLengths(counted);
-    counted.splice(lengths.lastIndexOf(Math.min(...lengths)), 1);
-  }
-  return counted;
+function withoutShortest(splitsMs) {
+  const lengths = roundLengths(splitsMs);
+  const shortest = lengths.lastIndexOf(Math.min(...lengths));
+  return splitsMs.filter((_, index) => index !== shortest);
 }
+
+function withMissedTap(splitsMs) {
+  const lengths = roundLengths(splitsMs);
+  const longestMs = Math.max(...lengths);
+  if (!(longestMs > MISSED_TAP_FACTOR * median(lengths))) return splitsMs;
+  const longest = lengths.indexOf(longestMs);
+  return splitsMs.flatMap((split, index) =>
+    index === longest ? [split - Math.round(longestMs / 2), split] : split,
+  );
+}
+
+/** A score's splits once it has been corrected to `wanted` rounds. */
+export function splitsFor({ rounds, splitsMs }, wanted) {
+  let splits = splitsMs;
+  while (splits.length > wanted) splits = withoutShortest(splits);
+  for (let count = rounds; count < wanted && splits.length - splitsMs.length === count - rounds; count += 1)
+    splits = withMissedTap(splits);
+  return splits;
+}
+
+/** An AMRAP session with this score. Its sets are each movement's total, with the part round's reps in order. */
+export function withAmrapScore(session, { rounds, extraReps }) {
+  const sets = session.movements.map(({ exerciseId, name, reps, timeSec }, index) => {
+    const repsBefore = sumOf(session.movements.slice(0, index), (movement) => movement.reps ?? 0);
+    const total = reps ? reps * rounds + clamp(extraReps - repsBefore, { min: 0, max: reps }) : 0;
+    return {
+      exerciseId,
+      name,
+      reps: total,
+      durationSec: (timeSec ?? 0) * rounds,
+      outcome: reps ? outcomeOf(total) : undefined,
+    };
+  });
+  return {
+    ...session,
+    rounds,
+    extraReps,
+    splitsMs: splitsFor(session, rounds),
+    sets,
+    totalReps: sumReps(sets),
+  };
+}
+
+/** "14 + 3". */
+export const scoreInFigures = ({ rounds, extraReps }) =>
+  extraReps > 0 ? `${rounds} + ${extraReps}` : rounds;
 
 /** "14 rounds + 3". */
 export const scoreInWords = (t, { rounds, extraReps }) =>

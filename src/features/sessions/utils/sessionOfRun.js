@@ -27,7 +27,7 @@ export function sessionOfRun(run) {
   };
   if (!movements) return session;
   return withAmrapScore(
-    { ...session, movements, splitsMs: run.splitsMs },
+    { ...session, movements, splitsMs: run.splitsMs, rounds: run.splitsMs.length },
     { rounds: run.splitsMs.length, extraReps: 0 },
   );
 }

@@ -202,9 +202,9 @@ describe('an AMRAP', () => {
     expect(recordsFrom([session])).toMatchObject([{ key: 'maxRounds:cindy', value: 12 }]);
   });
 
-  test('a tie is no record, whatever the part round', () => {
+  test('a tie is no record', () => {
     const first = cindy(12);
-    const tie = withAmrapScore(cindy(12, 1), { rounds: 12, extraReps: 29 });
+    const tie = cindy(12, 1);
     expect(recordsFrom([first, tie])).toMatchObject([{ sessionId: first.id }]);
   });
 

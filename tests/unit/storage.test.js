@@ -52,7 +52,7 @@ test('the sample of format 1 opens whole, and opening it changes nothing', async
     repFactors: state('programme/services/repFactorStore', 'useRepFactors').items,
     templates: state('intervals/services/templateStore', 'useTemplates').items,
     challenges: phone.progress('useChallengeProgress'),
-    records: recordsOn(phone),
+    records: recordsOn(phone).map((held) => without(held, ['extraReps', 'splitsMs'])),
     achievements: phone.progress('useAchievements'),
     reminder: [state('reminders/services/reminderStore', 'useReminder')],
     cueNotices: [state('player/services/cueNoticeStore', 'useCueNotices')],
@@ -92,7 +92,7 @@ test('the sample of release 1.1.0 opens whole', async () => {
     [without(packSets(phone.run()), ['doubts'])],
     [phone.profile()],
     phone.use('features/intervals/services/templateStore').useTemplates.getState().items,
-    recordsOn(phone),
+    recordsOn(phone).filter(({ name }) => !name),
     ...['useAchievements', 'useChallengeProgress'].map(phone.progress),
   ]).toEqual(
     [KEY.run, KEY.profile, KEY.templates, KEY.records, KEY.achievements, KEY.challenges].map(storedLines),

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { traitsOf } from '@/features/engine';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
-import { useRecordOf, useTally } from '@/features/progress/services/tallyStore';
-import { scoreInWords } from '@/features/sessions/utils/amrapScore';
+import { useRecordOf } from '@/features/progress/services/tallyStore';
+import { describeRecord } from '@/features/progress/utils/recordWording';
 import { AccentCard } from '@/shared/components/AccentCard';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
@@ -55,7 +55,6 @@ function CumulativeCard({ workout }) {
 function AmrapCard({ workout }) {
   const { t } = useCopy();
   const record = useRecordOf(workout);
-  const best = useTally()?.bestAmraps[workout.id];
   return (
     <ProgressCard
       workout={workout}
@@ -63,9 +62,7 @@ function AmrapCard({ workout }) {
       kind={t('challenge.amrap', { minutes: workout.minutes })}
       fraction={record ? 1 : 0}
       progress={
-        record
-          ? t('challenge.best', { what: scoreInWords(t, best ?? { rounds: record.value }) })
-          : t('challenge.noResult')
+        record ? t('challenge.best', { what: describeRecord(t, record).value }) : t('challenge.noResult')
       }
       completed={Boolean(record)}
     />

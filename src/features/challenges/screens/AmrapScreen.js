@@ -9,8 +9,9 @@ import { sessionsOf } from '@/features/progress/utils/attempts';
 import { StartButton } from '@/features/run/components/StartButton';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { useSessions } from '@/features/sessions/services/sessionStore';
+import { scoreInFigures } from '@/features/sessions/utils/amrapScore';
 import { Page } from '@/shared/components/Page';
-import { StatTiles } from '@/shared/components/StatTiles';
+import { StatTiles, UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
@@ -38,7 +39,10 @@ export function AmrapScreen({ navigation, route }) {
         stats={[
           { value: workout.minutes, label: t('stats.minutes') },
           { value: repsPerRound(plan), label: t('stats.repsPerRound') },
-          { value: record?.value ?? '–', label: t('stats.bestRounds') },
+          {
+            value: record ? scoreInFigures({ ...record, rounds: record.value }) : UNKNOWN_FIGURE,
+            label: t('stats.bestRounds'),
+          },
         ]}
       />
       <MovementList title={t('train.eachRound')} rows={rows} tint={tint} />

@@ -11,7 +11,7 @@ import { panel, space } from '@/shared/theme';
 export function BestResults() {
   const { t } = useCopy();
   const gutter = useGutter();
-  const records = useRecords().filter(({ key }) => !key.startsWith('maxReps:'));
+  const records = useRecords().filter(({ key, name }) => !name && !key.startsWith('maxReps:'));
   if (records.length === 0) return null;
   return (
     <Section title={t('history.bests')}>

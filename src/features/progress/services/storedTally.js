@@ -1,5 +1,4 @@
 import { array, boolean, check, literal, object, optional, pipe, record, string, union } from 'valibot';
-import { MAX_AMRAP_ROUNDS } from '@/features/engine';
 import { splitsSchema } from '@/features/sessions/services/sessionSchema';
 import { instant, localDay, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
@@ -15,6 +14,9 @@ const recordSchema = object({
   sessionId: string(),
   date: instant,
   totalReps: optional(wholeNumber()),
+  extraReps: optional(wholeNumber()),
+  splitsMs: optional(splitsSchema),
+  name: optional(shortText),
 });
 
 const attemptSchema = object({
@@ -55,10 +57,6 @@ const tallySchema = object({
       attempts: array(attemptSchema),
       completions: wholeNumber(),
     }),
-  ),
-  bestAmraps: record(
-    string(),
-    object({ rounds: wholeNumber(1, MAX_AMRAP_ROUNDS), extraReps: wholeNumber(), splitsMs: splitsSchema }),
   ),
 });
 

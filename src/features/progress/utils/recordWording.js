@@ -1,12 +1,13 @@
+import { scoreInWords } from '@/features/sessions/utils/amrapScore';
 import { clockDuration } from '@/shared/utils/durations';
 
 /** A record as `{ title, detail, value }`. */
-export function describeRecord(t, { key, value }) {
+export function describeRecord(t, { key, value, extraReps, name }) {
   const [kind, id] = key.split(':');
-  const title = t(kind === 'maxReps' ? `movements.${id}` : `workouts.${id}`);
+  const title = name ?? t(kind === 'maxReps' ? `movements.${id}` : `workouts.${id}`);
   const shown = {
     maxReps: () => t('units.reps', { count: value }),
-    maxRounds: () => t('units.rounds', { count: value }),
+    maxRounds: () => scoreInWords(t, { rounds: value, extraReps }),
     bestTime: () => clockDuration(value),
   };
   return { title, detail: t(`records.${kind}`), value: shown[kind]() };

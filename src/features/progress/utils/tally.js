@@ -1,11 +1,10 @@
 // All that is worked out from the history, built up one session at a time. It stays small however many there
 // are, so a stored tally can stand in for the months that it covers.
-import { traitsOf } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { earnedAfter, withAchievement } from './achievements';
-import { amrapKeyOf, compareScores, completesAmrap } from './amrapAttempts';
+import { completesAmrap } from './amrapAttempts';
 import { attemptAfter, emptyAttempt } from './attempts';
-import { RECORD_KEYS, recordsAfter, withTime } from './records';
+import { inListOrder, recordsAfter, withTime } from './records';
 import { NO_STREAK, streakAfter } from './streak';
 import { isCompleted } from './week';
 
@@ -17,8 +16,6 @@ export const EMPTY_TALLY = {
   earned: {},
   /** Workout id → its latest `attempts`, and the number of `completions` of all. */
   cumulative: {},
-  /** `amrapKeyOf` → the best attempt's score and splits. */
-  bestAmraps: {},
 };
 
 // More than one, since a clock that was set back can date a session among those of earlier attempts.
@@ -44,17 +41,6 @@ function withCumulative(tally, session, workout) {
   };
 }
 
-function withAmrap(before, session, workout) {
-  const tally = { ...before };
-  if (!completesAmrap(session)) return tally;
-  if (workout) tally.earned = withAchievement(tally.earned, workout.id, session);
-  const key = amrapKeyOf(session, session.activeSec);
-  const { rounds, extraReps, splitsMs } = session;
-  const isBest = !tally.bestAmraps[key] || compareScores(session, tally.bestAmraps[key]) > 0;
-  if (isBest) tally.bestAmraps = { ...tally.bestAmraps, [key]: { rounds, extraReps, splitsMs } };
-  return tally;
-}
-
 function withCompleted(before, session, rules) {
   const tally = {
     ...before,
@@ -68,7 +54,8 @@ function withCompleted(before, session, rules) {
 function withSession(before, session, rules) {
   const tally = isCompleted(session) ? withCompleted(before, session, rules) : before;
   const workout = WORKOUT_BY_ID[session.workoutId];
-  if (traitsOf(session).countsRounds) return withAmrap(tally, session, workout);
+  if (workout && completesAmrap(session))
+    return { ...tally, earned: withAchievement(tally.earned, workout.id, session) };
   return workout && session.attempt ? withCumulative(tally, session, workout) : tally;
 }
 
@@ -76,7 +63,7 @@ function withSession(before, session, rules) {
 export const tallyOf = (sessions, rules, start = EMPTY_TALLY) =>
   sessions.reduce((tally, session) => withSession(tally, session, rules), start);
 
-export const recordsOf = (tally) => RECORD_KEYS.flatMap((key) => tally.records[key] ?? []);
+export const recordsOf = (tally) => inListOrder(Object.values(tally.records));
 
 /** A cumulative challenge's latest attempt, or the one numbered `opened` if that has no session yet. */
 export function currentAttempt(tally, workout, opened = 1) {

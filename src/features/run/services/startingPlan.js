@@ -1,7 +1,7 @@
 import { useProfile } from '@/features/profile/services/profileStore';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { currentTally } from '@/features/progress/services/tallyStore';
-import { amrapKeyOf } from '@/features/progress/utils/amrapAttempts';
+import { amrapRecordKey } from '@/features/progress/utils/records';
 import { splitsToBeat } from '@/features/sessions/utils/amrapPace';
 
 const usesBell = ({ movements, blocks }) =>
@@ -9,8 +9,8 @@ const usesBell = ({ movements, blocks }) =>
 
 function recordSplitsOf(plan) {
   const lengthSec = plan.blocks[0].timeSec;
-  const best = currentTally()?.bestAmraps[amrapKeyOf(plan, lengthSec)];
-  return best && splitsToBeat(best, lengthSec * 1000);
+  const best = currentTally()?.records[amrapRecordKey(plan, lengthSec)];
+  return best && splitsToBeat({ ...best, rounds: best.value }, lengthSec * 1000);
 }
 
 /** Adds what a run needs of the profile and the history, so that it never has to wait for them again. */

@@ -22,6 +22,11 @@ test('on Results, which a relaunch returns to, a typed 55 becomes 5 and takes th
   await phone.press('=Correct a set', '=Correct this set');
   await phone.type('=Reps (1–200)', '5');
   await phone.press('confirm');
+  expect(phone.screenText()).toMatch(
+    /no longer completed. You lose what it unlocked: 500 pull-ups completed/,
+  );
+  expect(phone.sessions()[1].totalReps).toBe(55);
+  await phone.press('confirm');
   expect(phone.find('results-reps')).toHaveTextContent('5');
   expect(phone.screenText()).toContain('455/500');
   expect([idsOf(phone), recordsIn(phone)]).toEqual([['first-session'], { 'maxReps:pull-up': 30 }]);
@@ -37,6 +42,10 @@ test('on its page, a CINDY typed down to 0 rounds loses its achievement and says
   });
   await phone.press('tab-history', 'history-row');
   await phone.type('=Rounds', '0');
+  await phone.press('cancel');
+  expect(phone.find('=Rounds').props.value).toBe('1');
+  await phone.type('=Rounds', '0');
+  await phone.press('confirm');
   await phone.type('=Part-round reps', '20');
   await phone.press('=Too hard', '=Share');
   expect(phone.storedSessions()).toMatchObject([{ rounds: 0, totalReps: 20, rating: 'hard' }]);

@@ -1,7 +1,7 @@
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
 import { recordsOn } from '../support/progress';
-import { challengeSession, DAY, NOON } from '../support/runs';
+import { challengeSession, DAY, NOON, SECOND } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -34,7 +34,7 @@ test('the set that reaches the target completes the challenge in days, with no b
     true,
   ]);
   expect(recordsOn(phone).map(({ key }) => key)).toEqual(['maxReps:pull-up']);
-  await phone.press('results-done', '=Undo last set');
+  await phone.press('results-done', '=Undo last set', 'confirm');
   expect([phone.screenText(), hasAchievement()]).toEqual([expect.stringContaining('490/500'), false]);
 });
 
@@ -54,3 +54,38 @@ test('after Start again, the same day’s sets go to the new attempt', async () 
   await phone.press('tab-train', 'workout-pullups-500', ...logOne, '=Start again', 'confirm', ...logOne);
   expect(phone.progress('useChallengeProgress')).toMatchObject([{ attempt: 2, repsDone: 10 }]);
 });
+
+test('Undo takes the day’s latest set, and removing its only one asks first', async () => {
+  const phone = await underWay([10]);
+  await phone.press(
+    'log-set-pullups-500',
+    'confirm',
+    'log-set-pullups-500',
+    '=Reps (1–200): one more',
+    'confirm',
+    '=Undo last set',
+  );
+  expect(phone.sessions()[1].sets).toMatchObject([{ reps: 10 }]);
+  await phone.press('tab-history', 'history-row', '=Correct this set', '=Remove set');
+  expect([phone.screenText(), phone.sessions().length]).toEqual([
+    expect.stringContaining('only logged set'),
+    2,
+  ]);
+  await phone.press('confirm');
+  expect(phone.sessions()).toHaveLength(1);
+});
+
+test.each([0, 1, 2])(
+  'a kill after write %d of an Undo leaves the achievement and the set together',
+  async (writes) => {
+    const phone = await underWay([200, 200, 90]);
+    await phone.press('log-set-pullups-500', 'confirm', 'results-done', '=Undo last set');
+    phone.disk.writesLeft = writes;
+    await phone.press('confirm');
+    await phone.relaunch();
+    await phone.wait(SECOND);
+    expect(phone.progress('useAchievements').some(({ id }) => id === 'pullups-500')).toBe(
+      phone.sessions().length === 2,
+    );
+  },
+);

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
+import { useCorrection } from '@/features/progress/hooks/useCorrection';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { color, layout } from '@/shared/theme';
-import { undoLoggedSet } from '../services/logSet';
 
 export function LogSetButton({ workout, ...buttonProps }) {
   const { t } = useCopy();
@@ -21,6 +21,7 @@ export function LogSetButton({ workout, ...buttonProps }) {
 
 export function LoggedAnswer({ answer }) {
   const { t } = useCopy();
+  const correct = useCorrection();
   if (!answer) return null;
   return (
     <View style={layout.row}>
@@ -30,7 +31,7 @@ export function LoggedAnswer({ answer }) {
       <RoundButton
         icon="rotate-ccw"
         label={t('player.undoSet')}
-        onPress={() => undoLoggedSet(answer.session)}
+        onPress={() => correct(answer.undone, { asksToDelete: false })}
       />
     </View>
   );

@@ -1,16 +1,19 @@
 import { nanoid } from 'nanoid/non-secure';
 import { playCueKind } from '@/features/cues/services/cuePlayback';
 import { quarterPassed } from '@/features/engine';
-import { correctSession } from '@/features/progress/services/correctSession';
 import { showResults } from '@/features/run/services/runEnding';
-import { addSession, updateSession, useSessions } from '@/features/sessions/services/sessionStore';
-import { withoutSet } from '@/features/sessions/utils/setCorrections';
+import {
+  addSession,
+  findSession,
+  updateSession,
+  useSessions,
+} from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { announce } from '@/shared/services/announce';
 import { dotted } from '@/shared/utils/dotted';
 import { withLoggedSet } from '../utils/loggedSets';
 
-/** Logs a set without the player. Returns its `session`, and the `message` that answers it. */
+/** Logs a set without the player. Returns its `session`, that as it is once `undone`, and a `message`. */
 export function logSet(workout, attempt, reps) {
   const { t, number } = useCopy.getState();
   const { sessions } = useSessions.getState();
@@ -28,7 +31,5 @@ export function logSet(workout, attempt, reps) {
     playCueKind('finish', t(`achievements.${workout.id}`));
     showResults(session.id);
   }
-  return { session, message };
+  return { session, undone: findSession(sessions, session.id) ?? { ...session, sets: [] }, message };
 }
-
-export const undoLoggedSet = (session) => correctSession(withoutSet(session, session.sets.length - 1));

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { traitsOf } from '@/features/engine';
 import { nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
+import { deletingReopensChallenge } from '@/features/progress/services/correctSession';
 import { AmrapScore } from '@/features/results/components/AmrapScore';
 import { LoggedSets } from '@/features/results/components/LoggedSets';
 import { Rating } from '@/features/results/components/Rating';
@@ -36,7 +37,12 @@ export function SessionScreen({ navigation, route }) {
     dialog.show(
       <ConfirmDialog
         title={t('history.deleteQuestion')}
-        message={t('history.deleteEffect')}
+        message={[
+          deletingReopensChallenge(session) && t('session.reopensChallenge'),
+          t('history.deleteEffect'),
+        ]
+          .filter(Boolean)
+          .join(' ')}
         confirmTitle={t('actions.delete')}
         deletes
         onConfirm={() => deleteSession(session)}

@@ -51,8 +51,7 @@ function usableStoredTally() {
 }
 
 /** From the sessions if all are read, or else from the stored tally and the months since. Otherwise null. */
-export function currentTally() {
-  const history = useSessions.getState();
+function tallyOfHistory(history) {
   if (isAllRead(history)) return tallyMonths(history.months);
   const stored = usableStoredTally();
   if (!stored || history.readAfter > stored.lastMonth) return null;
@@ -60,6 +59,19 @@ export function currentTally() {
     history.months.filter(({ month }) => month > stored.lastMonth),
     stored.tally,
   );
+}
+
+export const currentTally = () => tallyOfHistory(useSessions.getState());
+
+/** The tally as it would be with `replacements`, none or one, in the place of a session. */
+export function tallyReplacing({ id, day }, replacements) {
+  const history = useSessions.getState();
+  const replaceIn = (sessions) =>
+    sessions.flatMap((session) => (session.id === id ? replacements : [session]));
+  const months = history.months.map((month) =>
+    month.month === monthOf(day) ? { ...month, sessions: replaceIn(month.sessions) } : month,
+  );
+  return tallyOfHistory({ ...history, months });
 }
 
 /** `currentTally`, for a screen. Records, the streak and challenges are all read from here. */

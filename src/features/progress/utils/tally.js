@@ -1,6 +1,7 @@
 // All that is worked out from the history, built up one session at a time. It stays small however many there
 // are, so a stored tally can stand in for the months that it covers.
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { sumOf } from '@/shared/utils/arithmetic';
 import { earnedAfter, withAchievement } from './achievements';
 import { completesAmrap } from './amrapAttempts';
 import { attemptAfter, emptyAttempt } from './attempts';
@@ -76,3 +77,6 @@ export function challengeProgress(tally, workout, opened) {
   const { number, reps, completion } = currentAttempt(tally, workout, opened);
   return { workoutId: workout.id, attempt: number, repsDone: reps, completedAt: completion?.endedAt };
 }
+
+export const completionsIn = (tally) =>
+  sumOf(Object.values(tally.cumulative), ({ completions }) => completions);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { MAX_AMRAP_ROUNDS } from '@/features/engine';
 import { repsPerRound } from '@/features/programme/utils/workoutFacts';
-import { correctSession } from '@/features/progress/services/correctSession';
+import { useCorrection } from '@/features/progress/hooks/useCorrection';
 import {
   amrapKeyOf,
   compareScores,
@@ -37,9 +37,10 @@ const ROUNDS = { min: 0, max: MAX_AMRAP_ROUNDS };
 /** Each keystroke corrects the splits as they stood before the typing, since the 1 of a 12 would drop all but one. */
 function RoundsField({ session }) {
   const { t } = useCopy();
+  const save = useCorrection();
   const [draft, setDraft] = useState(null);
   const correct = (rounds, from) =>
-    correctSession(withAmrapScore({ ...session, ...from }, { ...session, rounds }));
+    save(withAmrapScore({ ...session, ...from }, { ...session, rounds }), { onKept: () => setDraft(null) });
 
   function type(text) {
     const from = draft?.from ?? { rounds: session.rounds, splitsMs: session.splitsMs };
@@ -69,6 +70,7 @@ function RoundsField({ session }) {
 /** An AMRAP's score, to be corrected, and its splits. */
 export function AmrapScore({ session }) {
   const { t } = useCopy();
+  const save = useCorrection();
   const history = useSessions();
   // All of a round's reps are the whole round, unless a timed step is still to do.
   const mostPartReps = repsPerRound(session) - Number(session.movements.at(-1).reps !== null);
@@ -80,7 +82,7 @@ export function AmrapScore({ session }) {
           label={t('results.partRound')}
           value={session.extraReps}
           range={{ min: 0, max: mostPartReps }}
-          onSave={(extraReps) => correctSession(withAmrapScore(session, { ...session, extraReps }))}
+          onSave={(extraReps) => save(withAmrapScore(session, { ...session, extraReps }))}
         />
         {isCompleted(session) && isAllRead(history) && (
           <ThemedText>{againstBest(t, session, history.sessions)}</ThemedText>

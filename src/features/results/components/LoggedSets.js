@@ -3,7 +3,7 @@ import { MAX_SET_REPS, minSetReps, sidesOf } from '@/features/engine';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { movementName } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
-import { correctSession } from '@/features/progress/services/correctSession';
+import { useCorrection } from '@/features/progress/hooks/useCorrection';
 import { isSetOfReps, loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { setIndexesByRound } from '@/features/sessions/utils/rounds';
 import { withoutSet, withSetCount } from '@/features/sessions/utils/setCorrections';
@@ -26,12 +26,13 @@ const SETS_AT_FIRST = 50;
 function SetDialog({ session, index }) {
   const { t } = useCopy();
   const dialog = useDialog();
+  const correct = useCorrection();
   const set = session.sets[index];
   const title = dotted(`${t('player.set')} ${index + 1}`, movementName(t, set));
 
   function remove() {
     dialog.close();
-    correctSession(withoutSet(session, index));
+    correct(withoutSet(session, index));
   }
 
   if (!isSetOfReps(set))
@@ -51,7 +52,7 @@ function SetDialog({ session, index }) {
       reps={set.reps}
       range={{ min: minSetReps(session), max: MAX_SET_REPS * sides }}
       confirmTitle={t('actions.save')}
-      onConfirm={(reps) => correctSession(withSetCount(session, index, reps))}
+      onConfirm={(reps) => correct(withSetCount(session, index, reps))}
       otherAnswer={<ActionButton title={t('session.removeSet')} tint={color.danger} onPress={remove} />}
     />
   );

@@ -28,6 +28,11 @@ export const progress = {
     loggedSets: { one: '%{count} Satz eingetragen', other: '%{count} Sätze eingetragen' },
     at: '%{time} Uhr',
     took: 'Dauer %{time}',
+    onlySet: 'Das ist der einzige eingetragene Satz des Tages, daher wird seine Einheit gelöscht.',
+    reopensChallenge: 'Die Challenge gilt dann nicht mehr als geschafft.',
+    withdraws: 'Du verlierst, was damit freigeschaltet wurde: %{names}.',
+    changeQuestion: 'Wirklich ändern?',
+    change: 'Ändern',
   },
   results: {
     complete: 'Workout geschafft',

@@ -28,6 +28,11 @@ export const progress = {
     loggedSets: { one: '%{count} logged set', other: '%{count} logged sets' },
     at: 'at %{time}',
     took: 'took %{time}',
+    onlySet: 'This is the day’s only logged set, so its session is deleted.',
+    reopensChallenge: 'The challenge is then no longer completed.',
+    withdraws: 'You lose what it unlocked: %{names}.',
+    changeQuestion: 'Make this change?',
+    change: 'Change it',
   },
   results: {
     complete: 'Workout complete',

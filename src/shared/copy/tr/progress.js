@@ -28,6 +28,11 @@ export const progress = {
     loggedSets: { one: '%{count} set kaydedildi', other: '%{count} set kaydedildi' },
     at: 'saat %{time}',
     took: 'süre %{time}',
+    onlySet: 'Bu, günün kaydedilen tek seti olduğu için seansı da silinir.',
+    reopensChallenge: 'Meydan okuma artık tamamlanmış sayılmaz.',
+    withdraws: 'Bununla açılan başarılar geri alınır: %{names}.',
+    changeQuestion: 'Bu değişiklik yapılsın mı?',
+    change: 'Değiştir',
   },
   results: {
     complete: 'Antrenman tamam',

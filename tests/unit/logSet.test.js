@@ -89,3 +89,10 @@ test.each([0, 1, 2])(
     );
   },
 );
+
+test('after Start again, Home offers Log a set at 0, and no Undo of the finished attempt', async () => {
+  const phone = await underWay([200, 200, 90]);
+  await phone.press('log-set-pullups-500', 'confirm', 'results-done');
+  await phone.press('tab-train', 'workout-pullups-500', '=Start again', 'tab-home');
+  expect(['=0/500', 'log-set-pullups-500', '=Undo last set'].map(phone.shows)).toEqual([true, true, false]);
+});

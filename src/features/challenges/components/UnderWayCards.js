@@ -12,7 +12,8 @@ function UnderWayCard({ workout }) {
   const { t } = useCopy();
   const attempt = useCurrentAttempt(workout);
   const { ask, answer } = useSetLogging(workout, attempt);
-  if (!attempt?.reps || (attempt.completion && !answer)) return null;
+  const isBegun = attempt?.reps > 0 || attempt?.number > 1;
+  if (!isBegun || (attempt.completion && !answer)) return null;
   const tint = accent[workout.accent];
   return (
     <View style={[panel.padded, styles.card, { backgroundColor: wash(tint) }]}>

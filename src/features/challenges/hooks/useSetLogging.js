@@ -35,5 +35,5 @@ export function useSetLogging(workout, attempt) {
       />,
     );
 
-  return { ask, answer: isUnchanged ? answer : null };
+  return { ask, answer: isUnchanged && attempt?.lastSessionId === answer.session.id ? answer : null };
 }

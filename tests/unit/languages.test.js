@@ -35,7 +35,7 @@ test.each(LANGUAGES.filter((language) => language !== 'en'))(
 );
 
 test('every key that the code spells out exists', () => {
-  const keys = flatten(en).map(([key]) => key.replace(/\.(one|other)$/, ''));
+  const keys = flatten(en).flatMap(([key]) => [key, key.replace(/\.(one|other)$/, '')]);
   const areas = Object.keys(en).join('|');
   const sources = ['app', 'src'].flatMap((folder) =>
     readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`),

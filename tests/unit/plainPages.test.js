@@ -3,7 +3,7 @@ import { createTranslator } from '@/shared/copy/translator';
 import { clockDuration } from '@/shared/utils/durations';
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
-import { HOUR, MINUTE, NOON, SECOND, workoutSession } from '../support/runs';
+import { challengeSession, HOUR, MINUTE, NOON, SECOND, workoutSession } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -72,4 +72,12 @@ test('a figure moves with no render, and not behind a locked screen', async () =
     drawing.mock.calls.length,
     phone.find('=Figure showing: Swing').props === props,
   ]).toEqual([true, frames, true]);
+});
+
+test('one session and one minute are singular, and a finished attempt has a duration', async () => {
+  const sessions = [challengeSession('pullups-500', [200, 200, 100], { now: NOON - HOUR })];
+  const phone = await open({ storage: storageOf({ sessions }) });
+  expect(phone.screenText()).toContain('1\nSESSION\n1\nMINUTE\n');
+  await phone.press('tab-train', 'workout-pullups-500');
+  expect(phone.screenText()).toContain('1:06\nDURATION');
 });

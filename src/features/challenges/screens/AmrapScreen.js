@@ -37,7 +37,7 @@ export function AmrapScreen({ navigation, route }) {
       <ThemedText tint={color.muted}>{t('challenge.amrapHow', { minutes: workout.minutes })}</ThemedText>
       <StatTiles
         stats={[
-          { value: workout.minutes, label: t('stats.minutes') },
+          { value: workout.minutes, label: t('stats.minutes', { count: workout.minutes }) },
           { value: repsPerRound(plan), label: t('stats.repsPerRound') },
           {
             value: record ? scoreInFigures({ ...record, rounds: record.value }) : UNKNOWN_FIGURE,

@@ -84,7 +84,10 @@ function AttemptPage({ navigation, workout, current }) {
           { value: bestSet?.value ?? UNKNOWN_FIGURE, label: t('stats.bestSet') },
           attempt.untimed
             ? daysStat(t, attempt.completion?.days ?? daysSpanned(attempt.firstDay, today))
-            : { value: clockDuration(attempt.activeSec), label: t('stats.timeSoFar') },
+            : {
+                value: clockDuration(attempt.activeSec),
+                label: t(attempt.completion ? 'stats.duration' : 'stats.timeSoFar'),
+              },
         ]}
       />
       {record && <RecordRow record={record} />}

@@ -82,8 +82,8 @@ export function HomeScreen({ navigation }) {
       <StatTiles
         stats={[
           { testID: 'home-streak', value: streak, label: t('stats.dayStreak') },
-          { value: ifRead(week.sessionCount), label: t('stats.sessions') },
-          { value: ifRead(week.minutes), label: t('stats.minutes') },
+          { value: ifRead(week.sessionCount), label: t('stats.sessions', { count: week.sessionCount }) },
+          { value: ifRead(week.minutes), label: t('stats.minutes', { count: week.minutes }) },
         ]}
       />
       <UnderWayCards />

@@ -69,7 +69,7 @@ export function WorkoutScreen({ navigation, route }) {
       </ThemedText>
       <StatTiles
         stats={[
-          { value: minutes, label: t('stats.minutes') },
+          { value: minutes, label: t('stats.minutes.other') },
           { value: plan.rounds, label: t('stats.rounds', { count: plan.rounds }) },
           { value: setCount(plan), label: t('stats.sets', { count: setCount(plan) }) },
         ]}

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { color, panel, space } from '../theme';
 import { ThemedText } from './ThemedText';
 
@@ -6,11 +7,18 @@ const HEIGHT = 56;
 const MIN_COLUMN_HEIGHT = 3;
 
 /** `columns` is a list of `{ value, shown, name, spoken }`: `shown` stands over a column and `name` under it. */
-export function ColumnChart({ columns, tint, caption }) {
+export function ColumnChart({ columns, tint, caption, opensOnLast }) {
+  const plot = useRef(null);
   const tallest = Math.max(1, ...columns.map(({ value }) => value));
   return (
     <View style={panel.padded}>
-      <View style={styles.plot}>
+      <ScrollView
+        ref={plot}
+        horizontal
+        tabIndex={0}
+        contentContainerStyle={styles.plot}
+        onContentSizeChange={() => opensOnLast && plot.current.scrollToEnd({ animated: false })}
+      >
         {columns.map(({ value, shown = value, name, spoken }, index) => (
           <View key={index} style={styles.slot} accessible role="img" aria-label={spoken}>
             <ThemedText preset="number" centred style={styles.text}>
@@ -30,14 +38,14 @@ export function ColumnChart({ columns, tint, caption }) {
             </ThemedText>
           </View>
         ))}
-      </View>
+      </ScrollView>
       <ThemedText preset="detail">{caption}</ThemedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: space.sm },
+  plot: { alignItems: 'flex-end', paddingBottom: space.xs },
   slot: { minWidth: 42, gap: 2, paddingHorizontal: 3 },
   column: { borderRadius: 4 },
   text: { fontSize: 12 },

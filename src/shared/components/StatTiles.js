@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   tile: { flex: 1, gap: 2, paddingVertical: 12, paddingHorizontal: space.xs },
   value: { fontSize: 20 },
-  label: { fontSize: 10, letterSpacing: 0.6 },
+  label: { letterSpacing: 0 },
 });

@@ -23,6 +23,7 @@ export function AmrapTrend({ sessions, tint }) {
   return (
     <Section title={t('challenge.trend')}>
       <ColumnChart
+        opensOnLast
         columns={columns}
         tint={tint}
         caption={t(`challenge.${direction}`, { gap: scoreGapInWords(t, last, before) })}

@@ -22,7 +22,7 @@ export function AttemptChart({ attempt, tint }) {
   const most = t('challenge.bestDay', { reps: Math.max(...days.map(({ reps }) => reps)) });
   return (
     <Section title={t('challenge.byDay')}>
-      <ColumnChart columns={columns} tint={tint} caption={dotted(span, most)} />
+      <ColumnChart opensOnLast columns={columns} tint={tint} caption={dotted(span, most)} />
     </Section>
   );
 }

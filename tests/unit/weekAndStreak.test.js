@@ -1,10 +1,10 @@
 import { ACHIEVEMENTS } from '@/features/progress/utils/achievements';
-import { weekSummary } from '@/features/progress/utils/week';
+import { goalOfWeek, weekSummary } from '@/features/progress/utils/week';
 import { dateOf, daysAfter } from '@/shared/utils/days';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
 import { GOAL_OF_3, streakOn, tallyOn } from '../support/progress';
-import { amrapSession, challengeSession, HOUR, MINUTE, NOON, workoutSession } from '../support/runs';
+import { amrapSession, challengeSession, DAY, HOUR, MINUTE, NOON, workoutSession } from '../support/runs';
 
 const MONDAY = '2027-01-04';
 
@@ -58,6 +58,26 @@ describe('the streak', () => {
     await phone.relaunch();
     const goals = phone.use('features/progress/services/goals').currentGoals();
     expect([2, 7].map((today) => streakOn(phone.sessions(), goals, day(today)))).toEqual([6, 0]);
+  });
+
+  test('a goal lowered while the clock was weeks ahead judges the weeks in between', async () => {
+    const phone = await launchPhone({
+      storage: storageOf({ sessions: onDays(-7, -5, -3, 0, 1) }),
+      now: NOON + 21 * DAY,
+    });
+    await phone.changeProfile({ weeklyGoal: 2 });
+    await phone.moveClock(-21 * DAY);
+    await phone.relaunch();
+    const goals = phone.use('features/progress/services/goals').currentGoals();
+    expect([goalOfWeek(goals, day(-7)), streakOn(phone.sessions(), goals, day(7))]).toEqual([3, 5]);
+  });
+
+  test('a clock that is set back into earlier weeks does not judge them again', async () => {
+    const phone = await launchPhone({ storage: storageOf({ sessions: onDays(-7, -5, -3, 0, 1) }) });
+    await phone.changeProfile({ weeklyGoal: 5 });
+    await phone.moveClock(-7 * DAY + 3 * HOUR);
+    await phone.relaunch();
+    expect(goalOfWeek(phone.use('features/progress/services/goals').currentGoals(), day(-7))).toBe(3);
   });
 
   test('Sunday 23:55 to 00:15 is one Sunday session', async () => {

@@ -2,14 +2,16 @@ import { useProfile } from '@/features/profile/services/profileStore';
 import { CUMULATIVE_CHALLENGES } from '@/features/programme/constants/workouts';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { challengeProgress, EMPTY_TALLY, recordsOf } from '../utils/tally';
+import { settleGoalOfThisWeek } from './goals';
 import { openedAttempt, storedRecords, useAchievements, useChallengeProgress } from './progressStores';
 import { currentTally, storeTally } from './tallyStore';
 
 let savedRecords = EMPTY_TALLY.records;
 
 export function rebuildProgress() {
+  if (!currentTally()) return;
+  settleGoalOfThisWeek();
   const tally = currentTally();
-  if (!tally) return;
   const unlocked = useAchievements.getState().items;
   const newlyEarned = Object.values(tally.earned).filter(
     (earned) => !unlocked.some(({ id }) => id === earned.id),

@@ -19,6 +19,7 @@ export {
   effectiveRestSec,
   expectedSec,
   isCutShort,
+  isDoneInFull,
   isEnoughDone,
   isFullyTimed,
   minSetReps,

@@ -73,6 +73,7 @@ export const allowsReps = (plan, setNumber, reps) =>
 
 export const isCutShort = ({ outcome }) => outcome === 'passed' || outcome === 'stopped';
 
+export const isDoneInFull = ({ outcome }) => outcome === undefined;
+
 /** A run that reached its end counts as completed only with half of its sets done in full. */
-export const isEnoughDone = (sets, plannedSets) =>
-  2 * sets.filter((set) => !isCutShort(set)).length >= plannedSets;
+export const isEnoughDone = (sets, plannedSets) => 2 * sets.filter(isDoneInFull).length >= plannedSets;

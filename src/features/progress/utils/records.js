@@ -1,4 +1,4 @@
-import { traitsOf } from '@/features/engine';
+import { isDoneInFull, traitsOf } from '@/features/engine';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { ALL_CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
 import { amrapKeyOf, compareScores } from './amrapAttempts';
@@ -58,6 +58,6 @@ export function recordsAfter(before, session) {
       exerciseId ? withMost(best, bestSetKeyOf(exerciseId), reps, session) : best,
     before,
   );
-  const hasTime = workout && record && !cumulative && !session.noBestTime;
+  const hasTime = workout && record && !cumulative && !session.noBestTime && session.sets.every(isDoneInFull);
   return hasTime ? withTime(records, workout, session, session.totalReps) : records;
 }

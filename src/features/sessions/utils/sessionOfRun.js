@@ -1,4 +1,4 @@
-import { isCutShort, isEnoughDone, setsPerRound, sumReps, traitsOf } from '@/features/engine';
+import { isCutShort, isEnoughDone, setsPerRound, sumReps } from '@/features/engine';
 import { withAmrapScore } from './amrapScore';
 import { roundSizesOf } from './rounds';
 
@@ -16,8 +16,7 @@ export function sessionOfRun(run) {
     endedAt: new Date(run.phaseOpenedAt).toISOString(),
     activeSec: Math.round(run.activeMs / 1000),
     status: statusOfRun(run),
-    ...(run.status === 'completed' &&
-      traitsOf(run.plan).allowsCuttingShort && { plannedSets: run.sets.length }),
+    ...(run.status === 'completed' && !challenge && !movements && { plannedSets: run.sets.length }),
     bellKg: run.plan.bellKg,
     sets: run.sets,
     totalReps: sumReps(run.sets),

@@ -1,14 +1,16 @@
-import { isEnoughDone, outcomeOf, sumReps } from '@/features/engine';
+import { isEnoughDone, outcomeOf, sumReps, traitsOf } from '@/features/engine';
 import { setIndexesByRound } from './rounds';
 
 function withSets(session, sets) {
-  const { plannedSets, status } = session;
-  const totalReps = sumReps(sets);
-  const isEnough = plannedSets ? isEnoughDone(sets, plannedSets) : status === 'completed' && sets.length > 0;
+  const wasCompleted = session.status === 'completed';
+  const hasPlan = wasCompleted && !traitsOf(session).cumulative;
+  const plannedSets = session.plannedSets ?? (hasPlan ? session.sets.length : undefined);
+  const isEnough = plannedSets ? isEnoughDone(sets, plannedSets) : wasCompleted && sets.length > 0;
   return {
     ...session,
     sets,
-    totalReps,
+    plannedSets,
+    totalReps: sumReps(sets),
     status: isEnough ? 'completed' : 'abandoned',
   };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { MAX_SET_REPS, minSetReps } from '@/features/engine';
 import { sessionsSince } from '@/features/progress/utils/week';
 import { useSessions } from '@/features/sessions/services/sessionStore';
-import { RepsDialog } from '@/shared/components/RepsDialog';
+import { AmountDialog } from '@/shared/components/AmountDialog';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useToday } from '@/shared/hooks/useToday';
@@ -23,9 +23,9 @@ export function useSetLogging(workout, attempt) {
 
   const ask = () =>
     dialog.show(
-      <RepsDialog
+      <AmountDialog
         title={t(`workouts.${workout.id}`)}
-        reps={clamp(repsLeft(attempt, workout.target), {
+        amount={clamp(repsLeft(attempt, workout.target), {
           min: 1,
           max: attempt.lastReps ?? workout.blocks[0].baseReps,
         })}

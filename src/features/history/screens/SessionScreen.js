@@ -4,6 +4,7 @@ import { nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { deletingReopensChallenge } from '@/features/progress/services/correctSession';
 import { AmrapScore } from '@/features/results/components/AmrapScore';
+import { CorrectTime } from '@/features/results/components/CorrectTime';
 import { LoggedSets } from '@/features/results/components/LoggedSets';
 import { Rating } from '@/features/results/components/Rating';
 import { Recap } from '@/features/results/components/Recap';
@@ -68,6 +69,7 @@ export function SessionScreen({ navigation, route }) {
       <Rating session={session} />
       {countsRounds ? <AmrapScore session={session} /> : <LoggedSets session={session} />}
       {countsRounds && <Recap session={session} />}
+      <CorrectTime session={session} />
       <ShareButton session={session} />
       <ActionButton icon="trash-2" title={t('history.delete')} tint={color.danger} onPress={askToDelete} />
     </Page>

@@ -1,5 +1,5 @@
 import { MAX_SET_REPS, minSetReps } from '@/features/engine';
-import { RepsDialog } from '@/shared/components/RepsDialog';
+import { AmountDialog } from '@/shared/components/AmountDialog';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 
@@ -8,10 +8,10 @@ export function RepEntry() {
   const { t } = useCopy();
   const { run, act } = usePlayer();
   return (
-    <RepsDialog
+    <AmountDialog
       autoFocus
       title={t('player.entryTitle')}
-      reps={run.reps}
+      amount={run.reps}
       range={{ min: minSetReps(run.plan), max: MAX_SET_REPS }}
       confirmTitle={t('player.logSet')}
       onConfirm={(reps) => act({ type: 'finishSet', reps })}

@@ -21,6 +21,7 @@ import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { accent, color, layout, wash } from '@/shared/theme';
 import { AmrapScore } from '../components/AmrapScore';
 import { Confetti } from '../components/Confetti';
+import { CorrectTime } from '../components/CorrectTime';
 import { Earned } from '../components/Earned';
 import { LoggedSets } from '../components/LoggedSets';
 import { Rating } from '../components/Rating';
@@ -42,7 +43,10 @@ function SetsToCorrect({ session }) {
     <>
       <Recap session={session} />
       {open ? (
-        <LoggedSets session={session} />
+        <>
+          <LoggedSets session={session} />
+          <CorrectTime session={session} />
+        </>
       ) : (
         <ActionButton icon="edit-2" title={t('results.correctSets')} onPress={() => setOpen(true)} />
       )}

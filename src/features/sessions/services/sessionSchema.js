@@ -17,30 +17,31 @@ import { withAmrapScore } from '../utils/amrapScore';
 import { upgradeSession } from '../utils/firstRelease';
 
 const MAX_SETS = 10_000;
-const OUTCOMES = [undefined, 'failed', 'passed', 'stopped'];
+const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT;
 
-function packSet({ exerciseId, reps, durationSec, name, outcome }) {
-  return name || outcome
-    ? [exerciseId, reps, durationSec, { name, outcome }]
-    : [exerciseId, reps, durationSec];
+// What a set may have beside its movement, reps and seconds.
+const EXTRAS = {
+  name: (name) => typeof name === 'string',
+  outcome: (outcome) => ['failed', 'passed', 'stopped'].includes(outcome),
+  target: isCount,
+};
+
+function packSet({ exerciseId, reps, durationSec, ...extras }) {
+  const hasExtras = Object.values(extras).some((value) => value !== undefined);
+  return hasExtras ? [exerciseId, reps, durationSec, extras] : [exerciseId, reps, durationSec];
 }
 
 // Sets are most of the history, so each is stored as a short list.
 export const packSets = (record) => ({ ...record, sets: record.sets.map(packSet) });
 
-const unpackSet = ([exerciseId, reps, durationSec, extras]) =>
-  extras
-    ? { exerciseId, reps, durationSec, name: extras.name, outcome: extras.outcome }
-    : { exerciseId, reps, durationSec };
+const unpackSet = (set) => ({ exerciseId: set[0], reps: set[1], durationSec: set[2], ...set[3] });
 
-const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT;
 const isPackedSet = (set) =>
   Array.isArray(set) &&
   (set[0] === null || typeof set[0] === 'string') &&
   isCount(set[1]) &&
   isCount(set[2]) &&
-  typeof (set[3]?.name ?? '') === 'string' &&
-  OUTCOMES.includes(set[3]?.outcome);
+  (!set[3] || Object.keys(set[3]).every((field) => EXTRAS[field]?.(set[3][field]) === true));
 
 export const packedSetsSchema = pipe(
   // One check for the list: a schema for each of 100,000 sets would double the time to read them.

@@ -15,22 +15,42 @@ function withSets(session, sets) {
   };
 }
 
-export function withSetCount(session, index, reps) {
-  const correct = (set) => (set.reps === reps ? set : { ...set, reps, outcome: outcomeOf(reps) });
-  return withSets(
+const withSet = (session, index, changes) =>
+  withSets(
     session,
-    session.sets.map((set, other) => (other === index ? correct(set) : set)),
+    session.sets.map((set, other) => (other === index ? { ...set, ...changes } : set)),
   );
+
+const longerBy = (session, seconds) => ({ ...session, activeSec: Math.max(0, session.activeSec + seconds) });
+
+export const withSetCount = (session, index, reps) =>
+  reps === session.sets[index].reps ? session : withSet(session, index, { reps, outcome: outcomeOf(reps) });
+
+export function withSetSeconds(session, index, durationSec) {
+  const { durationSec: before, outcome, target = outcome ? undefined : before } = session.sets[index];
+  const corrected = withSet(session, index, {
+    durationSec,
+    target,
+    outcome: durationSec >= target ? undefined : 'stopped',
+  });
+  // An interval is as long as ever, however much of it was held.
+  return traitsOf(session).onTheClock ? corrected : longerBy(corrected, durationSec - before);
 }
 
 export function withoutSet(session, index) {
   const rounds = setIndexesByRound(session);
+  const shorter = longerBy(session, -session.sets[index].durationSec);
   return {
     ...withSets(
-      session,
+      shorter,
       session.sets.filter((_, other) => other !== index),
     ),
     roundSizes: session.roundSizes?.map((size, round) => size - Number(rounds[round].includes(index))),
     noBestTime: true,
   };
 }
+
+export const SESSION_SEC = { min: 0, max: 24 * 3600, step: 60, unit: 'seconds' };
+
+export const withSessionTime = (session, activeSec) =>
+  activeSec === session.activeSec ? session : { ...session, activeSec, noBestTime: true };

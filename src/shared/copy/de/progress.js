@@ -24,7 +24,6 @@ export const progress = {
     correctSet: 'Diesen Satz korrigieren',
     sets: 'Sätze',
     removeSet: 'Satz entfernen',
-    bothSides: 'Zähle beide Seiten zusammen.',
     loggedSets: { one: '%{count} Satz eingetragen', other: '%{count} Sätze eingetragen' },
     at: '%{time} Uhr',
     took: 'Dauer %{time}',
@@ -33,6 +32,10 @@ export const progress = {
     withdraws: 'Du verlierst, was damit freigeschaltet wurde: %{names}.',
     changeQuestion: 'Wirklich ändern?',
     change: 'Ändern',
+    seconds: 'Sekunden',
+    correctTime: 'Zeit korrigieren',
+    timeIsNoBest: 'Eine korrigierte Zeit zählt nicht als Bestzeit.',
+    duration: 'Dauer, etwa 25:00 oder 25 Min.',
   },
   results: {
     complete: 'Workout geschafft',

@@ -24,7 +24,6 @@ export const progress = {
     correctSet: 'Correct this set',
     sets: 'Sets',
     removeSet: 'Remove set',
-    bothSides: 'Count both sides together.',
     loggedSets: { one: '%{count} logged set', other: '%{count} logged sets' },
     at: 'at %{time}',
     took: 'took %{time}',
@@ -33,6 +32,10 @@ export const progress = {
     withdraws: 'You lose what it unlocked: %{names}.',
     changeQuestion: 'Make this change?',
     change: 'Change it',
+    seconds: 'Seconds',
+    correctTime: 'Correct the time',
+    timeIsNoBest: 'A corrected time sets no best time.',
+    duration: 'Duration, such as 25:00 or 25 min',
   },
   results: {
     complete: 'Workout complete',

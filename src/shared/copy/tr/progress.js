@@ -24,7 +24,6 @@ export const progress = {
     correctSet: 'Bu seti düzelt',
     sets: 'Setler',
     removeSet: 'Seti kaldır',
-    bothSides: 'İki tarafı birlikte say.',
     loggedSets: { one: '%{count} set kaydedildi', other: '%{count} set kaydedildi' },
     at: 'saat %{time}',
     took: 'süre %{time}',
@@ -33,6 +32,10 @@ export const progress = {
     withdraws: 'Bununla açılan başarılar geri alınır: %{names}.',
     changeQuestion: 'Bu değişiklik yapılsın mı?',
     change: 'Değiştir',
+    seconds: 'Saniye',
+    correctTime: 'Süreyi düzelt',
+    timeIsNoBest: 'Düzeltilen süre en iyi süre sayılmaz.',
+    duration: 'Süre, örneğin 25:00 ya da 25 dk',
   },
   results: {
     complete: 'Antrenman tamam',

@@ -2,15 +2,17 @@ import { useState } from 'react';
 import { useCopy } from '../copy';
 import { useDialog } from '../hooks/useDialog';
 import { color } from '../theme';
+import { clockDuration, PLAIN_SECONDS_BELOW } from '../utils/durations';
 import { readAmount } from '../utils/typedInput';
 import { AmountField } from './AmountField';
 import { ConfirmDialog } from './ConfirmDialog';
 
-/** Asks for a count within `range`, by steppers or the keyboard. It opens on `reps`. */
-export function RepsDialog({ reps, range, autoFocus, onConfirm, ...question }) {
+/** Asks for reps or seconds within `range`, by steppers or the keyboard. It opens on `amount`. */
+export function AmountDialog({ amount, range, label, autoFocus, onConfirm, ...question }) {
   const { t } = useCopy();
   const dialog = useDialog();
-  const [entry, setEntry] = useState({ text: String(reps) });
+  const isLong = range.unit === 'seconds' && amount >= PLAIN_SECONDS_BELOW;
+  const [entry, setEntry] = useState({ text: isLong ? clockDuration(amount) : String(amount) });
 
   function submit() {
     const { value, problem } = readAmount(entry.text, range);
@@ -23,7 +25,7 @@ export function RepsDialog({ reps, range, autoFocus, onConfirm, ...question }) {
     <ConfirmDialog atTop={autoFocus} staysOpen fill={color.text} onConfirm={submit} {...question}>
       <AmountField
         autoFocus={autoFocus}
-        label={t('player.entryLabel', range)}
+        label={label ?? t('player.entryLabel', range)}
         range={range}
         value={entry.text}
         problem={entry.problem}

@@ -81,3 +81,15 @@ test('with most of ULTRA’s sets removed, its time, status and achievement foll
     [],
   ]);
 });
+
+test('a passed set is marked and not counted, and one-arm reps are per side everywhere', async () => {
+  const phone = await open();
+  await phone.start('kb-shoulders');
+  await phone.tap('passSet');
+  while (phone.run())
+    await phone.tap(phone.run().phase !== 'work' ? 'skipRest' : phone.run().reps ? 'finishSet' : 'stopSet');
+  await phone.press('=Correct a set');
+  expect(phone.screenText()).toMatch(
+    /15\nSETS[^]*Row: 6 each side[^]*Row\n24 each side[^]*Halo\nPassed\nOverhead press\n5 each side/,
+  );
+});

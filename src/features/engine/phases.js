@@ -84,11 +84,12 @@ function doubtingItsLength(run, at) {
 /** The run with its open set logged, and the phase still to be closed. */
 export function withSetLogged(open, at, outcome) {
   const run = isWaitedThrough(open, at) && outcome !== 'passed' ? doubtingItsLength(open, at) : open;
-  const { exerciseId, name, holdSec, timeSec } = blockOfSet(run.plan, run.sets.length);
+  const { exerciseId, name, perSide, holdSec, timeSec } = blockOfSet(run.plan, run.sets.length);
   const tookMs = at - run.phaseStartedAt;
   const set = {
     exerciseId,
     name,
+    perSide,
     reps: run.reps ?? 0,
     durationSec: holdSec ?? Math.round(tookMs / 1000),
     outcome,

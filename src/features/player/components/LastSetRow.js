@@ -8,7 +8,7 @@ import {
   minSetReps,
   sidesOf,
 } from '@/features/engine';
-import { movementName, setTarget } from '@/features/programme/utils/wording';
+import { movementName } from '@/features/programme/utils/wording';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { CountControl } from '@/shared/components/CountControl';
@@ -65,9 +65,6 @@ export function LastSetRow() {
     accessibilityHint: t('session.correctSet'),
     onPress: () => dialog.show(<LastSetDialog setNumber={setNumber} />),
   };
-  const amount = correctable
-    ? setTarget(t, { ...blockOfSet(run.plan, setNumber), reps: set.reps })
-    : loggedAmount(t, set);
   return (
     <View style={[layout.row, styles.row]}>
       {canUndoSet(run) && (
@@ -77,7 +74,7 @@ export function LastSetRow() {
       )}
       <Frame style={[layout.row, layout.fill]} {...opensDialog}>
         <PlayerText preset="detail" size={13} numberOfLines={3} style={layout.fill}>
-          {dotted(t('player.lastDone', { what: movementName(t, set) }), amount)}
+          {dotted(t('player.lastDone', { what: movementName(t, set) }), loggedAmount(t, set))}
         </PlayerText>
         {correctable && <Icon name="edit-2" size={18} tint={palette.quiet} />}
       </Frame>

@@ -17,6 +17,7 @@ const recordSchema = object({
   extraReps: optional(wholeNumber()),
   splitsMs: optional(splitsSchema),
   name: optional(shortText),
+  perSide: optional(boolean()),
 });
 
 const attemptSchema = object({

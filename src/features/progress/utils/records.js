@@ -37,8 +37,8 @@ const withRecord = (records, key, value, session, details) => ({
   [key]: { key, value, sessionId: session.id, date: session.endedAt, ...details },
 });
 
-const withMost = (records, key, value, session) =>
-  value > (records[key]?.value ?? 0) ? withRecord(records, key, value, session) : records;
+const withMost = (records, key, value, session, details) =>
+  value > (records[key]?.value ?? 0) ? withRecord(records, key, value, session, details) : records;
 
 /** `result` has a session's `id` and `endedAt`, and an `activeSec`. A faster one with fewer reps is no better. */
 export function withTime(records, workout, result, totalReps) {
@@ -54,8 +54,8 @@ export function recordsAfter(before, session) {
   const { countsRounds, cumulative, record } = traitsOf(session);
   if (countsRounds) return withAmrap(before, session);
   const records = session.sets.reduce(
-    (best, { exerciseId, reps }) =>
-      exerciseId ? withMost(best, bestSetKeyOf(exerciseId), reps, session) : best,
+    (best, { exerciseId, reps, perSide }) =>
+      exerciseId ? withMost(best, bestSetKeyOf(exerciseId), reps, session, { perSide }) : best,
     before,
   );
   const hasTime = workout && record && !cumulative && !session.noBestTime && session.sets.every(isDoneInFull);

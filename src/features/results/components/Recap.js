@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { outcomeOf } from '@/features/engine';
 import { movementName } from '@/features/programme/utils/wording';
 import { isSetOfReps, loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -8,9 +9,15 @@ import { layout, panel } from '@/shared/theme';
 function totalsByMovement(sets) {
   const totals = new Map();
   for (const set of sets) {
-    const key = JSON.stringify([set.exerciseId, set.name, isSetOfReps(set)]);
+    const key = JSON.stringify([set.exerciseId, set.name, Boolean(set.perSide), isSetOfReps(set)]);
     const { reps = 0, durationSec = 0 } = totals.get(key) ?? {};
-    totals.set(key, { ...set, key, reps: reps + set.reps, durationSec: durationSec + set.durationSec });
+    totals.set(key, {
+      ...set,
+      key,
+      outcome: isSetOfReps(set) ? outcomeOf(reps + set.reps) : undefined,
+      reps: reps + set.reps,
+      durationSec: durationSec + set.durationSec,
+    });
   }
   return [...totals.values()];
 }

@@ -1,8 +1,7 @@
-import { MAX_SET_REPS, minSetReps, sidesOf } from '@/features/engine';
-import { MOVEMENTS } from '@/features/programme/constants/movements';
+import { MAX_SET_REPS, minSetReps } from '@/features/engine';
 import { movementName } from '@/features/programme/utils/wording';
 import { useCorrection } from '@/features/progress/hooks/useCorrection';
-import { isSetOfReps } from '@/features/sessions/utils/loggedAmount';
+import { isPerSide, isSetOfReps } from '@/features/sessions/utils/loggedAmount';
 import { withoutSet, withSetCount, withSetSeconds } from '@/features/sessions/utils/setCorrections';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AmountDialog } from '@/shared/components/AmountDialog';
@@ -22,8 +21,14 @@ const secondsOf = (t, session, index) => ({
 
 function countOf(t, session, index) {
   const set = session.sets[index];
-  const range = { min: minSetReps(session), max: MAX_SET_REPS * sidesOf(MOVEMENTS[set.exerciseId] ?? {}) };
-  return { amount: set.reps, range, corrected: (reps) => withSetCount(session, index, reps) };
+  const sides = isPerSide(set) ? 2 : 1;
+  const range = { min: minSetReps(session), max: Math.max(MAX_SET_REPS, set.reps / sides) };
+  return {
+    label: t(sides === 2 ? 'editor.repsEachSide' : 'player.entryLabel', range),
+    amount: set.reps / sides,
+    range,
+    corrected: (count) => withSetCount(session, index, count * sides),
+  };
 }
 
 /** Corrects or removes a saved set. */

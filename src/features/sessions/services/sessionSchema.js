@@ -14,7 +14,7 @@ import {
   wholeNumber,
 } from '@/storage/fieldSchemas';
 import { withAmrapScore } from '../utils/amrapScore';
-import { upgradeSession } from '../utils/firstRelease';
+import { upgradeSession, withSides } from '../utils/firstRelease';
 
 const MAX_SETS = 10_000;
 const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT;
@@ -24,6 +24,7 @@ const EXTRAS = {
   name: (name) => typeof name === 'string',
   outcome: (outcome) => ['failed', 'passed', 'stopped'].includes(outcome),
   target: isCount,
+  perSide: (perSide) => typeof perSide === 'boolean',
 };
 
 function packSet({ exerciseId, reps, durationSec, ...extras }) {
@@ -98,6 +99,7 @@ export const sessionSchema = pipe(
     splitsMs: orElse(splitsSchema),
   }),
   transform(withDefaults),
+  transform(withSides),
   check((session) => Boolean(session.workoutId ?? session.name), 'It has no workout and no name'),
   check(
     (session) => Boolean(session.movements) === Boolean(traitsOf(session).countsRounds),

@@ -37,12 +37,13 @@ export function splitsFor({ rounds, splitsMs }, wanted) {
 
 /** An AMRAP session with this score. Its sets are each movement's total, with the part round's reps in order. */
 export function withAmrapScore(session, { rounds, extraReps }) {
-  const sets = session.movements.map(({ exerciseId, name, reps, timeSec }, index) => {
+  const sets = session.movements.map(({ exerciseId, name, perSide, reps, timeSec }, index) => {
     const repsBefore = sumOf(session.movements.slice(0, index), (movement) => movement.reps ?? 0);
     const total = reps ? reps * rounds + clamp(extraReps - repsBefore, { min: 0, max: reps }) : 0;
     return {
       exerciseId,
       name,
+      perSide,
       reps: total,
       durationSec: (timeSec ?? 0) * rounds,
       outcome: reps ? outcomeOf(total) : undefined,

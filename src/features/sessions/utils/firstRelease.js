@@ -41,3 +41,18 @@ export function upgradeSession(session) {
   const roundSize = new Set(sets.map((set) => set.exerciseId)).size;
   return { ...session, type, sets: sets.map(markFailed), roundSizes: roundSizesOf(sets.length, roundSize) };
 }
+
+const ONE_SIDED = [
+  'row',
+  'suitcase-carry',
+  'overhead-press',
+  'overhead-carry',
+  'clean-and-press',
+  'leg-swings',
+];
+
+/** Earlier releases did not store which sets were done on each side. */
+export const withSides = (session) => ({
+  ...session,
+  sets: session.sets.map((set) => (ONE_SIDED.includes(set.exerciseId) ? { ...set, perSide: true } : set)),
+});

@@ -1,7 +1,16 @@
+import { setTarget } from '@/features/programme/utils/wording';
 import { shortDuration } from '@/shared/utils/durations';
 
 export const isSetOfReps = ({ reps, outcome }) => reps > 0 || outcome === 'failed' || outcome === 'passed';
 
-/** A logged set as "8 reps" or "30 s". */
-export const loggedAmount = (t, set) =>
-  isSetOfReps(set) ? t('units.reps', { count: set.reps }) : shortDuration(t, set.durationSec);
+/** A part round can leave a total that two sides cannot share. */
+export const isPerSide = ({ perSide, reps }) => Boolean(perSide) && reps % 2 === 0;
+
+export const repsInWords = (t, { reps, perSide }) =>
+  setTarget(t, { reps, perSide: isPerSide({ reps, perSide }) });
+
+/** A logged set as "8 reps", "4 each side", "30 s" or "Passed". */
+export function loggedAmount(t, set) {
+  if (set.outcome === 'passed') return t('session.passed');
+  return isSetOfReps(set) ? repsInWords(t, set) : shortDuration(t, set.durationSec);
+}

@@ -6,7 +6,7 @@ import { isSetOfReps } from './loggedAmount';
 /** Those of a session's duration, reps, and rounds or sets that it has, each as `{ id?, value, label }`. */
 export function sessionStats(t, { activeSec, totalReps, rounds, extraReps, sets, logged }) {
   const countsRounds = rounds !== undefined || sets.some((set) => !hasMovement(set));
-  const count = rounds ?? sets.length;
+  const count = rounds ?? sets.filter(({ outcome }) => outcome !== 'passed').length;
   return [
     !logged && { id: 'duration', value: clockDuration(activeSec), label: t('stats.duration') },
     sets.some(isSetOfReps) && { id: 'reps', value: totalReps, label: t('stats.reps', { count: totalReps }) },

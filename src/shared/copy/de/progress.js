@@ -36,6 +36,7 @@ export const progress = {
     correctTime: 'Zeit korrigieren',
     timeIsNoBest: 'Eine korrigierte Zeit zählt nicht als Bestzeit.',
     duration: 'Dauer, etwa 25:00 oder 25 Min.',
+    passed: 'Ausgelassen',
   },
   results: {
     complete: 'Workout geschafft',

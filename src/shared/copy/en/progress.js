@@ -36,6 +36,7 @@ export const progress = {
     correctTime: 'Correct the time',
     timeIsNoBest: 'A corrected time sets no best time.',
     duration: 'Duration, such as 25:00 or 25 min',
+    passed: 'Passed',
   },
   results: {
     complete: 'Workout complete',

@@ -36,6 +36,7 @@ export const progress = {
     correctTime: 'Süreyi düzelt',
     timeIsNoBest: 'Düzeltilen süre en iyi süre sayılmaz.',
     duration: 'Süre, örneğin 25:00 ya da 25 dk',
+    passed: 'Pas geçildi',
   },
   results: {
     complete: 'Antrenman tamam',

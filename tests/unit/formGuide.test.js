@@ -110,3 +110,10 @@ test('a swing is a hinge and not a squat', () => {
   expect(hipAboveKnee(lowest('swing'))).toBeGreaterThan(15);
   expect(hipAboveKnee(lowest('goblet-squat'))).toBeLessThan(3);
 });
+
+test('a push-up’s knees stay straight between its key poses', () => {
+  for (const { legs } of framesOf(FIGURES['push-up'])) {
+    const [[hipX, hipY], , [ankleX, ankleY]] = legs[0];
+    expect(Math.hypot(hipX - ankleX, hipY - ankleY)).toBeCloseTo(48);
+  }
+});

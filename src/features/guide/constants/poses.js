@@ -324,9 +324,9 @@ export const FIGURES = {
   },
   'turkish-get-up': {
     stillStrip: [
-      { pose: 2, x: -50 },
-      { pose: 5, x: 14 },
-      { pose: 6, x: 40 },
+      { pose: 2, x: -46 },
+      { pose: 5, x: 18 },
+      { pose: 6, x: 42 },
     ],
     poses: [...GET_UP, ...GET_UP.slice(1, -1).reverse()],
   },

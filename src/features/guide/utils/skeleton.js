@@ -11,6 +11,7 @@ const GROUNDED_Y = 3;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const mix = (from, to, share) => from + (to - from) * share;
+const mixPlace = (from, to, share) => [0, 1].map((axis) => mix(from[axis], to[axis], share));
 const mixDirection = (from, to, share) => from + (((((to - from) % 360) + 540) % 360) - 180) * share;
 
 export const along = ([x, y], degrees, length) => [
@@ -22,6 +23,9 @@ const reachOf = ([fromX, fromY], [x, y]) => ({
   degrees: (Math.atan2(y - fromY, x - fromX) * 180) / Math.PI,
   length: Math.hypot(x - fromX, y - fromY),
 });
+
+const swing = (pivot, from, to, share) =>
+  along(pivot, mixDirection(from.degrees, to.degrees, share), mix(from.length, to.length, share));
 
 function trunkOf({ front }, { hip, lean, turn = 1 }) {
   const neck = along(hip, 90 - lean, TORSO);
@@ -39,13 +43,17 @@ function endOf(figure, pose, limb, side) {
 
 // Between two places a limb's end goes straight; otherwise it swings about its joint.
 function endBetween(root, from, to, share) {
-  if (from.place && to.place) return [0, 1].map((axis) => mix(from.place[axis], to.place[axis], share));
-  const [x, y] = along(
-    root,
-    mixDirection(from.degrees, to.degrees, share),
-    mix(from.length, to.length, share),
-  );
+  if (from.place && to.place) return mixPlace(from.place, to.place, share);
+  const [x, y] = swing(root, from, to, share);
   return [x, Math.max(y, GROUNDED_Y)];
+}
+
+// Over a planted foot the hip swings. Going straight would bend a leg that is straight in both poses.
+function hipBetween(from, to, share) {
+  const [start, end] = [from.feet[0], to.feet[0]];
+  const planted = Array.isArray(start) && Array.isArray(end) && reachOf(start, end).length < FOOT;
+  if (!planted) return mixPlace(from.hip, to.hip, share);
+  return swing(mixPlace(start, end, share), reachOf(start, from.hip), reachOf(end, to.hip), share);
 }
 
 function bend(root, target, bone, direction) {
@@ -71,7 +79,7 @@ export function skeletonAt(figure, position) {
   const share = figure.steady ? position % 1 : (1 - Math.cos(Math.PI * (position % 1))) / 2;
   const between = (field, fallback) => mix(from[field] ?? fallback, to[field] ?? fallback, share);
   const lean = between('lean');
-  const hip = [0, 1].map((axis) => mix(from.hip[axis], to.hip[axis], share));
+  const hip = hipBetween(from, to, share);
   const trunk = trunkOf(figure, { hip, lean, turn: between('turn', 1) });
 
   const limbs = (limb, direction) =>

@@ -7,6 +7,9 @@ const SIZE = 1080;
 const MARGIN = 88;
 const WIDTH = SIZE - 2 * MARGIN;
 const TILE = { top: 440, height: 220, gap: 24 };
+const RECORDS = { titleBaseline: 750, firstBaseline: 818, lineHeight: 58 };
+
+const recordBaseline = (index) => RECORDS.firstBaseline + RECORDS.lineHeight * index;
 
 // The one bundled font has no fallback, and a missing character would be drawn as a box.
 const canDraw = (font, character) => font.getGlyphIDs(character)[0] !== 0;
@@ -31,14 +34,16 @@ function createWriter(font) {
   };
 }
 
-/** The PNG of a `resultCard`. */
+/** The PNG of a `resultCard`, as tall as what it says. */
 export function resultPng(Skia, font, { t, upper }, { title, day, tint, stats, recordsTitle, recordLines }) {
   const write = createWriter(font);
   const tileWidth = (WIDTH - (stats.length - 1) * TILE.gap) / stats.length;
+  const bottom = recordLines.length > 0 ? recordBaseline(recordLines.length - 1) : TILE.top + TILE.height;
+  const height = bottom + MARGIN;
 
-  return drawPng(Skia, SIZE, SIZE, (pen) => {
-    pen.box(0, 0, SIZE, SIZE, 0, { color: color.ground });
-    pen.box(0, 0, SIZE, SIZE, 0, { color: tint, opacity: 0.08 });
+  return drawPng(Skia, SIZE, height, (pen) => {
+    pen.box(0, 0, SIZE, height, 0, { color: color.ground });
+    pen.box(0, 0, SIZE, height, 0, { color: tint, opacity: 0.08 });
     pen.placed({ x: MARGIN + 40, y: MARGIN + 56, scale: 40 }, () => drawBell(pen, tint));
     write(pen, t('appName'), { x: MARGIN + 112, baseline: MARGIN + 68, size: 40, width: WIDTH - 112 });
     write(pen, day, { baseline: 264, size: 40, tint: color.muted });
@@ -50,7 +55,7 @@ export function resultPng(Skia, font, { t, upper }, { title, day, tint, stats, r
       write(pen, value, { ...inside, baseline: TILE.top + 118, size: 80 });
       write(pen, upper(label), { ...inside, baseline: TILE.top + 176, size: 28, tint: color.muted });
     });
-    write(pen, recordsTitle, { baseline: 750, size: 48, tint: color.success });
-    recordLines.forEach((line, index) => write(pen, line, { baseline: 818 + 58 * index, size: 40 }));
+    write(pen, recordsTitle, { baseline: RECORDS.titleBaseline, size: 48, tint: color.success });
+    recordLines.forEach((line, index) => write(pen, line, { baseline: recordBaseline(index), size: 40 }));
   });
 }

@@ -7,11 +7,12 @@ import { SECOND } from '../support/runs';
 const open = phoneScreens();
 
 const WEIGHT = '=Kettlebell weight in kg (4–48)';
+const TIME = '=Time (24-hour)';
 
 test('a weight and a reminder time are saved however their field is left', async () => {
   const phone = await open();
   await phone.press('tab-you', '=Reminders');
-  await phone.type('=Time (24-hour)', '7:30');
+  await phone.type(TIME, '7:30');
   await phone.press('=Back');
   await phone.type(WEIGHT, '44 lb');
   await phone.relaunch();
@@ -50,4 +51,28 @@ test('a field for seconds opens on digits, with a colon on the keypad or beside 
       android: { inputMode: 'numeric', value: '1:' },
     }),
   );
+});
+
+test.each([
+  ['cleared at once', ['']],
+  ['deleted key by key', ['23:3', '23:', '23', '2', '']],
+])('a refused time leaves the last one that was typed in full and then %s', async (_, deleting) => {
+  const phone = await open();
+  await phone.press('tab-you', '=Reminders');
+  await phone.type(TIME, '23:30');
+  for (const text of deleting) await phone.fire(TIME, 'changeText', text);
+  await phone.type(TIME, '7:3');
+  await phone.wait(2 * SECOND);
+  expect(JSON.parse(phone.disk.entries.get(KEY.reminder)).time).toBe('23:30');
+  expect(phone.shows('=23:30 still applies.')).toBe(true);
+});
+
+test('a pause in the middle of a refused weight does not keep the part before it', async () => {
+  const phone = await open();
+  await phone.press('tab-you');
+  await phone.type(WEIGHT, '20');
+  await phone.wait(5 * SECOND);
+  await phone.fire(WEIGHT, 'changeText', '200');
+  await phone.wait(2 * SECOND);
+  expect([phone.profile().kbWeightKg, phone.shows('=12 still applies.')]).toEqual([12, true]);
 });

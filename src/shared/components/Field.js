@@ -7,16 +7,19 @@ import { KEYPADS } from './keypads';
 import { ControlsHeld, Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
-/** A labelled text input, with the `problem` from utils/typedInput beside it. `keypad` names one of KEYPADS. */
-export function Field({ label, problem, keypad, before, after, onBlur, ...inputProps }) {
+/**
+ * A labelled text input, with the `problem` from utils/typedInput beside it, and under that its `consequence`.
+ * `keypad` names one of KEYPADS.
+ */
+export function Field({ label, problem, consequence, keypad, before, after, onBlur, ...inputProps }) {
   const { t } = useCopy();
   const [focused, setFocused] = useState(false);
   const { addsColon, ...keypadProps } = KEYPADS[keypad] ?? {};
   const message = problem && t(problem.key, problem.values);
 
   useEffect(() => {
-    if (message) announce(`${label}: ${message}`);
-  }, [label, message]);
+    if (message) announce([`${label}: ${message}`, consequence].filter(Boolean).join(' '));
+  }, [label, message, consequence]);
 
   return (
     <View style={styles.field}>
@@ -63,6 +66,7 @@ export function Field({ label, problem, keypad, before, after, onBlur, ...inputP
           {message}
         </ThemedText>
       )}
+      {message && consequence && <ThemedText preset="detail">{consequence}</ThemedText>}
     </View>
   );
 }

@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react';
+import { useCopy } from '../copy';
+import { retyped } from '../utils/settingDraft';
 import { readAmount } from '../utils/typedInput';
 import { AmountField } from './AmountField';
 import { Field } from './Field';
@@ -8,7 +10,7 @@ const TYPING_PAUSE_MS = 1_200;
 
 /**
  * A field that saves as it is typed, since a phone does not say when one is left. While `read` refuses the
- * text, it stays as typed and the value is what it was before the typing began. A `range` adds steppers.
+ * text, it stays as typed and the field says which value applies. A `range` adds steppers.
  */
 export function SettingField({
   value,
@@ -18,6 +20,7 @@ export function SettingField({
   onSave,
   ...fieldProps
 }) {
+  const { t } = useCopy();
   const [draft, setDraft] = useState(null);
   const [pausedDraft, setPausedDraft] = useState(null);
 
@@ -27,10 +30,9 @@ export function SettingField({
   }, [draft]);
 
   function type(text) {
-    const typed = read(text);
-    const before = draft ? draft.before : value;
-    setDraft({ text, before, problem: typed.problem });
-    onSave(typed.problem ? before : typed.value);
+    const next = retyped(draft ?? { text: format(value), value, fallback: value }, text, read);
+    setDraft(next);
+    onSave(next.value);
   }
 
   function step(stepped) {
@@ -41,6 +43,7 @@ export function SettingField({
   const props = {
     value: draft?.text ?? format(value),
     problem: draft === pausedDraft ? draft?.problem : undefined,
+    consequence: t('problems.stillApplies', { value: format(value) }),
     onChangeText: type,
     onBlur: () => (draft?.problem ? setPausedDraft(draft) : setDraft(null)),
     ...fieldProps,

@@ -4,6 +4,7 @@ export const problems = {
   notANumber: 'Das ist keine Zahl. Schreib etwa 12 oder 12,5.',
   notWhole: 'Gib eine ganze Zahl ein.',
   outOfRange: 'Erlaubt sind %{min} bis %{max}.',
+  stillApplies: 'Es gilt weiter %{value}.',
   noName: 'Gib einen Namen ein.',
   nameTooLong: 'Zu lang. Erlaubt sind höchstens %{max} Zeichen.',
   nameTaken: 'Name schon vergeben',

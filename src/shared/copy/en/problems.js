@@ -4,6 +4,7 @@ export const problems = {
   notANumber: 'That is not a number. Write it like 12 or 12.5.',
   notWhole: 'Use a whole number.',
   outOfRange: 'Must be between %{min} and %{max}.',
+  stillApplies: '%{value} still applies.',
   noName: 'Enter a name.',
   nameTooLong: 'Too long. Use at most %{max} characters.',
   nameTaken: 'Name already used',

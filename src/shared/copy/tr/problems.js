@@ -4,6 +4,7 @@ export const problems = {
   notANumber: 'Bu bir sayı değil. 12 ya da 12,5 gibi yaz.',
   notWhole: 'Tam sayı gir.',
   outOfRange: '%{min} ile %{max} arasında olmalı.',
+  stillApplies: '%{value} geçerli kalıyor.',
   noName: 'Bir ad gir.',
   nameTooLong: 'Çok uzun. En fazla %{max} karakter kullan.',
   nameTaken: 'Bu ad zaten kullanılıyor',

@@ -19,6 +19,7 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator();
 
 const RunRoute = lazyScreen('RunRoute');
+const Weights = lazyScreen('WeightsScreen');
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.ground, card: color.card } };
 
@@ -72,7 +73,14 @@ export function RootNavigator() {
         {base === 'Tabs' ? (
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
         ) : (
-          <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+          <>
+            <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+            <Stack.Screen
+              name="Weights"
+              component={Weights}
+              options={{ animation: reducedMotion ? 'none' : 'default' }}
+            />
+          </>
         )}
         <Stack.Screen
           name="Run"

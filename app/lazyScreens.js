@@ -3,6 +3,7 @@ export { AmrapScreen } from '@/features/challenges/screens/AmrapScreen';
 export { CumulativeScreen } from '@/features/challenges/screens/CumulativeScreen';
 export { GuideScreen } from '@/features/guide/screens/GuideScreen';
 export { MovementScreen } from '@/features/guide/screens/MovementScreen';
+export { WeightsScreen } from '@/features/guide/screens/WeightsScreen';
 export { HistoryScreen } from '@/features/history/screens/HistoryScreen';
 export { SessionScreen } from '@/features/history/screens/SessionScreen';
 export { EditTimerScreen } from '@/features/intervals/screens/EditTimerScreen';

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Field } from '@/shared/components/Field';
+import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -17,7 +19,7 @@ const STEPS = ['goal', 'level', 'week'];
 
 const finishSetup = (setup) => changeProfile({ ...setup, onboarded: true });
 
-export function SetupScreen() {
+export function SetupScreen({ navigation }) {
   const { t } = useCopy();
   const [stepIndex, setStepIndex] = useState(0);
   const [setup, setSetup] = useState(DEFAULT_SETUP);
@@ -26,13 +28,16 @@ export function SetupScreen() {
   const isLast = stepIndex === STEPS.length - 1;
   const change = (changes) => setSetup({ ...setup, ...changes });
   const stepBack = () => setStepIndex(stepIndex - 1);
-  useBackButton(stepBack, stepIndex > 0);
+  useBackButton(stepBack, useIsFocused() && stepIndex > 0);
 
   function finish() {
     const { value, problem } = readWeight(weight.text, BELL_KG);
     if (problem) setWeight({ ...weight, problem });
     else finishSetup({ ...setup, kbWeightKg: value });
   }
+
+  const skip = () =>
+    finishSetup({ ...setup, kbWeightKg: readWeight(weight.text, BELL_KG).value ?? setup.kbWeightKg });
 
   const footer = (
     <View style={layout.row}>
@@ -52,11 +57,7 @@ export function SetupScreen() {
         <ThemedText preset="caps" style={layout.fill}>
           {t('setup.step', { current: stepIndex + 1, total: STEPS.length })}
         </ThemedText>
-        <ActionButton
-          testID="onboarding-skip"
-          title={t('setup.skip')}
-          onPress={() => finishSetup(DEFAULT_SETUP)}
-        />
+        <ActionButton testID="onboarding-skip" title={t('setup.skip')} onPress={skip} />
       </View>
       <ProgressBar fraction={(stepIndex + 1) / STEPS.length} tint={accent.red} />
       <ThemedText preset="pageTitle">{t(`setup.${step}Title`)}</ThemedText>
@@ -71,6 +72,7 @@ export function SetupScreen() {
             problem={weight.problem}
             onChangeText={(text) => setWeight({ text })}
           />
+          <ListRow title={t('setup.whichWeight')} onPress={() => navigation.navigate('Weights')} />
         </>
       ) : (
         <ProfileChoice field={step} explained profile={setup} onChange={change} />

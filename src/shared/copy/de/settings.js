@@ -11,6 +11,7 @@ export const settings = {
     goalTitle: 'Wofür trainierst du?',
     levelTitle: 'Wie fit bist du?',
     weekTitle: 'Deine Woche',
+    whichWeight: 'Welches Gewicht?',
     weekWhy: 'Ruhetage beenden deine Serie nie. Das tut nur eine Woche, die unter deinem Ziel endet.',
     strength: 'Längere Pausen für frische Sätze',
     conditioning: 'Kürzere Pausen für einen hohen Puls',

@@ -11,6 +11,7 @@ export const settings = {
     goalTitle: 'What do you train for?',
     levelTitle: 'What is your level?',
     weekTitle: 'Your week',
+    whichWeight: 'Which weight?',
     weekWhy: 'Rest days never break your streak. Only a week that ends below your goal does.',
     strength: 'Longer rests, so every set is fresh',
     conditioning: 'Shorter rests, to keep the pulse up',

@@ -11,6 +11,7 @@ export const settings = {
     goalTitle: 'Ne için çalışıyorsun?',
     levelTitle: 'Seviyen nedir?',
     weekTitle: 'Haftan',
+    whichWeight: 'Hangi ağırlık?',
     weekWhy: 'Dinlenme günleri serini bozmaz. Yalnızca hedefin altında biten bir hafta bozar.',
     strength: 'Her sete dinç girmek için uzun dinlenme',
     conditioning: 'Nabız yüksek kalsın diye kısa dinlenme',

@@ -22,6 +22,7 @@ export function phoneScreens() {
     library.screen
       .queryAllByText(/./)
       .map(({ children }) => children.filter((child) => typeof child === 'string').join(''))
+      .map((text) => text.replaceAll('\u00a0', ' ').replaceAll('\u2060', ''))
       .join('\n');
 
   function find(target) {

@@ -3,7 +3,7 @@ import { createTranslator } from './translator';
 
 export { LANGUAGES } from './translator';
 
-/** The translator of the language in use: `{ language, t, upper, number, date }`. */
+/** The translator of the language in use: `{ language, t, upper, number, date, amountPattern }`. */
 export const useCopy = create(() => createTranslator('en'));
 
 export function setLanguage(language) {

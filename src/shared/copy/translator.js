@@ -3,6 +3,7 @@ import { de as germanDates } from 'date-fns/locale/de';
 import { enGB as englishDates } from 'date-fns/locale/en-GB';
 import { tr as turkishDates } from 'date-fns/locale/tr';
 import { I18n } from 'i18n-js';
+import { amountPatternOf } from './amountPattern';
 import { de } from './de';
 import { en } from './en';
 import { tr } from './tr';
@@ -27,6 +28,7 @@ export function createTranslator(language) {
   return {
     language,
     t,
+    amountPattern: amountPatternOf(messages.units),
     // textTransform ignores the in-app language and would break Turkish i.
     upper: (text) => text.toLocaleUpperCase(language),
     number: (value) => i18n.numberToDelimited(Number(value.toFixed(2)), separators),

@@ -6,7 +6,7 @@ const web = browserSuite();
 function mostLinesOf(text) {
   const element = [...document.querySelectorAll('[dir=auto]')].find(({ innerText }) => innerText === text);
   const lineHeight = element.offsetHeight;
-  element.style.width = 'min-content';
+  Object.assign(element.style, { width: 0, overflowWrap: 'normal' });
   return Math.round(element.offsetHeight / lineHeight);
 }
 

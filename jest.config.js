@@ -31,7 +31,7 @@ const phone = (platform) => ({
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
-  transform: { '\\.(wav|ttf)$': '<rootDir>/tests/support/assetPath.js' },
+  transform: { '\\.(wav|mp3|ttf)$': '<rootDir>/tests/support/assetPath.js' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
 });
 

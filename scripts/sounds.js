@@ -1,4 +1,4 @@
-// Writes assets/sounds. Each sound has its own shape: work rises, rest falls, the finish is a fanfare.
+// Writes assets/sounds and the heartbeat. Each sound has its own shape: work rises, rest falls, the finish is a fanfare.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
 import { CUES, soundNameOf } from '@/features/cues/constants/cueTable';
@@ -31,3 +31,8 @@ for (const [name, notes] of SOUNDS) {
   wav.fromScratch(1, SAMPLE_RATE, '16', notes.split(' ').flatMap(samplesOf));
   writeFileSync(`${FOLDER}/${name}`, wav.toBuffer());
 }
+
+// MP3 at its lowest rate (16 kHz, mono, 8 kbit/s), where a header and zeros are 36 ms of silence. It is long,
+// since iOS may suspend the app in the gap at each end, and outside FOLDER, which notifications get a copy of.
+const SILENT_FRAME = Buffer.concat([Buffer.from('fff318c0', 'hex')], 36);
+writeFileSync('assets/heartbeat.mp3', Buffer.concat(Array(1_700).fill(SILENT_FRAME)));

@@ -23,7 +23,10 @@ const startScript = (now, locale) => `${FAKE_TIMERS}
   window.heard = [];
   navigator.vibrate = (pattern) => felt.push({ at: Date.now(), pattern }) > 0;
   speechSynthesis.speak = ({ text }) => spoken.push(text);
-  HTMLMediaElement.prototype.play = async function () { heard.push(this.src.match(/cue_[a-z]+/)[0]); };
+  HTMLMediaElement.prototype.play = async function () {
+    heard.push(this.src.match(/cue_[a-z]+/)[0]);
+    setTimeout(() => this.dispatchEvent(new Event('ended')));
+  };
   Object.defineProperty(navigator, 'languages', { value: ['${locale}'], configurable: true });
   Object.defineProperty(navigator, 'language', { value: '${locale}' });`;
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { CUES } from '@/features/cues/constants/cueTable';
-import { spokenCue, tapInWords } from '@/features/cues/utils/cueWording';
+import { refusalInWords, spokenCue, tapInWords } from '@/features/cues/utils/cueWording';
 import { comingCues, cueBetween, phaseCue } from '@/features/cues/utils/runCues';
 import { vibrationPattern } from '@/features/cues/utils/vibrationPattern';
 import { advance, awaitsTap, steppedReps, TICK } from '@/features/engine';
@@ -8,6 +8,7 @@ import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { LANGUAGES } from '@/shared/copy';
 import { createTranslator } from '@/shared/copy/translator';
 import { storageOf } from '../support/history';
+import { lines, playing, slowBeats, soundMs, timeline } from '../support/listening';
 import { launchPhone } from '../support/phone';
 import {
   amrapSession,
@@ -23,16 +24,11 @@ import {
   workoutPlan,
 } from '../support/runs';
 
-const lines = ({ out }) => out.spoken.map(({ text }) => text);
 const secondOf = (at) => (at - NOON) / SECOND;
-const secondsOf = ({ out }, text) =>
-  out.log.filter(({ value }) => value?.text === text).map(({ at }) => secondOf(at));
-
-async function playing(plan, stored) {
-  const phone = await launchPhone({ storage: storageOf(stored) });
-  await phone.start(plan);
-  return phone;
-}
+const tenSecondCalls = (phone) =>
+  timeline(phone, 'spoken').flatMap(([at, text]) =>
+    text === 'Ten seconds' ? (at - soundMs('soon')) / SECOND : [],
+  );
 
 describe('KB SHOULDERS, with 20 s for each set of reps', () => {
   const round = (opening, carry = 'Work') => [
@@ -58,7 +54,7 @@ describe('KB SHOULDERS, with 20 s for each set of reps', () => {
   ].flatMap((cues, index) => cues.map(([second, ...cue]) => [280 * index + second, ...cue]));
 
   test.each(['open', 'locked'])('is spoken and vibrated in full, %s', async (state) => {
-    const phone = await playing('kb-shoulders');
+    const phone = await playing('kb-shoulders', {}, slowBeats);
     if (state === 'locked') await phone.lock();
     while (phone.run()) {
       if (phone.run().phaseEndsAt) await phone.wait(phone.run().phaseEndsAt - Date.now());
@@ -67,19 +63,19 @@ describe('KB SHOULDERS, with 20 s for each set of reps', () => {
           ? phone.pressLocked('Done', 20 * SECOND)
           : phone.tap('finishSet', 20 * SECOND));
     }
+    await phone.wait(2 * SECOND);
 
-    const logged = (wanted) =>
-      phone.out.log
-        .filter(({ kind }) => kind === wanted)
-        .map(({ at, value }) => [secondOf(at), value.text ?? value]);
-    expect(logged('spoken')).toEqual(CUE_LIST.map(([second, , words]) => [second, words]));
+    expect(timeline(phone, 'spoken')).toEqual(
+      CUE_LIST.map(([second, kind, words]) => [second * SECOND + soundMs(kind), words]),
+    );
+    const ownPatterns = timeline(phone, 'vibrations').map(([at, pattern]) => [at / SECOND, pattern]);
     const byNotification = phone.notifications.delivered
       .filter(({ vibrates }) => vibrates)
       .map(({ at }) => [secondOf(at), 'system']);
     // A second post straight after would cut the vibration short. The one other is the card shown on locking.
     expect(phone.notifications.delivered.length).toBeLessThanOrEqual(byNotification.length + 1);
     const hasOwnPattern = (second) => Platform.OS === 'android' || state === 'open' || second === 0;
-    expect([...logged('vibrations'), ...byNotification]).toEqual(
+    expect([...ownPatterns, ...byNotification]).toEqual(
       CUE_LIST.map(([second, kind]) => [
         second,
         hasOwnPattern(second) ? vibrationPattern(CUES[kind].pulsesMs, Platform.OS) : 'system',
@@ -107,17 +103,17 @@ describe('"Ten seconds", in a 60 s rest that begins at 0', () => {
     [
       'is not repeated after a pause',
       [
-        ['pause', 50],
+        ['pause', 51],
         ['resume', 30],
       ],
       [50],
     ],
   ])('%s', async (_, taps, seconds) => {
-    const phone = await playing('starter');
+    const phone = await playing('starter', {}, slowBeats);
     await phone.tap('finishSet', 0);
     for (const [action, afterSec] of taps) await phone.tap(action, afterSec * SECOND);
     await phone.wait(2 * MINUTE);
-    expect([secondsOf(phone, 'Ten seconds'), phone.notifications.cues()]).toEqual([seconds, []]);
+    expect([tenSecondCalls(phone), phone.notifications.cues()]).toEqual([seconds, []]);
   });
 });
 
@@ -125,7 +121,7 @@ test.each([
   [timerPlan(119, 29, 2), []],
   [timerPlan(120, 30, 2), ['Halfway', 'Ten seconds', 'Halfway']],
 ])('only long work has a halfway call, and only a long rest its ten seconds (%#)', async (plan, calls) => {
-  const phone = await playing(plan);
+  const phone = await playing(plan, {}, slowBeats);
   await phone.wait(5 * MINUTE);
   expect(lines(phone).filter((line) => !line.includes('.'))).toEqual(calls);
 });
@@ -144,14 +140,16 @@ test.each([
 
 test.each(['pause', 'end'])('%s stops speech and vibration', async (action) => {
   const phone = await playing('starter');
+  await phone.wait(soundMs('work'));
   phone.out.log.length = 0;
   await phone.tap(action, 100);
   expect(phone.out.log.map(({ kind }) => kind)).toEqual(expect.arrayContaining(['hushed', 'stilled']));
 });
 
 test('cues and the counter go on after the clock is set back', async () => {
-  const phone = await playing('kb-amrap');
+  const phone = await playing('kb-amrap', {}, slowBeats);
   await phone.tap('countRound', MINUTE);
+  await phone.wait(SECOND);
   await phone.moveClock(-HOUR);
   await phone.tap('countRound', MINUTE);
   await phone.wait(11 * MINUTE);
@@ -168,6 +166,7 @@ test('each counted round is heard with its gap, and passing the record once', as
   const sessions = [amrapSession('kb-amrap', [MINUTE, MINUTE, MINUTE], { now: NOON - DAY })];
   const phone = await playing('kb-amrap', { sessions });
   for (const seconds of [38, 87, 61, 30, 30]) await phone.tap('countRound', seconds * SECOND);
+  await phone.wait(SECOND);
   expect(lines(phone).slice(2)).toEqual([
     'Round 1, 27 seconds ahead',
     'Round 2, level with your record',
@@ -193,7 +192,6 @@ test.each(LANGUAGES)('every spoken line of every workout is whole in %s, with 0,
     const after = tap(ticked, action, 0);
     const cue = cueBetween(ticked, after);
     if (after !== ticked) said.add(cue ? spokenCue(copy.t, cue) : tapInWords(copy, ticked, after, action));
-    for (const coming of comingCues(after, after.seenAt).slice(0, 3)) said.add(spokenCue(copy.t, coming));
     return after;
   }
 
@@ -216,6 +214,8 @@ test.each(LANGUAGES)('every spoken line of every workout is whole in %s, with 0,
           'uncountRound',
           'uncountRound',
         );
+        for (const coming of comingCues(run, run.seenAt).slice(0, 3)) said.add(spokenCue(copy.t, coming));
+        said.add(refusalInWords(copy.t, run));
         run = awaitsTap(run)
           ? act(run, 'finishSet', 'undoSet', 'finishSet')
           : advance(run, TICK, run.phaseEndsAt);

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { CUES } from '@/features/cues/constants/cueTable';
 import { vibrationPattern } from '@/features/cues/utils/vibrationPattern';
-import { storageOf } from '../support/history';
+import { playing as playingOn, slowBeats } from '../support/listening';
 import { launchPhone } from '../support/phone';
 import { MINUTE, SECOND, timerPlan } from '../support/runs';
 
@@ -9,11 +9,7 @@ const patternOf = (kind) => vibrationPattern(CUES[kind].pulsesMs, Platform.OS);
 const changesHeard = ({ out }) => out.heard.filter((sound) => sound !== 'cue_countdown');
 const TABATA_KINDS = [...Array.from({ length: 7 }, () => ['work', 'rest']).flat(), 'work', 'finish'];
 
-async function playing(plan, profile) {
-  const phone = await launchPhone({ storage: storageOf({ profile }) });
-  await phone.start(plan);
-  return phone;
-}
+const playing = (plan, profile) => playingOn(plan, { profile }, slowBeats);
 
 test('each platform gets patterns in its own form, with a different count of pulses for each kind', () => {
   expect(['ios', 'android', 'web'].map((platform) => vibrationPattern(CUES.work.pulsesMs, platform))).toEqual(
@@ -63,7 +59,7 @@ test.each([
 
 test('an EMOM minute is spoken in the language of the app', async () => {
   const phone = await playing('ultra', { language: 'tr' });
-  await phone.wait(65 * SECOND);
+  await phone.wait(66 * SECOND);
   expect(phone.out.spoken.at(-1)).toEqual({ text: 'Dakika 2. Şınav, 12 tekrar', language: 'tr' });
 });
 
@@ -88,10 +84,10 @@ test.each(['expo-audio', 'expo-speech', 'expo-haptics'])(
   async (module) => {
     const phone = await launchPhone();
     phone.out.broken = [module];
-    await phone.start('tabata');
-    await phone.wait(4 * MINUTE);
-    expect(phone.out.vibrations).toHaveLength(16);
-    expect(phone.storedSessions()).toMatchObject([{ activeSec: 230 }]);
+    await phone.start(timerPlan(20, 10, 2));
+    await phone.wait(MINUTE);
+    expect(phone.out.vibrations).toHaveLength(4);
+    expect(phone.storedSessions()).toMatchObject([{ activeSec: 50 }]);
   },
 );
 

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
+import { lengthMsOf } from '../support/doubles/playlistDouble';
 import { launchPhone } from '../support/phone';
 import { MINUTE, timerPlan } from '../support/runs';
 
@@ -28,8 +28,6 @@ if (Platform.OS === 'ios') {
   });
 
   test('the silent sound of a card lasts 50 ms, since other audio is lowered while it plays', () => {
-    const wav = readFileSync('assets/sounds/silent.wav');
-    const [bytesPerSecond, dataBytes] = [wav.readUInt32LE(28), wav.readUInt32LE(40)];
-    expect(dataBytes / bytesPerSecond).toBeCloseTo(0.05, 3);
+    expect(lengthMsOf('assets/sounds/silent.wav')).toBe(50);
   });
 }

@@ -1,129 +1,110 @@
+import { createPlaylistDouble } from './playlistDouble';
+
 const MODE_FIELDS = [
   'interruptionMode',
   'playsInSilentMode',
   'shouldPlayInBackground',
   'shouldRouteThroughEarpiece',
 ];
-const BEEP_MS = 600;
+const IOS_SUSPENDS_AFTER_MS = 700;
 
-/** expo-audio and expo-speech, with the silent switch on and music playing. What comes out goes to `out`. */
+/** expo-audio, with the silent switch on and music playing. What comes out goes to `out`. */
 export function createAudioDouble(platform, { app, service, out }) {
-  const loops = new Set();
+  const playlists = new Set();
   let mode = {};
   let inCall = false;
-  let queuedSpeech = 0;
-  let cutOffBeep = null;
+  let interrupted = [];
+  let cutOff = [];
 
-  const isLooping = () => [...loops].some((loop) => loop.playing);
+  const playing = () => [...playlists].filter((playlist) => playlist.playing);
+  const isLooping = () => playing().some(({ name }) => !name);
   const isAudible = () =>
     !inCall &&
     mode.playsInSilentMode &&
     (app.isVisible() ||
       (mode.shouldPlayInBackground && (platform === 'android' ? service.running : isLooping())));
 
-  function takeAudioSession() {
+  function takeSession() {
     if (inCall) throw new Error('Session activation failed');
     const isModeComplete = MODE_FIELDS.every((field) => field in mode);
     if (!isModeComplete || mode.interruptionMode !== 'mixWithOthers') out.musicStopped = true;
   }
 
-  function createBeep(file) {
-    let atStart = true;
-    return {
-      // iOS drops a track from the queue at its end, and only skipTo puts it back.
-      seekTo: async () => void (atStart ||= platform === 'android'),
-      skipTo: () => void (atStart = true),
-      play() {
-        takeAudioSession();
-        if (atStart && isAudible()) out.note('heard', file.match(/cue_[a-z]+/)[0]);
-        atStart = false;
-      },
-    };
-  }
+  const session = {
+    admits(playlist) {
+      takeSession();
+      if (audio.failsOnPlay(playlist.name)) playlist.fail();
+      if (playlist.name || audio.ignoredLoopPlays === 0) return true;
+      audio.ignoredLoopPlays -= 1;
+      return false;
+    },
+    sound: (name) => isAudible() && out.note('heard', name),
+    beatMs: () => audio.beatMs,
+    forget: (playlist) => playlists.delete(playlist),
+  };
 
-  function createLoop(updateInterval) {
-    const listeners = new Set();
-    let timer;
-    const report = () => listeners.forEach((listener) => listener({ playing: loop.playing }));
-    const loop = {
-      playing: false,
-      report,
-      addListener(event, listener) {
-        if (event === 'playlistStatusUpdate') listeners.add(listener);
-        return { remove: () => listeners.delete(listener) };
-      },
-      play() {
-        takeAudioSession();
-        if (!loop.playing) timer = setInterval(report, updateInterval);
-        loop.playing = true;
-      },
-      pause() {
-        clearInterval(timer);
-        loop.playing = false;
-      },
-      // It only leaves the module's registry, and would play on.
-      destroy() {},
-      release() {
-        loop.pause();
-        loops.delete(loop);
-      },
-    };
-    loops.add(loop);
-    return loop;
-  }
-
-  function pauseLoops() {
-    for (const loop of loops) {
-      loop.pause();
-      loop.report();
-    }
+  // On Android a player that mixes takes no audio focus, so nothing pauses it.
+  function interrupt() {
+    if (platform === 'android') return [];
+    const paused = playing();
+    app.runsUntil = Date.now() + IOS_SUSPENDS_AFTER_MS;
+    paused.forEach((playlist) => playlist.interrupt());
+    return paused;
   }
 
   app.watchers.push((state) => {
     if (state === 'dead') {
-      loops.forEach((loop) => loop.release());
-      [mode, cutOffBeep] = [{}, null];
+      playlists.forEach(({ api }) => api.release());
+      [mode, cutOff] = [{}, []];
     } else if (state === 'background' && !mode.shouldPlayInBackground) {
-      loops.forEach((loop) => loop.pause());
-      cutOffBeep = out.log.findLast(({ kind, at }) => kind === 'heard' && Date.now() - at < BEEP_MS);
-    } else if (state === 'active' && cutOffBeep) {
-      out.note('heard', cutOffBeep.value);
-      cutOffBeep = null;
+      cutOff = playing();
+      cutOff.forEach(({ api }) => api.pause());
+    } else if (state === 'active') {
+      for (const { name } of cutOff.splice(0)) if (name) out.note('heard', name);
     }
   });
 
-  return {
+  const audio = {
     isLooping,
-    unplugHeadphones: pauseLoops,
+    isAudible,
+    takeSession,
+    sounding: () => playing().flatMap(({ name }) => name ?? []),
+    loopFile: () => playing().find(({ name }) => !name).file,
+    /** A busy phone reports less often than it was asked to. */
+    beatMs: 0,
+    playlistCount: () => playlists.size,
+    /** Asked with a cue's sound, or with null for the loop. */
+    failsOnPlay: () => false,
+    /** While its route changes, iOS takes a `play()` and does nothing. */
+    ignoredLoopPlays: 0,
+    failPlayers: (which = () => true) =>
+      [...playlists].filter(({ name }) => which(name)).forEach((playlist) => playlist.fail()),
+    /** Puts the loop's reports out of step with whatever began with it. */
+    restartLoop() {
+      for (const { api } of playing().filter(({ name }) => !name))
+        [api.pause, api.play].forEach((call) => call());
+    },
+    unplugHeadphones: interrupt,
     startCall() {
-      inCall = true;
-      pauseLoops();
+      inCall = platform === 'ios';
+      interrupted = [...interrupted, ...interrupt()];
     },
     endCall({ resumes = true } = {}) {
       inCall = false;
-      if (resumes) loops.forEach((loop) => loop.play());
+      for (const playlist of interrupted.splice(0))
+        if (resumes && !playlist.name && playlists.has(playlist)) playlist.api.play();
     },
-    modules: {
-      'expo-audio': {
-        createAudioPlayer() {
-          throw new Error('A player has a MediaSession, which takes the earbuds’ buttons');
-        },
-        createAudioPlaylist: ({ sources: [file], loop, updateInterval }) =>
-          loop === 'single' ? createLoop(updateInterval) : createBeep(file),
-        setAudioModeAsync: async (wanted) => void (mode = wanted),
+    module: {
+      createAudioPlayer() {
+        throw new Error('A player has a MediaSession, which takes the earbuds’ buttons');
       },
-      'expo-speech': {
-        async stop() {
-          if (queuedSpeech > 0) out.note('hushed');
-          queuedSpeech = 0;
-        },
-        speak(text, { language }) {
-          takeAudioSession();
-          queuedSpeech += 1;
-          out.mostQueuedSpeech = Math.max(out.mostQueuedSpeech, queuedSpeech);
-          if (isAudible()) out.note('spoken', { text, language });
-        },
+      createAudioPlaylist(options) {
+        const playlist = createPlaylistDouble(platform, options, session);
+        playlists.add(playlist);
+        return playlist.api;
       },
+      setAudioModeAsync: async (wanted) => void (mode = wanted),
     },
   };
+  return audio;
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createAudioDouble } from './audioDouble';
 import { createKeepAwakeDouble } from './keepAwakeDouble';
+import { createSpeechDouble } from './speechDouble';
 
 // With Touch feedback off, Android drops whatever is this short (VibrationEffect.isHapticFeedbackCandidate).
 const isTouchFeedback = (pattern) => pattern.length <= 3 && pattern.reduce((sum, ms) => sum + ms) <= 1000;
@@ -28,6 +29,7 @@ export function createOutputDoubles(platform, app, service) {
     awake: 0,
     musicStopped: false,
     mostQueuedSpeech: 0,
+    speechFails: false,
     /** Module names whose calls throw. */
     broken: [],
   };
@@ -60,9 +62,8 @@ export function createOutputDoubles(platform, app, service) {
   });
 
   out.modules = {
-    ...Object.fromEntries(
-      Object.entries(out.audio.modules).map(([name, calls]) => [name, guarded(name, calls)]),
-    ),
+    'expo-audio': guarded('expo-audio', out.audio.module),
+    'expo-speech': guarded('expo-speech', createSpeechDouble(platform, { app, out, audio: out.audio })),
     'expo-keep-awake': createKeepAwakeDouble(app, out),
     'expo-haptics': {
       ImpactFeedbackStyle: { Light: 'light', Heavy: 'heavy' },

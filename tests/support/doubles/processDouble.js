@@ -12,6 +12,8 @@ export function createProcessDouble() {
     state: 'dead',
     changedAt: 0,
     hasActivity: false,
+    /** iOS lets an app run on for a moment after its audio has stopped. */
+    runsUntil: 0,
     /** Called after each change of state, by the doubles of what dies or pauses with the process. */
     watchers: [],
     become(state) {
@@ -37,7 +39,7 @@ export function createProcessDouble() {
   global.setTimeout = Object.assign((callback, ms) => {
     if (!isCalledByApp()) return schedule(callback, ms);
     const timer = schedule(() => {
-      if (!app.isVisible()) return void timers.set(timer, callback);
+      if (!app.isVisible() && Date.now() > app.runsUntil) return void timers.set(timer, callback);
       timers.delete(timer);
       return callback();
     }, ms);

@@ -1,10 +1,11 @@
 import path from 'node:path';
 
 const MAX_BUTTONS = 3;
+const TYPE_FG_TIMEOUT = 9;
 
 const fromLibrary = (file) => require(path.resolve('node_modules/react-native-notify-kit/dist', file));
 
-/** react-native-notify-kit: Android's foreground service and its notification. `refuses` stops it starting. */
+/** react-native-notify-kit as patched: Android's service and its notification. `refuses` stops it starting. */
 export function createServiceDouble(app) {
   const channels = new Map();
   let handlers = {};
@@ -16,18 +17,31 @@ export function createServiceDouble(app) {
     service.running = false;
   }
 
+  const send = (type, detail) => handlers[app.isVisible() ? 'foreground' : 'background']({ type, detail });
+
+  function startTask() {
+    service.unfinishedTasks += 1;
+    handlers.task().then(() => (service.unfinishedTasks -= 1));
+  }
+
   const service = {
     running: false,
     refuses: false,
+    crashed: false,
     unfinishedTasks: 0,
     posts: 0,
     shown: new Map(),
-    press(pressAction) {
-      const handler = app.isVisible() ? handlers.foreground : handlers.background;
-      return handler({
-        type: fromLibrary('types/Notification').EventType.ACTION_PRESS,
-        detail: { pressAction },
-      });
+    channelBlocked: false,
+    press: (pressAction) => send(fromLibrary('types/Notification').EventType.ACTION_PRESS, { pressAction }),
+    /** With battery use restricted, the system first sends it to the background, and tells nobody. */
+    demote() {
+      service.shown.delete(serviceId);
+      service.running = false;
+    },
+    destroy() {
+      if (serviceId === null) return;
+      stop();
+      send(TYPE_FG_TIMEOUT, {});
     },
     createModule: () => ({
       __esModule: true,
@@ -47,12 +61,12 @@ export function createServiceDouble(app) {
           if (android.asForegroundService && !service.running) {
             if (service.refuses || !app.isVisible())
               throw new Error('ForegroundServiceStartNotAllowedException');
-            serviceId = id;
             service.running = true;
-            service.unfinishedTasks += 1;
-            handlers.task().then(() => (service.unfinishedTasks -= 1));
+            if (serviceId === null) startTask();
+            serviceId = id;
           }
           service.posts += 1;
+          if (service.channelBlocked) return;
           const actions = (android.actions ?? []).slice(0, MAX_BUTTONS);
           service.shown.set(id, {
             title,
@@ -62,8 +76,14 @@ export function createServiceDouble(app) {
             channel: channels.get(android.channelId),
           });
         },
+        getDisplayedNotifications: async () => [...service.shown.keys()].map((id) => ({ id })),
+        isChannelBlocked: async () => service.channelBlocked,
         cancelNotification: async (id) => void (id !== serviceId && service.shown.delete(id)),
-        stopForegroundService: async () => stop(),
+        async stopForegroundService() {
+          // It starts a service in order to stop it, which goes foreground first and may not from the background.
+          service.crashed ||= serviceId === null && !app.isVisible();
+          stop();
+        },
       },
     }),
   };

@@ -27,7 +27,7 @@ export const CUES = {
     file: () => require('../../../../assets/sounds/cue_soon.wav'),
     pulsesMs: [120],
     calls: {
-      tenSeconds: ({ phase, lengthSec }) => phase === 'rest' && lengthSec >= LONG_REST_SEC && lengthSec - 10,
+      tenSeconds: ({ phase, lengthSec }) => phase !== 'work' && lengthSec >= LONG_REST_SEC && lengthSec - 10,
     },
   },
   switch: {
@@ -73,3 +73,9 @@ export const CUES = {
 };
 
 export const soundNameOf = (kind) => `cue_${kind}.wav`;
+
+export const soundLengthMs = (kind) =>
+  CUES[kind].notes.split(' ').reduce((sum, note) => sum + Math.round(1000 * note.split(':')[1]), 0);
+
+/** The answer to a press on the lock screen that did nothing. */
+export const REFUSAL_PULSES_MS = [50, 50];

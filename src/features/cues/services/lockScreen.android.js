@@ -6,26 +6,19 @@ import notifyKit, {
   EventType,
 } from 'react-native-notify-kit';
 import { scheduler } from '@/shared/services/scheduler/scheduler';
-import { useLiveStatus } from './liveStatus';
 
 const CHANNEL_ID = 'controls-v1';
 // Two ids, since a stopping service takes its notification along some time later.
 const SERVICE_ID = 'controls';
 const IDLE_ID = 'controls-idle';
+// The library's TYPE_FG_TIMEOUT, which has no name in JavaScript. With patches/, it comes for any stop by the system.
+const SERVICE_STOPPED = 9;
+
+export const LIVE_BY = 'service';
 
 let isServiceWanted = false;
-let endTask = () => {};
-
-const isServiceRunning = () => useLiveStatus.getState().service === 'running';
-
-export const mayStayLive = () => useLiveStatus.getState().service !== 'failed';
-
-/** The card is the service's notification, and a service can start only while the app is in view. */
-export const SHOWS_CARD_WHILE_OPEN = true;
-
-export const canSoundInBackground = isServiceRunning;
-
-export const canVibrateInBackground = isServiceRunning;
+let endTask = null;
+let reportService;
 
 async function display({ title, body, endsAt, live, channelName, controls }) {
   await notifyKit.createChannel({
@@ -64,10 +57,16 @@ async function display({ title, body, endsAt, live, channelName, controls }) {
   });
 }
 
-async function stopService() {
+function forgetService(status) {
   isServiceWanted = false;
-  endTask();
-  useLiveStatus.setState({ service: 'off' });
+  endTask?.();
+  endTask = null;
+  reportService(status);
+}
+
+/** Not for one that is gone: the library would start it in order to stop it, which crashes in the background. */
+async function stopService(status) {
+  forgetService(status);
   await notifyKit.stopForegroundService();
 }
 
@@ -76,30 +75,43 @@ async function showWithService(card) {
   try {
     await display(card);
   } catch (error) {
-    isServiceWanted = isServiceRunning();
-    if (!isServiceWanted) useLiveStatus.setState({ service: 'failed' });
+    await (endTask ? stopService : forgetService)('failed');
     throw error;
   }
 }
 
 export async function showCard(card) {
   if (card?.live) await showWithService(card);
-  else if (isServiceWanted) await stopService();
+  else if (isServiceWanted) await stopService('off');
   await (card && !card.live ? display(card) : notifyKit.cancelNotification(IDLE_ID));
+}
+
+const mayShowCard = async () =>
+  (await scheduler.permission()) === 'granted' && !(await notifyKit.isChannelBlocked(CHANNEL_ID));
+
+/** When the system sends the service to the background, the only sign is that its card is gone. */
+export async function isServiceUp() {
+  const shown = await notifyKit.getDisplayedNotifications();
+  if (shown.some(({ id }) => id === SERVICE_ID) || !(await mayShowCard())) return isServiceWanted;
+  if (isServiceWanted) await stopService('failed');
+  return false;
 }
 
 async function runService() {
   if (!isServiceWanted) return;
-  useLiveStatus.setState({ service: 'running' });
+  reportService('running');
   await new Promise((resolve) => (endTask = resolve));
 }
 
-export function onCardButton(listener) {
+/** `onService` is told when the service is 'running', is 'off' or has 'failed'. */
+export function followCard(onPress, onService) {
   async function handle({ type, detail }) {
-    if (type === EventType.ACTION_PRESS) await listener(...detail.pressAction.id.split(' '));
+    if (type === EventType.ACTION_PRESS) await onPress(...detail.pressAction.id.split(' '));
+    if (type === SERVICE_STOPPED) forgetService('failed');
   }
+  reportService = onService;
   notifyKit.registerForegroundService(runService);
   notifyKit.onBackgroundEvent(handle);
   notifyKit.onForegroundEvent(handle);
-  scheduler.onButtonPress(listener);
+  scheduler.onButtonPress(onPress);
 }

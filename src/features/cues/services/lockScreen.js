@@ -3,14 +3,10 @@ import { scheduler } from '@/shared/services/scheduler/scheduler';
 
 const ID = 'controls';
 
-/** App Review allows background audio only for something that can be heard. */
-export const mayStayLive = ({ sound, voice }) => sound || voice;
+/** What keeps the app running behind a locked screen: 'audio', 'service', or null for nothing. */
+export const LIVE_BY = 'audio';
 
-export const SHOWS_CARD_WHILE_OPEN = false;
-
-export const canSoundInBackground = () => true;
-
-export const canVibrateInBackground = () => false;
+export const isServiceUp = async () => false;
 
 /** Shows `card`, or nothing for null. A card that `buzzes` vibrates in the app's place. */
 export async function showCard(card, buzzes) {
@@ -18,4 +14,4 @@ export async function showCard(card, buzzes) {
   return scheduler.schedule(ID, null, { ...card, urgent: buzzes, passive: !buzzes, vibration: buzzes });
 }
 
-export const onCardButton = (listener) => scheduler.onButtonPress(listener);
+export const followCard = (onPress) => scheduler.onButtonPress(onPress);

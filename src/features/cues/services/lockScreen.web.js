@@ -1,12 +1,8 @@
 // A page has no lock screen, and nothing keeps it running while it is hidden.
-export const mayStayLive = () => false;
+export const LIVE_BY = null;
 
-export const SHOWS_CARD_WHILE_OPEN = false;
-
-export const canSoundInBackground = () => false;
-
-export const canVibrateInBackground = () => false;
+export const isServiceUp = async () => false;
 
 export async function showCard() {}
 
-export function onCardButton() {}
+export function followCard() {}

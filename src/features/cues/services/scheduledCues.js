@@ -5,27 +5,12 @@ import { quietly } from '@/shared/services/problems';
 import { createNotificationGroup } from '@/shared/services/scheduler/notificationGroup';
 import { scheduler } from '@/shared/services/scheduler/scheduler';
 import { CHANNEL_VERSION, CUES, soundNameOf } from '../constants/cueTable';
+import { cueIdOf, isCueWithin } from '../utils/cueIds';
 import { cueWording } from '../utils/cueWording';
 import { controlsOf } from '../utils/lockScreenCard';
-import { comingCues } from '../utils/runCues';
 import { vibrationPattern } from '../utils/vibrationPattern';
-import { useLiveStatus } from './liveStatus';
 
 const PREFIX = 'cue.';
-
-/** While the heartbeat runs, a notification waits this long for the app to play its cue and cancel it. */
-const STAND_BY_MS = 1_000;
-// By then even an alarm that Android delayed has fired.
-const OWED_FOR_MS = 6_000;
-
-const group = createNotificationGroup(scheduler, PREFIX);
-
-// The cues that notifications are to give.
-let owed = [];
-
-const idOf = ({ at, kind, run }) => `${at}.${kind}.${run.phaseSerial}`;
-
-export const notificationIdOf = (cue) => PREFIX + idOf(cue);
 
 function channelOf(t, kind, { sound, haptics }) {
   const style = `${sound ? 'sound' : 'mute'}-${haptics ? 'vibrate' : 'still'}`;
@@ -35,45 +20,46 @@ function channelOf(t, kind, { sound, haptics }) {
   };
 }
 
-function toNotification(cue, now) {
-  const standsBy = cue.at > now && useLiveStatus.getState().beating;
+function contentOf({ cue }) {
   const { t } = useCopy.getState();
   const profile = useProfile.getState();
-  const { pulsesMs } = CUES[cue.kind];
   return {
-    id: idOf(cue),
-    when: { at: cue.at + (standsBy ? STAND_BY_MS : 0) },
-    content: {
-      ...cueWording(t, cue),
-      urgent: true,
-      controls: controlsOf(t, cue.run, true),
-      channel: channelOf(t, cue.kind, profile),
-      sound: profile.sound ? soundNameOf(cue.kind) : undefined,
-      vibration: profile.haptics ? vibrationPattern(pulsesMs, 'android') : undefined,
-    },
+    ...cueWording(t, cue),
+    urgent: true,
+    controls: controlsOf(t, cue.run, true),
+    channel: channelOf(t, cue.kind, profile),
+    sound: profile.sound ? soundNameOf(cue.kind) : undefined,
+    vibration: profile.haptics ? vibrationPattern(CUES[cue.kind].pulsesMs, 'android') : undefined,
   };
 }
 
-/** Makes the pending notifications the run's coming cues, and keeps any that has just passed unplayed. */
-export function syncScheduledCues(run, now) {
-  const justPassed = owed.filter(({ at }) => at <= now && now - at < OWED_FOR_MS);
-  owed = [...justPassed, ...(run ? comingCues(run, now) : [])];
-  return group.sync(owed.map((cue) => toNotification(cue, now)));
-}
+// Worded when their turn comes, so that 49 notifications do not hold up the cue that is playing.
+const group = createNotificationGroup(scheduler, PREFIX, contentOf);
+
+/** Makes the pending notifications those `wanted`, and leaves alone any whose cue is within `spared`. */
+export const scheduleCues = ({ wanted, spared }) =>
+  group.sync(
+    wanted.map(({ cue, at }) => ({ id: cueIdOf(cue), when: { at }, cue })),
+    (cueId) => isCueWithin(cueId, spared),
+  );
 
 /** The earliest that the cue's notification can fire, or null if it has none. */
 export function notificationTimeOf(cue) {
-  const scheduled = group.find(idOf(cue));
+  const scheduled = group.find(cueIdOf(cue));
   return scheduled ? (scheduled.at ?? cue.at) : null;
 }
 
-export function cancelScheduledCue(cue) {
-  if (!owed.some((other) => idOf(other) === idOf(cue))) return;
-  owed = owed.filter((other) => idOf(other) !== idOf(cue));
-  group.cancelNow(idOf(cue));
-}
+export const cancelScheduledCue = group.cancelNow;
 
-export const dismissDeliveredCues = () => quietly(PREFIX, () => scheduler.dismissDelivered(PREFIX));
+export const dismissDeliveredCues = () => scheduler.dismissDelivered(PREFIX);
+
+/** While the app is open, a cue's notification is shown only if `shows(cueId)` resolves to true. */
+export const askBeforeShowingCues = (shows) =>
+  quietly(PREFIX, () =>
+    scheduler.silenceInForeground(
+      async (id) => id.startsWith(PREFIX) && !(await shows(id.slice(PREFIX.length))),
+    ),
+  );
 
 /** iOS counts down to a notification, so a clock that was changed meanwhile has left them all wrong. */
 export function recheckScheduledCues() {

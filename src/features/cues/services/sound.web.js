@@ -10,9 +10,18 @@ export function prepareSounds() {
   }
 }
 
-export function playSound(kind) {
+export async function playSound(kind, report) {
+  if (players.get(kind)?.error) players.delete(kind);
   prepareSounds();
   const player = players.get(kind);
+  player.onended = () => report('ended');
   player.currentTime = 0;
-  return player.play();
+  await player.play();
+  report('playing');
+}
+
+export const stopSounds = () => players.forEach((player) => player.pause());
+
+export function discardSounds(except) {
+  for (const kind of players.keys()) if (!except.includes(kind)) players.delete(kind);
 }

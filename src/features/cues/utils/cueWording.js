@@ -106,6 +106,10 @@ function standingInWords(t, run) {
   return sentences(`${t(`phases.${run.phase}`)}, ${timeLeft(t, run)}`, nextInWords(t, run));
 }
 
+/** The answer to a press that did nothing, with the words that were still `unsaid` or else what is running. */
+export const refusalInWords = (t, run, unsaid) =>
+  sentences(t('cues.refused'), unsaid ?? (run && standingInWords(t, run)));
+
 const TAP_WORDING = {
   extendRest: ({ t }, run) => timeLeft(t, run),
   scaleRest: ({ t, number }, run) =>

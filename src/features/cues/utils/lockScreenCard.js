@@ -17,7 +17,7 @@ const BUTTON_TITLES = {
 export function buttonsOf(run) {
   if (run.phase === 'done') return [];
   if (run.pausedAt !== null) return ['resume'];
-  if (run.phase === 'rest') return ['skipRest', 'extendRest', 'pause'];
+  if (run.phase !== 'work') return ['skipRest', 'extendRest', 'pause'];
   if (awaitsTap(run)) return ['finishSet'];
   return [isCountingRounds(run) ? 'countRound' : 'pause'];
 }

@@ -49,6 +49,15 @@ function callsOf(run) {
 
 const byTime = (a, b) => a.at - b.at;
 
+/** A call may fall between two of the clock's seconds. Infinity if none is to come. */
+export const nextCallAt = (run, now) => callsOf(run).find(({ at }) => at > now)?.at ?? Infinity;
+
+export const isFinish = ({ kind }) => kind === 'finish';
+
+/** Whether a run in progress has just been paused, ended or taken away. */
+export const stopsCues = (before, after) =>
+  !after || after.status === 'abandoned' || (after.pausedAt !== null && before.pausedAt === null);
+
 function roundCue(run) {
   const passesRecord = run.splitsMs.length === run.plan.recordSplitsMs?.length + 1;
   return { kind: passesRecord ? 'record' : 'round', at: run.seenAt, run };

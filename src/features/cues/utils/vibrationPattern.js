@@ -13,3 +13,5 @@ export function vibrationPattern(pulsesMs, platform) {
   const entries = [0, ...onAndOff];
   return Array.from({ length: Math.max(entries.length, ANDROID_MIN_ENTRIES) }, (_, at) => entries[at] ?? 0);
 }
+
+export const patternLengthMs = (pulsesMs) => pulsesMs.reduce((sum, pulse) => sum + GAP_MS + pulse, -GAP_MS);

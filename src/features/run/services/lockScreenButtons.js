@@ -1,12 +1,9 @@
-import { onCardButton } from '@/features/cues/services/lockScreen';
-import { dismissDeliveredCues } from '@/features/cues/services/scheduledCues';
-import { forgetShownCard } from '@/features/cues/services/stayLive';
+import { cuePress, cueRefusal, followCardButtons } from '@/features/cues/services/runCueing';
 import { buttonsOf, targetOf } from '@/features/cues/utils/lockScreenCard';
 import { TICK } from '@/features/engine';
 import { createPressTracker } from '@/shared/services/presses';
-import { quietly } from '@/shared/services/problems';
 import { flushWrites } from '@/storage/writing';
-import { syncWithPhone } from './followRun';
+import { handRunToCues } from './followRun';
 import { dispatch } from './runControl';
 import { useRun } from './runStore';
 
@@ -18,21 +15,23 @@ function isIntended(type, target) {
   return presses.admits({ id: `${type} ${target}`, repeats: type === 'extendRest' });
 }
 
-async function press(type, target) {
-  // iOS removes a notification when one of its buttons is pressed.
-  forgetShownCard();
-  dispatch(TICK);
+/** Returns whether the press changed the run. */
+function apply(type, target) {
   const { run } = useRun.getState();
-  if (isIntended(type, target) && run && target === targetOf(run) && buttonsOf(run).includes(type)) {
-    dispatch({ type, phaseSerial: run.phaseSerial });
-  }
+  if (!run || target !== targetOf(run) || !buttonsOf(run).includes(type)) return false;
+  dispatch({ type, phaseSerial: run.phaseSerial });
+  return useRun.getState().run !== run;
+}
+
+async function press(type, target) {
+  cuePress();
+  dispatch(TICK);
+  if (isIntended(type, target) && !apply(type, target)) cueRefusal();
   // Android may end a process that it started for this press as soon as it is handled.
-  await Promise.all([flushWrites(), dismissDeliveredCues(), syncWithPhone()]);
+  await Promise.all([flushWrites(), handRunToCues()]);
 }
 
 /** Must be called as the app's code loads, since a press may be what started it. */
 export function followLockScreenButtons(waitForRun) {
-  quietly('lock screen', () =>
-    onCardButton(async (type, target) => (await waitForRun()) && press(type, target)),
-  );
+  followCardButtons(async (type, target) => (await waitForRun()) && press(type, target));
 }

@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import { shallow } from 'zustand/shallow';
-import { stopCues } from '@/features/cues/services/cuePlayback';
+import { cueRun, cueStart, cueStep } from '@/features/cues/services/runCueing';
 import {
   createRun,
   endWhereLastSeen,
@@ -13,7 +13,6 @@ import { changeProfile, useProfile } from '@/features/profile/services/profileSt
 import { dayOf } from '@/shared/utils/days';
 import { advanceDated } from '../utils/runDate';
 import { closeResults, concludeRun, leaveRun } from './runEnding';
-import { giveFeedback, giveOpeningFeedback } from './runFeedback';
 import { clearRun, saveLastSeen, saveRun } from './runStorage';
 import { useRun } from './runStore';
 import { startingPlan } from './startingPlan';
@@ -60,8 +59,8 @@ export function dispatch(action) {
     changeProfile({ restScale: after.restScale });
   }
   // A tap takes the place of a cue that fell due with it only if it stops the clock.
-  if (after.pausedAt === null && after.status !== 'abandoned') giveFeedback(before, ticked);
-  if (after !== ticked) giveFeedback(ticked, after, action);
+  if (after.pausedAt === null && after.status !== 'abandoned') cueStep(before, ticked);
+  if (after !== ticked) cueStep(ticked, after, action);
 }
 
 export function startRun(plan) {
@@ -71,7 +70,7 @@ export function startRun(plan) {
   const run = createRun(startingPlan(plan), { sessionId: nanoid(12), day: dayOf(now), restScale }, now);
   useRun.setState({ run, seenAt: now, wasClosed: false, resultsId: null });
   saveRun(run);
-  giveOpeningFeedback(run);
+  cueStart(run);
 }
 
 /** Ends the run with no session. One that has logged anything meanwhile is saved as unfinished instead. */
@@ -79,7 +78,7 @@ export function discardRun() {
   dispatch(TICK);
   const { run } = useRun.getState();
   if (!run || hasLogged(run)) return dispatch({ type: 'end' });
-  stopCues();
+  cueRun(null);
   clearRun(run);
   return leaveRun(run);
 }

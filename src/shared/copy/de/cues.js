@@ -2,6 +2,7 @@ export const cues = {
   round: 'Runde %{current} von %{total}',
   next: 'Danach: %{what}',
   bothSides: '%{time}, die Hälfte je Seite',
+  refused: 'Nichts geändert',
   finish: 'Workout geschafft',
   kinds: {
     work: 'Belastung',

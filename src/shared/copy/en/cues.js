@@ -2,6 +2,7 @@ export const cues = {
   round: 'Round %{current} of %{total}',
   next: 'Next: %{what}',
   bothSides: '%{time}, half on each side',
+  refused: 'Nothing changed',
   finish: 'Workout complete',
   kinds: {
     work: 'Work',

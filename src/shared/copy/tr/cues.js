@@ -2,6 +2,7 @@ export const cues = {
   round: 'Tur %{current}/%{total}',
   next: 'Sırada: %{what}',
   bothSides: '%{time}, her tarafa yarısı',
+  refused: 'Değişiklik olmadı',
   finish: 'Antrenman tamamlandı',
   kinds: {
     work: 'Çalışma',

@@ -3,9 +3,10 @@ import { quietly } from '../problems';
 /**
  * Keeps the pending notifications whose ids start with `prefix` equal to a wanted list, and leaves all
  * others alone. Calls run one at a time, so a slow schedule cannot land after its cancel, and a newer list
- * takes over from an older one halfway. A failure is logged and never thrown.
+ * takes over from an older one halfway. A failure is logged and never thrown. `contentOf` is for a
+ * group that words each notification only when its turn comes.
  */
-export function createNotificationGroup(scheduler, prefix) {
+export function createNotificationGroup(scheduler, prefix, contentOf = ({ content }) => content) {
   let queue = Promise.resolve();
   let latest;
   // Id → the `at` and `description` that it was scheduled with, where these are known.
@@ -16,19 +17,20 @@ export function createNotificationGroup(scheduler, prefix) {
     scheduled.has(id) &&
     Math.min(scheduled.get(id).at ?? Infinity, when.at) - Date.now() <= scheduler.minLeadMs;
 
-  async function reconcile(wanted) {
+  async function reconcile(wanted, isSpared) {
     if (wanted !== latest) return true;
     const wantedById = new Map(wanted.map((notification) => [prefix + notification.id, notification]));
     const pending = (await scheduler.pendingIds()).filter((id) => id.startsWith(prefix));
     // Cancelling first keeps the total within what iOS allows.
-    const stale = pending.filter((id) => !wantedById.has(id));
+    const stale = pending.filter((id) => !wantedById.has(id) && !isSpared?.(id.slice(prefix.length)));
     await Promise.all(stale.map((id) => quietly(prefix, () => scheduler.cancel(id))));
     for (const id of pending) if (!scheduled.has(id)) scheduled.set(id, {});
     for (const id of scheduled.keys()) if (!wantedById.has(id)) scheduled.delete(id);
 
     let worked = true;
-    for (const [id, { when, content }] of wantedById) {
+    for (const [id, notification] of wantedById) {
       if (wanted !== latest) break;
+      const [when, content] = [notification.when, contentOf(notification)];
       const description = JSON.stringify([when, content]);
       const isInPlace = pending.includes(id) && scheduled.get(id).description === description;
       if (isInPlace || isTooCloseToMove(id, when)) continue;
@@ -41,10 +43,13 @@ export function createNotificationGroup(scheduler, prefix) {
   }
 
   return {
-    /** `wanted` is a list of `{ id, when, content }`, the most pressing first. Truthy unless a call failed. */
-    sync(wanted) {
+    /**
+     * `wanted` is a list of `{ id, when, content }`, the most pressing first. An id that `isSpared` is not
+     * cancelled. Truthy unless a call failed.
+     */
+    sync(wanted, isSpared) {
       latest = wanted;
-      queue = queue.then(() => quietly(prefix, () => reconcile(wanted)));
+      queue = queue.then(() => quietly(prefix, () => reconcile(wanted, isSpared)));
       return queue;
     },
     /** `{ at? }` if the system was given this notification. `at` is unknown for one from before this launch. */

@@ -166,6 +166,14 @@ test('a change within 700 ms of locking is cued, and one just after a glance at 
   expect(secondsDelivered(phone)).toEqual([5, 25]);
 });
 
+test('a cue that began just before locking is not given again by its notification', async () => {
+  const phone = await launchPhone({ storage: notificationsAlone() });
+  await phone.start('tabata');
+  await phone.wait(25 * SECOND);
+  await phone.lockFor(6 * SECOND);
+  expect([phone.out.heard.at(-1), secondsDelivered(phone)]).toEqual(['cue_rest', []]);
+});
+
 test('the open app plays each cue itself, and silences its notification', async () => {
   const phone = await launchPhone({ storage: notificationsAlone() });
   await phone.start('tabata');

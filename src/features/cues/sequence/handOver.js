@@ -31,9 +31,9 @@ export const onHeard = (state, { cueId }) =>
   emit({ ...state, owed: state.owed.filter((cue) => cueIdOf(cue) !== cueId) }, 'cancelCue', { cueId });
 
 /** Android may have sent the service to the background without a word, and the cue then went nowhere. */
-export function onPlayed(state, cueId, { liveBy }) {
+export function onPlayed(state, { cueId, beganInView }, { liveBy }) {
   if (!isOwed(state, cueId)) return state;
-  return !state.inForeground && liveBy === 'service'
+  return !beganInView && liveBy === 'service'
     ? emit(state, 'checkService', { cueId })
     : onHeard(state, { cueId });
 }

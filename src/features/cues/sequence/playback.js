@@ -39,8 +39,9 @@ const withSound = (state, added) => ({
 });
 
 function sound(state, { kind, cueId }, phone, now) {
-  if (!phone.settings.sound) return onPlayed(state, cueId, phone);
-  return emit(withSound(state, { kind, cueId, since: now, started: false }), 'playSound', { kind });
+  const begun = { kind, cueId, since: now, beganInView: state.inForeground, started: false };
+  if (!phone.settings.sound) return onPlayed(state, begun, phone);
+  return emit(withSound(state, begun), 'playSound', { kind });
 }
 
 /** A row of the cue table, if `kind` has one, and then `words`, as far as the switches allow. */
@@ -56,7 +57,7 @@ export function onSoundStatus(state, { kind, status }, phone) {
   if (!reporting) return state;
   const next =
     status === 'playing' ? withSound(state, { ...reporting, started: true }) : withoutSound(state, kind);
-  return reporting.started || status === 'failed' ? next : onPlayed(next, reporting.cueId, phone);
+  return reporting.started || status === 'failed' ? next : onPlayed(next, reporting, phone);
 }
 
 export function silence(state, { settings }) {

@@ -9,7 +9,7 @@ export const NO_CUES = {
   wakeAt: Infinity,
   inForeground: false,
 
-  /** Those that are playing: `{ kind, since, started, cueId? }`. */
+  /** Those that are playing: `{ kind, since, beganInView, started, cueId? }`. */
   sounds: [],
   /** `{ text, since }`, waiting for the sounds to end. */
   words: null,

@@ -41,6 +41,8 @@ const zones = [
   })),
 ];
 
+const TAPPABLE_ONLY = 'Use Tappable, which applies the rule for double taps.';
+
 module.exports = defineConfig([
   { ignores: ['dist/', 'build/', 'ios/', 'android/', '.expo/'] },
   expo,
@@ -64,9 +66,31 @@ module.exports = defineConfig([
           selector: 'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
           message: 'A phone refuses text outside a text component, though a browser shows it.',
         },
+        {
+          selector: 'JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name="onPress"]',
+          message: TAPPABLE_ONLY,
+        },
       ],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['app/**', 'src/**'],
+    ignores: ['src/shared/components/Tappable.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['react-native', 'react-native-gesture-handler', '@react-navigation/*'],
+              importNamePattern: 'Pressable$|^Touchable|Button$|^Link$',
+              message: TAPPABLE_ONLY,
+            },
+          ],
+        },
+      ],
     },
   },
   {

@@ -154,11 +154,17 @@ test.each([
   [false, 'moves'],
   [true, 'stands still'],
 ])('with reduced motion %s, the figure %s', async (reducedMotion) => {
-  const app = await web.open({ reducedMotion });
+  const app = await web.open({ reducedMotion, drawings: true });
   await app.tapAll('tab-train', 'workout-kb-starter', '=Swing');
-  await app.page.waitForFunction(() => window.CanvasKit);
+  await app.page.waitForFunction(() => {
+    const canvas = document.querySelector('[aria-label^=Figure] canvas');
+    return (
+      canvas?.width > 0 &&
+      canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data.some(Boolean)
+    );
+  });
   const frames = new Set();
-  for (let frame = 0; frame < 5; frame += 1) {
+  for (let frame = 0; frame < 10; frame += 1) {
     await app.settle();
     frames.add(await app.page.$eval('[aria-label^=Figure] canvas', (canvas) => canvas.toDataURL()));
   }
@@ -183,7 +189,7 @@ test('History draws a screenful of 1000 sessions, and scrolls to more', async ()
 });
 
 test('Share downloads a PNG', async () => {
-  const app = await web.open();
+  const app = await web.open({ drawings: true });
   const downloadPath = mkdtempSync(path.join(tmpdir(), 'share-'));
   const browser = await app.page.browser().target().createCDPSession();
   const browserContextId = app.page.browserContext().id;

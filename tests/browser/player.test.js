@@ -1,5 +1,5 @@
 import { en } from '@/shared/copy/en';
-import { backgroundOf, browserSuite, startWorkout, trainToTheEnd } from '../support/browserSuite';
+import { backgroundOf, browserSuite, doubleTap, startWorkout, trainToTheEnd } from '../support/browserSuite';
 import { HOUR, MINUTE, NOON, SECOND } from '../support/runs';
 
 const web = browserSuite();
@@ -11,15 +11,6 @@ async function tabata() {
 }
 
 const boxOf = async (app, id) => (await app.find(id)).boundingBox();
-
-async function doubleTap(app, id) {
-  const { x, y, width, height } = await boxOf(app, id);
-  await app.wait(SECOND);
-  for (let tap = 0; tap < 2; tap += 1) {
-    await app.page.touchscreen.tap(x + width / 2, y + height / 2);
-    await app.wait(150);
-  }
-}
 
 test('a Tabata vibrates and sounds at each change and at its finish', async () => {
   const app = await tabata();

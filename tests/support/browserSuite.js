@@ -13,7 +13,7 @@ export function browserSuite() {
 
   afterEach(async () => {
     const apps = opened.splice(0);
-    await Promise.all(apps.map(({ page }) => page.browserContext().close()));
+    await Promise.all(apps.map(web.close));
     for (const { errors, requests, origin } of apps) {
       expect(errors).toEqual([]);
       expect(requests.filter((url) => !url.startsWith(`${origin}/`) && !/^(data|blob):/.test(url))).toEqual(
@@ -23,14 +23,24 @@ export function browserSuite() {
   });
 
   return {
+    /** Nothing is drawn unless `drawings` asks for it. */
     async open(options) {
-      opened.push(await web.open(options));
+      opened.push(await web.open({ drawings: false, ...options }));
       return opened.at(-1);
     },
   };
 }
 
 export const startWorkout = (app, id) => app.tapAll('tab-train', `workout-${id}`, 'start');
+
+/** Two taps on the spot where `target` is now. */
+export async function doubleTap(app, target, gapMs = 150) {
+  await app.wait(1000);
+  const point = await app.pointOf(target);
+  await app.touch(point);
+  await app.wait(gapMs);
+  await app.touch(point);
+}
 
 /** Does every set and skips every rest, up to Results. */
 export async function trainToTheEnd(app) {

@@ -3,7 +3,7 @@ import { buildSync } from 'esbuild';
 import { findShown } from './findShown';
 import { sessionsIn, storageOf } from './history';
 import { NOON } from './runs';
-import { launchBrowser, openProfile, serve } from './webServer';
+import { BLANK_PATH, launchBrowser, openProfile, resetProfile, serve } from './webServer';
 
 const BETWEEN_TAPS_MS = 500;
 
@@ -16,8 +16,59 @@ const FAKE_TIMERS = buildSync({
   logLevel: 'silent',
 }).outputFiles[0].text;
 
+/** Runs in the page. Gives a function that waits for React, and for a frame whenever the page has changed. */
+function createSettle() {
+  // Enough for a layout that measures itself twice, and an end to waiting for an animation.
+  const MOST_FRAMES = 3;
+  let hasChanged = false;
+  new MutationObserver(() => (hasChanged = true)).observe(document, {
+    subtree: true,
+    childList: true,
+    attributes: true,
+    characterData: true,
+  });
+  async function runWhatIsDue() {
+    await window.clock.tickAsync(0);
+    await window.scheduler.postTask(() => {}, { priority: 'background' });
+  }
+  return async (leastFrames) => {
+    await runWhatIsDue();
+    for (let frame = 0; frame < leastFrames || (hasChanged && frame < MOST_FRAMES); frame += 1) {
+      hasChanged = false;
+      await new Promise(requestAnimationFrame);
+      await runWhatIsDue();
+    }
+  };
+}
+
+/** Runs in the page: brings a target into view, and gives the middle of its part on screen. */
+function aimAt(target, index) {
+  const element = window.findShown(target)[index];
+  if (!element) return null;
+  element.scrollIntoView({ block: 'nearest' });
+  const { left, right, top, bottom } = element.getBoundingClientRect();
+  const middle = (from, to, size) => (Math.max(from, 0) + Math.min(to, size)) / 2;
+  return {
+    x: middle(left, right, innerWidth),
+    y: middle(top, bottom, innerHeight),
+    isHeld: element.disabled,
+  };
+}
+
+/** Runs in the page. Starting CanvasKit is most of the time that a launch takes. */
+function withholdCanvasKit() {
+  const { fetch } = window;
+  window.fetch = (url, options) =>
+    String(url).endsWith('.wasm') ? new Promise(() => {}) : fetch(url, options);
+}
+
 const startScript = (now, locale) => `${FAKE_TIMERS}
   window.clock = FakeTimers.install({ now: ${now}, toFake: ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] });
+  window.eventsLateMs = 0;
+  Object.defineProperty(Event.prototype, 'timeStamp', {
+    get() { return clock.performance.now() - (this.isTrusted ? eventsLateMs : 0); },
+  });
+  window.settle = (${createSettle})();
   window.felt = [];
   window.spoken = [];
   window.heard = [];
@@ -30,32 +81,31 @@ const startScript = (now, locale) => `${FAKE_TIMERS}
   Object.defineProperty(navigator, 'languages', { value: ['${locale}'], configurable: true });
   Object.defineProperty(navigator, 'language', { value: '${locale}' });`;
 
-async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
+async function drive(page, origin, { now = NOON, locale = 'en-GB', drawings = true }) {
   const errors = [];
   const requests = [];
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-  page.on('request', (request) => requests.push(request.url()));
+  const noteRequest = (request) => requests.push(request.url());
+  page.on('request', noteRequest);
   let script;
 
-  const settle = () =>
-    page.evaluate(async () => {
-      for (let frame = 0; frame < 2; frame += 1) {
-        await new Promise(requestAnimationFrame);
-        await window.clock.tickAsync(0);
-      }
-    });
+  const settle = () => page.evaluate(() => window.settle(1));
+  const inPage = (effect, value) =>
+    page.evaluate(`Promise.resolve((${effect})(${JSON.stringify(value)})).then(() => settle(0))`);
+  const missing = async (target) =>
+    new Error(`No "${target}" on screen, which reads:\n${await app.screenText()}`);
 
-  async function inPage(...call) {
-    const result = await page.evaluate(...call);
-    await settle();
-    return result;
+  async function pointOf(target, index = 0) {
+    const point = await page.evaluate(aimAt, target, index);
+    if (!point) throw await missing(target);
+    return point;
   }
 
-  async function launch(time, firstScript = '') {
+  async function launch(time) {
     if (script) await page.removeScriptToEvaluateOnNewDocument(script.identifier);
     script = await page.evaluateOnNewDocument(
-      `${firstScript}${startScript(time, locale)}; window.findShown = ${findShown}`,
+      `${startScript(time, locale)}; window.findShown = ${findShown}; ${drawings ? '' : `(${withholdCanvasKit})()`}`,
     );
     await page.goto(origin);
     await page.waitForFunction(() => document.querySelector('#root').innerText.length > 0);
@@ -64,8 +114,7 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
 
   async function find(target, index = 0) {
     const found = await page.evaluateHandle((...call) => window.findShown(call[0])[call[1]], target, index);
-    if (!found.asElement())
-      throw new Error(`No "${target}" on screen, which reads:\n${await app.screenText()}`);
+    if (!found.asElement()) throw await missing(target);
     await found.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
     return found;
   }
@@ -95,25 +144,32 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
     },
     /** Kills the app and opens it again `awayMs` later. */
     relaunch: async (awayMs = 0) => launch((await app.now()) + awayMs),
-    /** Returns a function that opens the app again on the storage and the clock of this moment. */
-    async snapshot() {
-      const [storage, time] = [await app.storage(), await app.now()];
-      return () =>
-        launch(time, `localStorage.clear(); Object.assign(localStorage, ${JSON.stringify(storage)});`);
+    async quit() {
+      for (const tab of await page.browserContext().pages()) if (tab !== page) await tab.close();
+      await page.removeScriptToEvaluateOnNewDocument(script.identifier);
+      for (const event of ['pageerror', 'console']) page.removeAllListeners(event);
+      page.off('request', noteRequest);
+      await page.goto(origin + BLANK_PATH);
     },
     openSecondTab: async () => {
       const tab = await page.browserContext().newPage();
       await tab.setViewport(page.viewport());
-      return drive(tab, origin, { now: await app.now() });
+      return drive(tab, origin, { now: await app.now(), drawings });
     },
-    /** Taps without letting any time pass. */
-    async press(target, index) {
-      await (await find(target, index)).tap();
+    pointOf,
+    async touch({ x, y }) {
+      await page.touchscreen.tap(x, y);
       await settle();
     },
+    /** From now on the app gets to each touch `ms` after it happened. */
+    handleTouchesLate: (ms) => inPage((lateMs) => (window.eventsLateMs = lateMs), ms),
+    /** Taps without letting any time pass. */
+    press: async (target, index) => app.touch(await pointOf(target, index)),
+    /** Taps half a second from now, or a whole one if the control is still held. */
     async tap(target, index) {
-      await app.wait(BETWEEN_TAPS_MS);
-      await app.press(target, index);
+      const aimLater = () => app.wait(BETWEEN_TAPS_MS).then(() => pointOf(target, index));
+      const point = await aimLater();
+      await app.touch(point.isHeld ? await aimLater() : point);
     },
     async tapAll(...targets) {
       for (const target of targets) await app.tap(target);
@@ -143,8 +199,8 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
       await page.waitForFunction(
         () => document.fonts.status === 'loaded' && (window.CanvasKit || !document.querySelector('canvas')),
       );
-      await settle();
-      await settle();
+      // A drawing is painted in its second frame.
+      await page.evaluate(() => window.settle(4));
       await page.screenshot({ path });
     },
   };
@@ -152,22 +208,26 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB' }) {
   return app;
 }
 
-/** Serves dist/ and starts Chromium. `open` gives an app in a fresh profile, past setup unless told otherwise. */
+/** Serves dist/ and starts Chromium. `open` gives an app on fresh storage, past setup unless told otherwise. */
 export async function startWeb() {
   const [server, browser] = await Promise.all([serve('dist'), launchBrowser()]);
+  // A new page costs a process and a compilation of the app, which is half of a short test.
+  const sparePages = [];
   return {
-    async open({ storage = storageOf(), timeZone, reducedMotion, drawings = true, ...options } = {}) {
-      const page = await openProfile(browser, server.origin, { storage, ...options });
-      // Starting CanvasKit is most of the time that a launch takes here.
-      if (!drawings)
-        await page.evaluateOnNewDocument(
-          () => (WebAssembly.instantiateStreaming = () => new Promise(() => {})),
-        );
-      if (timeZone) await page.emulateTimezone(timeZone);
+    async open({ storage = storageOf(), timeZone, reducedMotion, ...options } = {}) {
+      const profile = { storage, ...options };
+      const page = await (sparePages.length > 0
+        ? resetProfile(sparePages.pop(), server.origin, profile)
+        : openProfile(browser, server.origin, profile));
+      await page.emulateTimezone(timeZone);
       await page.emulateMediaFeatures([
         { name: 'prefers-reduced-motion', value: reducedMotion ? 'reduce' : 'no-preference' },
       ]);
       return drive(page, server.origin, options);
+    },
+    async close(app) {
+      await app.quit();
+      sparePages.push(app.page);
     },
     async stop() {
       await browser.close();

@@ -5,7 +5,7 @@ import sirv from 'sirv';
 import { findBrowser } from '../../scripts/findBrowser';
 
 /** A page of the app's origin that does not start the app, for setting up its storage. */
-const BLANK_PATH = '/blank';
+export const BLANK_PATH = '/blank';
 
 export async function serve(folder) {
   const files = sirv(folder, { etag: true, maxAge: 3600 });
@@ -30,6 +30,8 @@ export const launchBrowser = () =>
       '--disable-quic',
       '--disable-component-update',
       '--mute-audio',
+      // Each profile's window would otherwise start pages of its own for a toolbar that nobody sees.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI',
       ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
     ],
   });
@@ -38,15 +40,19 @@ export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
 export const WIDE_WINDOW = { width: 844, height: 390 };
 
-/** A phone-sized page in a profile of its own, with `storage` in its localStorage. */
-export async function openProfile(browser, origin, { storage = {}, viewport = PHONE }) {
-  const context = await browser.createBrowserContext();
-  const page = await context.newPage();
-  await page.setViewport({ isMobile: true, hasTouch: true, ...viewport });
+/** Closes the app in `page`, and leaves it phone-sized with only `storage` in its localStorage. */
+export async function resetProfile(page, origin, { storage = {}, viewport = PHONE }) {
   await page.goto(origin + BLANK_PATH);
-  await page.evaluate(
-    (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
-    Object.entries(storage),
-  );
+  await page.setViewport({ isMobile: true, hasTouch: true, ...viewport });
+  await page.evaluate((entries) => {
+    localStorage.clear();
+    entries.forEach((entry) => localStorage.setItem(...entry));
+  }, Object.entries(storage));
   return page;
+}
+
+/** Such a page in a profile of its own. */
+export async function openProfile(browser, origin, options) {
+  const context = await browser.createBrowserContext();
+  return resetProfile(await context.newPage(), origin, options);
 }

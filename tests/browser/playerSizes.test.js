@@ -1,4 +1,3 @@
-import { LANGUAGES } from '@/shared/copy';
 import { browserSuite, startWorkout } from '../support/browserSuite';
 import { layoutFaults } from '../support/layoutFaults';
 import { playerTour } from '../support/playerTour';
@@ -27,8 +26,13 @@ function playerFaults() {
   return faults;
 }
 
-describe.each([SMALL_PHONE, PHONE, WIDE_WINDOW])('at $width×$height', (viewport) => {
-  test.each(LANGUAGES.flatMap((language) => [false, true].map((notice) => ({ language, notice }))))(
+// Each size is seen with a notice and without, in the two languages whose words are longest.
+describe.each([
+  { viewport: SMALL_PHONE, noticeIn: { de: true, tr: false, en: false } },
+  { viewport: PHONE, noticeIn: { de: false, tr: true } },
+  { viewport: WIDE_WINDOW, noticeIn: { de: true, tr: false } },
+])('at $viewport.width×$viewport.height', ({ viewport, noticeIn }) => {
+  test.each(Object.entries(noticeIn).map(([language, notice]) => ({ language, notice })))(
     'every player fits in $language, with notice $notice',
     async (options) => {
       const faults = [];

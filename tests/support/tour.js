@@ -127,9 +127,9 @@ async function tourDialogsAndResults(app, { t }, visit) {
 }
 
 /** Calls `visit(name, app)` on every screen and dialog of the app. */
-export async function tour(web, { language = 'en', viewport }, visit) {
+export async function tour(web, { language = 'en', ...device }, visit) {
   const copy = createTranslator(language);
-  const options = { viewport, locale: language, reducedMotion: true };
+  const options = { ...device, locale: language, reducedMotion: true };
   const fresh = await web.open({ ...options, storage: {} });
   await tourSetup(fresh, copy, (name) => visit(name, fresh));
   const used = await web.open({

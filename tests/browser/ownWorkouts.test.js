@@ -100,6 +100,7 @@ test('10 sets of 10 swings and then 10 of 1 "Get-up" are 110 reps in that order'
 test('four Tabatas with 60 s between last 18:20', async () => {
   const app = await build('Circuit', { rounds: '4' }, [['Sprint', { time: '20', sets: '8', rest: '10 s' }]]);
   await app.relaunch(5 * MINUTE);
+  await app.tap('confirm');
   await app.jump(14 * MINUTE);
   expect(await app.text('results-duration')).toBe('18:20');
 });

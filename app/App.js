@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useFirstScreenShown } from '@/shared/services/firstScreen';
 import { logProblem } from '@/shared/services/problems';
 import { takeOverWriting } from '@/storage/writerLock';
 import { PlatformFrame } from './PlatformFrame';
@@ -27,6 +28,11 @@ function Opened({ status, onTakeOver }) {
   return FirstPage ? <FirstPage onTakeOver={onTakeOver} /> : null;
 }
 
+function afterFirstPaint() {
+  useFirstScreenShown.setState(true);
+  finishOpening();
+}
+
 export function App() {
   const [status, setStatus] = useState('opening');
 
@@ -36,7 +42,7 @@ export function App() {
 
   useEffect(() => {
     // A timeout set in a frame runs after that frame is painted.
-    if (status === 'ready') requestAnimationFrame(() => setTimeout(finishOpening, 0));
+    if (status === 'ready') requestAnimationFrame(() => setTimeout(afterFirstPaint, 0));
   }, [status]);
 
   function takeOver() {

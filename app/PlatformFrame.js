@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { screenPresses } from '@/shared/services/presses';
 import { layout } from '@/shared/theme';
@@ -20,15 +19,13 @@ const cancel = ({ nativeEvent }) =>
 
 export function PlatformFrame({ children }) {
   return (
-    <GestureHandlerRootView>
-      <View
-        style={layout.fill}
-        onTouchStartCapture={begin}
-        onTouchEnd={(event) => screenPresses.release(touchOf(event))}
-        onTouchCancel={cancel}
-      >
-        <KeyboardProvider>{children}</KeyboardProvider>
-      </View>
-    </GestureHandlerRootView>
+    <View
+      style={layout.fill}
+      onTouchStartCapture={begin}
+      onTouchEnd={(event) => screenPresses.release(touchOf(event))}
+      onTouchCancel={cancel}
+    >
+      <KeyboardProvider>{children}</KeyboardProvider>
+    </View>
   );
 }

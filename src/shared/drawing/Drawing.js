@@ -1,28 +1,13 @@
-import { Canvas, createPicture, Picture, Skia } from '@shopify/react-native-skia';
-import { useCallback } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
-import { drawWith } from './pen';
-import { useFrames } from './useFrames';
-
-const blankPicture = () => createPicture(() => {});
+import { View } from 'react-native';
+import { useFirstScreenShown } from '../services/firstScreen';
+import { SkiaCanvas } from './SkiaCanvas';
 
 /**
  * Shows `draw(pen, elapsedMs)`, again when `draw` changes, and every frame for `durationMs`. It is
  * decoration: the caller gives the label.
  */
-export function Drawing({ width, height, draw, durationMs, style }) {
-  const picture = useSharedValue(blankPicture);
-  const paint = useCallback(
-    (elapsedMs) =>
-      picture.set(
-        createPicture((canvas) => drawWith(Skia, canvas, (pen) => draw(pen, elapsedMs)), { width, height }),
-      ),
-    [picture, width, height, draw],
-  );
-  useFrames(paint, durationMs);
-  return (
-    <Canvas style={[{ width, height, pointerEvents: 'none' }, style]}>
-      <Picture picture={picture} />
-    </Canvas>
-  );
+export function Drawing({ width, height, style, ...drawing }) {
+  const box = [{ width, height, pointerEvents: 'none' }, style];
+  if (!useFirstScreenShown()) return <View style={box} />;
+  return <SkiaCanvas width={width} height={height} style={box} {...drawing} />;
 }

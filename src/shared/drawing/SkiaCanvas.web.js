@@ -21,7 +21,7 @@ function paintCanvas(Skia, element, density, draw) {
   surface.dispose();
 }
 
-export function Drawing({ width, height, draw, durationMs, style }) {
+export function SkiaCanvas({ width, height, draw, durationMs, style }) {
   const element = useRef(null);
   const [Skia, setSkia] = useState(null);
   const density = Math.min(window.devicePixelRatio, MAX_DENSITY);
@@ -40,7 +40,7 @@ export function Drawing({ width, height, draw, durationMs, style }) {
   useFrames(paint, durationMs);
 
   return (
-    <View style={[{ width, height, pointerEvents: 'none' }, style]} aria-hidden>
+    <View style={style} aria-hidden>
       <canvas ref={element} width={width * density} height={height * density} style={{ width, height }} />
     </View>
   );

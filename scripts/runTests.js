@@ -5,9 +5,10 @@ const { exec } = require('node:child_process');
 const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
 const LANES = [
-  ['test:unit -- --maxWorkers 2'],
+  ['test:unit -- --maxWorkers 3'],
   ['build:web -- --max-workers 2', 'test:browser -- --maxWorkers 3'],
-  ['lint', `build:phones -- --max-workers 1${hasHermesCompiler ? '' : ' --no-bytecode'}`, 'test:native'],
+  [`build:phones -- --max-workers 2${hasHermesCompiler ? '' : ' --no-bytecode'}`],
+  ['lint', 'test:native'],
 ];
 
 function run(script) {

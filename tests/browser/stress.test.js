@@ -86,7 +86,9 @@ test.each(SEEDS)(
       const { 'kb1.run': run, 'kb1.log': log } = await app.storage();
       const running = run ? [JSON.parse(run).sessionId] : [];
       running.forEach((id) => everBegun.add(id));
-      const kept = [...(await app.sessions()).map(({ id }) => id), ...running];
+      // Log a set makes a session with no run, and its Undo takes it away.
+      const played = (await app.sessions()).filter(({ logged }) => !logged);
+      const kept = [...played.map(({ id }) => id), ...running];
       expect({ step, kept: kept.sort(), log, errors: app.errors }).toEqual({
         step,
         kept: [...everBegun].sort(),

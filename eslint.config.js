@@ -8,6 +8,7 @@ const FEATURE_ORDER = [
   'engine',
   'profile',
   'programme',
+  'upgrade',
   'guide',
   'sessions',
   'progress',

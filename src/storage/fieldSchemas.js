@@ -12,13 +12,15 @@ import {
   pipe,
   regex,
   string,
+  transform,
+  unknown,
 } from 'valibot';
 import { logProblem } from '@/shared/services/problems';
 
 /** A field that is worth less than its record: if it is missing or damaged, `standIn` takes its place. */
 export const orElse = (schema, standIn) =>
   fallback(schema, (failed) => {
-    if (failed) logProblem('stored field', failed.issues[0].message);
+    if (failed?.value !== undefined) logProblem('stored field', failed.issues[0].message);
     return standIn;
   });
 
@@ -27,7 +29,7 @@ export const shortText = pipe(string(), nonEmpty(), maxLength(100));
 
 export const listOf = (schema, min, max) => pipe(array(schema), minLength(min), maxLength(max));
 
-export const MAX_COUNT = 10_000_000;
+export const MAX_COUNT = 1_000_000_000;
 
 export const wholeNumber = (min = 0, max = MAX_COUNT) =>
   pipe(number(), integer(), minValue(min), maxValue(max));
@@ -48,3 +50,6 @@ export const localDay = pipe(
   // Date.parse would take 30 February as a day in March.
   check((day) => new Date(day).getUTCDate() === Number(day.slice(8)), 'Invalid date'),
 );
+
+/** `schema`, for a record that `upgrade` first brings from any earlier format. */
+export const upgrading = (upgrade, schema) => pipe(unknown(), transform(upgrade), schema);

@@ -1,8 +1,5 @@
-const FORMAT_VERSION = 1;
-
-// The version is part of every key, so no release can write over another format's data.
-const PREFIX = `kb${FORMAT_VERSION}.`;
-const ANY_FORMAT = /^kb(\d+)\./;
+const PREFIX = 'kb1.';
+const ANY_FORMAT = /^kb\d+\./;
 
 export const KEY = {
   profile: `${PREFIX}profile`,
@@ -31,6 +28,9 @@ export const SPARE_RUN_PREFIX = `${KEY.run}.`;
 /** Followed by a month, as in `2027-01`. */
 export const SESSIONS_PREFIX = `${PREFIX}sessions.`;
 
-export const isOwnKey = (key) => key.startsWith(PREFIX);
+/** Format 2 keeps the keys of format 1. An older release sees this one, and touches nothing. */
+export const FORMAT_MARKER = { key: 'kb2.format', record: { format: 2 } };
 
-export const isNewerKey = (key) => Number(ANY_FORMAT.exec(key)?.[1]) > FORMAT_VERSION;
+export const isOwnKey = (key) => key.startsWith(PREFIX) || key === FORMAT_MARKER.key;
+
+export const isNewerKey = (key) => ANY_FORMAT.test(key) && !isOwnKey(key);

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { logProblem } from '@/shared/services/problems';
 import { withTimeout } from '@/shared/utils/withTimeout';
 import { isUnsaved, markKey, PATIENCE_MS, useStorageHealth } from './health';
-import { isOwnKey, KEY } from './keyRegistry';
+import { FORMAT_MARKER, isOwnKey, KEY } from './keyRegistry';
 
 const RETRY_MS = 3_000;
 
@@ -11,6 +11,7 @@ const pending = new Map();
 // Key → its writing under way. Each key has its own turn, so one that hangs holds up no other.
 const underWay = new Map();
 let isSuspended = false;
+let isMarked = false;
 let retryTimer;
 
 function store(key, records) {
@@ -64,6 +65,10 @@ export function flushWrites() {
 
 /** Queues `records` as the whole of `key`, and keeps trying until they are stored. */
 export function writeRecords(key, records) {
+  if (!isMarked && records.length > 0) {
+    isMarked = true;
+    writeRecords(FORMAT_MARKER.key, [FORMAT_MARKER.record]);
+  }
   const write = pending.get(key) ?? {};
   write.records = records;
   write.stored ??= new Promise((resolve) => (write.markStored = resolve));
@@ -89,6 +94,7 @@ export async function eraseStorage(forgetAll) {
     useStorageHealth.setState({ unreadable: [], unsaved: [] });
     forgetAll();
     pending.clear();
+    isMarked = false;
   } catch (error) {
     logProblem('reset', error);
     throw error;

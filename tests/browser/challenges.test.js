@@ -147,7 +147,7 @@ test('a tap after the end adds nothing and hits no button on Results', async () 
   await app.press('results-done');
   expect(await app.screenText()).toBe(results);
   const [session] = await app.sessions();
-  expect([session.rounds, session.extraReps, session.rating]).toEqual([2, 0, undefined]);
+  expect([session.sections[0].score, session.rating]).toMatchObject([{ rounds: 2, extraReps: 0 }, undefined]);
 });
 
 test('14 days of four logged sets, with player sessions, an undo and restarts, complete 500 pull-ups once', async () => {

@@ -1,18 +1,18 @@
 import { array, constant, constantFrom, integer, oneof, record, tuple } from 'fast-check';
-import { WORKOUT_TYPES } from '@/features/engine';
-import { EDITABLE_TYPES, MAX_STEPS, problemOfWorkout } from '@/features/intervals/utils/ownWorkouts';
-import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
-import { RANGES } from '@/features/intervals/utils/timerRules';
+import { SECTION_TYPES } from '@/features/engine';
+import { EDITABLE_TYPES, problemOfWorkout } from '@/features/intervals/utils/ownWorkouts';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
+import { MAX_STEPS, RANGES } from '@/features/programme/constants/ranges';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { timerPlan, workoutPlan } from './runs';
+import { planOfWorkout } from '@/features/run/utils/plans';
+import { ownWorkout, timerPlan, workoutPlan } from './runs';
 
 export const SEED = 20270106;
 
 const anyNumbers = (fields) => Object.fromEntries(fields.map((field) => [field, integer(RANGES[field])]));
 
 function anyOwnWorkoutOf(type) {
-  const { settings, stepSettings } = WORKOUT_TYPES[type];
+  const { settings, stepSettings } = SECTION_TYPES[type];
   const anyMovement = oneof(
     record({ exerciseId: constantFrom(...MOVEMENT_IDS) }),
     record({
@@ -21,26 +21,26 @@ function anyOwnWorkoutOf(type) {
     }),
   );
   const anyAmounts = oneof(
-    ...['baseReps', 'timeSec'].map((amount) => record(anyNumbers([amount, ...stepSettings]))),
+    ...['reps', 'timeSec'].map((amount) => record(anyNumbers([amount, ...stepSettings]))),
   );
   const anyStep = tuple(anyMovement, anyAmounts).map(([movement, amounts]) => ({ ...movement, ...amounts }));
-  const blocks = oneof(
+  const steps = oneof(
     ...[3, MAX_STEPS].map((maxLength) => array(anyStep, { minLength: 1, maxLength, size: 'max' })),
   );
   return record({
-    id: constant('own'),
-    name: constant('Own'),
     type: constant(type),
     ...anyNumbers(settings),
-    blocks,
-  }).filter((workout) => !problemOfWorkout(workout));
+    steps,
+  })
+    .map((section) => ownWorkout(section))
+    .filter((workout) => !problemOfWorkout(workout));
 }
 
 /** Any workout that the editor can make. */
 export const anyOwnWorkout = oneof(...EDITABLE_TYPES.map(anyOwnWorkoutOf));
 
 export const anyPlan = oneof(
-  anyOwnWorkout.map(planOfTemplate),
+  anyOwnWorkout.map((workout) => planOfWorkout(workout)),
   tuple(constantFrom(...Object.keys(WORKOUT_BY_ID)), integer({ min: 34, max: 113 })).map(
     ([id, restBaseSec]) => workoutPlan(id, { restBaseSec }),
   ),

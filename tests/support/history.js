@@ -1,6 +1,6 @@
 import { ALL_CHALLENGES, TABATA, WARM_UP, WORKOUTS } from '@/features/programme/constants/workouts';
 import { RATINGS } from '@/features/programme/utils/repTargets';
-import { packSets } from '@/features/sessions/services/sessionSchema';
+import { packSets } from '@/features/sessions/services/setsSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { KEY, SESSIONS_PREFIX } from '@/storage/keyRegistry';
 import { amrapSession, begin, challengeSession, DAY, HOUR, playOut, SECOND, tap, workoutPlan } from './runs';

@@ -1,10 +1,9 @@
 // What the tests of the cues share.
 import { advance, TICK } from '@/features/engine';
-import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
 import { lengthMsOf } from './doubles/playlistDouble';
 import { storageOf } from './history';
 import { launchPhone } from './phone';
-import { NOON, SECOND } from './runs';
+import { NOON, ownPlan, SECOND } from './runs';
 
 /** A run that starts at noon, on a phone that `prepare` may first put out of order. */
 export async function playing(plan, { profile, sessions, ...options } = {}, prepare) {
@@ -31,15 +30,13 @@ export async function pocketed(...args) {
 /** Prepares a phone for a long run, whose beats are most of what a test costs. */
 export const slowBeats = ({ out }) => (out.audio.beatMs = 500);
 
-export const ownPlan = (workout) => planOfTemplate({ id: 'own', name: 'Own', ...workout });
-
 /** Rounds of one two-sided timed set. */
 export const carryPlan = (timeSec, restSec, rounds) =>
   ownPlan({
     type: 'circuit',
     rounds,
     roundRestSec: restSec,
-    blocks: [{ exerciseId: 'overhead-carry', timeSec, sets: 1, restSec }],
+    steps: [{ exerciseId: 'overhead-carry', timeSec, sets: 1, restSec }],
   });
 
 export const soundMs = (kind) => lengthMsOf(`assets/sounds/cue_${kind}.wav`);

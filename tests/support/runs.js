@@ -1,5 +1,5 @@
 import { advance, awaitsTap, createRun, TICK } from '@/features/engine';
-import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
+import { workoutOfTimer } from '@/features/intervals/utils/timerRules';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
@@ -21,7 +21,11 @@ export const workoutPlan = (id, options) =>
   });
 
 export const timerPlan = (workSec, restSec, rounds) =>
-  planOfTemplate({ id: 'timer', name: 'Timer', workSec, restSec, rounds });
+  planOfWorkout(workoutOfTimer({ id: 'timer', name: 'Timer', workSec, restSec, rounds }));
+
+export const ownWorkout = (...sections) => ({ id: 'own', name: 'Mine', sections });
+
+export const ownPlan = (...sections) => planOfWorkout(ownWorkout(...sections));
 
 export const begin = (plan, { now = NOON, restScale = 1, sessionId = `s${now}` } = {}) =>
   createRun(plan, { sessionId, day: dayOf(now), restScale }, now);

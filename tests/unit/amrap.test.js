@@ -15,6 +15,8 @@ const open = phoneScreens();
 
 const LENGTH_MS = 12 * MINUTE;
 
+const scoreOf = (session) => session.sections[0].score;
+
 const lengthsOf = (tapsSec) => tapsSec.map((second, index) => (second - (tapsSec[index - 1] ?? 0)) * SECOND);
 
 const scored = (id, tapsSec, rounds, extraReps = 0, daysAgo = 1) =>
@@ -29,7 +31,7 @@ async function gapsAfter(sessions, roundSec) {
   for (let round = 1; round * roundSec * SECOND < LENGTH_MS; round += 1) {
     await phone.tap('countRound', roundSec * SECOND);
     const { splitsMs, plan } = phone.run();
-    gaps.push(leadSeconds(splitsMs, splitsMs.at(-1), plan.recordSplitsMs));
+    gaps.push(leadSeconds(splitsMs, splitsMs.at(-1), plan.sections[0].recordSplitsMs));
   }
   return gaps;
 }
@@ -42,7 +44,7 @@ describe('the pace after a correction', () => {
 
   test('loses a stray tap, not the last round', async () => {
     const session = scored('kb-amrap', [88, 89, 176, 264, 352, 440, 528, 616, 704], 8);
-    expect(roundSeconds(session.splitsMs)).toEqual(Array(8).fill(88));
+    expect(roundSeconds(scoreOf(session).splitsMs)).toEqual(Array(8).fill(88));
     expect(await gapsAfter([session], 85)).toEqual([3, 6, 9, 12, 15, 18, 21, 24]);
   });
 
@@ -55,9 +57,9 @@ describe('the pace after a correction', () => {
   });
 
   test('halves the round in which a tap was missed, and shares the end among further ones', () => {
-    const addOne = (session) => withAmrapScore(session, { rounds: session.rounds + 1, extraReps: 0 });
+    const addOne = (session) => withAmrapScore(session, { rounds: scoreOf(session).rounds + 1 });
     const session = addOne(addOne(scored('kb-amrap', [80, 160, 320, 400], 5)));
-    expect(splitsToBeat(session, LENGTH_MS).map((ms) => ms / SECOND)).toEqual([
+    expect(splitsToBeat(scoreOf(session), LENGTH_MS).map((ms) => ms / SECOND)).toEqual([
       80, 160, 240, 320, 400, 560, 720,
     ]);
   });
@@ -135,7 +137,7 @@ test('typing 11 rounds over 12 does not pass through one round', async () => {
   });
   await phone.press('tab-history', 'history-row');
   await phone.type('=Rounds', '11');
-  expect(roundSeconds(phone.sessions()[0].splitsMs)).toEqual(Array(11).fill(60));
+  expect(roundSeconds(scoreOf(phone.sessions()[0]).splitsMs)).toEqual(Array(11).fill(60));
 });
 
 test('14 + 20 after 14 + 3 is celebrated, and is the one best in You and on the image', async () => {

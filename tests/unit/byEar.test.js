@@ -199,7 +199,11 @@ test.each(LANGUAGES)('every spoken line of every workout is whole in %s, with 0,
 
   for (const id of Object.keys(WORKOUT_BY_ID)) {
     for (const count of [0, 1, 200]) {
-      let run = begin({ ...workoutPlan(id), recordSplitsMs: [(count + 5) * SECOND] });
+      const plan = workoutPlan(id);
+      let run = begin({
+        ...plan,
+        sections: [{ ...plan.sections[0], recordSplitsMs: [(count + 5) * SECOND] }],
+      });
       said.add(spokenCue(copy.t, phaseCue(run)));
       while (run.phase !== 'done' && run.sets.length < 45) {
         while (run.reps > 2 * count && steppedReps(run, -1) !== null)

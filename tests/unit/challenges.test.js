@@ -238,7 +238,7 @@ describe('an AMRAP', () => {
       lead([50, 135], 400),
       lead([1, 2, 3], 4),
     ]).toEqual([null, -10, 10, -10, -5, Infinity]);
-    expect(splitsToBeat(withAmrapScore(cindy(1), { rounds: 2, extraReps: 0 }), 20 * MINUTE)).toEqual([
+    expect(splitsToBeat(withAmrapScore(cindy(1), { rounds: 2 }).sections[0].score, 20 * MINUTE)).toEqual([
       60_000, 1_200_000,
     ]);
   });

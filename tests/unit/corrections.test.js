@@ -48,7 +48,9 @@ test('on its page, a CINDY typed down to 0 rounds loses its achievement and says
   await phone.press('confirm');
   await phone.type('=Part-round reps', '20');
   await phone.press('=Too hard', '=Share');
-  expect(phone.storedSessions()).toMatchObject([{ rounds: 0, totalReps: 20, rating: 'hard' }]);
+  expect(phone.storedSessions()).toMatchObject([
+    { sections: [{ score: { rounds: 0 } }], totalReps: 20, rating: 'hard' },
+  ]);
   expect([idsOf(phone), recordsIn(phone), phone.out.shared.length]).toEqual([['first-session'], {}, 1]);
   expect(phone.screenText()).toContain('did not complete the challenge');
 });

@@ -1,9 +1,8 @@
 import { advance, quarterJustPassed, secondsLeft, workoutSecondsLeft } from '@/features/engine';
-import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
 import { restBaseSec } from '@/features/profile/utils/restBase';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { recordsFrom } from '../support/progress';
-import { begin, MINUTE, NOON, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
+import { begin, MINUTE, NOON, ownPlan, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
 
 const left = (run) => secondsLeft(run, run.seenAt);
 const scale = (restScale) => ({ type: 'scaleRest', restScale });
@@ -53,8 +52,8 @@ describe('rest', () => {
   });
 
   test('between rounds replaces the last step’s: four Tabatas with 60 s between are 18:20', () => {
-    const blocks = [{ exerciseId: 'burpee', timeSec: 20, sets: 8, restSec: 10 }];
-    const plan = planOfTemplate({ name: 'Mine', type: 'circuit', rounds: 4, roundRestSec: 60, blocks });
+    const steps = [{ exerciseId: 'burpee', timeSec: 20, sets: 8, restSec: 10 }];
+    const plan = ownPlan({ type: 'circuit', rounds: 4, roundRestSec: 60, steps });
     expect(sessionOfRun(playOut(begin(plan))).activeSec).toBe(1100);
   });
 
@@ -131,12 +130,11 @@ describe('sets', () => {
   });
 
   test('in an EMOM of one movement, correcting the previous minute changes this one too', () => {
-    const plan = planOfTemplate({
-      name: 'Mine',
+    const plan = ownPlan({
       type: 'emom',
       intervalSec: 60,
       intervals: 3,
-      blocks: [{ exerciseId: 'swing', baseReps: 10 }],
+      steps: [{ exerciseId: 'swing', reps: 10 }],
     });
     expect(playOut(tap(begin(plan), correctTo(8), 90 * SECOND)).sets.map((set) => set.reps)).toEqual([
       8, 8, 8,

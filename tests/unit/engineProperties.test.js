@@ -9,11 +9,11 @@ import {
   remainingMs,
   TICK,
 } from '@/features/engine';
-import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
 import { totalOf } from '@/features/intervals/utils/timerWording';
 import { runSchema } from '@/features/run/services/runSchema';
 import { planOfWorkout } from '@/features/run/utils/plans';
-import { packSets, sessionSchema } from '@/features/sessions/services/sessionSchema';
+import { sessionSchema } from '@/features/sessions/services/sessionSchema';
+import { packSets } from '@/features/sessions/services/setsSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { createTranslator } from '@/shared/copy/translator';
 import { dotted } from '@/shared/utils/dotted';
@@ -94,11 +94,11 @@ test('any own workout takes the time and the reps that its editor shows, whateve
       const { at, finishes } = clockRunsUntil(run);
       while (run.phase !== 'done')
         run = awaitsTap(run)
-          ? tap(run, 'finishSet', 3 * SECOND * run.reps)
+          ? tap(tap(run, 'finishSet', 3 * SECOND * run.reps), { type: 'answerDoubt', counts: true }, 0)
           : advance(run, TICK, run.phaseEndsAt);
       const { activeSec, totalReps } = sessionOfRun(run);
       const took = dotted(clockDuration(activeSec), totalReps > 0 && t('units.reps', { count: totalReps }));
-      expect(totalOf(t, planOfTemplate(workout)).replace('~', '')).toBe(took);
+      expect(totalOf(t, planOfWorkout(workout)).replace('~', '')).toBe(took);
       expect(finishes && at === run.phaseOpenedAt).toBe(isFullyTimed(run.plan));
     }),
     OPTIONS,

@@ -1,3 +1,5 @@
+import { workoutOfTimer } from '@/features/intervals/utils/timerRules';
+import { withSections } from '@/features/sessions/utils/sections';
 import { KEY } from '@/storage/keyRegistry';
 import { SEED } from '../support/arbitraries';
 import { storageOf } from '../support/history';
@@ -5,7 +7,7 @@ import { createPhone, launchPhone } from '../support/phone';
 import { DAY, HOUR, MINUTE, NOON, SECOND, timerPlan, workoutSession } from '../support/runs';
 import { seededRandom } from '../support/seededRandom';
 
-const HILL = { id: 'hill', name: 'Hill', workSec: 30, restSec: 15, rounds: 6 };
+const HILL = workoutOfTimer({ id: 'hill', name: 'Hill', workSec: 30, restSec: 15, rounds: 6 });
 
 const appData = (phone) => phone.use('features/appData/services/appData');
 const templates = (phone) => phone.use('features/intervals/services/templateStore').useTemplates;
@@ -168,7 +170,11 @@ test('a month of 1000-set sessions stays under what Android can read in one valu
   for (let hour = 0; hour < 25; hour += 1) {
     phone
       .use('features/sessions/services/sessionStore')
-      .addSession(workoutSession('starter', NOON - hour * HOUR, { sets }));
+      .addSession(
+        withSections(workoutSession('starter', NOON - hour * HOUR), [
+          { type: 'circuit', activeSec: 0, sets },
+        ]),
+      );
   }
   await phone.wait(0);
   await phone.relaunch();

@@ -4,7 +4,7 @@ import { drawFigure, figureHeight } from '@/features/guide/utils/drawFigure';
 import { skeletonAt } from '@/features/guide/utils/skeleton';
 import { MOVEMENT_IDS, MOVEMENTS } from '@/features/programme/constants/movements';
 import { WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
-import { equipmentTag, requiredEquipment } from '@/features/programme/utils/workoutFacts';
+import { equipmentTag, requiredEquipment, stepsOf } from '@/features/programme/utils/workoutFacts';
 import { en } from '@/shared/copy/en';
 import { drawWith } from '@/shared/drawing/pen';
 
@@ -14,8 +14,8 @@ const framesOf = (figure) =>
 const OWN_LIFTS = ['turkish-get-up', 'snatch', 'clean', 'one-arm-swing', 'front-squat', 'thruster'];
 
 test('the guide has exactly the movements of the programme, and those for own workouts', () => {
-  const used = Object.values(WORKOUT_BY_ID).flatMap(({ blocks }) =>
-    blocks.flatMap(({ exerciseId }) => exerciseId ?? []),
+  const used = Object.values(WORKOUT_BY_ID).flatMap((workout) =>
+    stepsOf(workout).flatMap(({ exerciseId }) => exerciseId ?? []),
   );
   expect(new Set([...used, 'negative-pull-up', 'dead-hang', ...OWN_LIFTS])).toEqual(new Set(MOVEMENT_IDS));
 });
@@ -26,9 +26,9 @@ test('the lifts for own workouts take one bell on each side, and the dead hang i
 });
 
 test('a movement is marked as timed if the workouts time it, the warm-up apart', () => {
-  const blocks = WORKOUTS.flatMap((workout) => workout.blocks);
-  expect(blocks.filter(({ timeSec }) => timeSec).length).toBeGreaterThan(5);
-  expect(blocks.filter(({ exerciseId, timeSec }) => !timeSec !== !MOVEMENTS[exerciseId].timed)).toEqual([]);
+  const steps = WORKOUTS.flatMap(stepsOf);
+  expect(steps.filter(({ timeSec }) => timeSec).length).toBeGreaterThan(5);
+  expect(steps.filter(({ exerciseId, timeSec }) => !timeSec !== !MOVEMENTS[exerciseId].timed)).toEqual([]);
 });
 
 test('the get-up’s bell stays on a straight arm over the shoulder', () => {

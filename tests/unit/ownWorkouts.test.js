@@ -1,11 +1,10 @@
-import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { KEY } from '@/storage/keyRegistry';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
 import { phoneScreens } from '../support/phoneScreens';
 import { recordsOn } from '../support/progress';
-import { begin, DAY, MINUTE, NOON, playOut, SECOND, tap } from '../support/runs';
+import { begin, DAY, MINUTE, NOON, ownPlan, ownWorkout, playOut, SECOND, tap } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -32,15 +31,8 @@ test('the pull-up’s entry points beginners to the negative pull-up', async () 
 });
 
 describe('the editor', () => {
-  const step = (exerciseId, numbers) => ({ exerciseId, baseReps: 10, sets: 1, restSec: 30, ...numbers });
-  const circuit = (blocks) => ({
-    id: 'own',
-    name: 'Mine',
-    type: 'circuit',
-    rounds: 1,
-    roundRestSec: 60,
-    blocks,
-  });
+  const step = (exerciseId, numbers) => ({ exerciseId, reps: 10, sets: 1, restSec: 30, ...numbers });
+  const circuit = (steps) => ownWorkout({ type: 'circuit', rounds: 1, roundRestSec: 60, steps });
   const stored = (phone) => JSON.parse(phone.disk.entries.get(KEY.templates).split('\n').at(-1));
 
   async function editing(template, others = []) {
@@ -50,7 +42,7 @@ describe('the editor', () => {
   }
 
   test('adds, duplicates, removes and reorders steps by a screen reader’s actions', async () => {
-    const phone = await editing(circuit([step('swing'), step('burpee', { baseReps: 7, sets: 2 })]));
+    const phone = await editing(circuit([step('swing'), step('burpee', { reps: 7, sets: 2 })]));
     await phone.press('=Add a step');
     await phone.type('=Movement: pick one or type a name', ' PUSH up');
     await phone.press(
@@ -62,8 +54,8 @@ describe('the editor', () => {
       '=Move up: 3. Push-up',
       '=Save',
     );
-    expect(stored(phone).blocks).toEqual(
-      ['burpee', 'push-up', 'burpee'].map((id) => step(id, { baseReps: 7, sets: 2 })),
+    expect(stored(phone).sections[0].steps).toEqual(
+      ['burpee', 'push-up', 'burpee'].map((id) => step(id, { reps: 7, sets: 2 })),
     );
   });
 
@@ -80,7 +72,7 @@ describe('the editor', () => {
     expect(phone.screenText()).toMatch(
       /Name already used[^]*That makes 1020 sets. A workout has at most 1000./,
     );
-    expect([phone.find('=Name').props.value, stored(phone).rounds]).toEqual(['HİLL', 1]);
+    expect([phone.find('=Name').props.value, stored(phone).sections[0].rounds]).toEqual(['HİLL', 1]);
   });
 
   test.each(['=Back', 'tab-home', 'tab-timer'])('asks before %s leaves unsaved changes', async (way) => {
@@ -124,37 +116,30 @@ describe('the editor', () => {
 });
 
 describe('an own workout', () => {
-  const amrap = (changes) =>
-    planOfTemplate({
-      id: 'own',
-      name: 'Mine',
-      type: 'amrap',
-      minutes: 5,
-      blocks: [{ exerciseId: 'burpee', baseReps: 5 }],
-      ...changes,
-    });
+  const amrap = ({ name = 'Mine', ...changes } = {}) => ({
+    ...ownPlan({ type: 'amrap', capSec: 300, steps: [{ exerciseId: 'burpee', reps: 5 }], ...changes }),
+    name,
+  });
 
   test.each([
     ['under a new name', { name: 'Renamed' }, [MINUTE]],
-    ['with another length', { minutes: 6 }, undefined],
-    ['with other reps', { blocks: [{ exerciseId: 'burpee', baseReps: 6 }] }, undefined],
+    ['with another length', { capSec: 360 }, undefined],
+    ['with other reps', { steps: [{ exerciseId: 'burpee', reps: 6 }] }, undefined],
   ])('is paced only against the same contents: %s', async (_, changes, splitsMs) => {
     const first = sessionOfRun(playOut(tap(begin(amrap(), { now: NOON - DAY }), 'countRound', 65 * SECOND)));
     const phone = await launchPhone({ storage: storageOf({ sessions: [first] }) });
     await phone.start(amrap(changes));
-    expect(phone.run().plan.recordSplitsMs).toEqual(splitsMs);
+    expect(phone.run().plan.sections[0].recordSplitsMs).toEqual(splitsMs);
   });
 
   test('speaks a typed name as text, and sets records for guide movements only', async () => {
-    const blocks = [
-      { exerciseId: null, name: '%{count} $&', baseReps: 3 },
+    const steps = [
+      { exerciseId: null, name: '%{count} $&', reps: 3 },
       { exerciseId: 'plank', timeSec: 15 },
-      { exerciseId: 'row', baseReps: 4 },
+      { exerciseId: 'row', reps: 4 },
     ];
     const phone = await launchPhone();
-    await phone.start(
-      planOfTemplate({ id: 'own', name: 'Mine', type: 'emom', intervalSec: 20, intervals: 3, blocks }),
-    );
+    await phone.start(ownPlan({ type: 'emom', intervalSec: 20, intervals: 3, steps }));
     await phone.wait(2 * MINUTE);
     expect(phone.out.spoken.map(({ text }) => text).slice(0, -1)).toEqual([
       'Get ready. Next: %{count} $&, 3 reps',

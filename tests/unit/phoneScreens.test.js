@@ -2,7 +2,7 @@
 import { Platform } from 'react-native';
 import { CUES } from '@/features/cues/constants/cueTable';
 import { en } from '@/shared/copy/en';
-import { KEY } from '@/storage/keyRegistry';
+import { FORMAT_MARKER, KEY } from '@/storage/keyRegistry';
 import { phoneScreens } from '../support/phoneScreens';
 import { HOUR, MINUTE, SECOND, timerPlan } from '../support/runs';
 
@@ -85,7 +85,10 @@ test('End offers Discard only while nothing is logged, and that leaves no sessio
   await open();
   await phone.start('starter');
   await press('end', '=Discard');
-  expect([phone.shows('home-ring'), [...phone.disk.entries.keys()]]).toEqual([true, [KEY.profile]]);
+  expect([phone.shows('home-ring'), [...phone.disk.entries.keys()]]).toEqual([
+    true,
+    [KEY.profile, FORMAT_MARKER.key],
+  ]);
   await phone.start('starter');
   await press('set-done', 'end');
   expect(phone.shows('=Discard')).toBe(false);

@@ -1,3 +1,4 @@
+import { firstRound } from '@/features/engine';
 import { KEY } from '@/storage/keyRegistry';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
@@ -40,7 +41,7 @@ test('a rating leaves an EMOM as it is', async () => {
 
 test('the factor changes a circuit’s reps, but not its times or a challenge', () => {
   const targets = (id) =>
-    workoutPlan(id, { repFactor: 1.1 }).blocks.map(({ reps, timeSec }) => reps ?? timeSec);
+    firstRound(workoutPlan(id, { repFactor: 1.1 })).map(({ reps, timeSec }) => reps ?? timeSec);
   expect(targets('starter')).toEqual([11, 9, 45, 13, 30, 30]);
   expect(targets('pushups-1000')).toEqual([10]);
 });

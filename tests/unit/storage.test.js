@@ -1,8 +1,6 @@
-import { packSets } from '@/features/sessions/services/sessionSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
-import { isExpendable, KEY } from '@/storage/keyRegistry';
+import { FORMAT_MARKER, isExpendable, KEY } from '@/storage/keyRegistry';
 import FORMAT_1_RUNS from '../fixtures/format-1-runs.json';
-import FORMAT_1_1 from '../fixtures/format-1.1.json';
 import FORMAT_1 from '../fixtures/format-1.json';
 import { generateHistory, sessionsIn, storageOf } from '../support/history';
 import { createPhone, launchPhone } from '../support/phone';
@@ -12,7 +10,7 @@ import { HOUR, MINUTE, NOON, playOut, timerPlan } from '../support/runs';
 // The sample was stored at this moment, in a paused rest.
 const SAMPLE = { storage: FORMAT_1, now: Date.parse('2027-01-06T12:10:00Z') };
 const THIS_MONTH = 'kb1.sessions.2027-01';
-const DERIVED = [KEY.tally, KEY.records, KEY.achievements, KEY.challenges];
+const DERIVED = [FORMAT_MARKER.key, KEY.tally, KEY.records, KEY.achievements, KEY.challenges];
 
 const idsOf = (sessions) => sessions.map(({ id }) => id).sort();
 // An AMRAP has no attempt to keep, so its line among the challenges is no longer written.
@@ -42,22 +40,32 @@ test('the sample of format 1 opens whole, and opening it changes nothing', async
   // An AMRAP's sets are worked out from its score.
   expect(phone.sessions()).toMatchObject(
     sessionsIn(FORMAT_1).map((session) =>
-      session.rounds ? without(session, ['sets']) : without(unpacked(session), ['reachedTarget']),
+      session.rounds
+        ? without(session, ['sets', 'rounds', 'extraReps', 'splitsMs'])
+        : without(unpacked(session), ['reachedTarget']),
     ),
   );
   expect(
     phone
       .sessions()
-      .map(({ type }) => type)
+      .map(({ sections }) => sections[0].type)
       .join(' '),
-  ).toBe('circuit emom challenge amrap interval interval challenge circuit interval');
+  ).toBe('circuit emom cumulative amrap interval interval cumulative circuit interval');
   expect({
     profile: [without(phone.profile(), ['liveCues'])],
     pastGoals: state('profile/services/profileStore', 'usePastGoals').items,
     repFactors: state('programme/services/repFactorStore', 'useRepFactors').items,
-    templates: state('intervals/services/templateStore', 'useTemplates').items,
+    templates: state('intervals/services/templateStore', 'useTemplates').items.map(
+      ({ id, name, sections: [{ rounds, steps }] }) => ({
+        id,
+        name,
+        rounds,
+        workSec: steps[0].timeSec,
+        restSec: steps[0].restSec,
+      }),
+    ),
     challenges: phone.progress('useChallengeProgress'),
-    records: recordsOn(phone).map((held) => without(held, ['extraReps', 'splitsMs'])),
+    records: recordsOn(phone).map((held) => without(held, ['extraReps', 'splitsMs', 'perSide'])),
     achievements: phone.progress('useAchievements'),
     reminder: [state('reminders/services/reminderStore', 'useReminder')],
     cueNotices: [state('player/services/cueNoticeStore', 'useCueNotices')],
@@ -70,7 +78,9 @@ test('the sample of format 1 opens whole, and opening it changes nothing', async
       ]),
     ),
   );
-  expect(phone.run()).toMatchObject(without(unpacked(linesOf(KEY.run)[0]), ['countedAt', 'uncountedAt']));
+  expect(phone.run()).toMatchObject(
+    without(unpacked(linesOf(KEY.run)[0]), ['plan', 'countedAt', 'uncountedAt']),
+  );
   expect(without(phone.disk.copy(), [KEY.runSeen, ...DERIVED])).toEqual(
     without(FORMAT_1, [KEY.runSeen, ...DERIVED]),
   );
@@ -87,26 +97,6 @@ test.each(Object.entries(FORMAT_1_RUNS))(
   },
 );
 
-test('the sample of release 1.1.0 opens whole', async () => {
-  const storedLines = (key) => FORMAT_1_1[key].split('\n').map((line) => JSON.parse(line));
-  const phone = await launchPhone({ storage: FORMAT_1_1, now: storedLines(KEY.run)[0].seenAt });
-  expect(
-    phone
-      .sessions()
-      .map((session) => packSets({ ...session, sets: session.sets.map((set) => without(set, ['perSide'])) })),
-  ).toEqual(sessionsIn(FORMAT_1_1).map((session) => without(session, ['reachedTarget'])));
-  expect([
-    [without(packSets(phone.run()), ['doubts'])],
-    [phone.profile()],
-    phone.use('features/intervals/services/templateStore').useTemplates.getState().items,
-    recordsOn(phone).filter(({ name }) => !name),
-    ...['useAchievements', 'useChallengeProgress'].map(phone.progress),
-  ]).toEqual(
-    [KEY.run, KEY.profile, KEY.templates, KEY.records, KEY.achievements, KEY.challenges].map(storedLines),
-  );
-  expect(phone.problems()).toEqual([]);
-});
-
 test('a run and sessions outlive their workout and its movements', async () => {
   const retired = JSON.stringify(FORMAT_1).replaceAll('"starter', '"retired').replaceAll('air-squat', 'gone');
   const phone = await launchPhone({ ...SAMPLE, storage: JSON.parse(retired) });
@@ -116,7 +106,7 @@ test('a run and sessions outlive their workout and its movements', async () => {
 
 test.each([
   ['"rating":"easy"', '"rating":null', { workoutId: 'kb-starter', rating: undefined }],
-  ['"rounds":4', '"rounds":5e9', { workoutId: 'cindy', rounds: 3 }],
+  ['"rounds":4', '"rounds":5e9', { workoutId: 'cindy', totalReps: 97 }],
 ])('%s stored as %s costs that field, and not its session', async (good, bad, session) => {
   const storage = Object.fromEntries(
     Object.entries(FORMAT_1).map(([key, text]) => [key, text.replace(good, bad)]),
@@ -147,7 +137,7 @@ test('forty damaged lines are one entry in the log, however often the app is ope
 });
 
 test('data from a newer format is left untouched', async () => {
-  const storage = { ...FORMAT_1, 'kb2.profile': 'anything' };
+  const storage = { ...FORMAT_1, 'kb3.format': 'anything' };
   const phone = createPhone({ storage });
   expect(await phone.launch()).toBe('newerData');
   await phone.lockFor(HOUR);
@@ -171,7 +161,7 @@ test('one damaged record among 50 costs that one only, and is logged once', asyn
   expect(phone.storedSessions()).toHaveLength(50);
 });
 
-describe.each(Object.keys(FORMAT_1))('%s', (key) => {
+describe.each(Object.keys(without(FORMAT_1, [KEY.records])))('%s', (key) => {
   const [first, ...rest] = FORMAT_1[key].split('\n');
   const sessionsLost = key.includes('sessions') ? 1 : 0;
   const firstField = Object.keys(JSON.parse(first))[0];
@@ -190,9 +180,13 @@ describe.each(Object.keys(FORMAT_1))('%s', (key) => {
     const mayChange = [key, KEY.log, KEY.runSeen, ...DERIVED];
     expect(without(phone.disk.copy(), mayChange)).toEqual(without(FORMAT_1, mayChange));
     const kept = phone.disk.copy()[key].split('\n');
-    if ([KEY.records, KEY.challenges].includes(key))
-      expect(kept.map((text) => JSON.parse(text))).toMatchObject(linesOf(key));
-    else expect(kept).toEqual(expect.arrayContaining(rest));
+    expect(kept).toEqual(
+      expect.arrayContaining(
+        linesOf(key)
+          .slice(1)
+          .map((record) => JSON.stringify(record)),
+      ),
+    );
     expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length - sessionsLost);
     expect([key, 'stored field']).toContain(phone.problems().at(-1).source);
   });

@@ -47,7 +47,9 @@ describe('locked', () => {
     await phone.start('cindy');
     await phone.tap('countRound', MINUTE);
     await phone.lockFor(25 * MINUTE);
-    expect(phone.storedSessions()).toMatchObject([{ status: 'completed', activeSec: 1200, rounds: 1 }]);
+    expect(phone.storedSessions()).toMatchObject([
+      { status: 'completed', activeSec: 1200, sections: [{ score: { rounds: 1 } }] },
+    ]);
   });
 });
 
@@ -130,7 +132,9 @@ describe('finishing', () => {
   }
 
   function expectSavedOnce(phone) {
-    expect(phone.storedSessions()).toMatchObject([{ workoutId: 'cindy', status: 'completed', rounds: 1 }]);
+    expect(phone.storedSessions()).toMatchObject([
+      { workoutId: 'cindy', status: 'completed', sections: [{ score: { rounds: 1 } }] },
+    ]);
     expect(phone.disk.entries.has(KEY.run)).toBe(false);
     expect(phone.disk.entries.get(KEY.achievements)).toContain('"cindy"');
     expect(phone.disk.entries.get(KEY.records)).toContain('maxRounds:cindy');

@@ -1,11 +1,22 @@
 import { nextWakeAt } from '@/features/engine';
-import { planOfTemplate } from '@/features/intervals/utils/templatePlan';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
 import { phoneScreens } from '../support/phoneScreens';
 import { recordsFrom } from '../support/progress';
-import { begin, DAY, HOUR, MINUTE, NOON, playOut, SECOND, tap, wait, workoutPlan } from '../support/runs';
+import {
+  begin,
+  DAY,
+  HOUR,
+  MINUTE,
+  NOON,
+  ownPlan,
+  playOut,
+  SECOND,
+  tap,
+  wait,
+  workoutPlan,
+} from '../support/runs';
 
 const [YES, NO] = [true, false].map((counts) => ({ type: 'answerDoubt', counts }));
 
@@ -116,11 +127,10 @@ describe('time in doubt', () => {
   test('a run of 11 minutes as the last set is asked about before it is saved', async () => {
     const phone = await open();
     await phone.start(
-      planOfTemplate({
-        name: 'Mine',
+      ownPlan({
         type: 'circuit',
         rounds: 1,
-        blocks: [{ exerciseId: null, name: 'Run', baseReps: 1 }],
+        steps: [{ exerciseId: null, name: 'Run', reps: 1 }],
       }),
     );
     await phone.relaunch(11 * MINUTE - SECOND);

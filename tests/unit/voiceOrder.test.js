@@ -1,7 +1,7 @@
 // When words are said, and when they and the rest of a cue are held back. @android
 import { CUES } from '@/features/cues/constants/cueTable';
-import { carryPlan, lines, ownPlan, playing, pocketed, soundMs, timeline } from '../support/listening';
-import { MINUTE, NOON, SECOND, timerPlan } from '../support/runs';
+import { carryPlan, lines, playing, pocketed, soundMs, timeline } from '../support/listening';
+import { MINUTE, NOON, ownPlan, SECOND, timerPlan } from '../support/runs';
 
 const NOTIFICATIONS_ALONE = { profile: { liveCues: false } };
 
@@ -66,7 +66,7 @@ describe.each([
       'Switch sides',
       17_500,
       'switch',
-      ownPlan({ type: 'emom', intervalSec: 60, intervals: 1, blocks: [hold] }),
+      ownPlan({ type: 'emom', intervalSec: 60, intervals: 1, steps: [hold] }),
     ],
     ['Halfway', 65_500, 'notice', timerPlan(121, 0, 1)],
   ])('%s at %i ms (%#)', async (words, at, kind, plan) => {

@@ -1,6 +1,7 @@
 // Each action takes a run that is caught up to `now`, and returns the same object if it does not apply.
 import { hasWaitedLong } from './absence';
 import { shift, waitingSince } from './clock';
+import { sidesOf } from './layouts';
 import { EXTRA_REST_MS, MAX_AMRAP_ROUNDS } from './limits';
 import {
   activeMsOfPhase,
@@ -8,6 +9,7 @@ import {
   challengeRepsLeft,
   closePhase,
   closeWork,
+  currentTraits,
   finish,
   isWaitedThrough,
   keepingSets,
@@ -16,18 +18,23 @@ import {
   restMs,
   runClock,
   suggestedReps,
+  withPhaseCounted,
   withSetLogged,
 } from './phases';
-import { allowsReps, blockOfSet, isCutShort, sidesOf } from './plan';
-import { traitsOf } from './workoutTypes';
+import { allowsReps, blockOfSet, isCutShort, traitsOfSet } from './plan';
+import { isCumulative } from './sectionTypes';
 
-export const canUndoSet = (run) => traitsOf(run.plan).allowsUndo && run.sets.length > 0;
+/** Not once a later section's clock has begun, which cannot be taken back. */
+export const canUndoSet = (run) =>
+  run.sets.length > 0 &&
+  Boolean(traitsOfSet(run.plan, run.sets.length - 1).allowsUndo) &&
+  (run.phase !== 'work' || Boolean(currentTraits(run).allowsUndo));
 
-export const canCutShort = (run) => run.phase === 'work' && traitsOf(run.plan).allowsCuttingShort;
+export const canCutShort = (run) => run.phase === 'work' && currentTraits(run).allowsCuttingShort;
 
 export const hasLogged = (run) => run.sets.length + run.splitsMs.length > 0;
 
-export const canFinishForToday = (run) => traitsOf(run.plan).cumulative && run.sets.length > 0;
+export const canFinishForToday = (run) => isCumulative(run.plan) && run.sets.length > 0;
 
 /** The open set's count one step up or down, or null if it has none or that is out of range. */
 export function steppedReps(run, by) {
@@ -52,7 +59,10 @@ function correctLastSet(run, reps, now) {
 
 function undoSet(run, now) {
   if (!canUndoSet(run)) return run;
-  const reopened = openWithGetReady({ ...run, ...keepingSets(run, run.sets.length - 1) }, now);
+  const reopened = openWithGetReady(
+    { ...withPhaseCounted(run, now), ...keepingSets(run, run.sets.length - 1) },
+    now,
+  );
   const { reps, outcome } = run.sets.at(-1);
   return reopened.reps === null || outcome === 'passed' ? reopened : { ...reopened, reps };
 }
@@ -72,7 +82,7 @@ function scaleRest(run, restScale, now) {
   return phaseEndsAt > runClock(run, now) ? { ...scaled, phaseEndsAt } : endRest(scaled, now);
 }
 
-export const isCountingRounds = (run) => traitsOf(run.plan).countsRounds && run.phase === 'work';
+export const isCountingRounds = (run) => currentTraits(run).countsRounds && run.phase === 'work';
 
 function countRound(run, now) {
   if (!isCountingRounds(run) || run.splitsMs.length >= MAX_AMRAP_ROUNDS) return run;

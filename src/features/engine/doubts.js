@@ -3,7 +3,7 @@
 import { end } from './actions';
 import { catchUp, isCountingDown } from './clock';
 import { ABSENCE_MS, LONGEST_DEAD_MS } from './limits';
-import { keepingSets } from './phases';
+import { keepingSets, withActiveMs } from './phases';
 
 const isUnseen = ({ lastSeen }) => Boolean(lastSeen);
 
@@ -47,11 +47,10 @@ export function catchUpDoubting(seenRun, now, wasClosed) {
 
 function countLongSet(run, { setNumber, tookMs }) {
   const set = run.sets[setNumber];
-  const activeMs = run.activeMs + tookMs - set.durationSec * 1000;
+  const counted = withActiveMs(run, tookMs - set.durationSec * 1000, setNumber);
   return {
-    ...run,
-    activeMs,
-    startedAt: Math.min(run.startedAt, run.phaseOpenedAt - activeMs),
+    ...counted,
+    startedAt: Math.min(run.startedAt, run.phaseOpenedAt - counted.activeMs),
     sets: run.sets.map((other) =>
       other === set ? { ...set, durationSec: Math.round(tookMs / 1000) } : other,
     ),

@@ -9,24 +9,33 @@ export {
   steppedReps,
 } from './actions';
 export { clockRunsUntil, comingPhases, holdsSets, isCountingDown } from './clock';
+export { movementOf, sidesOf } from './layouts';
 export { EXTRA_REST_MS, MAX_AMRAP_ROUNDS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
-export { awaitsTap, challengeReps, outcomeOf, suggestedReps } from './phases';
+export {
+  awaitsTap,
+  challengeReps,
+  currentSection,
+  currentTraits,
+  isBetweenSections,
+  outcomeOf,
+  suggestedReps,
+} from './phases';
 export {
   allowsReps,
   blockOfSet,
   counterOfSet,
-  counterUnit,
   effectiveRestSec,
   expectedSec,
+  firstRound,
   isCutShort,
   isDoneInFull,
-  isEnoughDone,
   isFullyTimed,
   minSetReps,
   restSecAfterSet,
+  roundSizesOf,
   setCount,
-  setsPerRound,
-  sidesOf,
+  spanOfSet,
+  spansOf,
   sumReps,
 } from './plan';
 export {
@@ -43,4 +52,4 @@ export {
   workoutSecondsLeft,
 } from './readouts';
 export { advance, createRun, endWhereLastSeen, isSettled, TICK } from './run';
-export { adaptsToRatings, followsProfileRest, traitsOf, WORKOUT_TYPES } from './workoutTypes';
+export { adaptsToRatings, followsProfileRest, isCumulative, SECTION_TYPES, traitsOf } from './sectionTypes';

@@ -1,10 +1,24 @@
 // Moves a run from one phase to the next. Each work phase logs one set, so `sets.length` is the position.
 // `at` is on the run's own clock, which stands still at `pausedAt`.
 import { GET_READY_MS, LONGEST_SET_MS } from './limits';
-import { blockOfSet, ESTIMATED_SEC_PER_REP, minSetReps, restSecAfterSet, setCount, sumReps } from './plan';
-import { traitsOf } from './workoutTypes';
+import {
+  blockOfSet,
+  ESTIMATED_SEC_PER_REP,
+  minSetReps,
+  opensSection,
+  restSecAfterSet,
+  setCount,
+  spanOfSet,
+  sumReps,
+} from './plan';
+import { traitsOf } from './sectionTypes';
 
 export const runClock = (run, now) => run.pausedAt ?? now;
+
+/** Of the set being worked, or else the one about to be. */
+export const currentSection = (run) => spanOfSet(run.plan, run.sets.length).section;
+
+export const currentTraits = (run) => traitsOf(currentSection(run));
 
 export const awaitsTap = (run) => run.phase === 'work' && run.phaseEndsAt === null;
 
@@ -29,22 +43,39 @@ const isSameStep = (block, other) =>
 export function suggestedReps(run) {
   const { plan, sets } = run;
   const block = blockOfSet(plan, sets.length);
-  if (block.reps === null || !traitsOf(plan).carriesCount) return block.reps;
-  const last = sets.findLast(({ reps }, number) => reps > 0 && isSameStep(blockOfSet(plan, number), block));
+  if (block.reps === null || !currentTraits(run).carriesCount) return block.reps;
+  const { first } = spanOfSet(plan, sets.length);
+  const last = sets.findLast(
+    ({ reps }, number) => number >= first && reps > 0 && isSameStep(blockOfSet(plan, number), block),
+  );
   return Math.max(minSetReps(plan), Math.min(last?.reps ?? block.reps, challengeRepsLeft(run)));
 }
 
+/** Adds active time to the run, and to the section of `setNumber` if one is given. */
+export function withActiveMs(run, ms, setNumber) {
+  const index = setNumber === undefined ? -1 : spanOfSet(run.plan, setNumber).index;
+  const sectionsMs = run.sectionsMs.map((total, other) => (other === index ? total + ms : total));
+  return { ...run, activeMs: run.activeMs + ms, sectionsMs };
+}
+
+export const isBetweenSections = (run) => run.phase !== 'work' && opensSection(run.plan, run.sets.length);
+
+/** Counts the time of the running phase up to `at`. */
+export const withPhaseCounted = (run, at) => ({
+  ...withActiveMs(run, activeMsOfPhase(run, at), isBetweenSections(run) ? undefined : run.sets.length),
+  phaseStartedAt: at,
+  waited: run.waited || isWaitedThrough(run, at),
+});
+
 export function openPhase(run, phase, at, lengthMs) {
   return {
-    ...run,
+    ...withPhaseCounted(run, at),
     phase,
     phaseSerial: run.phaseSerial + 1,
     phaseOpenedAt: at,
     openedByClock: false,
     phaseStartedAt: at,
     phaseEndsAt: lengthMs === null ? null : at + lengthMs,
-    activeMs: run.activeMs + activeMsOfPhase(run, at),
-    waited: run.waited || isWaitedThrough(run, at),
     reps: null,
     extraRestMs: 0,
   };
@@ -76,7 +107,7 @@ function doubtingItsLength(run, at) {
   const doubt = { kind: 'longSet', setNumber: run.sets.length, tookMs: at - run.phaseStartedAt };
   return {
     ...run,
-    phaseStartedAt: at - Math.min(doubt.tookMs, run.reps * ESTIMATED_SEC_PER_REP * 1000),
+    phaseStartedAt: at - Math.min(LONGEST_SET_MS, run.reps * ESTIMATED_SEC_PER_REP * 1000),
     doubts: [...run.doubts, doubt],
   };
 }
@@ -84,18 +115,20 @@ function doubtingItsLength(run, at) {
 /** The run with its open set logged, and the phase still to be closed. */
 export function withSetLogged(open, at, outcome) {
   const run = isWaitedThrough(open, at) && outcome !== 'passed' ? doubtingItsLength(open, at) : open;
-  const { exerciseId, name, perSide, holdSec, timeSec } = blockOfSet(run.plan, run.sets.length);
-  const tookMs = at - run.phaseStartedAt;
+  const { exerciseId, name, perSide, kg, holdSec, timeSec } = blockOfSet(run.plan, run.sets.length);
+  const tookMs = activeMsOfPhase(run, at);
   const set = {
     exerciseId,
     name,
     perSide,
+    kg,
     reps: run.reps ?? 0,
     durationSec: holdSec ?? Math.round(tookMs / 1000),
     outcome,
     target: outcome === 'stopped' ? timeSec : undefined,
+    splitsMs: run.splitsMs.length > 0 ? run.splitsMs : undefined,
   };
-  return { ...run, sets: [...run.sets, set], activeMs: run.activeMs + tookMs, phaseStartedAt: at };
+  return { ...withPhaseCounted(run, at), sets: [...run.sets, set], splitsMs: [] };
 }
 
 /** The `sets` and `doubts` of a run that goes back to its first `count` sets. */

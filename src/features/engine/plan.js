@@ -1,35 +1,57 @@
-// A plan is a list of blocks, gone through once per round. Sets are numbered from 0 across rounds.
+// A plan is a list of sections. Its sets are numbered from 0 across all of them, and each has a block.
+import { sidesOf } from './layouts';
 import { MAX_SET_REPS, WRITTEN_REST_BASE_SEC } from './limits';
-import { traitsOf } from './workoutTypes';
+import { isCumulative, traitsOf } from './sectionTypes';
 
 export const ESTIMATED_SEC_PER_REP = 3;
 
-const roundsByBlocks = new WeakMap();
+const spansBySections = new WeakMap();
 
-/** The block of each set of one round. It is kept, since every tick walks the sets that are left. */
-function roundOf({ blocks }) {
-  if (!roundsByBlocks.has(blocks))
-    roundsByBlocks.set(
-      blocks,
-      blocks.flatMap((block) => Array(block.sets ?? 1).fill(block)),
-    );
-  return roundsByBlocks.get(blocks);
+/** Each section with its `index`, its layout and the number of its `first` set. */
+export function spansOf({ sections }) {
+  if (!spansBySections.has(sections)) {
+    const spans = [];
+    for (const [index, section] of sections.entries()) {
+      const first = index === 0 ? 0 : spans[index - 1].first + spans[index - 1].count;
+      spans.push({ section, index, first, ...traitsOf(section).layOut(section), blocks: [] });
+    }
+    spansBySections.set(sections, spans);
+  }
+  return spansBySections.get(sections);
 }
 
-export const setsPerRound = (plan) => roundOf(plan).length;
+export const spanOfSet = (plan, setNumber) => spansOf(plan).findLast(({ first }) => first <= setNumber);
 
-export const blockOfSet = (plan, setNumber) => roundOf(plan)[setNumber % setsPerRound(plan)];
+export const traitsOfSet = (plan, setNumber) => traitsOf(spanOfSet(plan, setNumber).section);
+
+export function blockOfSet(plan, setNumber) {
+  const { first, blocks, blockAt } = spanOfSet(plan, setNumber);
+  // They are kept, since every tick walks the sets that are left.
+  return (blocks[setNumber - first] ??= blockAt(setNumber - first));
+}
 
 /** Infinity for a cumulative challenge, which has no rounds. */
-export const setCount = (plan) => plan.setLimit ?? (plan.rounds ?? Infinity) * setsPerRound(plan);
+export function setCount(plan) {
+  const { first, count } = spansOf(plan).at(-1);
+  return first + count;
+}
+
+/** The blocks of a section's first round. */
+export function firstRound(plan, sectionIndex = 0) {
+  const { first, perRound } = spansOf(plan)[sectionIndex];
+  return Array.from({ length: perRound }, (_, index) => blockOfSet(plan, first + index));
+}
+
+export const opensSection = (plan, setNumber) => spanOfSet(plan, setNumber).first === setNumber;
 
 export const effectiveRestSec = (writtenSec, restBaseSec, restScale) =>
   Math.round((writtenSec * restBaseSec * restScale) / WRITTEN_REST_BASE_SEC);
 
 export function restSecAfterSet(plan, setNumber, restScale) {
   if (setNumber + 1 >= setCount(plan)) return 0;
-  const endsRound = (setNumber + 1) % setsPerRound(plan) === 0;
-  const writtenSec = (endsRound ? plan.roundRestSec : null) ?? blockOfSet(plan, setNumber).restSec;
+  const writtenSec = opensSection(plan, setNumber + 1)
+    ? (spanOfSet(plan, setNumber).section.restAfterSec ?? 0)
+    : blockOfSet(plan, setNumber).restSec;
   return effectiveRestSec(writtenSec, plan.restBaseSec, restScale);
 }
 
@@ -45,26 +67,29 @@ export function expectedSec(plan, restScale, firstSet = 0) {
   return seconds;
 }
 
-export const isFullyTimed = (plan) => plan.blocks.every((block) => block.timeSec !== null);
+export const isFullyTimed = (plan) =>
+  plan.sections.every((_, index) => firstRound(plan, index).every(({ timeSec }) => timeSec !== null));
 
 /** What `counterOfSet` counts: 'minute', 'round', 'move' or 'set'. */
-export function counterUnit(plan) {
-  if (traitsOf(plan).onTheClock) return plan.blocks[0].timeSec === 60 ? 'minute' : 'round';
-  if (plan.rounds > 1 || setCount(plan) === 1) return 'round';
-  return setCount(plan) === plan.blocks.length ? 'move' : 'set';
+export function counterUnit(plan, setNumber) {
+  const { section, count, perRound } = spanOfSet(plan, setNumber);
+  if (traitsOf(section).onTheClock) return section.intervalSec === 60 ? 'minute' : 'round';
+  if (count === Infinity) return 'set';
+  if (count > perRound || count === 1) return 'round';
+  return count === section.steps.length ? 'move' : 'set';
 }
 
+/** A set's place within its section. */
 export function counterOfSet(plan, setNumber) {
-  const setsPerCount = traitsOf(plan).onTheClock || plan.rounds === 1 ? 1 : setsPerRound(plan);
-  return { current: Math.floor(setNumber / setsPerCount) + 1, total: setCount(plan) / setsPerCount };
+  const { section, first, count, perRound } = spanOfSet(plan, setNumber);
+  const setsPerCount = traitsOf(section).onTheClock || count === perRound ? 1 : perRound;
+  return { current: Math.floor((setNumber - first) / setsPerCount) + 1, total: count / setsPerCount };
 }
 
 export const sumReps = (sets) => sets.reduce((sum, set) => sum + set.reps, 0);
 
 /** A circuit's set may fail at zero reps; a challenge has no such set. */
-export const minSetReps = (plan) => (traitsOf(plan).cumulative ? 1 : 0);
-
-export const sidesOf = (block) => (block.perSide ? 2 : 1);
+export const minSetReps = (plan) => (isCumulative(plan) ? 1 : 0);
 
 export const allowsReps = (plan, setNumber, reps) =>
   Number.isInteger(reps) &&
@@ -75,5 +100,10 @@ export const isCutShort = ({ outcome }) => outcome === 'passed' || outcome === '
 
 export const isDoneInFull = ({ outcome }) => outcome === undefined;
 
-/** A run that reached its end counts as completed only with half of its sets done in full. */
-export const isEnoughDone = (sets, plannedSets) => 2 * sets.filter(isDoneInFull).length >= plannedSets;
+/** How many sets each round has. Undefined where there is nothing to group: one round, or one set in each. */
+export function roundSizesOf(loggedSets, roundSize) {
+  if (roundSize === 1 || loggedSets <= roundSize) return undefined;
+  return Array.from({ length: Math.ceil(loggedSets / roundSize) }, (_, round) =>
+    Math.min(roundSize, loggedSets - round * roundSize),
+  );
+}

@@ -1,7 +1,15 @@
 import { isSettling, waitingSince } from './clock';
 import { ABSENCE_MS, SETTLING_MS } from './limits';
 import { activeMsOfPhase, challengeReps, runClock } from './phases';
-import { blockOfSet, counterOfSet, expectedSec, expectedSetSec, restSecAfterSet, setCount } from './plan';
+import {
+  blockOfSet,
+  counterOfSet,
+  counterUnit,
+  expectedSec,
+  expectedSetSec,
+  restSecAfterSet,
+  setCount,
+} from './plan';
 
 export const phaseLengthMs = (run) => run.phaseEndsAt - run.phaseStartedAt;
 
@@ -17,7 +25,10 @@ export const activeMs = (run, now) => run.activeMs + activeMsOfPhase(run, runClo
 export const currentBlock = (run) => blockOfSet(run.plan, run.sets.length);
 
 /** A rest belongs to the round before it. */
-export const counter = (run) => counterOfSet(run.plan, run.sets.length - (run.phase === 'rest' ? 1 : 0));
+export function counter({ plan, sets, phase }) {
+  const setNumber = sets.length - (phase === 'rest' ? 1 : 0);
+  return { ...counterOfSet(plan, setNumber), unit: counterUnit(plan, setNumber) };
+}
 
 /** The time to the end of a plan that has rounds. */
 export function workoutSecondsLeft(run, now) {

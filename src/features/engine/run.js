@@ -17,6 +17,7 @@ export function createRun(plan, { sessionId, day, restScale }, now) {
     phaseSerial: 0,
     pausedAt: null,
     activeMs: 0,
+    sectionsMs: plan.sections.map(() => 0),
     waited: false,
     sets: [],
     splitsMs: [],

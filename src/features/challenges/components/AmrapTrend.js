@@ -12,13 +12,15 @@ export function AmrapTrend({ sessions, tint }) {
   const { t, date } = useCopy();
   const attempts = sessions.filter(isCompleted).slice(-TREND_ATTEMPTS);
   if (attempts.length < 2) return null;
-  const [before, last] = attempts.slice(-2);
-  const direction = ['trendDown', 'trendLevel', 'trendUp'][Math.sign(compareScores(last, before)) + 1];
-  const columns = attempts.map((attempt) => ({
-    value: attempt.totalReps,
-    shown: attempt.extraReps > 0 ? `${attempt.rounds}+${attempt.extraReps}` : attempt.rounds,
-    name: date(dateOf(attempt.day), 'tinyDay'),
-    spoken: `${date(dateOf(attempt.day), 'shortDay')}: ${scoreInWords(t, attempt)}`,
+  const [before, last] = attempts.slice(-2).map(({ sections }) => sections[0]);
+  const direction = ['trendDown', 'trendLevel', 'trendUp'][
+    Math.sign(compareScores(last.score, before.score)) + 1
+  ];
+  const columns = attempts.map(({ day, totalReps, sections: [{ score }] }) => ({
+    value: totalReps,
+    shown: score.extraReps > 0 ? `${score.rounds}+${score.extraReps}` : score.rounds,
+    name: date(dateOf(day), 'tinyDay'),
+    spoken: `${date(dateOf(day), 'shortDay')}: ${scoreInWords(t, score)}`,
   }));
   return (
     <Section title={t('challenge.trend')}>
@@ -26,7 +28,7 @@ export function AmrapTrend({ sessions, tint }) {
         opensOnLast
         columns={columns}
         tint={tint}
-        caption={t(`challenge.${direction}`, { gap: scoreGapInWords(t, last, before) })}
+        caption={t(`challenge.${direction}`, { gap: scoreGapInWords(t, last, before.score) })}
       />
     </Section>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { traitsOf } from '@/features/engine';
+import { isCumulative } from '@/features/engine';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/tallyStore';
 import { describeRecord } from '@/features/progress/utils/recordWording';
@@ -30,7 +30,7 @@ function ProgressCard({ workout, screen, kind, fraction, progress, completed }) 
         <ThemedText preset="detail" tint={tint} testID={`challenge-progress-${workout.id}`}>
           {dotted(progress, completed && t('challenge.completed'))}
         </ThemedText>
-        <ProgressBar fraction={fraction} tint={tint} quarters={traitsOf(workout).cumulative} />
+        <ProgressBar fraction={fraction} tint={tint} quarters={isCumulative(workout)} />
       </View>
     </AccentCard>
   );
@@ -59,7 +59,7 @@ function AmrapCard({ workout }) {
     <ProgressCard
       workout={workout}
       screen="Amrap"
-      kind={t('challenge.amrap', { minutes: workout.minutes })}
+      kind={t('challenge.amrap', { minutes: workout.sections[0].capSec / 60 })}
       fraction={record ? 1 : 0}
       progress={
         record ? t('challenge.best', { what: describeRecord(t, record).value }) : t('challenge.noResult')
@@ -70,9 +70,5 @@ function AmrapCard({ workout }) {
 }
 
 export function ChallengeCard({ workout }) {
-  return traitsOf(workout).countsRounds ? (
-    <AmrapCard workout={workout} />
-  ) : (
-    <CumulativeCard workout={workout} />
-  );
+  return isCumulative(workout) ? <CumulativeCard workout={workout} /> : <AmrapCard workout={workout} />;
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { MAX_SET_REPS, minSetReps } from '@/features/engine';
+import { stepsOf } from '@/features/programme/utils/workoutFacts';
 import { sessionsSince } from '@/features/progress/utils/week';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { AmountDialog } from '@/shared/components/AmountDialog';
@@ -27,7 +28,7 @@ export function useSetLogging(workout, attempt) {
         title={t(`workouts.${workout.id}`)}
         amount={clamp(repsLeft(attempt, workout.target), {
           min: 1,
-          max: attempt.lastReps ?? workout.blocks[0].baseReps,
+          max: attempt.lastReps ?? stepsOf(workout)[0].reps,
         })}
         range={{ min: minSetReps(workout), max: MAX_SET_REPS }}
         confirmTitle={t('player.logSet')}

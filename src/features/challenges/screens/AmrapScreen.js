@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { movementOf } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
@@ -26,7 +27,9 @@ export function AmrapScreen({ navigation, route }) {
   const plan = usePlannedWorkout(workout);
   const record = useRecordOf(workout);
   const tint = accent[workout.accent];
-  const rows = plan.movements.map((movement) => ({ ...movement, target: setTarget(t, movement) }));
+  const [section] = plan.sections;
+  const minutes = section.capSec / 60;
+  const rows = section.steps.map((step) => ({ ...step, target: setTarget(t, movementOf(step)) }));
   return (
     <Page
       title={t(`workouts.${workout.id}`)}
@@ -34,11 +37,11 @@ export function AmrapScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={<StartButton plan={plan} />}
     >
-      <ThemedText tint={color.muted}>{t('challenge.amrapHow', { minutes: workout.minutes })}</ThemedText>
+      <ThemedText tint={color.muted}>{t('challenge.amrapHow', { minutes })}</ThemedText>
       <StatTiles
         stats={[
-          { value: workout.minutes, label: t('stats.minutes', { count: workout.minutes }) },
-          { value: repsPerRound(plan), label: t('stats.repsPerRound') },
+          { value: minutes, label: t('stats.minutes', { count: minutes }) },
+          { value: repsPerRound(section), label: t('stats.repsPerRound') },
           {
             value: record ? scoreInFigures({ ...record, rounds: record.value }) : UNKNOWN_FIGURE,
             label: t('stats.bestRounds'),

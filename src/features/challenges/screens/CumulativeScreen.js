@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { stepsOf } from '@/features/programme/utils/workoutFacts';
 import { RecordRow } from '@/features/progress/components/RecordRow';
 import { openNextAttempt } from '@/features/progress/services/progressStores';
 import { useRecordOf, useRecords } from '@/features/progress/services/tallyStore';
@@ -42,7 +43,7 @@ function AttemptPage({ navigation, workout, current }) {
   };
   const plan = usePlannedWorkout(workout, attempt);
   const record = useRecordOf(workout);
-  const bestSet = useRecords().find(({ key }) => key === bestSetKeyOf(workout.blocks[0].exerciseId));
+  const bestSet = useRecords().find(({ key }) => key === bestSetKeyOf(stepsOf(workout)[0].exerciseId));
   const { ask, answer } = useSetLogging(workout, attempt);
   const dialog = useDialog();
   const tint = accent[workout.accent];
@@ -92,7 +93,7 @@ function AttemptPage({ navigation, workout, current }) {
       />
       {record && <RecordRow record={record} />}
       <AttemptChart attempt={attempt} tint={tint} />
-      <MovementList title={t('train.movement')} rows={workout.blocks} tint={tint} />
+      <MovementList title={t('train.movement')} rows={stepsOf(workout)} tint={tint} />
       <EquipmentList workout={workout} />
       <ChallengeSessions title={t('challenge.sessions')} sessions={attempt.sessions} />
       <EarlierAttempts

@@ -1,6 +1,7 @@
-import { sumReps } from '@/features/engine';
+import { stepsOf } from '@/features/programme/utils/workoutFacts';
 import { sessionsOf } from '@/features/progress/utils/attempts';
 import { sessionsSince } from '@/features/progress/utils/week';
+import { withSections } from '@/features/sessions/utils/sections';
 import { dayOf } from '@/shared/utils/days';
 
 /** The session of a date's logged sets, with one more. `newId` is for when it is the date's first. */
@@ -10,7 +11,6 @@ export function withLoggedSet({ workout, attempt, sessions, reps, newId }, now) 
     (other) => other.logged && other.day === day && other.attempt === attempt.number,
   ) ?? {
     id: newId,
-    type: workout.type,
     workoutId: workout.id,
     logged: true,
     attempt: attempt.number,
@@ -20,11 +20,8 @@ export function withLoggedSet({ workout, attempt, sessions, reps, newId }, now) 
     status: 'completed',
     sets: [],
   };
-  const sets = [...session.sets, { exerciseId: workout.blocks[0].exerciseId, reps, durationSec: 0 }];
-  return {
-    ...session,
-    endedAt: time,
-    sets,
-    totalReps: sumReps(sets),
-  };
+  const sets = [...session.sets, { exerciseId: stepsOf(workout)[0].exerciseId, reps, durationSec: 0 }];
+  return withSections({ ...session, endedAt: time }, [
+    { type: workout.sections[0].type, activeSec: 0, sets },
+  ]);
 }

@@ -3,15 +3,15 @@ import {
   challengeReps,
   counter,
   counterOfSet,
-  counterUnit,
   currentBlock,
+  currentSection,
+  currentTraits,
   phaseLengthMs,
   quarterJustPassed,
   secondsLeft,
   setCount,
-  setsPerRound,
+  spanOfSet,
   suggestedReps,
-  traitsOf,
 } from '@/features/engine';
 import { hasMovement, movementName, nameOf, setTarget } from '@/features/programme/utils/wording';
 import { leadSeconds } from '@/features/sessions/utils/amrapPace';
@@ -27,7 +27,7 @@ function setInWords(t, run) {
   return hasMovement(block) ? `${movementName(t, block)}, ${amount}` : amount;
 }
 
-const isBareInterval = (run) => !hasMovement(currentBlock(run)) && !traitsOf(run.plan).countsRounds;
+const isBareInterval = (run) => !hasMovement(currentBlock(run)) && !currentTraits(run).countsRounds;
 
 function nextInWords(t, run) {
   const what = isBareInterval(run)
@@ -38,13 +38,13 @@ function nextInWords(t, run) {
 
 function workTitle(t, run) {
   const { plan, sets } = run;
-  const { current, total } = counter(run);
-  const unit = counterUnit(plan);
+  const { current, total, unit } = counter(run);
+  const { first, count, perRound } = spanOfSet(plan, sets.length);
   if (unit === 'minute') return t('player.minuteNumber', { number: current });
-  if (setCount(plan) === 1 || total === Infinity) return t('phases.work');
-  if (isBareInterval(run) || traitsOf(plan).onTheClock) return t('cues.round', { current, total });
+  if (count === 1 || total === Infinity) return t('phases.work');
+  if (isBareInterval(run) || currentTraits(run).onTheClock) return t('cues.round', { current, total });
   if (sets.length === setCount(plan) - 1) return t('cues.lastSet');
-  if (unit !== 'round' || sets.length % setsPerRound(plan) !== 0) return t('phases.work');
+  if (unit !== 'round' || (sets.length - first) % perRound !== 0) return t('phases.work');
   return current === total ? t('cues.lastRound') : t('cues.round', { current, total });
 }
 
@@ -53,8 +53,9 @@ function restBody(t, run) {
   return quarter ? t(`player.quarter${quarter}`, { reps: challengeReps(run) }) : nextInWords(t, run);
 }
 
-function leadInWords(t, { plan, splitsMs }) {
-  const lead = leadSeconds(splitsMs, splitsMs.at(-1), plan.recordSplitsMs);
+function leadInWords(t, run) {
+  const { splitsMs } = run;
+  const lead = leadSeconds(splitsMs, splitsMs.at(-1), currentSection(run).recordSplitsMs);
   if (!Number.isFinite(lead)) return '';
   return t(`cues.${['behind', 'level', 'ahead'][Math.sign(lead) + 1]}`, {
     time: spokenDuration(t, Math.abs(lead)),

@@ -3,6 +3,7 @@ import {
   clockRunsUntil,
   comingPhases,
   currentBlock,
+  currentSection,
   isCountingDown,
   isCountingRounds,
   phaseLengthMs,
@@ -59,7 +60,7 @@ export const stopsCues = (before, after) =>
   !after || after.status === 'abandoned' || (after.pausedAt !== null && before.pausedAt === null);
 
 function roundCue(run) {
-  const passesRecord = run.splitsMs.length === run.plan.recordSplitsMs?.length + 1;
+  const passesRecord = run.splitsMs.length === currentSection(run).recordSplitsMs?.length + 1;
   return { kind: passesRecord ? 'record' : 'round', at: run.seenAt, run };
 }
 

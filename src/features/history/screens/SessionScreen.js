@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { traitsOf } from '@/features/engine';
 import { nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { deletingReopensChallenge } from '@/features/progress/services/correctSession';
@@ -11,7 +10,10 @@ import { Recap } from '@/features/results/components/Recap';
 import { ShareButton } from '@/features/results/components/ShareButton';
 import { startInWords, UnfinishedTag } from '@/features/sessions/components/SessionRow';
 import { deleteSession, findSession, useSessions } from '@/features/sessions/services/sessionStore';
+import { hasScore } from '@/features/sessions/utils/amrapScore';
+import { sectionsOf } from '@/features/sessions/utils/sections';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
+import { weightsOf } from '@/features/sessions/utils/weights';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Page } from '@/shared/components/Page';
@@ -33,7 +35,7 @@ export function SessionScreen({ navigation, route }) {
   }, [session, navigation]);
 
   if (!session) return null;
-  const { countsRounds } = traitsOf(session);
+  const countsRounds = hasScore(session);
   const askToDelete = () =>
     dialog.show(
       <ConfirmDialog
@@ -61,13 +63,17 @@ export function SessionScreen({ navigation, route }) {
         {dotted(
           date(dateOf(session.day), 'longDay'),
           startInWords({ t, date }, session),
-          session.bellKg && t('equipment.bell', { weight: number(session.bellKg) }),
+          ...weightsOf(session.sets).map((kg) => t('equipment.bell', { weight: number(kg) })),
         )}
       </ThemedText>
       <UnfinishedTag session={session} />
       <StatTiles stats={sessionStats(t, session)} />
       <Rating session={session} />
-      {countsRounds ? <AmrapScore session={session} /> : <LoggedSets session={session} />}
+      {countsRounds ? (
+        <AmrapScore session={session} section={sectionsOf(session)[0]} />
+      ) : (
+        <LoggedSets session={session} />
+      )}
       {countsRounds && <Recap session={session} />}
       <CorrectTime session={session} />
       <ShareButton session={session} />

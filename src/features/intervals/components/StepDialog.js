@@ -10,10 +10,10 @@ import { useDialog } from '@/shared/hooks/useDialog';
 import { accent, color, layout, space } from '@/shared/theme';
 import { useForm } from '../hooks/useForm';
 import { guideMovementNamed, suggestedMovements } from '../utils/movementSearch';
-import { RANGES, textsOf } from '../utils/timerRules';
+import { FIELD_RANGES, textsOf } from '../utils/timerRules';
 import { FormField } from './FormField';
 
-const AMOUNTS = ['baseReps', 'timeSec'];
+const AMOUNTS = ['reps', 'timeSec'];
 
 function MovementField({ form }) {
   const { t } = useCopy();
@@ -38,9 +38,9 @@ export function StepDialog({ step, number, settings, isNew, onDone }) {
     name: isNew ? '' : movementName(t, step),
     ...textsOf([...AMOUNTS, ...settings], step),
   });
-  const [amount, setAmount] = useState(step?.timeSec ? 'timeSec' : 'baseReps');
+  const [amount, setAmount] = useState(step?.timeSec ? 'timeSec' : 'reps');
   const exerciseId = guideMovementNamed(t, form.texts.name);
-  const perSide = amount === 'baseReps' && MOVEMENTS[exerciseId]?.perSide;
+  const perSide = amount === 'reps' && MOVEMENTS[exerciseId]?.perSide;
 
   function finish(steps) {
     dialog.close();
@@ -87,7 +87,7 @@ export function StepDialog({ step, number, settings, isNew, onDone }) {
         key={amount}
         form={form}
         field={amount}
-        {...(perSide && { label: t('editor.repsEachSide', RANGES.baseReps) })}
+        {...(perSide && { label: t('editor.repsEachSide', FIELD_RANGES.reps) })}
       />
       {settings.map((field) => (
         <FormField key={field} form={form} field={field} />

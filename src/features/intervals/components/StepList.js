@@ -1,7 +1,9 @@
 import { nanoid } from 'nanoid/non-secure';
 import { StyleSheet, View } from 'react-native';
+import { movementOf } from '@/features/engine';
+import { MAX_STEPS } from '@/features/programme/constants/ranges';
 import { movementName, setTarget } from '@/features/programme/utils/wording';
-import { blockOfStep } from '@/features/run/utils/plans';
+import { withSides } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Dialog } from '@/shared/components/Dialog';
 import { ListRow } from '@/shared/components/ListRow';
@@ -14,13 +16,12 @@ import { announce } from '@/shared/services/announce';
 import { layout, space } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { shortDuration } from '@/shared/utils/durations';
-import { MAX_STEPS } from '../utils/ownWorkouts';
 import { StepDialog } from './StepDialog';
 
 function describeStep(t, step) {
   const { sets, restSec } = step;
   return dotted(
-    `${sets > 1 ? `${sets} × ` : ''}${setTarget(t, blockOfStep(step))}`,
+    `${sets > 1 ? `${sets} × ` : ''}${setTarget(t, movementOf(withSides(step)))}`,
     restSec > 0 && t('train.thenRest', { time: shortDuration(t, restSec) }),
   );
 }

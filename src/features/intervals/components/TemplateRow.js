@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { traitsOf } from '@/features/engine';
 import { startRun } from '@/features/run/services/runControl';
+import { planOfWorkout } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Dialog } from '@/shared/components/Dialog';
@@ -13,7 +15,6 @@ import { useDialog } from '@/shared/hooks/useDialog';
 import { screenPresses } from '@/shared/services/presses';
 import { accent, color, layout, space } from '@/shared/theme';
 import { useTemplates } from '../services/templateStore';
-import { planOfTemplate } from '../utils/templatePlan';
 import { describeTimer } from '../utils/timerWording';
 
 function TemplateMenu({ template, onEdit }) {
@@ -50,8 +51,9 @@ export function TemplateRow({ template }) {
   const { t } = useCopy();
   const navigation = useNavigation();
   const dialog = useDialog();
-  const plan = planOfTemplate(template);
-  const edit = () => navigation.navigate(template.blocks ? 'EditWorkout' : 'EditTimer', { template });
+  const plan = planOfWorkout(template);
+  const edit = () =>
+    navigation.navigate(traitsOf(template.sections[0]).inEditor ? 'EditWorkout' : 'EditTimer', { template });
   const openMenu = () => dialog.show(<TemplateMenu template={template} onEdit={edit} />);
 
   function hold() {

@@ -1,5 +1,6 @@
 import { Keyboard, View } from 'react-native';
 import { startRun } from '@/features/run/services/runControl';
+import { planOfWorkout } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -11,21 +12,22 @@ import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
 import { useForm } from '../hooks/useForm';
 import { namesOtherThan, saveTemplate } from '../services/templateStore';
-import { planOfTemplate } from '../utils/templatePlan';
-import { readForm, textsOf, TIMER_FIELDS } from '../utils/timerRules';
+import { readForm, textsOf, TIMER_FIELDS, workoutOfTimer } from '../utils/timerRules';
 import { totalOf } from '../utils/timerWording';
 import { FormField } from './FormField';
 
 const TEST_IDS = { workSec: 'timer-work', restSec: 'timer-rest', rounds: 'timer-rounds' };
 
-export const useTimerForm = (template = { name: '', rounds: 8 }) =>
-  useForm({ name: template.name, ...textsOf(TIMER_FIELDS, template) });
+export function useTimerForm({ name, sections } = workoutOfTimer({ name: '', rounds: 8 })) {
+  const [{ rounds, steps }] = sections;
+  return useForm({ name, ...textsOf(TIMER_FIELDS, { ...steps[0], workSec: steps[0].timeSec, rounds }) });
+}
 
 /** The quick form. It starts or saves a new timer, or changes the one with `id`. */
 export function TimerForm({ form, id, onSaved }) {
   const { t } = useCopy();
   const unreadable = useIsUnreadable(KEY.templates);
-  const planOf = (values) => planOfTemplate({ name: t('timer.unnamed'), ...values });
+  const planOf = (values) => planOfWorkout(workoutOfTimer({ name: t('timer.unnamed'), ...values }));
   const typed = readForm(TIMER_FIELDS, form.texts).values;
 
   function start() {
@@ -38,7 +40,7 @@ export function TimerForm({ form, id, onSaved }) {
   function save() {
     const values = form.read(['name', ...TIMER_FIELDS], namesOtherThan(id));
     if (!values) return;
-    saveTemplate({ id, ...values });
+    saveTemplate(workoutOfTimer({ id, ...values }));
     Keyboard.dismiss();
     announce(t('timer.saved'));
     onSaved();

@@ -23,18 +23,27 @@ import { totalOf } from '../utils/timerWording';
 export function EditWorkoutScreen({ navigation, route }) {
   const { t } = useCopy();
   const { template } = route.params;
-  const { id, type, name = '', blocks: openingSteps = [] } = template;
-  const { settings, stepSettings } = traitsOf(template);
-  const form = useForm({ name, ...textsOf(settings, template) });
+  const {
+    id,
+    name = '',
+    sections: [section],
+  } = template;
+  const { type, steps: openingSteps, capSec } = section;
+  const { stepSettings } = traitsOf(section);
+  const settings = traitsOf(section).settings.map((field) => (field === 'capSec' ? 'minutes' : field));
+  const form = useForm({ name, ...textsOf(settings, { ...section, minutes: capSec && capSec / 60 }) });
   const [rows, setRows] = useState(() => openingSteps.map(rowOf));
   const [triedSaving, setTriedSaving] = useState(false);
   const unreadable = useIsUnreadable(KEY.templates);
   const scroll = useRef(null);
 
-  const blocks = rows.map(({ step }) => step);
-  const leave = useLeaveGuard(form.isChanged || !shallow(blocks, openingSteps), route);
+  const steps = rows.map(({ step }) => step);
+  const leave = useLeaveGuard(form.isChanged || !shallow(steps, openingSteps), route);
+  const sectionsWith = ({ minutes, ...values }) => [
+    { type, ...values, capSec: minutes && 60 * minutes, steps },
+  ];
   const numbers = readForm(settings, form.texts).values;
-  const draft = numbers && { type, name: t('timer.unnamed'), ...numbers, blocks };
+  const draft = numbers && { name: t('timer.unnamed'), sections: sectionsWith(numbers) };
   const problem = draft && problemOfWorkout(draft);
 
   function save() {
@@ -42,7 +51,7 @@ export function EditWorkoutScreen({ navigation, route }) {
     const values = form.read(['name', ...settings], namesOtherThan(id));
     if (!values) return scroll.current.scrollTo({ y: 0, animated: false });
     if (problem) return announce(t(problem.key, problem.values));
-    saveTemplate({ id, type, ...values, blocks });
+    saveTemplate({ ...draft, id, name: values.name });
     announce(t('timer.saved'));
     leave();
     return navigation.navigate('Timer');
@@ -50,7 +59,7 @@ export function EditWorkoutScreen({ navigation, route }) {
 
   const footer = (
     <>
-      {problem && (triedSaving || blocks.length > 0) && (
+      {problem && (triedSaving || steps.length > 0) && (
         <ThemedText preset="detail" tint={color.danger}>
           {t(problem.key, problem.values)}
         </ThemedText>

@@ -65,7 +65,9 @@ export function TimerScreen({ navigation }) {
               key={type}
               title={t(`editor.types.${type}`)}
               style={styles.type}
-              onPress={() => navigation.navigate('EditWorkout', { template: { type } })}
+              onPress={() =>
+                navigation.navigate('EditWorkout', { template: { sections: [{ type, steps: [] }] } })
+              }
             />
           ))}
         </View>

@@ -1,46 +1,22 @@
 import { nanoid } from 'nanoid/non-secure';
-import { check, literal, nullable, object, optional, pipe, union } from 'valibot';
-import { WORKOUT_TYPES } from '@/features/engine';
+import { check, object, pipe } from 'valibot';
+import { MAX_NAME_LENGTH } from '@/features/programme/constants/ranges';
+import { sectionsSchema } from '@/features/programme/services/sectionSchema';
+import { upgradeWorkout } from '@/features/upgrade';
 import { characterCount } from '@/shared/utils/typedInput';
-import { listOf, shortText, wholeNumber } from '@/storage/fieldSchemas';
+import { shortText, upgrading } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
-import { EDITABLE_TYPES, MAX_STEPS } from '../utils/ownWorkouts';
-import { MAX_NAME_LENGTH, RANGES, TIMER_FIELDS } from '../utils/timerRules';
 
 const nameSchema = pipe(
   shortText,
   check((name) => characterCount(name) <= MAX_NAME_LENGTH),
 );
 
-const numbers = (fields) =>
-  Object.fromEntries(fields.map((field) => [field, wholeNumber(RANGES[field].min, RANGES[field].max)]));
-
-const timerSchema = object({ id: shortText, name: nameSchema, ...numbers(TIMER_FIELDS) });
-
-function ownWorkoutSchema(type) {
-  const { settings, stepSettings } = WORKOUT_TYPES[type];
-  const step = (amount) =>
-    object({
-      exerciseId: nullable(shortText),
-      name: optional(nameSchema),
-      ...numbers([amount, ...stepSettings]),
-    });
-  return object({
-    id: shortText,
-    name: nameSchema,
-    type: literal(type),
-    ...numbers(settings),
-    blocks: listOf(union([step('baseReps'), step('timeSec')]), 1, MAX_STEPS),
-  });
-}
+const workoutSchema = object({ id: shortText, name: nameSchema, sections: sectionsSchema() });
 
 /** The saved timers and own workouts. */
-export const useTemplates = createStoredList(
-  KEY.templates,
-  union([timerSchema, ...EDITABLE_TYPES.map(ownWorkoutSchema)]),
-  'id',
-);
+export const useTemplates = createStoredList(KEY.templates, upgrading(upgradeWorkout, workoutSchema), 'id');
 
 export const namesOtherThan = (id) =>
   useTemplates

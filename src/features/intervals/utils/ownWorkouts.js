@@ -1,33 +1,31 @@
-import { restSecAfterSet, setCount, sidesOf, traitsOf, WORKOUT_TYPES } from '@/features/engine';
+import { restSecAfterSet, SECTION_TYPES, setCount, traitsOf } from '@/features/engine';
 import { planOfWorkout } from '@/features/run/utils/plans';
 
-export const MAX_STEPS = 30;
 const MAX_SETS = 1000;
 
-export const EDITABLE_TYPES = Object.keys(WORKOUT_TYPES).filter((type) => WORKOUT_TYPES[type].settings);
+export const EDITABLE_TYPES = Object.keys(SECTION_TYPES).filter((type) => SECTION_TYPES[type].inEditor);
 
 /** What is wrong with a workout whose numbers are each in range, as `{ key, values }`, or null. */
 export function problemOfWorkout(workout) {
-  if (workout.blocks.length === 0) return { key: 'problems.noSteps' };
-  if (workout.blocks.some(({ timeSec }) => timeSec > workout.intervalSec))
-    return { key: 'problems.stepTooLong' };
+  const [{ steps, intervalSec }] = workout.sections;
+  if (steps.length === 0) return { key: 'problems.noSteps' };
+  if (steps.some(({ timeSec }) => timeSec > intervalSec)) return { key: 'problems.stepTooLong' };
   const sets = setCount(planOfWorkout(workout));
   return sets > MAX_SETS ? { key: 'problems.tooManySets', values: { sets, max: MAX_SETS } } : null;
 }
 
 /** A built-in workout as an own one, with the reps and rests that its `plan` has for this trainee. */
-export function copyOfWorkout(workout, plan, restScale) {
-  const { settings, stepSettings } = traitsOf(workout);
+export function copyOfWorkout(plan, restScale) {
+  const [section] = plan.sections;
+  const { settings, stepSettings } = traitsOf(section);
   const only = (fields, values) => Object.fromEntries(fields.map((field) => [field, values[field]]));
   const restAfter = (index) => restSecAfterSet(plan, index, restScale);
-  const blocks = plan.blocks.map((block, index) => ({
-    exerciseId: block.exerciseId,
-    ...(block.reps ? { baseReps: block.reps / sidesOf(block) } : { timeSec: block.timeSec }),
+  const steps = section.steps.map(({ exerciseId, reps, timeSec }, index) => ({
+    exerciseId,
+    reps,
+    timeSec,
     ...only(stepSettings, { sets: 1, restSec: restAfter(index) }),
   }));
-  return {
-    type: workout.type,
-    ...only(settings, { ...workout, roundRestSec: restAfter(blocks.length - 1) }),
-    blocks,
-  };
+  const numbers = only(settings, { ...section, roundRestSec: restAfter(steps.length - 1) });
+  return { sections: [{ type: section.type, ...numbers, steps }] };
 }

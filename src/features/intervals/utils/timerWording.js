@@ -1,7 +1,8 @@
-import { blockOfSet, expectedSec, isFullyTimed, setCount, traitsOf } from '@/features/engine';
+import { blockOfSet, expectedSec, isFullyTimed, setCount } from '@/features/engine';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { dotted } from '@/shared/utils/dotted';
 import { clockDuration, PLAIN_SECONDS_BELOW, shortDuration } from '@/shared/utils/durations';
+import { EDITABLE_TYPES } from './ownWorkouts';
 
 /** "10:00 · 100 reps". A time that is a guess is marked with ~. */
 export function totalOf(t, plan) {
@@ -13,11 +14,12 @@ export function totalOf(t, plan) {
 }
 
 function shapeOf(t, plan) {
-  if (traitsOf(plan).settings) return t(`editor.types.${plan.type}`);
-  const { timeSec, restSec } = plan.blocks[0];
-  if (plan.blocks.length > 1) return t('timer.moves', { moves: plan.blocks.length, seconds: timeSec });
+  const [{ type, steps, rounds }] = plan.sections;
+  if (EDITABLE_TYPES.includes(type)) return t(`editor.types.${type}`);
+  const { timeSec, restSec } = steps[0];
+  if (steps.length > 1) return t('timer.moves', { moves: steps.length, seconds: timeSec });
   const isPlain = Math.max(timeSec, restSec) < PLAIN_SECONDS_BELOW;
-  return `${isPlain ? timeSec : shortDuration(t, timeSec)}/${shortDuration(t, restSec)} × ${plan.rounds}`;
+  return `${isPlain ? timeSec : shortDuration(t, timeSec)}/${shortDuration(t, restSec)} × ${rounds}`;
 }
 
 /** "20/10 s × 8 · 3:50". */

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { currentSection, movementOf } from '@/features/engine';
 import { movementName, setTarget } from '@/features/programme/utils/wording';
 import { useCopy } from '@/shared/copy';
 import { layout, target } from '@/shared/theme';
@@ -16,7 +17,7 @@ const SHOWN_LINES = 4.5;
 
 export function AmrapDisplay() {
   const { run, compact, wide } = usePlayer();
-  const isOverAnHour = run.plan.blocks[0].timeSec >= 3600;
+  const isOverAnHour = currentSection(run).capSec >= 3600;
   return (
     <View style={wide && [layout.fill, styles.beside]}>
       <Countdown size={(compact && !wide) || isOverAnHour ? MIN_DIGIT_SIZE : 104} />
@@ -41,9 +42,9 @@ function RoundContents() {
       tabIndex={0}
       style={[layout.fill, { maxHeight: SHOWN_LINES * size * 1.2 }]}
     >
-      {run.plan.movements.map((movement, index) => (
+      {currentSection(run).steps.map((step, index) => (
         <PlayerText key={index} size={size} centred>
-          {movementLine(t, movement)}
+          {movementLine(t, movementOf(step))}
         </PlayerText>
       ))}
     </ScrollView>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { activeMs } from '@/features/engine';
+import { activeMs, currentSection } from '@/features/engine';
 import { leadSeconds, projectedRounds } from '@/features/sessions/utils/amrapPace';
 import { roundSeconds } from '@/features/sessions/utils/amrapScore';
 import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
@@ -21,9 +21,9 @@ function leadText(t, lead) {
 export function PaceLine() {
   const { t } = useCopy();
   const { run, compact } = usePlayer();
-  const { blocks, recordSplitsMs } = run.plan;
+  const { capSec, recordSplitsMs } = currentSection(run);
   const projected = useReadout((shown, now) =>
-    projectedRounds(shown.splitsMs, activeMs(shown, now), blocks[0].timeSec * 1000),
+    projectedRounds(shown.splitsMs, activeMs(shown, now), capSec * 1000),
   );
   const lead = useReadout((shown, now) => leadSeconds(shown.splitsMs, activeMs(shown, now), recordSplitsMs));
   const lastRound = roundSeconds(run.splitsMs).at(-1);

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { counter, counterUnit, traitsOf } from '@/features/engine';
+import { counter, currentTraits } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerText } from './PlayerText';
@@ -7,10 +7,10 @@ import { PlayerText } from './PlayerText';
 function Count({ size, labelled }) {
   const { t } = useCopy();
   const { run } = usePlayer();
-  const { current, total } = counter(run);
+  const { current, total, unit } = counter(run);
   return (
     <PlayerText size={16}>
-      {labelled && `${t(`player.${counterUnit(run.plan)}`)} `}
+      {labelled && `${t(`player.${unit}`)} `}
       <PlayerText testID="player-count" preset="number" size={size}>
         {total === Infinity ? current : `${current}/${total}`}
       </PlayerText>
@@ -29,7 +29,7 @@ export function PhaseLine() {
       <PlayerText testID="player-phase" size={paused ? pausedSize : size}>
         {t(paused ? 'player.paused' : `phases.${run.phase}`)}
       </PlayerText>
-      {!traitsOf(run.plan).countsRounds && <Count size={paused ? 24 : size} labelled={!paused} />}
+      {!currentTraits(run).countsRounds && <Count size={paused ? 24 : size} labelled={!paused} />}
     </View>
   );
 }

@@ -3,8 +3,8 @@ import {
   activeMs,
   canFinishForToday,
   fractionDone,
+  isCountingRounds,
   isFullyTimed,
-  traitsOf,
   workoutSecondsLeft,
 } from '@/features/engine';
 import { nameOf } from '@/features/programme/utils/wording';
@@ -55,7 +55,7 @@ export function PlayerHeader({ onEnd }) {
           <PlayerText size={14} role="heading" numberOfLines={2}>
             {nameOf(t, run.plan)}
           </PlayerText>
-          {!traitsOf(run.plan).countsRounds && <WorkoutTime />}
+          {!isCountingRounds(run) && <WorkoutTime />}
         </View>
         {run.plan.challenge && (
           <PlayerButton

@@ -1,5 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { awaitsTap, canCutShort, currentBlock, restSecAfterSet, sidesOf, traitsOf } from '@/features/engine';
+import {
+  awaitsTap,
+  canCutShort,
+  currentBlock,
+  currentTraits,
+  restSecAfterSet,
+  sidesOf,
+} from '@/features/engine';
 import { REST_SCALE } from '@/features/profile/constants/choices';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
@@ -98,7 +105,7 @@ function SetButton() {
 export function SecondRow() {
   const { run, compact, cramped } = usePlayer();
   const height =
-    traitsOf(run.plan).onTheClock && !cramped ? EMOM_REPS_SIZE * 1.2 : compact ? target.min : target.player;
+    currentTraits(run).onTheClock && !cramped ? EMOM_REPS_SIZE * 1.2 : compact ? target.min : target.player;
   return (
     <View style={[styles.row, { height }]}>
       {run.phase === 'rest' && <RestScale />}

@@ -1,6 +1,6 @@
 // Everything that runs as sets and rests.
 import { useState } from 'react';
-import { awaitsTap, followsProfileRest, traitsOf } from '@/features/engine';
+import { awaitsTap, currentTraits, followsProfileRest } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { Caption } from './Caption';
@@ -48,7 +48,7 @@ export function SetsDisplay() {
 
 /** Each row keeps its height, so no control moves between phases. */
 export function SetsControls() {
-  const { allowsUndo, carriesCount } = traitsOf(usePlayer().run.plan);
+  const { allowsUndo, carriesCount } = currentTraits(usePlayer().run);
   return (
     <>
       {(allowsUndo || carriesCount) && (

@@ -1,9 +1,13 @@
+import { movementOf } from '@/features/engine';
 import { accent } from '@/shared/theme';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { MOVEMENTS } from '../constants/movements';
 import { WORKOUT_BY_ID } from '../constants/workouts';
 
-const movementsOf = (workout) => workout.blocks.map((block) => MOVEMENTS[block.exerciseId]);
+/** Of a workout or a plan. */
+export const stepsOf = ({ sections }) => sections.flatMap(({ steps }) => steps);
+
+const movementsOf = (workout) => stepsOf(workout).flatMap(({ exerciseId }) => MOVEMENTS[exerciseId] ?? []);
 
 /** 'bw', 'kb' or 'mix'. */
 export function equipmentTag(workout) {
@@ -20,8 +24,8 @@ export function requiredEquipment(workout) {
   return [needsFloor && 'floor', needsBar && 'bar', needsBell && 'bell'].filter(Boolean);
 }
 
-/** Of an AMRAP's plan or session. */
-export const repsPerRound = ({ movements }) => sumOf(movements, ({ reps }) => reps ?? 0);
+/** Of an AMRAP section. */
+export const repsPerRound = ({ steps }) => sumOf(steps, (step) => movementOf(step).reps ?? 0);
 
 /** Of a plan or a session. One from a saved timer has no workout. */
 export const accentOf = ({ workoutId }) => accent[WORKOUT_BY_ID[workoutId]?.accent ?? 'blue'];

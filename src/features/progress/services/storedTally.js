@@ -1,5 +1,5 @@
 import { array, boolean, check, literal, object, optional, pipe, record, string, union } from 'valibot';
-import { splitsSchema } from '@/features/sessions/services/sessionSchema';
+import { splitsSchema } from '@/features/sessions/services/setsSchema';
 import { instant, localDay, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';

@@ -1,15 +1,28 @@
 import { isDoneInFull, traitsOf } from '@/features/engine';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { ALL_CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
-import { amrapKeyOf, compareScores } from './amrapAttempts';
+import { sectionsOf } from '@/features/sessions/utils/sections';
+import { caseless } from '@/shared/utils/typedInput';
+import { compareScores } from './amrapAttempts';
 
-/** The key of a built-in workout's own record. */
-const recordKeyOf = (workout) => `${traitsOf(workout).record}:${workout.id}`;
+const recordKeyOf = (workout) => sectionRecordKey({ workoutId: workout.id }, workout.sections[0]);
+
+const contentsOf = ({ capSec, steps }) =>
+  JSON.stringify([
+    capSec,
+    steps.map(({ exerciseId, name, reps, timeSec }) => [exerciseId ?? caseless(name ?? ''), reps, timeSec]),
+  ]);
+
+/** The key of the record that a section of a plan or session is for, if any. An own one goes by its contents. */
+export function sectionRecordKey({ workoutId }, section) {
+  const { record } = traitsOf(section);
+  return record && (workoutId || section.steps) ? `${record}:${workoutId ?? contentsOf(section)}` : undefined;
+}
 
 export const bestSetKeyOf = (exerciseId) => `maxReps:${exerciseId}`;
 
 const BUILT_IN_KEYS = [
-  ...[...ALL_CHALLENGES, ...WORKOUTS].filter((workout) => traitsOf(workout).record).map(recordKeyOf),
+  ...[...ALL_CHALLENGES, ...WORKOUTS].flatMap((workout) => recordKeyOf(workout) ?? []),
   ...MOVEMENT_IDS.map(bestSetKeyOf),
 ];
 
@@ -19,15 +32,10 @@ export const inListOrder = (records) => [
   ...records.filter(({ name }) => name),
 ];
 
-export const amrapRecordKey = (planOrSession, lengthSec) =>
-  `maxRounds:${amrapKeyOf(planOrSession, lengthSec)}`;
-
-function withAmrap(records, session) {
-  const key = amrapRecordKey(session, session.activeSec);
-  const { rounds, extraReps, name, splitsMs } = session;
+function withAmrap(records, key, session, { rounds, extraReps, splitsMs }) {
   const held = records[key] ?? { value: 0, extraReps: Infinity };
-  if (compareScores(session, { ...held, rounds: held.value }) <= 0) return records;
-  return withRecord(records, key, rounds, session, { extraReps, splitsMs, name });
+  if (compareScores({ rounds, extraReps }, { ...held, rounds: held.value }) <= 0) return records;
+  return withRecord(records, key, rounds, session, { extraReps, splitsMs, name: session.name });
 }
 
 export const findRecord = (records, workout) => records.find(({ key }) => key === recordKeyOf(workout));
@@ -48,16 +56,20 @@ export function withTime(records, workout, result, totalReps) {
   return isBetter ? withRecord(records, key, result.activeSec, result, { totalReps }) : records;
 }
 
-/** The records by key after one more completed session. */
-export function recordsAfter(before, session) {
-  const workout = WORKOUT_BY_ID[session.workoutId];
-  const { countsRounds, cumulative, record } = traitsOf(session);
-  if (countsRounds) return withAmrap(before, session);
-  const records = session.sets.reduce(
+function withSection(before, session, section) {
+  const key = sectionRecordKey(session, section);
+  if (section.score) return withAmrap(before, key, session, section.score);
+  const records = section.sets.reduce(
     (best, { exerciseId, reps, perSide }) =>
       exerciseId ? withMost(best, bestSetKeyOf(exerciseId), reps, session, { perSide }) : best,
     before,
   );
-  const hasTime = workout && record && !cumulative && !session.noBestTime && session.sets.every(isDoneInFull);
+  const workout = WORKOUT_BY_ID[session.workoutId];
+  const hasTime =
+    workout && key && !session.attempt && !session.noBestTime && section.sets.every(isDoneInFull);
   return hasTime ? withTime(records, workout, session, session.totalReps) : records;
 }
+
+/** The records by key after one more completed session. */
+export const recordsAfter = (before, session) =>
+  sectionsOf(session).reduce((records, section) => withSection(records, session, section), before);

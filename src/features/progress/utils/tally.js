@@ -1,9 +1,10 @@
 // All that is worked out from the history, built up one session at a time. It stays small however many there
 // are, so a stored tally can stand in for the months that it covers.
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { hasScore } from '@/features/sessions/utils/amrapScore';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { earnedAfter, withAchievement } from './achievements';
-import { completesAmrap } from './amrapAttempts';
+import { isAchieved } from './amrapAttempts';
 import { attemptAfter, emptyAttempt } from './attempts';
 import { inListOrder, recordsAfter, withTime } from './records';
 import { NO_STREAK, streakAfter } from './streak';
@@ -55,7 +56,7 @@ function withCompleted(before, session, rules) {
 function withSession(before, session, rules) {
   const tally = isCompleted(session) ? withCompleted(before, session, rules) : before;
   const workout = WORKOUT_BY_ID[session.workoutId];
-  if (workout && completesAmrap(session))
+  if (workout && hasScore(session) && isAchieved(session))
     return { ...tally, earned: withAchievement(tally.earned, workout.id, session) };
   return workout && session.attempt ? withCumulative(tally, session, workout) : tally;
 }

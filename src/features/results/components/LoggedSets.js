@@ -3,6 +3,7 @@ import { movementName } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { setIndexesByRound } from '@/features/sessions/utils/rounds';
+import { sectionsOf } from '@/features/sessions/utils/sections';
 import { Disc } from '@/shared/components/Disc';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
@@ -21,8 +22,9 @@ export function LoggedSets({ session }) {
   const { t } = useCopy();
   const dialog = useDialog();
   if (session.sets.length === 0) return null;
+  const [section] = sectionsOf(session);
   const roundOpenedBy = new Map(
-    session.roundSizes && setIndexesByRound(session).map(([first], round) => [first, round + 1]),
+    section.roundSizes && setIndexesByRound(section).map(([first], round) => [first, round + 1]),
   );
   const renderSet = (set, index) => (
     <Fragment key={index}>

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AttemptProgress } from '@/features/challenges/components/AttemptProgress';
 import { useCurrentAttempt } from '@/features/challenges/hooks/useCurrentAttempt';
-import { traitsOf } from '@/features/engine';
+import { isCumulative } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
-import { completesAmrap } from '@/features/progress/utils/amrapAttempts';
+import { isAchieved } from '@/features/progress/utils/amrapAttempts';
 import { fillsRing, isCompleted, RING_MIN_SEC } from '@/features/progress/utils/week';
 import { closeResults } from '@/features/run/services/runEnding';
+import { hasScore } from '@/features/sessions/utils/amrapScore';
+import { sectionsOf } from '@/features/sessions/utils/sections';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Disc } from '@/shared/components/Disc';
@@ -67,8 +69,8 @@ export function ResultsScreen({ session }) {
   useBackPress(closeResults);
 
   const workout = WORKOUT_BY_ID[session.workoutId];
-  const { countsRounds, cumulative } = traitsOf(session);
-  const succeeded = countsRounds ? completesAmrap(session) : isCompleted(session);
+  const countsRounds = hasScore(session);
+  const succeeded = isAchieved(session);
   const tint = succeeded ? color.success : accent.amber;
   const note = noteOn(t, session);
   const done = (
@@ -104,8 +106,8 @@ export function ResultsScreen({ session }) {
               {note}
             </ThemedText>
           )}
-          {countsRounds && <AmrapScore session={session} />}
-          {cumulative && workout && <ChallengeStanding workout={workout} />}
+          {countsRounds && <AmrapScore session={session} section={sectionsOf(session)[0]} />}
+          {isCumulative(session) && workout && <ChallengeStanding workout={workout} />}
           <Earned records={records} achievements={achievements} />
           {!countsRounds && <SetsToCorrect session={session} />}
           <ShareButton session={session} />

@@ -9,76 +9,34 @@ import {
   picklist,
   pipe,
   string,
-  transform,
   union,
 } from 'valibot';
-import { isFullyTimed, setCount, traitsOf } from '@/features/engine';
-import { BELL_KG } from '@/features/profile/constants/choices';
+import { isCumulative, setCount } from '@/features/engine';
 import { restScaleSchema } from '@/features/profile/services/profileSchemas';
-import {
-  MOVEMENT_FIELDS,
-  packedSetsSchema,
-  splitsSchema,
-  statusSchema,
-  typeSchema,
-} from '@/features/sessions/services/sessionSchema';
-import { FIRST_AMRAP_ROUNDS } from '@/features/sessions/utils/firstRelease';
-import {
-  listOf,
-  localDay,
-  milliseconds,
-  numberIn,
-  orElse,
-  shortText,
-  wholeNumber,
-} from '@/storage/fieldSchemas';
+import { sectionsSchema } from '@/features/programme/services/sectionSchema';
+import { statusSchema } from '@/features/sessions/services/sessionSchema';
+import { packedSetsSchema, splitsSchema } from '@/features/sessions/services/setsSchema';
+import { localDay, milliseconds, orElse, shortText, wholeNumber } from '@/storage/fieldSchemas';
 
 // The engine's README.md describes each field.
 
-const blockSchema = pipe(
-  object({
-    ...MOVEMENT_FIELDS,
-    holdSec: optional(wholeNumber(1, 600)),
-    sets: optional(wholeNumber(1, 20)),
-    restSec: wholeNumber(0, 600),
-  }),
-  check(({ reps, timeSec }) => reps !== null || timeSec !== null, 'A block has no reps and no time'),
-);
-
-function isCoherentPlan(plan) {
-  const { cumulative = false, countsRounds = false } = traitsOf(plan);
-  return (
-    Boolean(plan.workoutId ?? plan.name) &&
-    cumulative === Boolean(plan.challenge) &&
-    cumulative === (plan.rounds === null) &&
-    !(cumulative && isFullyTimed(plan)) &&
-    countsRounds === Boolean(plan.movements)
-  );
-}
-
 const planSchema = pipe(
   object({
-    type: typeSchema,
     workoutId: optional(shortText),
     templateId: optional(shortText),
     name: optional(shortText),
-    rounds: nullable(wholeNumber(1, 99)),
-    setLimit: optional(wholeNumber(1, 99)),
-    roundRestSec: optional(wholeNumber(0, 600)),
     restBaseSec: wholeNumber(1, 600),
-    blocks: listOf(blockSchema, 1, 30),
-    movements: optional(listOf(object(MOVEMENT_FIELDS), 1, 30)),
-    recordSplitsMs: orElse(splitsSchema),
-    bellKg: orElse(numberIn(BELL_KG)),
+    sections: sectionsSchema({ recordSplitsMs: orElse(splitsSchema) }),
     challenge: optional(
       object({ attempt: wholeNumber(1), repsBefore: wholeNumber(), target: wholeNumber(1) }),
     ),
   }),
-  transform((plan) => ({ movements: FIRST_AMRAP_ROUNDS[plan.workoutId], ...plan })),
-  check(isCoherentPlan, 'The plan does not fit its type'),
+  check((plan) => Boolean(plan.workoutId ?? plan.name), 'The plan has no workout and no name'),
+  check((plan) => isCumulative(plan) === Boolean(plan.challenge), 'The plan does not fit its type'),
 );
 
-function isCoherentRun({ plan, phase, phaseEndsAt, reps, sets, status }) {
+function isCoherentRun({ plan, phase, phaseEndsAt, reps, sets, sectionsMs, status }) {
+  if (sectionsMs.length !== plan.sections.length) return false;
   if (phase === 'done') return status !== null;
   if (sets.length >= setCount(plan)) return false;
   if (phase === 'work') return phaseEndsAt !== null || reps !== null;
@@ -93,13 +51,14 @@ const STATE_FIELDS = {
   phase: picklist(['ready', 'work', 'rest', 'done']),
   phaseSerial: wholeNumber(),
   phaseOpenedAt: milliseconds,
-  openedByClock: optional(boolean(), false),
+  openedByClock: boolean(),
   phaseStartedAt: milliseconds,
   phaseEndsAt: nullable(milliseconds),
   pausedAt: nullable(milliseconds),
   extraRestMs: milliseconds,
   activeMs: milliseconds,
-  waited: optional(boolean(), false),
+  sectionsMs: array(milliseconds),
+  waited: boolean(),
   reps: nullable(wholeNumber()),
   splitsMs: splitsSchema,
   status: nullable(statusSchema),
@@ -120,7 +79,7 @@ export const runSchema = pipe(
     day: localDay,
     ...STATE_FIELDS,
     sets: packedSetsSchema,
-    doubts: optional(array(doubtSchema), []),
+    doubts: array(doubtSchema),
   }),
   check(isCoherentRun, 'The run does not fit its phase'),
 );

@@ -1,6 +1,7 @@
 import { object } from 'valibot';
-import { packSets } from '@/features/sessions/services/sessionSchema';
-import { shortText } from '@/storage/fieldSchemas';
+import { packSets } from '@/features/sessions/services/setsSchema';
+import { upgradeRun } from '@/features/upgrade';
+import { shortText, upgrading } from '@/storage/fieldSchemas';
 import { isUnsaved } from '@/storage/health';
 import { KEY, SPARE_RUN_PREFIX } from '@/storage/keyRegistry';
 import { readRecords } from '@/storage/reading';
@@ -49,7 +50,7 @@ export async function readResultsId() {
 }
 
 async function readRun(key) {
-  const runs = await readRecords(key, runSchema);
+  const runs = await readRecords(key, upgrading(upgradeRun, runSchema));
   if (!runs || knownKeys.has(key)) return [];
   knownKeys.add(key);
   for (const { sessionId } of runs) holders.set(key, sessionId);

@@ -1,4 +1,3 @@
-import { traitsOf } from '@/features/engine';
 import { nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { Disc } from '@/shared/components/Disc';
@@ -20,7 +19,8 @@ export const startInWords = ({ t, date }, { startedAt }) =>
   t('session.at', { time: date(Date.parse(startedAt), 'time') });
 
 function amountOf(t, session) {
-  if (traitsOf(session).countsRounds) return scoreInWords(t, session);
+  const [{ score }] = session.sections;
+  if (score) return scoreInWords(t, score);
   return session.totalReps > 0 && t('units.reps', { count: session.totalReps });
 }
 

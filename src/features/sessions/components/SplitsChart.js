@@ -1,4 +1,3 @@
-import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
@@ -6,9 +5,9 @@ import { clockDuration } from '@/shared/utils/durations';
 import { roundSeconds } from '../utils/amrapScore';
 
 /** The time of each round of an AMRAP. */
-export function SplitsChart({ session }) {
+export function SplitsChart({ splitsMs, tint }) {
   const { t } = useCopy();
-  const seconds = roundSeconds(session.splitsMs);
+  const seconds = roundSeconds(splitsMs);
   if (seconds.length === 0) return null;
   const columns = seconds.map((value, index) => ({
     value,
@@ -22,7 +21,7 @@ export function SplitsChart({ session }) {
   });
   return (
     <Section title={t('session.splits')}>
-      <ColumnChart columns={columns} tint={accentOf(session)} caption={caption} />
+      <ColumnChart columns={columns} tint={tint} caption={caption} />
     </Section>
   );
 }

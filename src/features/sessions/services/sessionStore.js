@@ -1,11 +1,14 @@
 import { create } from 'zustand';
+import { upgradeSession } from '@/features/upgrade';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { monthOf } from '@/shared/utils/days';
+import { upgrading } from '@/storage/fieldSchemas';
 import { isUnsaved } from '@/storage/health';
 import { SESSIONS_PREFIX } from '@/storage/keyRegistry';
 import { readRecords } from '@/storage/reading';
 import { whenStored, writeRecords } from '@/storage/writing';
-import { packSets, sessionSchema } from './sessionSchema';
+import { sessionSchema } from './sessionSchema';
+import { packSets } from './setsSchema';
 
 const UNKNOWN = { months: [], sessions: [], storedMonths: [], readAfter: '9999' };
 
@@ -113,7 +116,7 @@ export function listHistory(allKeys) {
 async function readMonth(month) {
   const unread = keysOf(month).filter((key) => !shards.get(key));
   for (const key of unread) {
-    const sessions = await readRecords(key, sessionSchema);
+    const sessions = await readRecords(key, upgrading(upgradeSession, sessionSchema));
     if (sessions && shards.get(key) === null) shards.set(key, sessions);
   }
   return (unread.length === 0 && months.get(month)) || collectMonth(month);

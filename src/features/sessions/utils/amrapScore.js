@@ -1,7 +1,8 @@
 // An AMRAP's score is its `rounds`, the `extraReps` of a part round, and `splitsMs`, the clock at the end of each
 // round. Rounds that were added after the last tap have no split.
-import { outcomeOf, sumReps } from '@/features/engine';
+import { movementOf, outcomeOf } from '@/features/engine';
 import { clamp, median, sumOf } from '@/shared/utils/arithmetic';
+import { sectionsOf, withSection, withSections } from './sections';
 
 // A round this much longer than the others is taken for two, with the tap between them missed.
 const MISSED_TAP_FACTOR = 1.6;
@@ -35,28 +36,37 @@ export function splitsFor({ rounds, splitsMs }, wanted) {
   return splits;
 }
 
-/** An AMRAP session with this score. Its sets are each movement's total, with the part round's reps in order. */
-export function withAmrapScore(session, { rounds, extraReps }) {
-  const sets = session.movements.map(({ exerciseId, name, perSide, reps, timeSec }, index) => {
-    const repsBefore = sumOf(session.movements.slice(0, index), (movement) => movement.reps ?? 0);
+/** A section whose sets are each movement's total over its score, with the part round's reps in order. */
+export function withSetsOfScore(section) {
+  if (!section.score) return section;
+  const { rounds, extraReps } = section.score;
+  const movements = section.steps.map((step) => movementOf(step));
+  const sets = movements.map(({ reps, timeSec, ...movement }, index) => {
+    const repsBefore = sumOf(movements.slice(0, index), (earlier) => earlier.reps ?? 0);
     const total = reps ? reps * rounds + clamp(extraReps - repsBefore, { min: 0, max: reps }) : 0;
     return {
-      exerciseId,
-      name,
-      perSide,
+      ...movement,
       reps: total,
       durationSec: (timeSec ?? 0) * rounds,
       outcome: reps ? outcomeOf(total) : undefined,
     };
   });
-  return {
-    ...session,
-    rounds,
-    extraReps,
-    splitsMs: splitsFor(session, rounds),
-    sets,
-    totalReps: sumReps(sets),
-  };
+  return { ...section, sets };
+}
+
+export const hasScore = (session) => session.sections.some(({ score }) => score);
+
+export const withScoredSets = (session) =>
+  hasScore(session) ? withSections(session, sectionsOf(session).map(withSetsOfScore)) : session;
+
+/** A session with a section's `rounds` or `extraReps` corrected, starting from the score `from`. */
+export function withAmrapScore(session, changes, index = 0, from = session.sections[index].score) {
+  const section = sectionsOf(session)[index];
+  const { rounds, extraReps } = { ...section.score, ...changes };
+  return withSection(
+    session,
+    withSetsOfScore({ ...section, score: { rounds, extraReps, splitsMs: splitsFor(from, rounds) } }),
+  );
 }
 
 /** "14 + 3". */

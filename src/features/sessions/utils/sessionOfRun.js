@@ -1,32 +1,35 @@
-import { isCutShort, isEnoughDone, setsPerRound, sumReps } from '@/features/engine';
-import { withAmrapScore } from './amrapScore';
-import { roundSizesOf } from './rounds';
+import { currentSection, isCutShort, roundSizesOf, spansOf, traitsOf } from '@/features/engine';
+import { withSetsOfScore } from './amrapScore';
+import { plannedSetsIn, withSections } from './sections';
 
-export const statusOfRun = ({ status, sets }) => (isEnoughDone(sets, sets.length) ? status : 'abandoned');
+function sectionOfSpan(run, { section, index, first, count, perRound }) {
+  const { type, intervalSec, capSec, steps } = section;
+  const sets = run.sets.slice(first, first + count);
+  const saved = { type, activeSec: Math.round(run.sectionsMs[index] / 1000), intervalSec, capSec, sets };
+  if (!traitsOf(section).countsRounds) return { ...saved, roundSizes: roundSizesOf(sets.length, perRound) };
+  const splitsMs = sets[0]?.splitsMs ?? (section === currentSection(run) ? run.splitsMs : []);
+  return withSetsOfScore({ ...saved, steps, score: { rounds: splitsMs.length, extraReps: 0, splitsMs } });
+}
 
-/** The session that a finished run becomes. */
+/** The session that a finished run becomes. It has the sections that were begun. */
 export function sessionOfRun(run) {
-  const { type, workoutId, templateId, name, challenge, movements } = run.plan;
+  const { workoutId, templateId, name, challenge } = run.plan;
+  const sections = spansOf(run.plan)
+    .filter(({ index, first }) => index === 0 || first < run.sets.length || run.sectionsMs[index] > 0)
+    .map((span) => sectionOfSpan(run, span));
   const session = {
     id: run.sessionId,
-    type,
     ...(workoutId ? { workoutId } : { templateId, name }),
     day: run.day,
     startedAt: new Date(run.startedAt).toISOString(),
     endedAt: new Date(run.phaseOpenedAt).toISOString(),
     activeSec: Math.round(run.activeMs / 1000),
-    status: statusOfRun(run),
-    ...(run.status === 'completed' && !challenge && !movements && { plannedSets: run.sets.length }),
-    bellKg: run.plan.bellKg,
-    sets: run.sets,
-    totalReps: sumReps(run.sets),
-    roundSizes: roundSizesOf(run.sets.length, setsPerRound(run.plan)),
-    ...((run.waited || run.sets.some(isCutShort)) && { noBestTime: true }),
-    ...(challenge && { attempt: challenge.attempt }),
+    status: run.status,
+    plannedSets: (run.status === 'completed' && plannedSetsIn(sections).length) || undefined,
+    noBestTime: run.waited || run.sets.some(isCutShort) || undefined,
+    attempt: challenge?.attempt,
   };
-  if (!movements) return session;
-  return withAmrapScore(
-    { ...session, movements, splitsMs: run.splitsMs, rounds: run.splitsMs.length },
-    { rounds: run.splitsMs.length, extraReps: 0 },
-  );
+  return withSections(session, sections);
 }
+
+export const statusOfRun = (run) => sessionOfRun(run).status;

@@ -4,7 +4,8 @@ import { scoreInFigures } from './amrapScore';
 import { isSetOfReps } from './loggedAmount';
 
 /** Those of a session's duration, reps, and rounds or sets that it has, each as `{ id?, value, label }`. */
-export function sessionStats(t, { activeSec, totalReps, rounds, extraReps, sets, logged }) {
+export function sessionStats(t, { activeSec, totalReps, sections, sets, logged }) {
+  const { rounds, extraReps } = sections[0].score ?? {};
   const countsRounds = rounds !== undefined || sets.some((set) => !hasMovement(set));
   const count = rounds ?? sets.filter(({ outcome }) => outcome !== 'passed').length;
   return [

@@ -1,4 +1,4 @@
-import { restSecAfterSet, setCount } from '@/features/engine';
+import { firstRound, restSecAfterSet, setCount } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { copyOfWorkout } from '@/features/intervals/utils/ownWorkouts';
@@ -8,6 +8,7 @@ import { equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { isCompleted } from '@/features/progress/utils/week';
 import { StartButton } from '@/features/run/components/StartButton';
 import { useSessions } from '@/features/sessions/services/sessionStore';
+import { weightsOf } from '@/features/sessions/utils/weights';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
@@ -30,7 +31,7 @@ function LastTime({ workout }) {
       {dotted(
         t('train.lastTime', { date: date(dateOf(last.day), 'shortDay') }),
         t('session.took', { time: clockDuration(last.activeSec) }),
-        last.bellKg && `${number(last.bellKg)} kg`,
+        ...weightsOf(last.sets).map((kg) => `${number(kg)} kg`),
         last.rating && t(`ratings.${last.rating}`),
       )}
     </ThemedText>
@@ -42,15 +43,16 @@ export function WorkoutScreen({ navigation, route }) {
   const workout = WORKOUT_BY_ID[route.params.workoutId];
   const { plan, restScale, minutes } = useWorkoutOutline(workout);
   const tint = accent[workout.accent];
-  const rows = plan.blocks.map((block, index) => {
+  const rows = firstRound(plan).map((block, index) => {
     const restSec = restSecAfterSet(plan, index, restScale);
     const rest = restSec > 0 && t('train.thenRest', { time: shortDuration(t, restSec) });
     return { exerciseId: block.exerciseId, target: dotted(setTarget(t, block), rest) };
   });
+  const rounds = setCount(plan) / rows.length;
 
   function copyAndEdit() {
     const name = t('editor.copyName', { name: t(`workouts.${workout.id}`) });
-    navigation.navigate('EditWorkout', { template: { ...copyOfWorkout(workout, plan, restScale), name } });
+    navigation.navigate('EditWorkout', { template: { ...copyOfWorkout(plan, restScale), name } });
   }
 
   return (
@@ -64,13 +66,13 @@ export function WorkoutScreen({ navigation, route }) {
         {dotted(
           t(`tagNames.${equipmentTag(workout)}`),
           t(`difficulty.${workout.difficulty}`),
-          t(`train.${workout.type}How`),
+          t(`train.${workout.sections[0].type}How`),
         )}
       </ThemedText>
       <StatTiles
         stats={[
           { value: minutes, label: t('stats.minutes.other') },
-          { value: plan.rounds, label: t('stats.rounds', { count: plan.rounds }) },
+          { value: rounds, label: t('stats.rounds', { count: rounds }) },
           { value: setCount(plan), label: t('stats.sets', { count: setCount(plan) }) },
         ]}
       />

@@ -8,7 +8,7 @@ export const editor = {
   addStep: 'Schritt hinzufügen',
   movement: 'Übung: wählen oder Namen eingeben',
   countedIn: 'Gezählt in',
-  baseReps: 'Wdh.',
+  reps: 'Wdh.',
   timeSec: 'Zeit',
   repsEachSide: 'Wiederholungen je Seite (%{min}–%{max})',
   duplicate: 'Duplizieren',

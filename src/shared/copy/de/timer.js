@@ -19,7 +19,7 @@ export const timer = {
   intervalSec: 'Intervall in Sekunden (%{min}–%{max})',
   intervals: 'Anzahl (%{min}–%{max})',
   minutes: 'Minuten (%{min}–%{max})',
-  baseReps: 'Wiederholungen (%{min}–%{max})',
+  reps: 'Wiederholungen (%{min}–%{max})',
   timeSec: 'Zeit in Sekunden (%{min}–%{max})',
   sets: 'Sätze (%{min}–%{max})',
 };

@@ -8,7 +8,7 @@ export const editor = {
   addStep: 'Add a step',
   movement: 'Movement: pick one or type a name',
   countedIn: 'Counted in',
-  baseReps: 'Reps',
+  reps: 'Reps',
   timeSec: 'Time',
   repsEachSide: 'Reps each side (%{min}–%{max})',
   duplicate: 'Duplicate',

@@ -19,7 +19,7 @@ export const timer = {
   intervalSec: 'Interval in seconds (%{min}–%{max})',
   intervals: 'Times (%{min}–%{max})',
   minutes: 'Minutes (%{min}–%{max})',
-  baseReps: 'Reps (%{min}–%{max})',
+  reps: 'Reps (%{min}–%{max})',
   timeSec: 'Time in seconds (%{min}–%{max})',
   sets: 'Sets (%{min}–%{max})',
 };

@@ -8,7 +8,7 @@ export const editor = {
   addStep: 'Adım ekle',
   movement: 'Hareket: seç ya da bir ad yaz',
   countedIn: 'Ölçü',
-  baseReps: 'Tekrar',
+  reps: 'Tekrar',
   timeSec: 'Süre',
   repsEachSide: 'Her tarafa tekrar (%{min}–%{max})',
   duplicate: 'Çoğalt',

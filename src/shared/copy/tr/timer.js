@@ -19,7 +19,7 @@ export const timer = {
   intervalSec: 'Aralık, saniye (%{min}–%{max})',
   intervals: 'Kaç kez (%{min}–%{max})',
   minutes: 'Dakika (%{min}–%{max})',
-  baseReps: 'Tekrar (%{min}–%{max})',
+  reps: 'Tekrar (%{min}–%{max})',
   timeSec: 'Süre, saniye (%{min}–%{max})',
   sets: 'Set (%{min}–%{max})',
 };

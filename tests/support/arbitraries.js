@@ -1,6 +1,6 @@
 import { array, constant, constantFrom, integer, oneof, record, tuple } from 'fast-check';
+import { EDITABLE_TYPES, problemOfWorkout } from '@/features/editor/utils/ownWorkouts';
 import { SECTION_TYPES } from '@/features/engine';
-import { EDITABLE_TYPES, problemOfWorkout } from '@/features/intervals/utils/ownWorkouts';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { MAX_STEPS, RANGES } from '@/features/programme/constants/ranges';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';

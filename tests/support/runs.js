@@ -1,5 +1,5 @@
+import { workoutOfTimer } from '@/features/editor/utils/timerRules';
 import { advance, awaitsTap, createRun, TICK } from '@/features/engine';
-import { workoutOfTimer } from '@/features/intervals/utils/timerRules';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';

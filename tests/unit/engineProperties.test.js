@@ -1,5 +1,6 @@
 import { array, assert, integer, property } from 'fast-check';
 import { parse } from 'valibot';
+import { totalOf } from '@/features/editor/utils/timerWording';
 import {
   advance,
   awaitsTap,
@@ -9,7 +10,6 @@ import {
   remainingMs,
   TICK,
 } from '@/features/engine';
-import { totalOf } from '@/features/intervals/utils/timerWording';
 import { runSchema } from '@/features/run/services/runSchema';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { sessionSchema } from '@/features/sessions/services/sessionSchema';

@@ -1,4 +1,4 @@
-import { workoutOfTimer } from '@/features/intervals/utils/timerRules';
+import { workoutOfTimer } from '@/features/editor/utils/timerRules';
 import { withSections } from '@/features/sessions/utils/sections';
 import { KEY } from '@/storage/keyRegistry';
 import { SEED } from '../support/arbitraries';
@@ -10,7 +10,7 @@ import { seededRandom } from '../support/seededRandom';
 const HILL = workoutOfTimer({ id: 'hill', name: 'Hill', workSec: 30, restSec: 15, rounds: 6 });
 
 const appData = (phone) => phone.use('features/appData/services/appData');
-const templates = (phone) => phone.use('features/intervals/services/templateStore').useTemplates;
+const templates = (phone) => phone.use('features/programme/services/templateStore').useTemplates;
 const trainedOn = (...days) => days.map((day) => workoutSession('starter', NOON + day * DAY - HOUR));
 
 async function launchWithout(key, stored) {

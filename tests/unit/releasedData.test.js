@@ -1,6 +1,6 @@
 // Each sample holds what its release stored, and what that release made of it.
+import { describeTimer } from '@/features/editor/utils/timerWording';
 import { currentSection } from '@/features/engine';
-import { describeTimer } from '@/features/intervals/utils/timerWording';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { weightsOf } from '@/features/sessions/utils/weights';
@@ -92,7 +92,7 @@ test('the own workouts of 1.1.0 take the time and the reps that they did there',
   const { t } = createTranslator('en');
   expect(
     phone
-      .use('features/intervals/services/templateStore')
+      .use('features/programme/services/templateStore')
       .useTemplates.getState()
       .items.map((workout) => `${workout.name}: ${describeTimer(t, planOfWorkout(workout))}`),
   ).toEqual([

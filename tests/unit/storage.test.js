@@ -55,7 +55,7 @@ test('the sample of format 1 opens whole, and opening it changes nothing', async
     profile: [without(phone.profile(), ['liveCues'])],
     pastGoals: state('profile/services/profileStore', 'usePastGoals').items,
     repFactors: state('programme/services/repFactorStore', 'useRepFactors').items,
-    templates: state('intervals/services/templateStore', 'useTemplates').items.map(
+    templates: state('programme/services/templateStore', 'useTemplates').items.map(
       ({ id, name, sections: [{ rounds, steps }] }) => ({
         id,
         name,

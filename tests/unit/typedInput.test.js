@@ -1,4 +1,4 @@
-import { readForm, TIMER_FIELDS } from '@/features/intervals/utils/timerRules';
+import { readForm, TIMER_FIELDS } from '@/features/editor/utils/timerRules';
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { createTranslator } from '@/shared/copy/translator';
 import { readAmount, readTime, readWeight } from '@/shared/utils/typedInput';

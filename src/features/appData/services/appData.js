@@ -1,7 +1,7 @@
-import { useTemplates } from '@/features/intervals/services/templateStore';
 import { useCueNotices } from '@/features/player/services/cueNoticeStore';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { useRepFactors } from '@/features/programme/services/repFactorStore';
+import { useTemplates } from '@/features/programme/services/templateStore';
 import { rebuildProgress } from '@/features/progress/services/followSessions';
 import {
   storedRecords,

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { traitsOf } from '@/features/engine';
+import { namesOtherThan, saveTemplate } from '@/features/programme/services/templateStore';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
@@ -14,7 +15,6 @@ import { FormField } from '../components/FormField';
 import { rowOf, StepList } from '../components/StepList';
 import { useForm } from '../hooks/useForm';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { namesOtherThan, saveTemplate } from '../services/templateStore';
 import { problemOfWorkout } from '../utils/ownWorkouts';
 import { readForm, textsOf } from '../utils/timerRules';
 import { totalOf } from '../utils/timerWording';

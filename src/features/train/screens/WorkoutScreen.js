@@ -1,7 +1,7 @@
+import { copyOfWorkout } from '@/features/editor/utils/ownWorkouts';
 import { firstRound, restSecAfterSet, setCount } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
-import { copyOfWorkout } from '@/features/intervals/utils/ownWorkouts';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { setTarget } from '@/features/programme/utils/wording';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';

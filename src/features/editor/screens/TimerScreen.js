@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TABATA, WARM_UP } from '@/features/programme/constants/workouts';
+import { takeUnseenTemplate, useTemplates } from '@/features/programme/services/templateStore';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { startRun } from '@/features/run/services/runControl';
 import { AccentCard } from '@/shared/components/AccentCard';
@@ -12,7 +13,6 @@ import { useCopy } from '@/shared/copy';
 import { accent, layout, space } from '@/shared/theme';
 import { TemplateRow } from '../components/TemplateRow';
 import { NewTimerForm } from '../components/TimerForm';
-import { takeUnseenTemplate, useTemplates } from '../services/templateStore';
 import { EDITABLE_TYPES } from '../utils/ownWorkouts';
 import { describeTimer } from '../utils/timerWording';
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { traitsOf } from '@/features/engine';
+import { useTemplates } from '@/features/programme/services/templateStore';
 import { startRun } from '@/features/run/services/runControl';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -14,7 +15,6 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { screenPresses } from '@/shared/services/presses';
 import { accent, color, layout, space } from '@/shared/theme';
-import { useTemplates } from '../services/templateStore';
 import { describeTimer } from '../utils/timerWording';
 
 function TemplateMenu({ template, onEdit }) {

@@ -1,4 +1,5 @@
 import { Keyboard, View } from 'react-native';
+import { namesOtherThan, saveTemplate } from '@/features/programme/services/templateStore';
 import { startRun } from '@/features/run/services/runControl';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -11,7 +12,6 @@ import { caseless } from '@/shared/utils/typedInput';
 import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
 import { useForm } from '../hooks/useForm';
-import { namesOtherThan, saveTemplate } from '../services/templateStore';
 import { readForm, textsOf, TIMER_FIELDS, workoutOfTimer } from '../utils/timerRules';
 import { totalOf } from '../utils/timerWording';
 import { FormField } from './FormField';

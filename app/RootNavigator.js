@@ -7,6 +7,7 @@ import { feelTap } from '@/features/cues/services/cuePlayback';
 import { SetupScreen } from '@/features/profile/screens/SetupScreen';
 import { useProfile } from '@/features/profile/services/profileStore';
 import { useRun } from '@/features/run/services/runStore';
+import { useOpenResults } from '@/features/sessions/services/openResults';
 import { DialogHost } from '@/shared/components/DialogHost';
 import { TapFeedback } from '@/shared/components/Tappable';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
@@ -42,8 +43,9 @@ export function RootNavigator() {
   // A profile that cannot be read is not a new trainee.
   const profileUnknown = useIsUnreadable(KEY.profile);
   const base = onboarded || profileUnknown ? 'Tabs' : 'Setup';
+  const resultsId = useOpenResults(({ sessionId }) => sessionId);
   // The run's id, then 'results', then null.
-  const running = useRun(({ run, resultsId }) => run?.sessionId ?? (resultsId && 'results'));
+  const running = useRun(({ run }) => run?.sessionId) ?? (resultsId && 'results');
   const [initialState] = useState(() =>
     running ? { routes: [{ name: base }, { name: 'Run' }] } : undefined,
   );

@@ -4,14 +4,14 @@ import { isSettled } from '@/features/engine';
 import { EndedInDoubtScreen } from '@/features/player/screens/EndedInDoubtScreen';
 import { PlayerScreen } from '@/features/player/screens/PlayerScreen';
 import { ResultsScreen } from '@/features/results/screens/ResultsScreen';
-import { closeResults } from '@/features/run/services/runEnding';
 import { useRun } from '@/features/run/services/runStore';
+import { closeResults, useOpenResults } from '@/features/sessions/services/openResults';
 import { findSession, useSessions } from '@/features/sessions/services/sessionStore';
 
 /** The modal's contents: the player, and then its results. */
 export function RunRoute() {
   const run = useRun((state) => state.run);
-  const resultsId = useRun((state) => state.resultsId);
+  const resultsId = useOpenResults(({ sessionId }) => !run && sessionId);
   const storageNotice = useStorageNotice();
   const session = useSessions(({ sessions }) => resultsId && findSession(sessions, resultsId));
 

@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { putRunAway } from '@/features/run/services/runControl';
 import { useRun } from '@/features/run/services/runStore';
+import { useOpenResults } from '@/features/sessions/services/openResults';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -37,7 +38,8 @@ export const needingRestart = (cause) =>
 
 export function Crashed({ error, resetErrorBoundary }) {
   const { t } = useCopy();
-  const { run, resultsId } = useRun();
+  const { run } = useRun();
+  const { sessionId: resultsId } = useOpenResults();
   const tryAgain = () =>
     error.needsRestart ? flushWrites().then(() => reloadAppAsync()) : resetErrorBoundary();
   const leave = () => putRunAway().then(tryAgain);

@@ -99,7 +99,9 @@ describe.each([
     for (const workSec of [20, 30]) {
       await phone.start(timerPlan(workSec, 0, 1));
       await phone.wait((5 + workSec) * SECOND);
-      expect(phone.player().resultsId).toBe(phone.sessions().at(-1).id);
+      expect(phone.use('features/sessions/services/openResults').useOpenResults.getState().sessionId).toBe(
+        phone.sessions().at(-1).id,
+      );
     }
     phone.kill();
     Object.assign(phone.disk, { fails: () => false, delayMs: () => 0 });

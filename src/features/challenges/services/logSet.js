@@ -1,7 +1,7 @@
 import { nanoid } from 'nanoid/non-secure';
 import { playCueKind } from '@/features/cues/services/cuePlayback';
 import { quarterPassed } from '@/features/engine';
-import { showResults } from '@/features/run/services/runEnding';
+import { showResults } from '@/features/sessions/services/openResults';
 import {
   addSession,
   findSession,

@@ -7,7 +7,7 @@ import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
 import { isAchieved } from '@/features/progress/utils/amrapAttempts';
 import { fillsRing, isCompleted, RING_MIN_SEC } from '@/features/progress/utils/week';
-import { closeResults } from '@/features/run/services/runEnding';
+import { closeResults } from '@/features/sessions/services/openResults';
 import { hasScore } from '@/features/sessions/utils/amrapScore';
 import { sectionsOf } from '@/features/sessions/utils/sections';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';

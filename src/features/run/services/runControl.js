@@ -10,9 +10,10 @@ import {
   TICK,
 } from '@/features/engine';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
+import { closeResults } from '@/features/sessions/services/openResults';
 import { dayOf } from '@/shared/utils/days';
 import { advanceDated } from '../utils/runDate';
-import { closeResults, concludeRun, leaveRun } from './runEnding';
+import { concludeRun, leaveRun } from './runEnding';
 import { clearRun, saveLastSeen, saveRun } from './runStorage';
 import { useRun } from './runStore';
 import { startingPlan } from './startingPlan';
@@ -68,7 +69,8 @@ export function startRun(plan) {
   const now = Date.now();
   const restScale = followsProfileRest(plan) ? useProfile.getState().restScale : 1;
   const run = createRun(startingPlan(plan), { sessionId: nanoid(12), day: dayOf(now), restScale }, now);
-  useRun.setState({ run, seenAt: now, wasClosed: false, resultsId: null });
+  useRun.setState({ run, seenAt: now, wasClosed: false });
+  closeResults();
   saveRun(run);
   cueStart(run);
 }

@@ -1,4 +1,5 @@
 import { isSettled } from '@/features/engine';
+import { showResults } from '@/features/sessions/services/openResults';
 import {
   addSession,
   findSession,
@@ -8,7 +9,7 @@ import {
 } from '@/features/sessions/services/sessionStore';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { monthOf } from '@/shared/utils/days';
-import { clearRun, saveResultsId } from './runStorage';
+import { clearRun } from './runStorage';
 import { NO_RUN, useRun } from './runStore';
 
 function savedSessionOf({ day, sessionId }) {
@@ -27,9 +28,8 @@ export async function keepAsSession(run) {
 
 export function leaveRun(run) {
   if (useRun.getState().run?.sessionId !== run.sessionId) return;
-  const resultsId = run.status === 'completed' ? run.sessionId : null;
-  saveResultsId(resultsId);
-  useRun.setState({ ...NO_RUN, resultsId, ranOutAt: run.openedByClock ? run.phaseOpenedAt : 0 });
+  showResults(run.status === 'completed' ? run.sessionId : null, run.openedByClock ? run.phaseOpenedAt : 0);
+  useRun.setState(NO_RUN);
 }
 
 export const concludeRun = (run) => keepAsSession(run).then(() => leaveRun(run));
@@ -39,10 +39,3 @@ export function dropRunIfSaved() {
   const { run } = useRun.getState();
   if (run && !isSettled(run) && savedSessionOf(run)) concludeRun(run);
 }
-
-export function showResults(sessionId) {
-  saveResultsId(sessionId);
-  useRun.setState({ resultsId: sessionId, ranOutAt: 0 });
-}
-
-export const closeResults = () => showResults(null);

@@ -1,7 +1,6 @@
-import { object } from 'valibot';
 import { packSets } from '@/features/sessions/services/setsSchema';
 import { upgradeRun } from '@/features/upgrade';
-import { shortText, upgrading } from '@/storage/fieldSchemas';
+import { upgrading } from '@/storage/fieldSchemas';
 import { isUnsaved } from '@/storage/health';
 import { KEY, SPARE_RUN_PREFIX } from '@/storage/keyRegistry';
 import { readRecords } from '@/storage/reading';
@@ -41,13 +40,6 @@ export function forgetStoredRuns() {
 
 /** Notes that the saved `run` was still ticking at `seenAt`, without writing all of it again. */
 export const saveLastSeen = (run, seenAt) => writeRecords(KEY.runSeen, [{ runSeenAt: run.seenAt, seenAt }]);
-
-export const saveResultsId = (sessionId) => writeRecords(KEY.results, sessionId ? [{ sessionId }] : []);
-
-export async function readResultsId() {
-  const [results] = await readRecords(KEY.results, object({ sessionId: shortText }));
-  return results?.sessionId ?? null;
-}
 
 async function readRun(key) {
   const runs = await readRecords(key, upgrading(upgradeRun, runSchema));

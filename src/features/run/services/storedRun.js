@@ -1,7 +1,7 @@
 import { endWhereLastSeen } from '@/features/engine';
 import { KEY } from '@/storage/keyRegistry';
-import { closeResults, keepAsSession } from './runEnding';
-import { forgetStoredRuns, readResultsId, readRuns } from './runStorage';
+import { keepAsSession } from './runEnding';
+import { forgetStoredRuns, readRuns } from './runStorage';
 import { NO_RUN, useRun } from './runStore';
 
 // A run whose key could not be read or cleared in time, and after which another began.
@@ -14,20 +14,11 @@ export const storedRun = {
   async load(allKeys) {
     const found = await readRuns(allKeys);
     const { run } = useRun.getState();
-    if (!run && found.length > 0) useRun.setState({ ...found.pop(), wasClosed: true, resultsId: null });
+    if (!run && found.length > 0) useRun.setState({ ...found.pop(), wasClosed: true });
     found.filter((other) => other.run.sessionId !== run?.sessionId).forEach(putAway);
   },
   forget() {
     forgetStoredRuns();
     useRun.setState(NO_RUN);
   },
-};
-
-export const storedResults = {
-  keys: [KEY.results],
-  async load() {
-    const resultsId = await readResultsId();
-    if (!useRun.getState().run) useRun.setState({ resultsId });
-  },
-  forget: closeResults,
 };

@@ -15,6 +15,4 @@ export function markKey(list, key, marked) {
   useStorageHealth.setState({ [list]: marked ? [...keys, key] : keys.filter((other) => other !== key) });
 }
 
-export const isUnreadable = (key) => useStorageHealth.getState().unreadable.includes(key);
-
 export const isUnsaved = (key) => useStorageHealth.getState().unsaved.includes(key);

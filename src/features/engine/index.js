@@ -13,7 +13,6 @@ export { movementOf, sidesOf } from './layouts';
 export { EXTRA_REST_MS, MAX_AMRAP_ROUNDS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
 export {
   awaitsTap,
-  challengeReps,
   currentSection,
   currentTraits,
   isBetweenSections,
@@ -40,13 +39,12 @@ export {
 } from './plan';
 export {
   activeMs,
+  challengeStanding,
   counter,
   currentBlock,
   fractionDone,
   nextWakeAt,
   phaseLengthMs,
-  quarterJustPassed,
-  quarterPassed,
   remainingMs,
   secondsLeft,
   workoutSecondsLeft,

@@ -47,16 +47,12 @@ export function fractionDone(run, now) {
   return (run.sets.length + ofThisSet) / setCount(run.plan);
 }
 
-/** The quarter of `target` (1 to 3) that a set of `reps` passed in reaching `total`, or null. */
-export function quarterPassed(total, reps, target) {
-  const quarterAt = (done) => Math.floor((4 * done) / target);
-  return quarterAt(total) < 4 && quarterAt(total) > quarterAt(total - reps) ? quarterAt(total) : null;
-}
-
-export function quarterJustPassed(run) {
-  if (!run.plan.challenge || run.sets.length === 0) return null;
-  return quarterPassed(challengeReps(run), run.sets.at(-1).reps, run.plan.challenge.target);
-}
+/** A challenge's `total` and `target`, with the `reps` of its last set. */
+export const challengeStanding = (run) => ({
+  total: challengeReps(run),
+  reps: run.sets.at(-1)?.reps ?? 0,
+  target: run.plan.challenge.target,
+});
 
 /** When the display next changes. Null if it never will. */
 export function nextWakeAt(run, now) {

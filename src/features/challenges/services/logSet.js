@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import { playCueKind } from '@/features/cues/services/cuePlayback';
-import { quarterPassed } from '@/features/engine';
+import { quarterInWords } from '@/features/programme/utils/wording';
 import { showResults } from '@/features/sessions/services/openResults';
 import {
   addSession,
@@ -15,15 +15,14 @@ import { withLoggedSet } from '../utils/loggedSets';
 
 /** Logs a set without the player. Returns its `session`, that as it is once `undone`, and a `message`. */
 export function logSet(workout, attempt, reps) {
-  const { t, number } = useCopy.getState();
+  const { t } = useCopy.getState();
   const { sessions } = useSessions.getState();
   const session = withLoggedSet({ workout, attempt, sessions, reps, newId: nanoid(12) }, Date.now());
   if (session.sets.length === 1) addSession(session);
   else updateSession(session);
 
   const total = attempt.reps + reps;
-  const quarter = quarterPassed(total, reps, workout.target);
-  const milestone = quarter && t(`player.quarter${quarter}`, { reps: number(total) });
+  const milestone = quarterInWords(t, { total, reps, target: workout.target });
   const message = dotted(t('challenge.logged', { reps, total: `${total}/${workout.target}` }), milestone);
   announce(message);
   if (milestone) playCueKind('round', milestone);

@@ -1,19 +1,24 @@
 import {
   awaitsTap,
-  challengeReps,
+  challengeStanding,
   counter,
   counterOfSet,
   currentBlock,
   currentSection,
   currentTraits,
   phaseLengthMs,
-  quarterJustPassed,
   secondsLeft,
   setCount,
   spanOfSet,
   suggestedReps,
 } from '@/features/engine';
-import { hasMovement, movementName, nameOf, setTarget } from '@/features/programme/utils/wording';
+import {
+  hasMovement,
+  movementName,
+  nameOf,
+  quarterInWords,
+  setTarget,
+} from '@/features/programme/utils/wording';
 import { leadSeconds } from '@/features/sessions/utils/amrapPace';
 import { statusOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { spokenDuration } from '@/shared/utils/durations';
@@ -48,10 +53,8 @@ function workTitle(t, run) {
   return current === total ? t('cues.lastRound') : t('cues.round', { current, total });
 }
 
-function restBody(t, run) {
-  const quarter = quarterJustPassed(run);
-  return quarter ? t(`player.quarter${quarter}`, { reps: challengeReps(run) }) : nextInWords(t, run);
-}
+const restBody = (t, run) =>
+  (run.plan.challenge && quarterInWords(t, challengeStanding(run))) || nextInWords(t, run);
 
 function leadInWords(t, run) {
   const { splitsMs } = run;

@@ -1,16 +1,15 @@
 import {
   awaitsTap,
   blockOfSet,
-  challengeReps,
+  challengeStanding,
   counter,
   currentBlock,
-  quarterJustPassed,
   restSecAfterSet,
   setCount,
   suggestedReps,
   sumReps,
 } from '@/features/engine';
-import { hasMovement, movementName, setTarget } from '@/features/programme/utils/wording';
+import { hasMovement, movementName, quarterInWords, setTarget } from '@/features/programme/utils/wording';
 import { dotted } from '@/shared/utils/dotted';
 import { shortDuration } from '@/shared/utils/durations';
 
@@ -27,15 +26,14 @@ export function afterThisSet(t, { plan, sets, restScale }) {
   });
 }
 
-function challengeCaption({ t, number }, run) {
-  const quarter = run.phase === 'rest' && quarterJustPassed(run);
-  const total = challengeReps(run);
-  const [progress, name] = [`${total}/${run.plan.challenge.target}`, movementName(t, currentBlock(run))];
+function challengeCaption({ t }, run) {
+  const standing = challengeStanding(run);
+  const [progress, name] = [`${standing.total}/${standing.target}`, movementName(t, currentBlock(run))];
   const thisSession = t('player.thisSession', { reps: sumReps(run.sets) });
   if (run.phase === 'work') return { headline: name, detail: dotted(progress, thisSession) };
   return {
     headline: progress,
-    detail: quarter ? t(`player.quarter${quarter}`, { reps: number(total) }) : dotted(name, thisSession),
+    detail: quarterInWords(t, standing) ?? dotted(name, thisSession),
   };
 }
 

@@ -21,3 +21,12 @@ export function setTarget(t, { reps, perSide, timeSec, holdSec }, { spoken } = {
   if (perSide) return t('units.eachSide', { count: reps / 2 });
   return t(spoken ? 'units.repsLong' : 'units.reps', { count: reps });
 }
+
+/** What to say of a set of `reps` that brought a challenge to `total`, if it passed a quarter of `target`. */
+export function quarterInWords(t, { total, reps, target }) {
+  const quarterAt = (done) => Math.floor((4 * done) / target);
+  const quarter = quarterAt(total);
+  return quarter < 4 && quarter > quarterAt(total - reps)
+    ? t(`player.quarter${quarter}`, { reps: total })
+    : null;
+}

@@ -10,7 +10,7 @@ const LABELS = {
   times: 'Times (1–99)',
   minutes: 'Minutes (1–90)',
   reps: 'Reps (1–200)',
-  time: 'Time in seconds (5–600)',
+  time: 'Time in seconds (5–3600)',
   sets: 'Sets (1–20)',
   rest: 'Rest in seconds (0–600)',
 };

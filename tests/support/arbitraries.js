@@ -29,7 +29,7 @@ function anyOwnWorkoutOf(type) {
   );
   return record({
     type: constant(type),
-    ...anyNumbers(settings),
+    ...anyNumbers(settings.filter((field) => field !== 'capSec' || type === 'amrap')),
     steps,
   })
     .map((section) => ownWorkout(section))
@@ -72,7 +72,7 @@ const anyAction = oneof(
   {
     weight: 2,
     arbitrary: record({
-      type: constantFrom('finishSet', 'correctLastSet'),
+      type: constantFrom('finishSet', 'correctSet'),
       reps: integer({ min: -1, max: 201 }),
     }),
   },

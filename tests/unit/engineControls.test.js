@@ -10,7 +10,7 @@ const left = (run) => secondsLeft(run, run.seenAt);
 const scale = (restScale) => ({ type: 'scaleRest', restScale });
 const step = (by) => ({ type: 'stepReps', by });
 const logSet = (reps) => ({ type: 'finishSet', reps });
-const correctTo = (reps) => ({ type: 'correctLastSet', reps });
+const correctTo = (reps) => ({ type: 'correctSet', reps });
 const inRest = (id = 'starter') => tap(begin(workoutPlan(id)), 'finishSet');
 
 describe('rest', () => {

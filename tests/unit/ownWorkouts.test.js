@@ -105,11 +105,11 @@ describe('the editor', () => {
     await phone.press('=Add a step');
     await phone.type('=Movement: pick one or type a name', 'Run');
     await phone.press('=Time');
-    await phone.type('=Time in seconds (5–600)', '61');
+    await phone.type('=Time in seconds (5–3600)', '61');
     await phone.press('confirm', '=Save');
     expect(phone.shows('=A step’s time is longer than the interval.')).toBe(true);
     await phone.press('=1. Run');
-    await phone.type('=Time in seconds (5–600)', '60');
+    await phone.type('=Time in seconds (5–3600)', '60');
     await phone.press('confirm', '=Save');
     expect(phone.shows('template-row')).toBe(true);
   });

@@ -1,5 +1,5 @@
-import { isCountingDown, waitingSince } from './clock';
+import { endsByItself, waitingSince } from './clock';
 import { ABSENCE_MS } from './limits';
 
 export const hasWaitedLong = (run, now) =>
-  run.phase !== 'done' && !isCountingDown(run) && now - waitingSince(run) > ABSENCE_MS;
+  run.phase !== 'done' && !endsByItself(run) && now - waitingSince(run) > ABSENCE_MS;

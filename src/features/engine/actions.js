@@ -4,33 +4,44 @@ import { shift, waitingSince } from './clock';
 import { sidesOf } from './layouts';
 import { EXTRA_REST_MS, MAX_AMRAP_ROUNDS } from './limits';
 import {
-  activeMsOfPhase,
-  awaitsTap,
-  challengeRepsLeft,
   closePhase,
   closeWork,
-  currentTraits,
+  completeSection,
+  cutSection,
   finish,
-  isWaitedThrough,
   keepingSets,
   openWithGetReady,
   outcomeOf,
   restMs,
-  runClock,
-  suggestedReps,
   withPhaseCounted,
   withSetLogged,
 } from './phases';
-import { allowsReps, blockOfSet, isCutShort, traitsOfSet } from './plan';
+import { allowsReps, blockOfSet, isCutShort, opensSection, partsOf, traitsOfSet } from './plan';
+import {
+  activeMsOfPhase,
+  awaitsTap,
+  challengeRepsLeft,
+  currentBlock,
+  currentSection,
+  currentTraits,
+  isForTime,
+  isMaxHold,
+  isWaitedThrough,
+  runClock,
+  suggestedReps,
+} from './position';
 import { isCumulative } from './sectionTypes';
 
 /** Not once a later section's clock has begun, which cannot be taken back. */
 export const canUndoSet = (run) =>
   run.sets.length > 0 &&
+  !['cut', 'unreached'].includes(run.sets.at(-1).outcome) &&
   Boolean(traitsOfSet(run.plan, run.sets.length - 1).allowsUndo) &&
-  (run.phase !== 'work' || Boolean(currentTraits(run).allowsUndo));
+  (run.phase !== 'work' || !opensSection(run.plan, run.sets.length) || canCutShort(run));
 
-export const canCutShort = (run) => run.phase === 'work' && currentTraits(run).allowsCuttingShort;
+export const canCutShort = (run) => run.phase === 'work' && Boolean(currentTraits(run).allowsCuttingShort);
+
+export const canMiss = (run) => run.phase === 'work' && Boolean(currentSection(run).untilMissed);
 
 export const hasLogged = (run) => run.sets.length + run.splitsMs.length > 0;
 
@@ -38,23 +49,40 @@ export const canFinishForToday = (run) => isCumulative(run.plan) && run.sets.len
 
 /** The open set's count one step up or down, or null if it has none or that is out of range. */
 export function steppedReps(run, by) {
-  const reps = run.reps + by * sidesOf(blockOfSet(run.plan, run.sets.length));
-  return run.reps !== null && allowsReps(run.plan, run.sets.length, reps) ? reps : null;
+  const reps = run.reps + by * sidesOf(currentBlock(run));
+  return run.reps !== null && allowsReps(run.plan, currentBlock(run), reps) ? reps : null;
 }
 
-export const canCorrectLastSet = (run) =>
-  run.sets.length > 0 &&
-  !isCutShort(run.sets.at(-1)) &&
-  blockOfSet(run.plan, run.sets.length - 1).reps !== null;
+export function canCorrectSet({ plan, sets }, setNumber) {
+  const set = sets[setNumber];
+  return (
+    Boolean(set) &&
+    !isCutShort(set) &&
+    set.outcome !== 'unreached' &&
+    partsOf(blockOfSet(plan, setNumber)).some(({ reps }) => reps !== null)
+  );
+}
 
-function correctLastSet(run, reps, now) {
-  if (!canCorrectLastSet(run) || !allowsReps(run.plan, run.sets.length - 1, reps)) return run;
+function correctSet(run, { setNumber = run.sets.length - 1, part = 0, reps }, now) {
+  const movement = canCorrectSet(run, setNumber) && partsOf(blockOfSet(run.plan, setNumber))[part];
+  if (!movement || !allowsReps(run.plan, movement, reps)) return run;
+  const set = run.sets[setNumber];
+  const changes = set.partReps
+    ? { partReps: set.partReps.map((count, index) => (index === part ? reps : count)) }
+    : { reps, outcome: set.outcome === 'cut' ? 'cut' : outcomeOf(reps) };
   const corrected = {
     ...run,
-    sets: [...run.sets.slice(0, -1), { ...run.sets.at(-1), reps, outcome: outcomeOf(reps) }],
+    sets: run.sets.map((other, number) => (number === setNumber ? { ...set, ...changes } : other)),
   };
   if (challengeRepsLeft(corrected) <= 0) return finishForToday(corrected, now);
   return run.reps === suggestedReps(run) ? { ...corrected, reps: suggestedReps(corrected) } : corrected;
+}
+
+function finishSet(run, { reps = run.reps }, now) {
+  if (!awaitsTap(run) || isMaxHold(run)) return run;
+  return reps === null || allowsReps(run.plan, currentBlock(run), reps)
+    ? closeWork({ ...run, reps }, now)
+    : run;
 }
 
 function undoSet(run, now) {
@@ -111,23 +139,27 @@ function finishForToday(run, now) {
   return leave(run, now, 'completed', awaitsTap(run) ? run.phaseStartedAt : undefined);
 }
 
-const canStop = (run) => canCutShort(run) && !awaitsTap(run);
+export const canStop = (run) => isMaxHold(run) || (canCutShort(run) && !awaitsTap(run));
+
+// A max hold is there to be stopped.
+const outcomeOfStopping = (run) => (isMaxHold(run) ? undefined : 'stopped');
 
 export function end(run, now) {
   const at = runClock(run, now);
   const wasHeld = canStop(run) && activeMsOfPhase(run, at) >= 1000;
-  return leave(wasHeld ? withSetLogged(run, at, 'stopped') : run, now, 'abandoned');
+  return leave(wasHeld ? withSetLogged(run, at, outcomeOfStopping(run)) : run, now, 'abandoned');
 }
 
 /** The controls that change what is logged. Their actions carry the `phaseSerial` that the trainee saw. */
 export const SET_ACTIONS = {
-  finishSet: (run, { reps = run.reps }, now) =>
-    awaitsTap(run) && allowsReps(run.plan, run.sets.length, reps) ? closeWork({ ...run, reps }, now) : run,
+  finishSet,
   stepReps: (run, { by }) => (steppedReps(run, by) === null ? run : { ...run, reps: steppedReps(run, by) }),
-  correctLastSet: (run, { reps }, now) => correctLastSet(run, reps, now),
-  stopSet: (run, _, now) => (canStop(run) ? closeWork(run, now, 'stopped') : run),
+  correctSet,
+  finishSection: (run, _, now) => (isForTime(run) ? completeSection(run, now) : run),
+  miss: (run, _, now) => (canMiss(run) ? cutSection(run, now) : run),
+  stopSet: (run, _, now) => (canStop(run) ? closeWork(run, now, outcomeOfStopping(run)) : run),
   passSet: (run, _, now) =>
-    canCutShort(run) && awaitsTap(run) ? closeWork({ ...run, reps: 0 }, now, 'passed') : run,
+    canCutShort(run) && !canStop(run) ? closeWork({ ...run, reps: 0 }, now, 'passed') : run,
   undoSet: (run, _, now) => undoSet(run, now),
   countRound: (run, _, now) => countRound(run, now),
   uncountRound,

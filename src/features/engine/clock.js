@@ -1,6 +1,7 @@
-import { SETTLING_MS } from './limits';
-import { closePhase, isWaitedThrough } from './phases';
-import { blockOfSet, restSecAfterSet, setCount } from './plan';
+import { LONGEST_CAP_SEC, SETTLING_MS } from './limits';
+import { closePhase, cutSection } from './phases';
+import { spanOfSet } from './plan';
+import { isForTime, isWaitedThrough } from './position';
 
 const TIMESTAMPS = ['startedAt', 'touchedAt', 'phaseOpenedAt', 'phaseStartedAt', 'phaseEndsAt', 'pausedAt'];
 
@@ -9,10 +10,25 @@ export function shift(run, fields, byMs) {
   return { ...run, ...Object.fromEntries(moved) };
 }
 
-/** Whether the phase will end by itself. */
+/** When a section for time reaches its cap. */
+export function capAt(run) {
+  if (!isForTime(run)) return Infinity;
+  const { section, index } = spanOfSet(run.plan, run.sets.length);
+  return run.phaseStartedAt + (section.capSec ?? LONGEST_CAP_SEC) * 1000 - run.sectionsMs[index];
+}
+
+/** When the phase will end by itself, or Infinity. */
+export const deadlineOf = (run) =>
+  run.pausedAt === null ? Math.min(run.phaseEndsAt ?? Infinity, capAt(run)) : Infinity;
+
+export const endsByItself = (run) => deadlineOf(run) < Infinity;
+
 export const isCountingDown = (run) => run.phaseEndsAt !== null && run.pausedAt === null;
 
-const passDeadline = (run) => ({ ...closePhase(run, run.phaseEndsAt), openedByClock: true });
+function passDeadline(run) {
+  const at = deadlineOf(run);
+  return { ...(at === run.phaseEndsAt ? closePhase(run, at) : cutSection(run, at)), openedByClock: true };
+}
 
 export const isSettling = (run, now) => run.openedByClock && now - run.phaseOpenedAt < SETTLING_MS;
 
@@ -30,27 +46,20 @@ const lastCountedAt = (run) =>
 export function catchUp(seenRun, now) {
   const setBackMs = lastCountedAt(seenRun) - now;
   let run = setBackMs > 0 ? shift(seenRun, TIMESTAMPS, -setBackMs) : seenRun;
-  while (isCountingDown(run) && run.phaseEndsAt <= now) run = passDeadline(run);
+  while (deadlineOf(run) <= now) run = passDeadline(run);
   return run.seenAt === now ? run : { ...run, seenAt: now };
 }
 
 /** The run as it will be at its next `count` deadlines, as far as its end or a set that needs a tap. */
 export function comingPhases(run, count) {
   const coming = [];
-  for (let next = run; isCountingDown(next) && coming.length < count; coming.push(next))
+  for (let next = run; endsByItself(next) && coming.length < count; coming.push(next))
     next = passDeadline(next);
   return coming;
 }
 
-/** When a run that is left alone stops changing, and whether that `finishes` it. */
+/** When a run that is left alone stops changing, whether that `finishes` it, and the `run` by then. */
 export function clockRunsUntil(run) {
-  if (!isCountingDown(run)) return { at: waitingSince(run), finishes: false };
-  const { plan, restScale } = run;
-  const working = run.phase === 'work';
-  let set = run.sets.length + (working ? 1 : 0);
-  let seconds = working ? restSecAfterSet(plan, set - 1, restScale) : 0;
-  for (; set < setCount(plan) && blockOfSet(plan, set).timeSec !== null; set += 1) {
-    seconds += blockOfSet(plan, set).timeSec + restSecAfterSet(plan, set, restScale);
-  }
-  return { at: run.phaseEndsAt + seconds * 1000, finishes: set >= setCount(plan) };
+  const last = comingPhases(run, Infinity).at(-1);
+  return { at: waitingSince(last ?? run), finishes: last?.phase === 'done', run: last };
 }

@@ -1,15 +1,28 @@
 // A stretch of time that the app cannot vouch for is neither kept nor dropped by itself. It goes into the run's
 // `doubts`, the clock runs on, and the run becomes a session only once each has been answered.
 import { end } from './actions';
-import { catchUp, isCountingDown } from './clock';
+import { catchUp, endsByItself, waitingSince } from './clock';
 import { ABSENCE_MS, LONGEST_DEAD_MS } from './limits';
 import { keepingSets, withActiveMs } from './phases';
+import { spanOfSet } from './plan';
+import { isMaxHold } from './position';
 
 const isUnseen = ({ lastSeen }) => Boolean(lastSeen);
 
-const isOnTheClock = (run) => run.phase === 'work' && isCountingDown(run);
+const isOnTheClock = (run) =>
+  run.phase === 'work' && run.pausedAt === null && (endsByItself(run) || isMaxHold(run));
+
+/** Whether a clock with no cap was stopped only because it had run for hours. */
+const hasRunAway = (before, { plan, sets }) =>
+  sets
+    .slice(before.sets.length)
+    .some(
+      ({ outcome }, index) =>
+        outcome === 'cut' && !spanOfSet(plan, before.sets.length + index).section.capSec,
+    );
 
 function kindOfAbsence(before, after, wasClosed) {
+  if (hasRunAway(before, after)) return 'ranAway';
   if (after.seenAt - before.seenAt <= LONGEST_DEAD_MS) return null;
   const passedWork = after.sets.length > before.sets.length || isOnTheClock(after);
   if (wasClosed && passedWork) return 'closed';
@@ -42,6 +55,8 @@ export function catchUpDoubting(seenRun, now, wasClosed) {
   );
   if (!kind) return after;
   const { sessionId, plan, day, sets, doubts, ...state } = before;
+  // The app may have watched a forgotten clock, but nobody else did.
+  if (kind === 'ranAway') state.seenAt = Math.max(waitingSince(before), before.phaseStartedAt);
   return { ...after, doubts: [{ kind, lastSeen: { ...state, setsLogged: sets.length } }, ...after.doubts] };
 }
 
@@ -57,6 +72,12 @@ function countLongSet(run, { setNumber, tookMs }) {
   };
 }
 
+function dropLongSet(run, { setNumber }) {
+  const leaveOut = (set, number) =>
+    number === setNumber && set.countsUp ? { ...set, outcome: 'passed' } : set;
+  return { ...run, waited: true, sets: run.sets.map(leaveOut) };
+}
+
 function dropUnseen(run, doubt, now) {
   const seen = backTo(run, doubt);
   if (run.phase === 'done') return { ...end(seen, seen.seenAt), seenAt: now };
@@ -69,5 +90,5 @@ export function answerDoubt(asked, counts, now) {
   if (!doubt) return asked;
   const run = withoutDoubt(asked, doubt);
   if (isUnseen(doubt)) return counts ? run : dropUnseen(run, doubt, now);
-  return counts ? countLongSet(run, doubt) : { ...run, waited: true };
+  return counts ? countLongSet(run, doubt) : dropLongSet(run, doubt);
 }

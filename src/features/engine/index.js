@@ -1,26 +1,35 @@
 export { hasWaitedLong } from './absence';
 export {
-  canCorrectLastSet,
+  canCorrectSet,
   canCutShort,
   canFinishForToday,
+  canMiss,
+  canStop,
   canUndoSet,
   hasLogged,
   isCountingRounds,
   steppedReps,
 } from './actions';
-export { clockRunsUntil, comingPhases, holdsSets, isCountingDown } from './clock';
-export { movementOf, sidesOf } from './layouts';
-export { EXTRA_REST_MS, MAX_AMRAP_ROUNDS, MAX_SET_REPS, SETTLING_MS, WRITTEN_REST_BASE_SEC } from './limits';
 export {
-  awaitsTap,
-  currentSection,
-  currentTraits,
-  isBetweenSections,
-  outcomeOf,
-  suggestedReps,
-} from './phases';
+  capAt,
+  clockRunsUntil,
+  comingPhases,
+  deadlineOf,
+  endsByItself,
+  holdsSets,
+  isCountingDown,
+} from './clock';
+export { groupsOf, movementOf, rungsOf, sidesOf } from './layouts';
 export {
-  allowsReps,
+  EXTRA_REST_MS,
+  LONGEST_CAP_SEC,
+  MAX_AMRAP_ROUNDS,
+  MAX_SET_REPS,
+  SETTLING_MS,
+  WRITTEN_REST_BASE_SEC,
+} from './limits';
+export { isBetweenSections, outcomeOf } from './phases';
+export {
   blockOfSet,
   counterOfSet,
   effectiveRestSec,
@@ -30,6 +39,8 @@ export {
   isDoneInFull,
   isFullyTimed,
   minSetReps,
+  opensSection,
+  partsOf,
   restSecAfterSet,
   roundSizesOf,
   setCount,
@@ -38,16 +49,35 @@ export {
   sumReps,
 } from './plan';
 export {
+  awaitsTap,
+  currentBlock,
+  currentSection,
+  currentTraits,
+  elapsedMs,
+  isForTime,
+  isMaxHold,
+  suggestedReps,
+} from './position';
+export {
   activeMs,
   challengeStanding,
+  changedWeight,
   counter,
-  currentBlock,
   fractionDone,
+  holdSecondsLeft,
   nextWakeAt,
   phaseLengthMs,
   remainingMs,
   secondsLeft,
+  secondsUp,
   workoutSecondsLeft,
 } from './readouts';
 export { advance, createRun, endWhereLastSeen, isSettled, TICK } from './run';
-export { adaptsToRatings, followsProfileRest, isCumulative, SECTION_TYPES, traitsOf } from './sectionTypes';
+export {
+  adaptsToRatings,
+  followsProfileRest,
+  isCumulative,
+  recordKindOf,
+  SECTION_TYPES,
+  traitsOf,
+} from './sectionTypes';

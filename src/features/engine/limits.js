@@ -13,6 +13,9 @@ export const LONGEST_DEAD_MS = 2 * 60_000;
 /** After this long without the trainee, the app asks before it assumes. */
 export const ABSENCE_MS = 30 * 60_000;
 
+/** A section for time that has no cap stops here. */
+export const LONGEST_CAP_SEC = 3 * 3600;
+
 export const MAX_SET_REPS = 200;
 export const MAX_AMRAP_ROUNDS = 999;
 

@@ -1,55 +1,17 @@
-// Moves a run from one phase to the next. Each work phase logs one set, so `sets.length` is the position.
+// Moves a run from one phase to the next.
 // `at` is on the run's own clock, which stands still at `pausedAt`.
 import { GET_READY_MS, LONGEST_SET_MS } from './limits';
+import { blockOfSet, expectedSetSec, opensSection, restSecAfterSet, setCount, spanOfSet } from './plan';
 import {
-  blockOfSet,
-  ESTIMATED_SEC_PER_REP,
-  minSetReps,
-  opensSection,
-  restSecAfterSet,
-  setCount,
-  spanOfSet,
-  sumReps,
-} from './plan';
-import { traitsOf } from './sectionTypes';
-
-export const runClock = (run, now) => run.pausedAt ?? now;
-
-/** Of the set being worked, or else the one about to be. */
-export const currentSection = (run) => spanOfSet(run.plan, run.sets.length).section;
-
-export const currentTraits = (run) => traitsOf(currentSection(run));
-
-export const awaitsTap = (run) => run.phase === 'work' && run.phaseEndsAt === null;
-
-export const isWaitedThrough = (run, at) => awaitsTap(run) && at - run.phaseStartedAt > LONGEST_SET_MS;
-
-export function activeMsOfPhase(run, at) {
-  return run.phase === 'ready' || run.phase === 'done' || isWaitedThrough(run, at)
-    ? 0
-    : at - run.phaseStartedAt;
-}
-
-/** A cumulative challenge's reps so far, earlier sessions of the attempt included. */
-export const challengeReps = (run) => run.plan.challenge.repsBefore + sumReps(run.sets);
-
-export const challengeRepsLeft = (run) =>
-  run.plan.challenge ? run.plan.challenge.target - challengeReps(run) : Infinity;
-
-const isSameStep = (block, other) =>
-  ['exerciseId', 'name', 'reps'].every((field) => block[field] === other[field]);
-
-/** The count that the next set to be done opens on. */
-export function suggestedReps(run) {
-  const { plan, sets } = run;
-  const block = blockOfSet(plan, sets.length);
-  if (block.reps === null || !currentTraits(run).carriesCount) return block.reps;
-  const { first } = spanOfSet(plan, sets.length);
-  const last = sets.findLast(
-    ({ reps }, number) => number >= first && reps > 0 && isSameStep(blockOfSet(plan, number), block),
-  );
-  return Math.max(minSetReps(plan), Math.min(last?.reps ?? block.reps, challengeRepsLeft(run)));
-}
+  activeMsOfPhase,
+  challengeRepsLeft,
+  currentBlock,
+  currentTraits,
+  elapsedMs,
+  isMaxHold,
+  isWaitedThrough,
+  suggestedReps,
+} from './position';
 
 /** Adds active time to the run, and to the section of `setNumber` if one is given. */
 export function withActiveMs(run, ms, setNumber) {
@@ -89,11 +51,15 @@ export function openWork(run, at) {
   };
 }
 
-/** Opens the next set with no rest before it, so a timed one gives the trainee a moment to get in place. */
+const startsCountingUp = (run) =>
+  currentBlock(run).countsUp ||
+  (currentTraits(run).forTime && (run.phase !== 'work' || elapsedMs(run, run.phaseStartedAt) === 0));
+
+const openGetReady = (run, at) => openPhase(run, 'ready', at, GET_READY_MS);
+
+/** Opens the next set with no rest before it, so a clock gives the trainee a moment to get in place. */
 export const openWithGetReady = (run, at) =>
-  blockOfSet(run.plan, run.sets.length).timeSec === null
-    ? openWork(run, at)
-    : openPhase(run, 'ready', at, GET_READY_MS);
+  currentBlock(run).timeSec !== null || startsCountingUp(run) ? openGetReady(run, at) : openWork(run, at);
 
 export const finish = (run, at, status) => ({ ...openPhase(run, 'done', at, null), pausedAt: null, status });
 
@@ -105,27 +71,31 @@ export const outcomeOf = (reps) => (reps === 0 ? 'failed' : undefined);
 /** A set that was waited through counts by its reps, until the trainee says that it did take that long. */
 function doubtingItsLength(run, at) {
   const doubt = { kind: 'longSet', setNumber: run.sets.length, tookMs: at - run.phaseStartedAt };
+  const estimatedMs = isMaxHold(run) ? 0 : expectedSetSec({ ...currentBlock(run), reps: run.reps }) * 1000;
   return {
     ...run,
-    phaseStartedAt: at - Math.min(LONGEST_SET_MS, run.reps * ESTIMATED_SEC_PER_REP * 1000),
+    phaseStartedAt: at - Math.min(LONGEST_SET_MS, estimatedMs),
     doubts: [...run.doubts, doubt],
   };
+}
+
+/** What a block logs with `reps`, which for a complex are either 0 or those of its parts. */
+function setOfBlock({ exerciseId, name, perSide, kg, countsUp, parts }, reps) {
+  const partReps = parts?.map((part) => (reps === 0 ? 0 : (part.reps ?? 0)));
+  return { exerciseId, name, perSide, kg, countsUp, partReps, reps: reps ?? 0, durationSec: 0 };
 }
 
 /** The run with its open set logged, and the phase still to be closed. */
 export function withSetLogged(open, at, outcome) {
   const run = isWaitedThrough(open, at) && outcome !== 'passed' ? doubtingItsLength(open, at) : open;
-  const { exerciseId, name, perSide, kg, holdSec, timeSec } = blockOfSet(run.plan, run.sets.length);
-  const tookMs = activeMsOfPhase(run, at);
+  const block = currentBlock(run);
   const set = {
-    exerciseId,
-    name,
-    perSide,
-    kg,
-    reps: run.reps ?? 0,
-    durationSec: holdSec ?? Math.round(tookMs / 1000),
+    ...setOfBlock(block, run.reps),
+    durationSec: Math.min(
+      block.holdSec ?? Infinity,
+      (block.countsUp ? Math.floor : Math.round)(activeMsOfPhase(run, at) / 1000),
+    ),
     outcome,
-    target: outcome === 'stopped' ? timeSec : undefined,
     splitsMs: run.splitsMs.length > 0 ? run.splitsMs : undefined,
   };
   return { ...withPhaseCounted(run, at), sets: [...run.sets, set], splitsMs: [] };
@@ -137,14 +107,37 @@ export const keepingSets = ({ sets, doubts }, count) => ({
   doubts: doubts.filter(({ setNumber = -1 }) => setNumber < count),
 });
 
-export function closeWork(run, at, outcome = outcomeOf(run.reps)) {
-  const logged = withSetLogged(run, at, outcome);
-  if (logged.sets.length >= setCount(run.plan) || challengeRepsLeft(logged) <= 0) {
+function openNext(logged, at) {
+  if (logged.sets.length >= setCount(logged.plan) || challengeRepsLeft(logged) <= 0)
     return finish(logged, at, 'completed');
-  }
-  if (outcome === 'passed') return openWithGetReady(logged, at);
-  return restMs(logged) > 0 ? openPhase(logged, 'rest', at, restMs(logged)) : openWork(logged, at);
+  const isPassedOver = logged.sets.at(-1).outcome === 'passed';
+  if (restMs(logged) > 0 && (!isPassedOver || opensSection(logged.plan, logged.sets.length)))
+    return openPhase(logged, 'rest', at, restMs(logged));
+  return isPassedOver || startsCountingUp(logged) ? openWithGetReady(logged, at) : openWork(logged, at);
 }
+
+export const closeWork = (run, at, outcome = outcomeOf(run.reps)) =>
+  openNext(withSetLogged(run, at, outcome), at);
+
+function closeSection(run, at, outcome, setOf) {
+  const { first, count } = spanOfSet(run.plan, run.sets.length);
+  const logged = withSetLogged(run, at, outcome);
+  const sets = Array.from(
+    { length: first + count },
+    (_, number) => logged.sets[number] ?? setOf(blockOfSet(run.plan, number)),
+  );
+  return openNext({ ...logged, sets }, at);
+}
+
+/** Logs the open set and the rest of its section as they were planned. */
+export const completeSection = (run, at) =>
+  closeSection(run, at, outcomeOf(run.reps), (block) => setOfBlock(block, block.reps));
+
+// It only holds the set's place in the plan.
+const UNREACHED = { exerciseId: null, reps: 0, durationSec: 0, outcome: 'unreached' };
+
+/** Ends a section at its cap or at a miss. How much of the open set was done is the trainee's to say. */
+export const cutSection = (run, at) => closeSection({ ...run, reps: 0 }, at, 'cut', () => UNREACHED);
 
 /** Ends the running phase at `at` and opens the one that follows. */
 export const closePhase = (run, at) => (run.phase === 'work' ? closeWork(run, at) : openWork(run, at));

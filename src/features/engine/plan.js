@@ -1,9 +1,9 @@
 // A plan is a list of sections. Its sets are numbered from 0 across all of them, and each has a block.
-import { sidesOf } from './layouts';
+import { groupsOf, rungsOf, sidesOf } from './layouts';
 import { MAX_SET_REPS, WRITTEN_REST_BASE_SEC } from './limits';
 import { isCumulative, traitsOf } from './sectionTypes';
 
-export const ESTIMATED_SEC_PER_REP = 3;
+const ESTIMATED_SEC_PER_REP = 3;
 
 const spansBySections = new WeakMap();
 
@@ -55,8 +55,17 @@ export function restSecAfterSet(plan, setNumber, restScale) {
   return effectiveRestSec(writtenSec, plan.restBaseSec, restScale);
 }
 
-/** Exact for a timed set, and a guess from its reps otherwise. */
-export const expectedSetSec = (block) => block.timeSec ?? block.reps * ESTIMATED_SEC_PER_REP;
+const ESTIMATED_HOLD_SEC = 60;
+
+/** The movements of a block: those of a complex, or else itself. */
+export const partsOf = (block) => block.parts ?? [block];
+
+/** Exact for a timed set, and a guess otherwise. */
+export function expectedSetSec({ timeSec, countsUp, parts, reps }) {
+  if (timeSec !== null) return timeSec;
+  if (parts) return parts.reduce((sum, part) => sum + expectedSetSec(part), 0);
+  return countsUp ? ESTIMATED_HOLD_SEC : reps * ESTIMATED_SEC_PER_REP;
+}
 
 /** The sets and rests from `firstSet` to the end of a plan that has rounds. */
 export function expectedSec(plan, restScale, firstSet = 0) {
@@ -70,19 +79,21 @@ export function expectedSec(plan, restScale, firstSet = 0) {
 export const isFullyTimed = (plan) =>
   plan.sections.every((_, index) => firstRound(plan, index).every(({ timeSec }) => timeSec !== null));
 
-/** What `counterOfSet` counts: 'minute', 'round', 'move' or 'set'. */
+/** What `counterOfSet` counts: 'minute', 'ladder', 'round', 'move' or 'set'. */
 export function counterUnit(plan, setNumber) {
   const { section, count, perRound } = spanOfSet(plan, setNumber);
   if (traitsOf(section).onTheClock) return section.intervalSec === 60 ? 'minute' : 'round';
   if (count === Infinity) return 'set';
+  if (section.rounds > 1 && rungsOf(section) > 1) return 'ladder';
   if (count > perRound || count === 1) return 'round';
-  return count === section.steps.length ? 'move' : 'set';
+  return count === groupsOf(section).length ? 'move' : 'set';
 }
 
 /** A set's place within its section. */
 export function counterOfSet(plan, setNumber) {
   const { section, first, count, perRound } = spanOfSet(plan, setNumber);
-  const setsPerCount = traitsOf(section).onTheClock || count === perRound ? 1 : perRound;
+  const roundsPerCount = counterUnit(plan, setNumber) === 'ladder' ? rungsOf(section) : 1;
+  const setsPerCount = traitsOf(section).onTheClock || count === perRound ? 1 : perRound * roundsPerCount;
   return { current: Math.floor((setNumber - first) / setsPerCount) + 1, total: count / setsPerCount };
 }
 
@@ -91,10 +102,11 @@ export const sumReps = (sets) => sets.reduce((sum, set) => sum + set.reps, 0);
 /** A circuit's set may fail at zero reps; a challenge has no such set. */
 export const minSetReps = (plan) => (isCumulative(plan) ? 1 : 0);
 
-export const allowsReps = (plan, setNumber, reps) =>
+export const allowsReps = (plan, movement, reps) =>
+  movement.reps !== null &&
   Number.isInteger(reps) &&
   reps >= minSetReps(plan) &&
-  reps <= MAX_SET_REPS * sidesOf(blockOfSet(plan, setNumber));
+  reps <= MAX_SET_REPS * sidesOf(movement);
 
 export const isCutShort = ({ outcome }) => outcome === 'passed' || outcome === 'stopped';
 

@@ -6,6 +6,8 @@ import { asOneClock, inIntervals, inRounds } from './layouts';
  * - `layOut`: one of layouts.js.
  * - `settings`, `stepSettings`: the numbers that it and its steps have.
  * - `inEditor`: the trainee can build one.
+ * - `mayBeBare`: with no steps it is a clock alone.
+ * - `allowsMaxHolds`, `allowsUntilMissed`: its steps may count up; it may run until an interval is missed.
  * - `followsProfileRest`, `adaptsToRatings`: these hold for built-in workouts only.
  * - `allowsUndo`: the trainee sets the pace. A running clock's sets cannot be taken back.
  * - `allowsCuttingShort`: a timed set can be stopped, and a set of reps passed over.
@@ -13,8 +15,10 @@ import { asOneClock, inIntervals, inRounds } from './layouts';
  * - `hasPlannedSets`: half of them must be done in full.
  * - `onTheClock`: a set begins at every interval, and those are counted in place of rounds.
  * - `countsRounds`: it is scored by a counter.
+ * - `forTime`: one clock counts up through all of its sets, as far as its cap.
  * - `cumulative`: sets add up to a target over many sessions.
- * - `record`: the kind of its own record.
+ * - `setsAreRecords`: its sets can be best sets.
+ * - `recordOf(section)`: the kind of its own record, if it has one.
  */
 export const SECTION_TYPES = {
   circuit: {
@@ -26,8 +30,12 @@ export const SECTION_TYPES = {
     adaptsToRatings: true,
     allowsCuttingShort: true,
     allowsUndo: true,
+    allowsMaxHolds: true,
     hasPlannedSets: true,
-    record: 'bestTime',
+    setsAreRecords: true,
+    // Timed sets alone take as long as ever, and with a max hold quicker is worse.
+    recordOf: ({ steps }) =>
+      steps.some(({ reps }) => reps) && !steps.some(({ countsUp }) => countsUp) && 'bestTime',
   },
   interval: {
     layOut: inRounds,
@@ -43,7 +51,11 @@ export const SECTION_TYPES = {
     inEditor: true,
     onTheClock: true,
     carriesCount: true,
+    mayBeBare: true,
+    allowsUntilMissed: true,
     hasPlannedSets: true,
+    setsAreRecords: true,
+    recordOf: ({ untilMissed }) => untilMissed && 'maxIntervals',
   },
   amrap: {
     layOut: asOneClock,
@@ -51,7 +63,19 @@ export const SECTION_TYPES = {
     stepSettings: [],
     inEditor: true,
     countsRounds: true,
-    record: 'maxRounds',
+    mayBeBare: true,
+    recordOf: () => 'maxRounds',
+  },
+  fortime: {
+    layOut: inRounds,
+    settings: ['rounds', 'capSec'],
+    stepSettings: [],
+    inEditor: true,
+    mayBeBare: true,
+    forTime: true,
+    allowsUndo: true,
+    hasPlannedSets: true,
+    recordOf: () => 'bestTime',
   },
   cumulative: {
     layOut: inRounds,
@@ -61,11 +85,15 @@ export const SECTION_TYPES = {
     allowsUndo: true,
     carriesCount: true,
     cumulative: true,
-    record: 'bestTime',
+    setsAreRecords: true,
   },
 };
 
 export const traitsOf = ({ type }) => SECTION_TYPES[type];
+
+/** 'bestTime', 'maxRounds', 'maxIntervals' or undefined. A bare clock has no record. */
+export const recordKindOf = (section) =>
+  (section.steps?.length > 0 && traitsOf(section).recordOf?.(section)) || undefined;
 
 // These are asked of a whole workout, plan or session.
 const holdsThroughout = (trait, { sections }) => sections.every((section) => traitsOf(section)[trait]);

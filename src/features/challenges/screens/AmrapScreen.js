@@ -4,7 +4,7 @@ import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { setTarget } from '@/features/programme/utils/wording';
-import { repsPerRound } from '@/features/programme/utils/workoutFacts';
+import { repsOfRound } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/tallyStore';
 import { sessionsOf } from '@/features/progress/utils/attempts';
 import { StartButton } from '@/features/run/components/StartButton';
@@ -41,7 +41,7 @@ export function AmrapScreen({ navigation, route }) {
       <StatTiles
         stats={[
           { value: minutes, label: t('stats.minutes', { count: minutes }) },
-          { value: repsPerRound(section), label: t('stats.repsPerRound') },
+          { value: repsOfRound(section), label: t('stats.repsPerRound') },
           {
             value: record ? scoreInFigures({ ...record, rounds: record.value }) : UNKNOWN_FIGURE,
             label: t('stats.bestRounds'),

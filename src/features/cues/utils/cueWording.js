@@ -119,7 +119,7 @@ const TAP_WORDING = {
   scaleRest: ({ t, number }, run) =>
     sentences(t('player.restScaleAt', { scale: number(run.restScale) }), timeLeft(t, run)),
   stepReps: ({ t }, run) => setTarget(t, { ...currentBlock(run), reps: run.reps }, { spoken: true }),
-  correctLastSet: ({ t }, run) => t('units.repsLong', { count: run.sets.at(-1).reps }),
+  correctSet: ({ t }, run) => t('units.repsLong', { count: run.sets.at(-1).reps }),
   uncountRound: ({ t }, run) => t('units.rounds', { count: run.splitsMs.length }),
   pause: ({ t }) => t('player.paused'),
   resume: ({ t }, run) => sentences(t('player.resumed'), standingInWords(t, run)),

@@ -4,7 +4,7 @@ import { readAmount, readName } from '@/shared/utils/typedInput';
 /** The range of each field of a form. */
 export const FIELD_RANGES = {
   ...RANGES,
-  workSec: RANGES.timeSec,
+  workSec: { ...RANGES.timeSec, max: 600 },
   minutes: { min: 1, max: 90, start: 10, unit: 'minutes' },
 };
 

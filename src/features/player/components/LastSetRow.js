@@ -1,13 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  blockOfSet,
-  canCorrectLastSet,
-  canUndoSet,
-  MAX_SET_REPS,
-  minSetReps,
-  sidesOf,
-} from '@/features/engine';
+import { blockOfSet, canCorrectSet, canUndoSet, MAX_SET_REPS, minSetReps, sidesOf } from '@/features/engine';
 import { movementName } from '@/features/programme/utils/wording';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -42,7 +35,7 @@ function LastSetDialog({ setNumber }) {
           value={run.sets[setNumber].reps / sidesOf(block)}
           min={minSetReps(run.plan)}
           max={MAX_SET_REPS}
-          onChange={(count) => act({ type: 'correctLastSet', reps: count * sidesOf(block) })}
+          onChange={(count) => act({ type: 'correctSet', reps: count * sidesOf(block) })}
         />
       </HeldWithSets>
       <ActionButton testID="confirm" title={t('actions.ok')} fill={color.text} onPress={close} />
@@ -59,7 +52,7 @@ export function LastSetRow() {
   const set = run.sets[setNumber];
   if (!set) return <View style={styles.row} />;
 
-  const correctable = canCorrectLastSet(run);
+  const correctable = canCorrectSet(run, setNumber);
   const Frame = correctable ? Tappable : View;
   const opensDialog = correctable && {
     accessibilityHint: t('session.correctSet'),

@@ -1,8 +1,9 @@
-import { MAX_SET_REPS } from '@/features/engine';
+import { LONGEST_CAP_SEC, MAX_SET_REPS } from '@/features/engine';
 
 export const MAX_NAME_LENGTH = 30;
 export const MAX_SECTIONS = 10;
 export const MAX_STEPS = 30;
+export const MAX_RUNGS = 99;
 
 const seconds = (min, start) => ({ min, max: 600, start, step: 5, unit: 'seconds' });
 
@@ -12,10 +13,10 @@ export const RANGES = {
   roundRestSec: seconds(0, 60),
   intervalSec: { ...seconds(20, 60), step: 10 },
   intervals: { min: 1, max: 99, start: 10 },
-  capSec: { ...seconds(60, 600), max: 90 * 60 },
+  capSec: { ...seconds(5, 600), max: LONGEST_CAP_SEC, step: 60 },
   restAfterSec: seconds(0, 60),
   reps: { min: 1, max: MAX_SET_REPS, start: 10 },
-  timeSec: seconds(5, 30),
+  timeSec: { ...seconds(5, 30), max: 3600 },
   sets: { min: 1, max: 20, start: 1 },
   restSec: seconds(0, 15),
 };

@@ -221,6 +221,12 @@ export const WARM_UP = {
   ],
 };
 
+export const STOPWATCH = {
+  id: 'stopwatch',
+  accent: 'green',
+  sections: [{ type: 'fortime', rounds: 1, steps: [] }],
+};
+
 export const WORKOUT_BY_ID = Object.fromEntries(
-  [...WORKOUTS, ...ALL_CHALLENGES, TABATA, WARM_UP].map((workout) => [workout.id, workout]),
+  [...WORKOUTS, ...ALL_CHALLENGES, TABATA, WARM_UP, STOPWATCH].map((workout) => [workout.id, workout]),
 );

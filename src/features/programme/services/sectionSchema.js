@@ -1,27 +1,32 @@
 // The engine's README.md describes each field.
-import { boolean, check, nullable, object, optional, picklist, pipe } from 'valibot';
+import { boolean, check, nullable, object, optional, picklist, pipe, union } from 'valibot';
 import { isCumulative, SECTION_TYPES, traitsOf } from '@/features/engine';
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { listOf, numberIn, shortText, wholeNumber } from '@/storage/fieldSchemas';
-import { MAX_SECTIONS, MAX_STEPS, RANGES } from '../constants/ranges';
+import { MAX_RUNGS, MAX_SECTIONS, MAX_STEPS, RANGES } from '../constants/ranges';
 
-const numbers = (...fields) =>
-  Object.fromEntries(
-    fields.map((field) => [field, optional(wholeNumber(RANGES[field].min, RANGES[field].max))]),
-  );
+const inRange = (field) => wholeNumber(RANGES[field].min, RANGES[field].max);
+
+const numbers = (...fields) => Object.fromEntries(fields.map((field) => [field, optional(inRange(field))]));
 
 const stepSchema = pipe(
   object({
     exerciseId: nullable(shortText),
     name: optional(shortText),
-    ...numbers('reps', 'timeSec', 'sets', 'restSec'),
+    reps: optional(union([inRange('reps'), listOf(inRange('reps'), 2, MAX_RUNGS)])),
+    countsUp: optional(boolean()),
+    joined: optional(boolean()),
+    ...numbers('timeSec', 'sets', 'restSec'),
     perSide: optional(boolean()),
     kg: optional(numberIn(BELL_KG)),
   }),
-  check(({ reps, timeSec }) => Boolean(reps) !== Boolean(timeSec), 'A step has reps or a time'),
+  check(
+    ({ reps, timeSec, countsUp }) => [reps, timeSec, countsUp].filter(Boolean).length === 1,
+    'A step has one amount',
+  ),
 );
 
-export const stepsSchema = listOf(stepSchema, 1, MAX_STEPS);
+export const stepsSchema = listOf(stepSchema, 0, MAX_STEPS);
 
 export const sectionTypeSchema = picklist(Object.keys(SECTION_TYPES));
 
@@ -37,6 +42,7 @@ export const sectionsSchema = (moreFields) =>
       object({
         type: sectionTypeSchema,
         ...numbers('rounds', 'roundRestSec', 'intervalSec', 'intervals', 'capSec', 'restAfterSec'),
+        untilMissed: optional(boolean()),
         steps: stepsSchema,
         ...moreFields,
       }),

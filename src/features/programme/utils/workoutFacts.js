@@ -24,8 +24,12 @@ export function requiredEquipment(workout) {
   return [needsFloor && 'floor', needsBar && 'bar', needsBell && 'bell'].filter(Boolean);
 }
 
-/** Of an AMRAP section. */
-export const repsPerRound = ({ steps }) => sumOf(steps, (step) => movementOf(step).reps ?? 0);
+/** The reps of a section's round, counted from 0. They differ only on a ladder. */
+export const repsOfRound = ({ steps }, round = 0) =>
+  sumOf(steps, (step) => movementOf(step, round).reps ?? 0);
+
+export const repsOfRounds = (section, rounds) =>
+  sumOf([...Array(rounds).keys()], (round) => repsOfRound(section, round));
 
 /** Of a plan or a session. One from a saved timer has no workout. */
 export const accentOf = ({ workoutId }) => accent[WORKOUT_BY_ID[workoutId]?.accent ?? 'blue'];

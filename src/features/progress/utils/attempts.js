@@ -19,7 +19,7 @@ export function attemptAfter(before, session, target) {
     activeSec: before.activeSec + session.activeSec,
     firstDay: before.firstDay ?? day,
     untimed: before.untimed || session.logged,
-    noBestTime: before.noBestTime || session.logged || session.noBestTime,
+    noBestTime: before.noBestTime || session.logged || session.noBestTime || session.sections[0].noBestTime,
     lastSessionId: id,
     lastReps: session.sets.at(-1)?.reps ?? before.lastReps,
   };

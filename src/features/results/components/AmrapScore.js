@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MAX_AMRAP_ROUNDS } from '@/features/engine';
-import { accentOf, repsPerRound } from '@/features/programme/utils/workoutFacts';
+import { accentOf, repsOfRound } from '@/features/programme/utils/workoutFacts';
 import { useCorrection } from '@/features/progress/hooks/useCorrection';
 import { compareScores, scoreGapInWords } from '@/features/progress/utils/amrapAttempts';
 import { sectionRecordKey } from '@/features/progress/utils/records';
@@ -73,7 +73,8 @@ export function AmrapScore({ session, section }) {
   const save = useCorrection();
   const history = useSessions();
   // All of a round's reps are the whole round, unless a timed step is still to do.
-  const mostPartReps = repsPerRound(section) - Number(Boolean(section.steps.at(-1).reps));
+  const mostPartReps =
+    repsOfRound(section, section.score.rounds) - Number(Boolean(section.steps.at(-1)?.reps));
   return (
     <>
       <Section title={t('results.score')}>

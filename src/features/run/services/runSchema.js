@@ -11,7 +11,7 @@ import {
   string,
   union,
 } from 'valibot';
-import { isCumulative, setCount } from '@/features/engine';
+import { blockOfSet, isCumulative, setCount } from '@/features/engine';
 import { restScaleSchema } from '@/features/profile/services/profileSchemas';
 import { sectionsSchema } from '@/features/programme/services/sectionSchema';
 import { statusSchema } from '@/features/sessions/services/sessionSchema';
@@ -25,6 +25,7 @@ const planSchema = pipe(
     workoutId: optional(shortText),
     templateId: optional(shortText),
     name: optional(shortText),
+    easier: optional(boolean()),
     restBaseSec: wholeNumber(1, 600),
     sections: sectionsSchema({ recordSplitsMs: orElse(splitsSchema) }),
     challenge: optional(
@@ -35,11 +36,11 @@ const planSchema = pipe(
   check((plan) => isCumulative(plan) === Boolean(plan.challenge), 'The plan does not fit its type'),
 );
 
-function isCoherentRun({ plan, phase, phaseEndsAt, reps, sets, sectionsMs, status }) {
+function isCoherentRun({ plan, phase, phaseEndsAt, sets, sectionsMs, status }) {
   if (sectionsMs.length !== plan.sections.length) return false;
   if (phase === 'done') return status !== null;
   if (sets.length >= setCount(plan)) return false;
-  if (phase === 'work') return phaseEndsAt !== null || reps !== null;
+  if (phase === 'work') return (phaseEndsAt === null) === (blockOfSet(plan, sets.length).timeSec === null);
   return phaseEndsAt !== null && (phase === 'ready' || sets.length > 0);
 }
 
@@ -66,7 +67,7 @@ const STATE_FIELDS = {
 
 const doubtSchema = union([
   object({
-    kind: picklist(['closed', 'endedUnseen']),
+    kind: picklist(['closed', 'endedUnseen', 'ranAway']),
     lastSeen: object({ ...STATE_FIELDS, setsLogged: wholeNumber() }),
   }),
   object({ kind: literal('longSet'), setNumber: wholeNumber(), tookMs: milliseconds }),

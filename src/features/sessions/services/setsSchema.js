@@ -8,14 +8,20 @@ const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= MAX
 
 export const splitsSchema = listOf(milliseconds, 0, MAX_AMRAP_ROUNDS);
 
+const isFlag = (value) => typeof value === 'boolean';
+
 // What a set may have beside its movement, reps and seconds.
 const EXTRAS = {
   name: (name) => typeof name === 'string',
-  outcome: (outcome) => ['failed', 'passed', 'stopped'].includes(outcome),
+  outcome: (outcome) => ['failed', 'passed', 'stopped', 'cut', 'unreached'].includes(outcome),
   target: isCount,
   kg: isBellWeight,
   splitsMs: (splitsMs) => is(splitsSchema, splitsMs),
-  perSide: (perSide) => typeof perSide === 'boolean',
+  partReps: (counts) => Array.isArray(counts) && counts.every(isCount),
+  perSide: isFlag,
+  countsUp: isFlag,
+  joined: isFlag,
+  entered: isFlag,
 };
 
 function packSet({ exerciseId, reps, durationSec, ...extras }) {

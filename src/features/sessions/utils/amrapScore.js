@@ -1,7 +1,8 @@
 // An AMRAP's score is its `rounds`, the `extraReps` of a part round, and `splitsMs`, the clock at the end of each
 // round. Rounds that were added after the last tap have no split.
 import { movementOf, outcomeOf } from '@/features/engine';
-import { clamp, median, sumOf } from '@/shared/utils/arithmetic';
+import { repsOfRound, repsOfRounds } from '@/features/programme/utils/workoutFacts';
+import { clamp, median } from '@/shared/utils/arithmetic';
 import { sectionsOf, withSection, withSections } from './sections';
 
 // A round this much longer than the others is taken for two, with the tap between them missed.
@@ -40,10 +41,11 @@ export function splitsFor({ rounds, splitsMs }, wanted) {
 export function withSetsOfScore(section) {
   if (!section.score) return section;
   const { rounds, extraReps } = section.score;
-  const movements = section.steps.map((step) => movementOf(step));
-  const sets = movements.map(({ reps, timeSec, ...movement }, index) => {
-    const repsBefore = sumOf(movements.slice(0, index), (earlier) => earlier.reps ?? 0);
-    const total = reps ? reps * rounds + clamp(extraReps - repsBefore, { min: 0, max: reps }) : 0;
+  const sets = section.steps.map((step, index) => {
+    const { reps, timeSec, ...movement } = movementOf(step, rounds);
+    const repsBefore = repsOfRound({ steps: section.steps.slice(0, index) }, rounds);
+    const total =
+      repsOfRounds({ steps: [step] }, rounds) + clamp(extraReps - repsBefore, { min: 0, max: reps ?? 0 });
     return {
       ...movement,
       reps: total,

@@ -1,7 +1,8 @@
 import { setTarget } from '@/features/programme/utils/wording';
 import { shortDuration } from '@/shared/utils/durations';
 
-export const isSetOfReps = ({ reps, outcome }) => reps > 0 || outcome === 'failed' || outcome === 'passed';
+export const isSetOfReps = ({ reps, outcome, countsUp }) =>
+  reps > 0 || (!countsUp && ['failed', 'passed', 'cut'].includes(outcome));
 
 /** A part round can leave a total that two sides cannot share. */
 export const isPerSide = ({ perSide, reps }) => Boolean(perSide) && reps % 2 === 0;

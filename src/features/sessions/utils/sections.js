@@ -15,7 +15,9 @@ export const sectionOfSet = (session, setIndex) =>
 
 /** Of sections with their sets: those that the half rule is about. */
 export const plannedSetsIn = (sections) =>
-  sections.flatMap((section) => (traitsOf(section).hasPlannedSets ? section.sets : []));
+  sections.flatMap((section) =>
+    traitsOf(section).hasPlannedSets && !section.capped && !section.untilMissed ? section.sets : [],
+  );
 
 function statusOf(session, sections, sets) {
   const { plannedSets, status } = session;

@@ -11,11 +11,16 @@ function withSet(session, index, changes, longerBySec = 0) {
   return withSection(session, { ...section, sets, activeSec: Math.max(0, section.activeSec + longerBySec) });
 }
 
-export const withSetCount = (session, index, reps) =>
-  reps === session.sets[index].reps ? session : withSet(session, index, { reps, outcome: outcomeOf(reps) });
+export function withSetCount(session, index, reps) {
+  const set = session.sets[index];
+  return reps === set.reps
+    ? session
+    : withSet(session, index, { reps, outcome: set.outcome === 'cut' ? 'cut' : outcomeOf(reps) });
+}
 
 export function withSetSeconds(session, index, durationSec) {
-  const { durationSec: before, outcome, target = outcome ? undefined : before } = session.sets[index];
+  const { durationSec: before, outcome, countsUp } = session.sets[index];
+  const target = countsUp ? 1 : (session.sets[index].target ?? (outcome ? undefined : before));
   // An interval is as long as ever, however much of it was held.
   const longerBySec = traitsOf(sectionOfSet(session, index)).onTheClock ? 0 : durationSec - before;
   return withSet(
@@ -26,19 +31,27 @@ export function withSetSeconds(session, index, durationSec) {
   );
 }
 
+/** An interval goes only with the last of its movements. */
+function secondsOf({ sets, intervalSec }, place) {
+  if (!intervalSec) return sets[place].durationSec;
+  return sets[place].joined || sets[place + 1]?.joined ? 0 : intervalSec;
+}
+
 export function withoutSet(session, index) {
   const section = sectionOfSet(session, index);
   const place = index - section.first;
   const rounds = setIndexesByRound(section);
-  return withSection(
-    { ...session, noBestTime: true },
-    {
-      ...section,
-      sets: section.sets.filter((_, other) => other !== place),
-      activeSec: Math.max(0, section.activeSec - (section.intervalSec ?? session.sets[index].durationSec)),
-      roundSizes: section.roundSizes?.map((size, round) => size - Number(rounds[round].includes(place))),
-    },
-  );
+  return withSection(session, {
+    ...section,
+    noBestTime: true,
+    sets: section.sets
+      .map((set, other) =>
+        other === place + 1 ? { ...set, joined: set.joined && section.sets[place].joined } : set,
+      )
+      .filter((_, other) => other !== place),
+    activeSec: Math.max(0, section.activeSec - secondsOf(section, place)),
+    roundSizes: section.roundSizes?.map((size, round) => size - Number(rounds[round].includes(place))),
+  });
 }
 
 export const SESSION_SEC = { min: 0, max: 24 * 3600, step: 60, unit: 'seconds' };

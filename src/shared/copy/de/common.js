@@ -42,6 +42,9 @@ export const common = {
     minutesLong: { one: '%{count} Minute', other: '%{count} Minuten' },
     eachSide: '%{count} je Seite',
     days: { one: '%{count} Tag', other: '%{count} Tage' },
+    maxHold: 'maximal halten',
+    kg: '%{weight} kg',
+    kgLong: '%{weight} Kilo',
   },
   stats: {
     duration: 'Dauer',

@@ -1,6 +1,6 @@
 export const editor = {
   build: 'Selbst bauen',
-  types: { circuit: 'Zirkel', emom: 'EMOM', amrap: 'AMRAP' },
+  types: { circuit: 'Zirkel', emom: 'EMOM', amrap: 'AMRAP', fortime: 'Auf Zeit' },
   copyAndEdit: 'Kopieren und ändern',
   copyName: '%{name} Kopie',
   steps: 'Schritte',

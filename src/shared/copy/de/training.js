@@ -14,6 +14,7 @@ export const training = {
     'kb-amrap': 'KB AMRAP',
     tabata: 'Tabata',
     'warm-up': 'Aufwärmen',
+    stopwatch: 'Stoppuhr',
   },
   tags: { bw: 'BW', kb: 'KB', mix: 'MIX' },
   tagNames: { bw: 'Körpergewicht', kb: 'Kettlebell', mix: 'Gemischt' },

@@ -42,6 +42,9 @@ export const common = {
     minutesLong: { one: '%{count} minute', other: '%{count} minutes' },
     eachSide: '%{count} each side',
     days: { one: '%{count} day', other: '%{count} days' },
+    maxHold: 'max hold',
+    kg: '%{weight} kg',
+    kgLong: '%{weight} kilos',
   },
   stats: {
     duration: 'Duration',

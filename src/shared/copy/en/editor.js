@@ -1,6 +1,6 @@
 export const editor = {
   build: 'Build your own',
-  types: { circuit: 'Circuit', emom: 'EMOM', amrap: 'AMRAP' },
+  types: { circuit: 'Circuit', emom: 'EMOM', amrap: 'AMRAP', fortime: 'For time' },
   copyAndEdit: 'Copy and edit',
   copyName: '%{name} copy',
   steps: 'Steps',

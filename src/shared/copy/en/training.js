@@ -14,6 +14,7 @@ export const training = {
     'kb-amrap': 'KB AMRAP',
     tabata: 'Tabata',
     'warm-up': 'Warm-up',
+    stopwatch: 'Stopwatch',
   },
   tags: { bw: 'BW', kb: 'KB', mix: 'MIX' },
   tagNames: { bw: 'Bodyweight', kb: 'Kettlebell', mix: 'Mixed' },

@@ -42,6 +42,9 @@ export const common = {
     minutesLong: { one: '%{count} dakika', other: '%{count} dakika' },
     eachSide: 'her tarafa %{count}',
     days: { one: '%{count} gün', other: '%{count} gün' },
+    maxHold: 'olabildiğince tut',
+    kg: '%{weight} kg',
+    kgLong: '%{weight} kilo',
   },
   stats: {
     duration: 'Süre',

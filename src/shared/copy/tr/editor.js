@@ -1,6 +1,6 @@
 export const editor = {
   build: 'Kendin oluştur',
-  types: { circuit: 'Devre', emom: 'EMOM', amrap: 'AMRAP' },
+  types: { circuit: 'Devre', emom: 'EMOM', amrap: 'AMRAP', fortime: 'Zamana karşı' },
   copyAndEdit: 'Kopyala ve düzenle',
   copyName: '%{name} kopyası',
   steps: 'Adımlar',

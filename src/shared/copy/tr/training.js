@@ -14,6 +14,7 @@ export const training = {
     'kb-amrap': 'KB AMRAP',
     tabata: 'Tabata',
     'warm-up': 'Isınma',
+    stopwatch: 'Kronometre',
   },
   tags: { bw: 'BW', kb: 'KB', mix: 'MIX' },
   tagNames: { bw: 'Vücut ağırlığı', kb: 'Kettlebell', mix: 'Karma' },

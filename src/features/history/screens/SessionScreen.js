@@ -2,16 +2,15 @@ import { useEffect } from 'react';
 import { nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { deletingReopensChallenge } from '@/features/progress/services/correctSession';
-import { AmrapScore } from '@/features/results/components/AmrapScore';
 import { CorrectTime } from '@/features/results/components/CorrectTime';
 import { LoggedSets } from '@/features/results/components/LoggedSets';
 import { Rating } from '@/features/results/components/Rating';
 import { Recap } from '@/features/results/components/Recap';
+import { hasScoreFields, SectionResults } from '@/features/results/components/SectionResults';
 import { ShareButton } from '@/features/results/components/ShareButton';
 import { startInWords, UnfinishedTag } from '@/features/sessions/components/SessionRow';
 import { deleteSession, findSession, useSessions } from '@/features/sessions/services/sessionStore';
 import { hasScore } from '@/features/sessions/utils/amrapScore';
-import { sectionsOf } from '@/features/sessions/utils/sections';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { weightsOf } from '@/features/sessions/utils/weights';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -35,7 +34,6 @@ export function SessionScreen({ navigation, route }) {
   }, [session, navigation]);
 
   if (!session) return null;
-  const countsRounds = hasScore(session);
   const askToDelete = () =>
     dialog.show(
       <ConfirmDialog
@@ -56,7 +54,7 @@ export function SessionScreen({ navigation, route }) {
     <Page
       title={nameOf(t, session)}
       tint={accentOf(session)}
-      hasFields={countsRounds}
+      hasFields={hasScoreFields(session)}
       onBack={navigation.goBack}
     >
       <ThemedText tint={color.muted}>
@@ -69,12 +67,9 @@ export function SessionScreen({ navigation, route }) {
       <UnfinishedTag session={session} />
       <StatTiles stats={sessionStats(t, session)} />
       <Rating session={session} />
-      {countsRounds ? (
-        <AmrapScore session={session} section={sectionsOf(session)[0]} />
-      ) : (
-        <LoggedSets session={session} />
-      )}
-      {countsRounds && <Recap session={session} />}
+      <SectionResults session={session} />
+      <LoggedSets session={session} />
+      {hasScore(session) && <Recap session={session} />}
       <CorrectTime session={session} />
       <ShareButton session={session} />
       <ActionButton icon="trash-2" title={t('history.delete')} tint={color.danger} onPress={askToDelete} />

@@ -79,13 +79,15 @@ export function AmrapScore({ session, section }) {
     <>
       <Section title={t('results.score')}>
         <RoundsField session={session} section={section} />
-        <SettingField
-          label={t('results.partRound')}
-          value={section.score.extraReps}
-          range={{ min: 0, max: mostPartReps }}
-          onSave={(extraReps) => save(withAmrapScore(session, { extraReps }, section.index))}
-        />
-        {isCompleted(session) && isAllRead(history) && (
+        {mostPartReps > 0 && (
+          <SettingField
+            label={t('results.partRound')}
+            value={section.score.extraReps}
+            range={{ min: 0, max: mostPartReps }}
+            onSave={(extraReps) => save(withAmrapScore(session, { extraReps }, section.index))}
+          />
+        )}
+        {section.steps.length > 0 && isCompleted(session) && isAllRead(history) && (
           <ThemedText>{againstBest(t, session, section, history.sessions)}</ThemedText>
         )}
       </Section>

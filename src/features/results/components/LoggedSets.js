@@ -3,6 +3,7 @@ import { movementName } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { setIndexesByRound } from '@/features/sessions/utils/rounds';
+import { sectionName } from '@/features/sessions/utils/sectionResult';
 import { sectionsOf } from '@/features/sessions/utils/sections';
 import { Disc } from '@/shared/components/Disc';
 import { Icon } from '@/shared/components/Icon';
@@ -13,24 +14,40 @@ import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
+import { dotted } from '@/shared/utils/dotted';
 import { SetDialog } from './SetDialog';
 
 const SETS_AT_FIRST = 50;
+
+/** The sets that can be corrected, each with its `index` and the `heading` of a round or section that it opens. */
+function rowsOf(t, session) {
+  return sectionsOf(session)
+    .filter(({ score }) => !score)
+    .flatMap((section) => {
+      const name = session.sections.length > 1 && `${section.index + 1}. ${sectionName(t, section)}`;
+      return setIndexesByRound(section).flatMap((places, round) =>
+        places.map((place) => ({
+          set: section.sets[place],
+          index: section.first + place,
+          heading:
+            place === places[0] &&
+            dotted(name, section.roundSizes && t('session.roundNumber', { number: round + 1 })),
+        })),
+      );
+    });
+}
 
 /** A session's sets, round by round. A tap on one changes or removes it. */
 export function LoggedSets({ session }) {
   const { t } = useCopy();
   const dialog = useDialog();
-  if (session.sets.length === 0) return null;
-  const [section] = sectionsOf(session);
-  const roundOpenedBy = new Map(
-    section.roundSizes && setIndexesByRound(section).map(([first], round) => [first, round + 1]),
-  );
-  const renderSet = (set, index) => (
+  const rows = rowsOf(t, session);
+  if (rows.length === 0) return null;
+  const renderSet = ({ set, index, heading }) => (
     <Fragment key={index}>
-      {roundOpenedBy.has(index) && (
+      {Boolean(heading) && (
         <ThemedText preset="strong" role="heading" aria-level={3}>
-          {t('session.roundNumber', { number: roundOpenedBy.get(index) })}
+          {heading}
         </ThemedText>
       )}
       <ListRow
@@ -45,7 +62,7 @@ export function LoggedSets({ session }) {
   );
   return (
     <Section title={t('session.sets')}>
-      <ShortList items={session.sets} first={SETS_AT_FIRST} renderItem={renderSet} />
+      <ShortList items={rows} first={SETS_AT_FIRST} renderItem={renderSet} />
     </Section>
   );
 }

@@ -24,6 +24,7 @@ function totalsByMovement(sets) {
 
 export function Recap({ session }) {
   const { t } = useCopy();
+  if (session.sets.length === 0) return null;
   return (
     <View style={panel.padded}>
       <ThemedText preset="caps">{t('session.totals')}</ThemedText>

@@ -8,8 +8,6 @@ import { nameOf } from '@/features/programme/utils/wording';
 import { isAchieved } from '@/features/progress/utils/amrapAttempts';
 import { fillsRing, isCompleted, RING_MIN_SEC } from '@/features/progress/utils/week';
 import { closeResults } from '@/features/sessions/services/openResults';
-import { hasScore } from '@/features/sessions/utils/amrapScore';
-import { sectionsOf } from '@/features/sessions/utils/sections';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Disc } from '@/shared/components/Disc';
@@ -21,13 +19,13 @@ import { useCopy } from '@/shared/copy';
 import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { accent, color, layout, wash } from '@/shared/theme';
-import { AmrapScore } from '../components/AmrapScore';
 import { Confetti } from '../components/Confetti';
 import { CorrectTime } from '../components/CorrectTime';
 import { Earned } from '../components/Earned';
 import { LoggedSets } from '../components/LoggedSets';
 import { Rating } from '../components/Rating';
 import { Recap } from '../components/Recap';
+import { hasScoreFields, SectionResults } from '../components/SectionResults';
 import { ShareButton } from '../components/ShareButton';
 import { useEarnedBy } from '../hooks/useEarnedBy';
 import { useJustRanOut } from '../hooks/useJustRanOut';
@@ -40,7 +38,6 @@ function ChallengeStanding({ workout }) {
 function SetsToCorrect({ session }) {
   const { t } = useCopy();
   const [open, setOpen] = useState(false);
-  if (session.sets.length === 0) return null;
   return (
     <>
       <Recap session={session} />
@@ -50,7 +47,13 @@ function SetsToCorrect({ session }) {
           <CorrectTime session={session} />
         </>
       ) : (
-        <ActionButton icon="edit-2" title={t('results.correctSets')} onPress={() => setOpen(true)} />
+        <ActionButton
+          icon="edit-2"
+          title={t(
+            session.sections.every(({ score }) => score) ? 'results.correctMore' : 'results.correctSets',
+          )}
+          onPress={() => setOpen(true)}
+        />
       )}
     </>
   );
@@ -69,7 +72,8 @@ export function ResultsScreen({ session }) {
   useBackPress(closeResults);
 
   const workout = WORKOUT_BY_ID[session.workoutId];
-  const countsRounds = hasScore(session);
+  // The round counter was where Done would be.
+  const isDoneOnTop = Boolean(session.sections.at(-1).score);
   const succeeded = isAchieved(session);
   const tint = succeeded ? color.success : accent.amber;
   const note = noteOn(t, session);
@@ -85,13 +89,13 @@ export function ResultsScreen({ session }) {
   return (
     <View style={layout.fill}>
       <ControlsHeld value={justRanOut}>
-        <Page fullScreen hasFields={countsRounds} footer={!countsRounds && done}>
+        <Page fullScreen hasFields={hasScoreFields(session)} footer={!isDoneOnTop && done}>
           <View style={layout.row}>
             <Disc icon={succeeded ? 'check' : 'flag'} fill={wash(tint)} tint={tint} size={56} />
             <ThemedText preset="caps" tint={tint} style={layout.fill}>
               {t(succeeded ? 'results.complete' : 'results.over')}
             </ThemedText>
-            {countsRounds && done}
+            {isDoneOnTop && done}
           </View>
           <ThemedText preset="pageTitle">{nameOf(t, session)}</ThemedText>
           <StatTiles
@@ -106,10 +110,10 @@ export function ResultsScreen({ session }) {
               {note}
             </ThemedText>
           )}
-          {countsRounds && <AmrapScore session={session} section={sectionsOf(session)[0]} />}
+          <SectionResults session={session} />
           {isCumulative(session) && workout && <ChallengeStanding workout={workout} />}
           <Earned records={records} achievements={achievements} />
-          {!countsRounds && <SetsToCorrect session={session} />}
+          <SetsToCorrect session={session} />
           <ShareButton session={session} />
         </Page>
       </ControlsHeld>

@@ -8,7 +8,8 @@ import { accent } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/dotted';
 import { clockDuration } from '@/shared/utils/durations';
-import { scoreInWords } from '../utils/amrapScore';
+import { sectionName, sectionScoreInWords } from '../utils/sectionResult';
+import { sectionsOf } from '../utils/sections';
 
 export function UnfinishedTag({ session }) {
   const { t } = useCopy();
@@ -18,10 +19,17 @@ export function UnfinishedTag({ session }) {
 export const startInWords = ({ t, date }, { startedAt }) =>
   t('session.at', { time: date(Date.parse(startedAt), 'time') });
 
-function amountOf(t, session) {
-  const [{ score }] = session.sections;
-  if (score) return scoreInWords(t, score);
-  return session.totalReps > 0 && t('units.reps', { count: session.totalReps });
+function resultOf(t, session) {
+  const sections = sectionsOf(session);
+  const reps = session.totalReps > 0 && t('units.reps', { count: session.totalReps });
+  if (sections.length === 1) return sectionScoreInWords(t, sections[0]) || reps;
+  return dotted(
+    ...sections.map(
+      (section) =>
+        `${sectionName(t, section)} ${sectionScoreInWords(t, section) || clockDuration(section.activeSec)}`,
+    ),
+    reps,
+  );
 }
 
 /** `titledByDay` is for lists of one workout. `dated` adds the day to the details. */
@@ -38,7 +46,7 @@ export function SessionRow({ session, titledByDay, dated, ...rowProps }) {
         session.logged
           ? t('session.loggedSets', { count: session.sets.length })
           : t('session.took', { time: clockDuration(session.activeSec) }),
-        amountOf(t, session),
+        resultOf(t, session),
         session.rating && t(`ratings.${session.rating}`),
       )}
       below={<UnfinishedTag session={session} />}

@@ -60,6 +60,7 @@ export const common = {
     repsPerRound: 'Wdh. je Runde',
     bestRounds: 'Rekord',
     days: { one: 'Tag', other: 'Tage' },
+    sections: { one: 'Teil', other: 'Teile' },
   },
   notifications: {
     reason: 'Erlaube Mitteilungen für Tasten und Signale bei gesperrtem Handy.',

@@ -37,6 +37,7 @@ export const progress = {
     timeIsNoBest: 'Eine korrigierte Zeit zählt nicht als Bestzeit.',
     duration: 'Dauer, etwa 25:00 oder 25 Min.',
     passed: 'Ausgelassen',
+    atTheCap: '%{reps} bis zum Zeitlimit',
   },
   results: {
     complete: 'Workout geschafft',
@@ -64,6 +65,9 @@ export const progress = {
     noRound: 'Ohne eine volle Runde zählt es nicht als Bestwert.',
     untitled: 'Mein Workout',
     moreRecords: 'und %{count} weitere',
+    cutReps: '%{name}: geschaffte Wdh. im letzten Satz',
+    cutBothSides: '%{name}: geschaffte Wdh. im letzten Satz, beide Seiten zusammen',
+    correctMore: 'Weitere Korrekturen',
   },
   history: {
     today: 'Heute',

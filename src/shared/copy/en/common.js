@@ -60,6 +60,7 @@ export const common = {
     repsPerRound: 'Reps a round',
     bestRounds: 'Best rounds',
     days: { one: 'Day', other: 'Days' },
+    sections: { one: 'Section', other: 'Sections' },
   },
   notifications: {
     reason: 'Allow notifications for buttons and cues while the phone is locked.',

@@ -37,6 +37,7 @@ export const progress = {
     timeIsNoBest: 'A corrected time sets no best time.',
     duration: 'Duration, such as 25:00 or 25 min',
     passed: 'Passed',
+    atTheCap: '%{reps} at the cap',
   },
   results: {
     complete: 'Workout complete',
@@ -64,6 +65,9 @@ export const progress = {
     noRound: 'With no full round, this sets no score to beat.',
     untitled: 'My workout',
     moreRecords: 'and %{count} more',
+    cutReps: '%{name}: reps done of the last set',
+    cutBothSides: '%{name}: reps done of the last set, both sides together',
+    correctMore: 'Other corrections',
   },
   history: {
     today: 'Today',

@@ -60,6 +60,7 @@ export const common = {
     repsPerRound: 'Tur başına tekrar',
     bestRounds: 'Rekor tur',
     days: { one: 'Gün', other: 'Gün' },
+    sections: { one: 'Bölüm', other: 'Bölüm' },
   },
   notifications: {
     reason: 'Telefon kilitliyken düğmeler ve uyarılar için bildirimlere izin ver.',

@@ -37,6 +37,7 @@ export const progress = {
     timeIsNoBest: 'Düzeltilen süre en iyi süre sayılmaz.',
     duration: 'Süre, örneğin 25:00 ya da 25 dk',
     passed: 'Pas geçildi',
+    atTheCap: 'süre sınırında %{reps}',
   },
   results: {
     complete: 'Antrenman tamam',
@@ -64,6 +65,9 @@ export const progress = {
     noRound: 'Tam bir tur olmadığı için bu bir skor sayılmaz.',
     untitled: 'Antrenmanım',
     moreRecords: 've %{count} rekor daha',
+    cutReps: '%{name}: son sette yapılan tekrar',
+    cutBothSides: '%{name}: son sette yapılan tekrar, iki taraf birlikte',
+    correctMore: 'Diğer düzeltmeler',
   },
   history: {
     today: 'Bugün',

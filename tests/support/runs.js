@@ -50,7 +50,7 @@ export function playOut(startedRun, setMs = () => 20 * SECOND) {
 
 /** An AMRAP session with a round counted after each of `roundsMs`. */
 export function amrapSession(id, roundsMs, start) {
-  const started = wait(begin(workoutPlan(id), start), 5 * SECOND);
+  const started = wait(begin(workoutPlan(id, { bellKg: 12 }), start), 5 * SECOND);
   return sessionOfRun(playOut(roundsMs.reduce((run, ms) => tap(run, 'countRound', ms), started)));
 }
 

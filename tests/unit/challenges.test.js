@@ -5,6 +5,7 @@ import { attemptsAt } from '@/features/progress/utils/attempts';
 import { currentAttempt } from '@/features/progress/utils/tally';
 import { leadSeconds, projectedRounds, splitsToBeat } from '@/features/sessions/utils/amrapPace';
 import { withAmrapScore } from '@/features/sessions/utils/amrapScore';
+import { withSections } from '@/features/sessions/utils/sections';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { anySteps, SEED } from '../support/arbitraries';
 import { storageOf } from '../support/history';
@@ -253,7 +254,9 @@ describe('records', () => {
       [850, 90],
     ];
     const sessions = results.map(([activeSec, totalReps], day) =>
-      workoutSession('starter', NOON + day * DAY, { activeSec, totalReps }),
+      withSections(workoutSession('starter', NOON + day * DAY), [
+        { type: 'circuit', activeSec, sets: [{ exerciseId: 'air-squat', reps: totalReps }] },
+      ]),
     );
     const best = (count) => recordOf(recordsFrom(sessions.slice(0, count)), 'bestTime:starter').sessionId;
     expect([3, 4].map(best)).toEqual([sessions[0].id, sessions[3].id]);

@@ -90,6 +90,6 @@ test('a passed set is marked and not counted, and one-arm reps are per side ever
     await phone.tap(phone.run().phase !== 'work' ? 'skipRest' : phone.run().reps ? 'finishSet' : 'stopSet');
   await phone.press('=Correct a set');
   expect(phone.screenText()).toMatch(
-    /15\nSETS[^]*Row: 6 each side[^]*Row\n24 each side[^]*Halo\nPassed\nOverhead press\n5 each side/,
+    /15\nSETS[^]*Row · 12 kg: 6 each side[^]*Row\n24 each side[^]*Halo\nPassed\nOverhead press\n5 each side/,
   );
 });

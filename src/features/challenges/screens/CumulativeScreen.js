@@ -8,7 +8,7 @@ import { RecordRow } from '@/features/progress/components/RecordRow';
 import { openNextAttempt } from '@/features/progress/services/progressStores';
 import { useRecordOf, useRecords } from '@/features/progress/services/tallyStore';
 import { attemptsAt } from '@/features/progress/utils/attempts';
-import { bestSetKeyOf } from '@/features/progress/utils/records';
+import { bestSetKeyOf } from '@/features/progress/utils/recordKeys';
 import { StartButton } from '@/features/run/components/StartButton';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
 import { useSessions } from '@/features/sessions/services/sessionStore';

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRecords } from '@/features/progress/services/tallyStore';
-import { describeRecord } from '@/features/progress/utils/recordWording';
+import { describeRecord, isMovementRecord } from '@/features/progress/utils/recordWording';
 import { Section } from '@/shared/components/Section';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
@@ -11,7 +11,7 @@ import { panel, space } from '@/shared/theme';
 export function BestResults() {
   const { t } = useCopy();
   const gutter = useGutter();
-  const records = useRecords().filter(({ key, name }) => !name && !key.startsWith('maxReps:'));
+  const records = useRecords().filter((record) => !record.name && !isMovementRecord(record));
   if (records.length === 0) return null;
   return (
     <Section title={t('history.bests')}>

@@ -1,12 +1,15 @@
 import { array, boolean, check, literal, object, optional, pipe, record, string, union } from 'valibot';
+import { BELL_KG } from '@/features/profile/constants/choices';
 import { splitsSchema } from '@/features/sessions/services/setsSchema';
-import { instant, localDay, shortText, wholeNumber } from '@/storage/fieldSchemas';
+import { instant, localDay, numberIn, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
 import { achievementSchema } from './progressStores';
 
 /** Raise this when a rule of the tally changes, so that stored ones are worked out again. */
 export const TALLY_VERSION = 2;
+
+const weightsSchema = optional(array(numberIn(BELL_KG)));
 
 const recordSchema = object({
   key: string(),
@@ -18,6 +21,10 @@ const recordSchema = object({
   splitsMs: optional(splitsSchema),
   name: optional(shortText),
   perSide: optional(boolean()),
+  intervalSec: optional(wholeNumber()),
+  weights: weightsSchema,
+  easier: optional(boolean()),
+  isQuiet: optional(boolean()),
 });
 
 const attemptSchema = object({
@@ -27,6 +34,7 @@ const attemptSchema = object({
   firstDay: localDay,
   untimed: optional(boolean()),
   noBestTime: optional(boolean()),
+  weights: weightsSchema,
   lastSessionId: shortText,
   lastReps: optional(wholeNumber()),
   completion: optional(

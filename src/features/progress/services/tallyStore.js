@@ -2,7 +2,7 @@ import { usePastGoals, useProfile } from '@/features/profile/services/profileSto
 import { isAllRead, readHistory, useSessions } from '@/features/sessions/services/sessionStore';
 import { useToday } from '@/shared/hooks/useToday';
 import { dayOf, mondayOf, monthOf } from '@/shared/utils/days';
-import { findRecord } from '../utils/records';
+import { recordKeyOf } from '../utils/recordKeys';
 import { EMPTY_TALLY, recordsOf, tallyOf } from '../utils/tally';
 import { currentGoals } from './goals';
 import { TALLY_VERSION, useStoredTally } from './storedTally';
@@ -89,7 +89,8 @@ export function useRecords() {
   return tally ? recordsOf(tally) : [];
 }
 
-export const useRecordOf = (workout) => findRecord(useRecords(), workout);
+/** The one at the heaviest weight. */
+export const useRecordOf = (workout) => useRecords().find(({ key }) => key === recordKeyOf(workout));
 
 export function storeTally() {
   const history = useSessions.getState();

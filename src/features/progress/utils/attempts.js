@@ -1,5 +1,6 @@
 // A cumulative challenge is done in numbered attempts, and each of its sessions carries its attempt.
 
+import { weightsOf } from '@/features/sessions/utils/weights';
 import { daysSpanned } from '@/shared/utils/days';
 import { isCompleted } from './week';
 
@@ -13,6 +14,7 @@ export const emptyAttempt = (number) => ({ number, reps: 0, activeSec: 0 });
  */
 export function attemptAfter(before, session, target) {
   const { id, day, endedAt } = session;
+  const weights = weightsOf([...session.sets, ...(before.weights ?? []).map((kg) => ({ kg }))]);
   const attempt = {
     ...before,
     reps: before.reps + session.totalReps,
@@ -20,6 +22,7 @@ export function attemptAfter(before, session, target) {
     firstDay: before.firstDay ?? day,
     untimed: before.untimed || session.logged,
     noBestTime: before.noBestTime || session.logged || session.noBestTime || session.sections[0].noBestTime,
+    weights: weights.length > 0 ? weights : undefined,
     lastSessionId: id,
     lastReps: session.sets.at(-1)?.reps ?? before.lastReps,
   };

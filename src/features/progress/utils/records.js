@@ -1,75 +1,72 @@
-import { isDoneInFull, traitsOf } from '@/features/engine';
-import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
-import { ALL_CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
+import { isDoneInFull, sumReps, traitsOf } from '@/features/engine';
+import { lastFullInterval } from '@/features/sessions/utils/sectionResult';
 import { sectionsOf } from '@/features/sessions/utils/sections';
-import { caseless } from '@/shared/utils/typedInput';
-import { compareScores } from './amrapAttempts';
+import { bestSetKeyOf, kindOfKey, longestHoldKeyOf, recordIdOf, sectionRecordOf } from './recordKeys';
 
-const recordKeyOf = (workout) => sectionRecordKey({ workoutId: workout.id }, workout.sections[0]);
+const isMore = (result, held) => result.value > (held?.value ?? 0);
 
-const contentsOf = ({ capSec, steps }) =>
-  JSON.stringify([
-    capSec,
-    steps.map(({ exerciseId, name, reps, timeSec }) => [exerciseId ?? caseless(name ?? ''), reps, timeSec]),
-  ]);
+// Whether a result of each kind beats the record that is held, if one is.
+const IS_BETTER = {
+  maxReps: isMore,
+  maxHold: isMore,
+  maxIntervals: isMore,
+  maxRounds: (result, held) =>
+    isMore(result, held) || (result.value === held?.value && result.extraReps > held.extraReps),
+  // A faster one with fewer reps is no better.
+  bestTime: (result, held) => !held || (result.value < held.value && result.totalReps >= held.totalReps),
+};
 
-/** The key of the record that a section of a plan or session is for, if any. An own one goes by its contents. */
-export function sectionRecordKey({ workoutId }, section) {
-  const { record } = traitsOf(section);
-  return record && (workoutId || section.steps) ? `${record}:${workoutId ?? contentsOf(section)}` : undefined;
+const isLighter = ({ weights }, other) =>
+  Boolean(weights && other.weights) &&
+  (weights[0] < other.weights[0] || weights.at(-1) < other.weights.at(-1));
+
+/** The records by id, with `result` if it is one. `session` needs only an `id` and `endedAt`. */
+export function withResult(records, result, session) {
+  const id = recordIdOf(result);
+  if (!IS_BETTER[kindOfKey(result.key)](result, records[id])) return records;
+  // A first result at a lighter weight than before is kept, but it is nothing to celebrate.
+  const isQuiet =
+    !records[id] &&
+    Object.values(records).some((other) => other.key === result.key && isLighter(result, other));
+  return {
+    ...records,
+    [id]: { ...result, sessionId: session.id, date: session.endedAt, isQuiet: isQuiet || undefined },
+  };
 }
 
-export const bestSetKeyOf = (exerciseId) => `maxReps:${exerciseId}`;
-
-const BUILT_IN_KEYS = [
-  ...[...ALL_CHALLENGES, ...WORKOUTS].flatMap((workout) => recordKeyOf(workout) ?? []),
-  ...MOVEMENT_IDS.map(bestSetKeyOf),
-];
-
-/** Challenges, workouts, movements, and then the trainee's own workouts. */
-export const inListOrder = (records) => [
-  ...BUILT_IN_KEYS.flatMap((listed) => records.filter(({ key }) => key === listed)),
-  ...records.filter(({ name }) => name),
-];
-
-function withAmrap(records, key, session, { rounds, extraReps, splitsMs }) {
-  const held = records[key] ?? { value: 0, extraReps: Infinity };
-  if (compareScores({ rounds, extraReps }, { ...held, rounds: held.value }) <= 0) return records;
-  return withRecord(records, key, rounds, session, { extraReps, splitsMs, name: session.name });
+/** The record that a set stands for, if any. */
+export function resultOfSet(set) {
+  const { exerciseId, name, reps, durationSec, perSide, kg, countsUp } = set;
+  const weights = kg && [kg];
+  if (countsUp) return { key: longestHoldKeyOf(set), weights, value: durationSec, name };
+  return exerciseId && reps > 0
+    ? { key: bestSetKeyOf(exerciseId), weights, value: reps, perSide }
+    : undefined;
 }
 
-export const findRecord = (records, workout) => records.find(({ key }) => key === recordKeyOf(workout));
+const SCORES = {
+  maxRounds: ({ score: { rounds, extraReps, splitsMs } }) => ({ value: rounds, extraReps, splitsMs }),
+  maxIntervals: (section) => ({ value: lastFullInterval(section), intervalSec: section.intervalSec }),
+  bestTime: ({ activeSec, sets, noBestTime, capped }, session) =>
+    !session.noBestTime &&
+    !noBestTime &&
+    !capped &&
+    sets.every(isDoneInFull) && { value: activeSec, totalReps: sumReps(sets) },
+};
 
-const withRecord = (records, key, value, session, details) => ({
-  ...records,
-  [key]: { key, value, sessionId: session.id, date: session.endedAt, ...details },
-});
-
-const withMost = (records, key, value, session, details) =>
-  value > (records[key]?.value ?? 0) ? withRecord(records, key, value, session, details) : records;
-
-/** `result` has a session's `id` and `endedAt`, and an `activeSec`. A faster one with fewer reps is no better. */
-export function withTime(records, workout, result, totalReps) {
-  const key = recordKeyOf(workout);
-  const held = records[key];
-  const isBetter = !held || (result.activeSec < held.value && totalReps >= held.totalReps);
-  return isBetter ? withRecord(records, key, result.activeSec, result, { totalReps }) : records;
+function withSectionResults(before, session, section) {
+  let records = before;
+  for (const set of traitsOf(section).setsAreRecords ? section.sets : []) {
+    const result = !set.entered && resultOfSet(set);
+    if (result) records = withResult(records, result, session);
+  }
+  const record = sectionRecordOf(session, section);
+  const score = record.key && SCORES[kindOfKey(record.key)](section, session);
+  return score ? withResult(records, { ...record, ...score, name: session.name }, session) : records;
 }
 
-function withSection(before, session, section) {
-  const key = sectionRecordKey(session, section);
-  if (section.score) return withAmrap(before, key, session, section.score);
-  const records = section.sets.reduce(
-    (best, { exerciseId, reps, perSide }) =>
-      exerciseId ? withMost(best, bestSetKeyOf(exerciseId), reps, session, { perSide }) : best,
-    before,
-  );
-  const workout = WORKOUT_BY_ID[session.workoutId];
-  const hasTime =
-    workout && key && !session.attempt && !session.noBestTime && section.sets.every(isDoneInFull);
-  return hasTime ? withTime(records, workout, session, session.totalReps) : records;
-}
-
-/** The records by key after one more completed session. */
+/** The records after one more completed session. What was entered afterwards sets none. */
 export const recordsAfter = (before, session) =>
-  sectionsOf(session).reduce((records, section) => withSection(records, session, section), before);
+  session.enteredAt
+    ? before
+    : sectionsOf(session).reduce((records, section) => withSectionResults(records, session, section), before);

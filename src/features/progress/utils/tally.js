@@ -6,7 +6,8 @@ import { sumOf } from '@/shared/utils/arithmetic';
 import { earnedAfter, withAchievement } from './achievements';
 import { isAchieved } from './amrapAttempts';
 import { attemptAfter, emptyAttempt } from './attempts';
-import { inListOrder, recordsAfter, withTime } from './records';
+import { challengeKeyOf, inListOrder } from './recordKeys';
+import { recordsAfter, withResult } from './records';
 import { NO_STREAK, streakAfter } from './streak';
 import { isCompleted } from './week';
 
@@ -14,6 +15,7 @@ export const EMPTY_TALLY = {
   /** Of completed sessions. */
   count: 0,
   streak: NO_STREAK,
+  /** By `recordIdOf`. */
   records: {},
   earned: {},
   /** Workout id → its latest `attempts`, and the number of `completions` of all. */
@@ -35,11 +37,18 @@ function withCumulative(tally, session, workout) {
   };
   const next = { ...tally, cumulative: { ...tally.cumulative, [workout.id]: challenge } };
   if (!completes) return next;
-  const { completion, noBestTime } = attempt;
+  const { completion, noBestTime, weights } = attempt;
+  const result = {
+    key: challengeKeyOf(workout),
+    weights,
+    value: completion.activeSec,
+    totalReps: workout.target,
+    name: workout.name,
+  };
   return {
     ...next,
     earned: withAchievement(next.earned, workout.id, completion),
-    records: noBestTime ? next.records : withTime(next.records, workout, completion, workout.target),
+    records: noBestTime ? next.records : withResult(next.records, result, completion),
   };
 }
 

@@ -3,11 +3,13 @@ import { MAX_AMRAP_ROUNDS } from '@/features/engine';
 import { accentOf, repsOfRound } from '@/features/programme/utils/workoutFacts';
 import { useCorrection } from '@/features/progress/hooks/useCorrection';
 import { compareScores, scoreGapInWords } from '@/features/progress/utils/amrapAttempts';
-import { sectionRecordKey } from '@/features/progress/utils/records';
+import { recordIdOf, sectionRecordOf } from '@/features/progress/utils/recordKeys';
 import { isCompleted } from '@/features/progress/utils/week';
 import { SplitsChart } from '@/features/sessions/components/SplitsChart';
 import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
 import { hasScore, scoreInWords, withAmrapScore } from '@/features/sessions/utils/amrapScore';
+import { sectionsOf } from '@/features/sessions/utils/sections';
+import { weightsOf } from '@/features/sessions/utils/weights';
 import { AmountField } from '@/shared/components/AmountField';
 import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
@@ -17,14 +19,17 @@ import { readAmount } from '@/shared/utils/typedInput';
 
 function againstBest(t, session, section, sessions) {
   if (section.score.rounds === 0) return t(session.workoutId ? 'results.needsARound' : 'results.noRound');
-  const key = sectionRecordKey(session, section);
+  const recordId = recordIdOf(sectionRecordOf(session, section));
   const others = sessions
-    .filter((other) => other.id !== session.id && isCompleted(other) && hasScore(other))
+    .filter((other) => other.id !== session.id && isCompleted(other) && !other.enteredAt && hasScore(other))
     .flatMap((other) =>
-      other.sections.filter((same) => same.score?.rounds > 0 && sectionRecordKey(other, same) === key),
+      sectionsOf(other).filter(
+        (same) => same.score?.rounds > 0 && recordIdOf(sectionRecordOf(other, same)) === recordId,
+      ),
     )
     .map(({ score }) => score);
-  if (others.length === 0) return t('results.firstResult');
+  if (others.length === 0)
+    return t(weightsOf(section.sets).length > 0 ? 'results.firstAtWeight' : 'results.firstResult');
   const best = others.reduce((a, b) => (compareScores(b, a) > 0 ? b : a));
   const verdict = ['underRecord', 'tiedRecord', 'overRecord'][
     Math.sign(compareScores(section.score, best)) + 1
@@ -87,7 +92,7 @@ export function AmrapScore({ session, section }) {
             onSave={(extraReps) => save(withAmrapScore(session, { extraReps }, section.index))}
           />
         )}
-        {section.steps.length > 0 && isCompleted(session) && isAllRead(history) && (
+        {section.steps.length > 0 && isCompleted(session) && !session.enteredAt && isAllRead(history) && (
           <ThemedText>{againstBest(t, session, section, history.sessions)}</ThemedText>
         )}
       </Section>

@@ -6,6 +6,7 @@ import { attemptsAt } from '@/features/progress/utils/attempts';
 import { describeRecord } from '@/features/progress/utils/recordWording';
 import { isCompleted } from '@/features/progress/utils/week';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
+import { variantInWords } from '@/features/sessions/utils/weights';
 import { dateOf } from '@/shared/utils/days';
 import { dotted } from '@/shared/utils/dotted';
 import { clockDuration } from '@/shared/utils/durations';
@@ -32,7 +33,11 @@ export function resultCard({ t, date }, { session, sessions, records }) {
   const named = lines.length > MAX_RECORD_LINES ? MAX_RECORD_LINES - 1 : lines.length;
   return {
     title: nameOf(t, session),
-    day: dotted(date(dateOf(session.day), 'longDay'), !isCompleted(session) && t('session.unfinished')),
+    day: dotted(
+      date(dateOf(session.day), 'longDay'),
+      variantInWords(t, session),
+      !isCompleted(session) && t('session.unfinished'),
+    ),
     tint: accentOf(session),
     stats: challengeStats(t, session, sessions) ?? sessionStats(t, session),
     recordsTitle: records.length > 0 ? t('results.newRecords', { count: records.length }) : '',

@@ -1,17 +1,17 @@
 import { useProfile } from '@/features/profile/services/profileStore';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { currentTally } from '@/features/progress/services/tallyStore';
-import { sectionRecordKey } from '@/features/progress/utils/records';
+import { recordIdOf, sectionRecordOf } from '@/features/progress/utils/recordKeys';
 import { splitsToBeat } from '@/features/sessions/utils/amrapPace';
 import { withSteps } from '../utils/plans';
 
 function withBell(step) {
   const needsBell = MOVEMENTS[step.exerciseId]?.equipment === 'kb' && useProfile.isRead();
-  return needsBell ? { ...step, kg: useProfile.getState().kbWeightKg } : step;
+  return needsBell && !step.kg ? { ...step, kg: useProfile.getState().kbWeightKg } : step;
 }
 
 function withSplitsToBeat(plan, section) {
-  const best = currentTally()?.records[sectionRecordKey(plan, section)];
+  const best = currentTally()?.records[recordIdOf(sectionRecordOf(plan, section))];
   if (!best?.splitsMs) return section;
   return { ...section, recordSplitsMs: splitsToBeat({ ...best, rounds: best.value }, section.capSec * 1000) };
 }

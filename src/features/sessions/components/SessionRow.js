@@ -10,6 +10,7 @@ import { dotted } from '@/shared/utils/dotted';
 import { clockDuration } from '@/shared/utils/durations';
 import { sectionName, sectionScoreInWords } from '../utils/sectionResult';
 import { sectionsOf } from '../utils/sections';
+import { variantInWords } from '../utils/weights';
 
 export function UnfinishedTag({ session }) {
   const { t } = useCopy();
@@ -47,6 +48,7 @@ export function SessionRow({ session, titledByDay, dated, ...rowProps }) {
           ? t('session.loggedSets', { count: session.sets.length })
           : t('session.took', { time: clockDuration(session.activeSec) }),
         resultOf(t, session),
+        variantInWords(t, session),
         session.rating && t(`ratings.${session.rating}`),
       )}
       below={<UnfinishedTag session={session} />}

@@ -38,6 +38,7 @@ export const progress = {
     duration: 'Dauer, etwa 25:00 oder 25 Min.',
     passed: 'Ausgelassen',
     atTheCap: '%{reps} bis zum Zeitlimit',
+    easier: 'leichter',
   },
   results: {
     complete: 'Workout geschafft',
@@ -68,6 +69,7 @@ export const progress = {
     cutReps: '%{name}: geschaffte Wdh. im letzten Satz',
     cutBothSides: '%{name}: geschaffte Wdh. im letzten Satz, beide Seiten zusammen',
     correctMore: 'Weitere Korrekturen',
+    firstAtWeight: 'Dein erstes Ergebnis mit diesem Gewicht.',
   },
   history: {
     today: 'Heute',
@@ -79,7 +81,13 @@ export const progress = {
     deleteQuestion: 'Diese Einheit löschen?',
     deleteEffect: 'Ring, Serie, Rekorde und Challenges werden ohne sie neu berechnet. Erfolge bleiben.',
   },
-  records: { maxReps: 'Bester Satz', maxRounds: 'Meiste Runden', bestTime: 'Bestzeit' },
+  records: {
+    maxReps: 'Bester Satz',
+    maxRounds: 'Meiste Runden',
+    bestTime: 'Bestzeit',
+    maxHold: 'Längstes Halten',
+    maxIntervals: 'Am längsten durchgehalten',
+  },
   achievements: {
     'first-session': 'Erste Einheit',
     'sessions-10': '10 Einheiten',

@@ -38,6 +38,7 @@ export const progress = {
     duration: 'Duration, such as 25:00 or 25 min',
     passed: 'Passed',
     atTheCap: '%{reps} at the cap',
+    easier: 'easier',
   },
   results: {
     complete: 'Workout complete',
@@ -68,6 +69,7 @@ export const progress = {
     cutReps: '%{name}: reps done of the last set',
     cutBothSides: '%{name}: reps done of the last set, both sides together',
     correctMore: 'Other corrections',
+    firstAtWeight: 'Your first result at this weight.',
   },
   history: {
     today: 'Today',
@@ -80,7 +82,13 @@ export const progress = {
     deleteEffect:
       'The ring, streak, records and challenges are worked out again without it. Achievements stay.',
   },
-  records: { maxReps: 'Best set', maxRounds: 'Most rounds', bestTime: 'Best time' },
+  records: {
+    maxReps: 'Best set',
+    maxRounds: 'Most rounds',
+    bestTime: 'Best time',
+    maxHold: 'Longest hold',
+    maxIntervals: 'Longest without a miss',
+  },
   achievements: {
     'first-session': 'First session',
     'sessions-10': '10 sessions',

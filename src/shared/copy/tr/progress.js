@@ -38,6 +38,7 @@ export const progress = {
     duration: 'Süre, örneğin 25:00 ya da 25 dk',
     passed: 'Pas geçildi',
     atTheCap: 'süre sınırında %{reps}',
+    easier: 'kolay sürüm',
   },
   results: {
     complete: 'Antrenman tamam',
@@ -68,6 +69,7 @@ export const progress = {
     cutReps: '%{name}: son sette yapılan tekrar',
     cutBothSides: '%{name}: son sette yapılan tekrar, iki taraf birlikte',
     correctMore: 'Diğer düzeltmeler',
+    firstAtWeight: 'Bu ağırlıktaki ilk sonucun.',
   },
   history: {
     today: 'Bugün',
@@ -79,7 +81,13 @@ export const progress = {
     deleteQuestion: 'Bu seans silinsin mi?',
     deleteEffect: 'Halka, seri, rekorlar ve meydan okumalar onsuz yeniden hesaplanır. Başarılar kalır.',
   },
-  records: { maxReps: 'En iyi set', maxRounds: 'En çok tur', bestTime: 'En iyi süre' },
+  records: {
+    maxReps: 'En iyi set',
+    maxRounds: 'En çok tur',
+    bestTime: 'En iyi süre',
+    maxHold: 'En uzun tutuş',
+    maxIntervals: 'Kaçırmadan en uzun',
+  },
   achievements: {
     'first-session': 'İlk seans',
     'sessions-10': '10 seans',

@@ -16,7 +16,7 @@ import {
   withPhaseCounted,
   withSetLogged,
 } from './phases';
-import { allowsReps, blockOfSet, isCutShort, opensSection, partsOf, traitsOfSet } from './plan';
+import { allowsReps, blockOfSet, isCutOff, isCutShort, opensSection, partsOf, traitsOfSet } from './plan';
 import {
   activeMsOfPhase,
   awaitsTap,
@@ -35,7 +35,7 @@ import { isCumulative } from './sectionTypes';
 /** Not once a later section's clock has begun, which cannot be taken back. */
 export const canUndoSet = (run) =>
   run.sets.length > 0 &&
-  !['cut', 'unreached'].includes(run.sets.at(-1).outcome) &&
+  !isCutOff(run.sets.at(-1)) &&
   Boolean(traitsOfSet(run.plan, run.sets.length - 1).allowsUndo) &&
   (run.phase !== 'work' || !opensSection(run.plan, run.sets.length) || canCutShort(run));
 

@@ -19,7 +19,7 @@ export {
   holdsSets,
   isCountingDown,
 } from './clock';
-export { groupsOf, movementOf, rungsOf, sidesOf } from './layouts';
+export { groupsOf, isLadder, movementOf, rungsOf, sidesOf } from './layouts';
 export {
   EXTRA_REST_MS,
   LONGEST_CAP_SEC,
@@ -35,6 +35,7 @@ export {
   effectiveRestSec,
   expectedSec,
   firstRound,
+  isCutOff,
   isCutShort,
   isDoneInFull,
   isFullyTimed,

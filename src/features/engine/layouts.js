@@ -2,7 +2,7 @@
 
 export const sidesOf = ({ perSide }) => (perSide ? 2 : 1);
 
-const isLadder = ({ reps }) => Array.isArray(reps);
+export const isLadder = ({ reps }) => Array.isArray(reps);
 
 /** The length of a section's ladders, or 1 if it has none. */
 export const rungsOf = ({ steps }) => steps.find(isLadder)?.reps.length ?? 1;

@@ -110,6 +110,9 @@ export const allowsReps = (plan, movement, reps) =>
 
 export const isCutShort = ({ outcome }) => outcome === 'passed' || outcome === 'stopped';
 
+/** By a cap or a miss. */
+export const isCutOff = ({ outcome }) => outcome === 'cut' || outcome === 'unreached';
+
 export const isDoneInFull = ({ outcome }) => outcome === undefined;
 
 /** How many sets each round has. Undefined where there is nothing to group: one round, or one set in each. */

@@ -1,6 +1,6 @@
 // When the lock screen's card is posted.
 import { shallow } from 'zustand/vanilla/shallow';
-import { isCountingDown } from '@/features/engine';
+import { endsByItself } from '@/features/engine';
 import { lockScreenCard } from '../utils/lockScreenCard';
 import { isBeating, keptRun } from './loop';
 import { emit } from './state';
@@ -15,7 +15,7 @@ function isShown(state, run, { liveBy }) {
   // A service needs its notification, and can start only while the app is in view.
   if (state.inForeground) return state.loop && liveBy === 'service';
   // Nothing would update the card of a running clock while the app sleeps.
-  return state.loop || !isCountingDown(run);
+  return state.loop || !endsByItself(run);
 }
 
 export function keepCard(state, phone, now) {

@@ -20,7 +20,7 @@ let isServiceWanted = false;
 let endTask = null;
 let reportService;
 
-async function display({ title, body, endsAt, live, channelName, controls }) {
+async function display({ title, body, endsAt, countsUpFrom, live, channelName, controls }) {
   await notifyKit.createChannel({
     id: CHANNEL_ID,
     name: channelName,
@@ -44,6 +44,7 @@ async function display({ title, body, endsAt, live, channelName, controls }) {
       autoCancel: false,
       onlyAlertOnce: true,
       pressAction: { id: 'default' },
+      ...(countsUpFrom && { timestamp: countsUpFrom, showChronometer: true, chronometerDirection: 'up' }),
       ...(endsAt && { timestamp: endsAt, showChronometer: true, chronometerDirection: 'down' }),
       // An update overwrites a button's extras, so its target goes in its id.
       actions: controls.buttons.map((button) => ({

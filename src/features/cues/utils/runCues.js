@@ -1,17 +1,20 @@
 // A cue is `{ kind, at, run, call? }`: its row of the cue table, its time, and the run just after it.
 import {
+  capAt,
   clockRunsUntil,
   comingPhases,
   currentBlock,
   currentSection,
+  deadlineOf,
+  elapsedMs,
   isCountingDown,
   isCountingRounds,
   phaseLengthMs,
-  secondsLeft,
 } from '@/features/engine';
 import { CUES } from '../constants/cueTable';
 
 const COUNTDOWN_FROM = 3;
+const MINUTE_MS = 60_000;
 
 // iOS keeps 64 notifications: 14 are for reminders, and one for a cue that has just passed.
 const MAX_SCHEDULED = 49;
@@ -29,7 +32,7 @@ export const phaseCue = (run) => ({
 });
 
 /** Whether a set is timed, with half of its time on each side. */
-export const switchesSides = ({ reps, perSide }) => Boolean(perSide) && reps === null;
+export const switchesSides = ({ reps, timeSec, perSide }) => Boolean(perSide && timeSec) && reps === null;
 
 /** The calls within the running phase. Of two at the same moment, the first in the table is made. */
 function callsOf(run) {
@@ -64,24 +67,41 @@ function roundCue(run) {
   return { kind: passesRecord ? 'record' : 'round', at: run.seenAt, run };
 }
 
+const secondsToDeadline = (run) => Math.ceil((deadlineOf(run) - run.seenAt) / 1000);
+
+function countdownBetween(before, after) {
+  const seconds = secondsToDeadline(after);
+  const ticked = seconds <= COUNTDOWN_FROM && seconds !== secondsToDeadline(before);
+  return ticked ? { kind: 'countdown', at: deadlineOf(after) - seconds * 1000, run: after } : null;
+}
+
+/** A count-up's minutes, and the last before its cap. They are live only, to leave the notifications to changes. */
+function countUpCallBetween(before, run) {
+  const [from, to] = [before, run].map((step) => elapsedMs(step, step.seenAt));
+  if (to === null) return null;
+  const lastMinuteAt = capAt(run) - MINUTE_MS;
+  if (before.seenAt < lastMinuteAt && lastMinuteAt <= run.seenAt)
+    return { kind: 'notice', call: 'lastMinute', at: lastMinuteAt, run };
+  const minutes = Math.floor(to / MINUTE_MS);
+  return minutes * MINUTE_MS > from
+    ? { kind: 'notice', call: 'minutes', minutes, at: run.seenAt - (to % MINUTE_MS), run }
+    : null;
+}
+
 /** The one cue for whatever happened between two steps of a run, or null. */
 export function cueBetween(before, after) {
   if (after.status === 'abandoned' || after.pausedAt !== null || after.seenAt < before.seenAt) return null;
   if (after.phaseSerial !== before.phaseSerial) return phaseCue(after);
   if (after.splitsMs.length > before.splitsMs.length) return roundCue(after);
-  if (!isCountingDown(before) || !isCountingDown(after)) return null;
+  if (before.pausedAt !== null) return null;
   const call = callsOf(after).findLast(({ at }) => at > before.seenAt && at <= after.seenAt);
-  if (call) return call;
-  const seconds = secondsLeft(after, after.seenAt);
-  const ticked = seconds <= COUNTDOWN_FROM && seconds !== secondsLeft(before, before.seenAt);
-  return ticked ? { kind: 'countdown', at: after.phaseEndsAt - seconds * 1000, run: after } : null;
+  return call ?? countdownBetween(before, after) ?? countUpCallBetween(before, after);
 }
 
 /** Where there are too many changes: a notice in place of the first that does not fit, and the finish. */
 function lastCues(run, firstLeftOut) {
-  const { at, finishes } = clockRunsUntil(run);
-  const finish = { kind: 'finish', at, run: { ...run, phase: 'done', phaseSerial: 0, status: 'completed' } };
-  return [{ ...firstLeftOut, kind: 'notice', call: 'reopen' }, ...(finishes ? [finish] : [])];
+  const { finishes, run: last } = clockRunsUntil(run);
+  return [{ ...firstLeftOut, kind: 'notice', call: 'reopen' }, ...(finishes ? [phaseCue(last)] : [])];
 }
 
 /** The cues to schedule as notifications, soonest first. Changes come first, and calls take the room left. */

@@ -35,5 +35,8 @@ export const cues = {
     halfway: 'Halbzeit',
     lastMinute: 'Noch eine Minute',
     reopen: 'Öffne die App für weitere Signale',
+    minutes: { one: 'Eine Minute', other: '%{count} Minuten' },
   },
+  timeCap: 'Zeitlimit',
+  rung: 'Stufe %{rung}',
 };

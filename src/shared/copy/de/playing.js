@@ -79,5 +79,7 @@ export const playing = {
     pastItsDate: 'Diese Sätze sind vom %{day} und zählen für diesen Tag.',
     finishOn: 'Für den %{day} abschließen',
     scaleSaved: 'Pausenlänge auch für später gespeichert',
+    allDone: 'Alles fertig',
+    missed: 'Nicht geschafft',
   },
 };

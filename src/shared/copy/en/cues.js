@@ -35,5 +35,8 @@ export const cues = {
     halfway: 'Halfway',
     lastMinute: 'One minute left',
     reopen: 'Open the app to keep the cues',
+    minutes: { one: 'One minute', other: '%{count} minutes' },
   },
+  timeCap: 'Time cap',
+  rung: 'Rung %{rung}',
 };

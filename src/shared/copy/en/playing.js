@@ -78,5 +78,7 @@ export const playing = {
     pastItsDate: 'These sets were done on %{day}, and count for that day.',
     finishOn: 'Finish for %{day}',
     scaleSaved: 'Rest length saved for next time too',
+    allDone: 'All done',
+    missed: 'I missed',
   },
 };

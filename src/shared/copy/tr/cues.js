@@ -35,5 +35,8 @@ export const cues = {
     halfway: 'Sürenin yarısı',
     lastMinute: 'Bir dakika kaldı',
     reopen: 'Uyarıların sürmesi için uygulamayı aç',
+    minutes: { one: 'Bir dakika', other: '%{count} dakika' },
   },
+  timeCap: 'Süre doldu',
+  rung: 'Basamak %{rung}',
 };

@@ -78,5 +78,7 @@ export const playing = {
     pastItsDate: 'Bu setler %{day} günü yapıldı ve o güne sayılır.',
     finishOn: '%{day} için bitir',
     scaleSaved: 'Dinlenme süresi ayar olarak kaydedildi',
+    allDone: 'Hepsi bitti',
+    missed: 'Kaçırdım',
   },
 };

@@ -77,6 +77,7 @@ export { advance, createRun, endWhereLastSeen, isSettled, TICK } from './run';
 export {
   adaptsToRatings,
   followsProfileRest,
+  hasSetsToAmend,
   isCumulative,
   recordKindOf,
   SECTION_TYPES,

@@ -105,3 +105,9 @@ export const followsProfileRest = (workout) =>
   !workout.name && holdsThroughout('followsProfileRest', workout);
 
 export const adaptsToRatings = (workout) => !workout.name && holdsThroughout('adaptsToRatings', workout);
+
+/** Whether any of its sets can be undone or corrected while it runs. */
+export const hasSetsToAmend = ({ sections }) =>
+  sections.some(
+    (section) => section.steps.length > 0 && (traitsOf(section).allowsUndo || traitsOf(section).carriesCount),
+  );

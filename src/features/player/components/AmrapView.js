@@ -1,53 +1,47 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { currentSection, movementOf } from '@/features/engine';
-import { movementName, setTarget } from '@/features/programme/utils/wording';
 import { useCopy } from '@/shared/copy';
 import { layout, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
+import { useColumnWidth } from '../hooks/usePlayerSpace';
 import { MIN_DIGIT_SIZE } from '../utils/dialLayout';
-import { Countdown } from './Digits';
+import { Clock } from './Digits';
 import { HeldWithSets } from './HeldWithSets';
+import { MovementLines } from './MovementLines';
 import { PaceLine } from './PaceLine';
 import { PauseButton } from './PauseButton';
 import { PlayerButton } from './PlayerButton';
-import { PlayerText } from './PlayerText';
 import { PausedCounter, RoundCounter } from './RoundCounter';
 
-const SHOWN_LINES = 4.5;
+// More do not fit between Pause and Undo.
+const hasLongRound = (run) => currentSection(run).steps.length > 3;
 
 export function AmrapDisplay() {
   const { run, compact, wide } = usePlayer();
   const isOverAnHour = currentSection(run).capSec >= 3600;
   return (
     <View style={wide && [layout.fill, styles.beside]}>
-      <Countdown size={(compact && !wide) || isOverAnHour ? MIN_DIGIT_SIZE : 104} />
+      <Clock
+        size={(compact && !wide) || isOverAnHour || (wide && hasLongRound(run)) ? MIN_DIGIT_SIZE : 104}
+      />
+      {hasLongRound(run) && <RoundContents />}
       {wide && <PaceLine />}
     </View>
   );
 }
 
-function movementLine(t, movement) {
-  const name = movementName(t, movement);
-  if (movement.reps && !movement.perSide) return `${movement.reps} × ${name}`;
-  return `${name}, ${setTarget(t, movement).replaceAll(' ', '\u00a0')}`;
-}
-
-function RoundContents() {
-  const { t } = useCopy();
-  const { run, compact } = usePlayer();
-  const size = compact ? 14 : 18;
+function RoundContents({ besideButtons }) {
+  const { run, compact, cramped, wide } = usePlayer();
+  const width = useColumnWidth(wide) - (besideButtons ? 2 * target.player : 0);
+  const movements = currentSection(run).steps.map((step) => movementOf(step, run.splitsMs.length));
+  const height = cramped && !wide ? 52 : compact ? 104 : 180;
   return (
-    <ScrollView
-      nestedScrollEnabled
-      tabIndex={0}
-      style={[layout.fill, { maxHeight: SHOWN_LINES * size * 1.2 }]}
-    >
-      {currentSection(run).steps.map((step, index) => (
-        <PlayerText key={index} size={size} centred>
-          {movementLine(t, movementOf(step))}
-        </PlayerText>
-      ))}
-    </ScrollView>
+    <MovementLines
+      movements={movements}
+      width={width}
+      height={height}
+      maxSize={compact ? 16 : besideButtons ? 18 : 24}
+    />
   );
 }
 
@@ -61,7 +55,7 @@ export function AmrapControls() {
     <>
       <View style={layout.row}>
         {run.pausedAt === null ? <PauseButton small={compact} style={button} /> : <View style={button} />}
-        <RoundContents />
+        <View style={layout.fill}>{!hasLongRound(run) && <RoundContents besideButtons />}</View>
         <HeldWithSets>
           <PlayerButton
             testID="amrap-undo"
@@ -74,7 +68,11 @@ export function AmrapControls() {
         </HeldWithSets>
       </View>
       {!wide && <PaceLine />}
-      {run.pausedAt === null ? <RoundCounter /> : <PausedCounter />}
+      {run.pausedAt === null ? (
+        <RoundCounter small={hasLongRound(run)} />
+      ) : (
+        <PausedCounter small={hasLongRound(run)} />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { currentBlock } from '@/features/engine';
+import { StyleSheet, View } from 'react-native';
+import { currentBlock, holdSecondsLeft } from '@/features/engine';
 import { FormCues } from '@/features/guide/components/FormCues';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { movementName } from '@/features/programme/utils/wording';
@@ -8,14 +8,17 @@ import { Dialog } from '@/shared/components/Dialog';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
-import { layout, space, target } from '@/shared/theme';
-import { usePlayer } from '../hooks/usePlayer';
-import { setCaption } from '../utils/setCaption';
+import { layout, target } from '@/shared/theme';
+import { usePlayer, useReadout } from '../hooks/usePlayer';
+import { useColumnWidth } from '../hooks/usePlayerSpace';
+import { setCaption, showsPlate } from '../utils/setCaption';
+import { MovementLines } from './MovementLines';
 import { PlayerText } from './PlayerText';
 
 // Of the type size, for a typed name that may be all in capitals.
 const LETTER_WIDTH = 0.66;
 const MIN_SIZE = 16;
+const LONG_HEADLINE = 24;
 
 function MovementDialog({ exerciseId }) {
   const { t } = useCopy();
@@ -39,15 +42,15 @@ export function Caption() {
   const copy = useCopy();
   const { run, compact, cramped, wide } = usePlayer();
   const dialog = useDialog();
-  const width = useWindowDimensions().width / (wide ? 2 : 1) - 2 * space.lg;
-  const { headline, detail } = setCaption(copy, run);
-  const { exerciseId, name } = currentBlock(run);
+  const width = useColumnWidth(wide);
+  const { headline, detail } = setCaption(copy, run, { holdSecLeft: useReadout(holdSecondsLeft) });
+  const { exerciseId, name, parts } = currentBlock(run);
   if (!headline) return null;
 
   const roomySize = run.phase === 'work' ? 40 : 27;
   const size = Math.min(
     cramped && !wide ? 18 : compact ? 24 : roomySize,
-    name ? sizeToFit(headline, width) : Infinity,
+    name || headline.length > LONG_HEADLINE ? sizeToFit(headline, width) : Infinity,
   );
   const opensCues = exerciseId in MOVEMENTS && {
     accessibilityHint: copy.t('guide.cues'),
@@ -56,9 +59,15 @@ export function Caption() {
   const Frame = opensCues ? Tappable : View;
   return (
     <Frame style={[layout.centred, { minHeight: target.min }]} accessible {...opensCues}>
-      <PlayerText size={size} centred style={styles.headline}>
-        {headline}
-      </PlayerText>
+      {parts && run.phase === 'work' ? (
+        !showsPlate(run) && (
+          <MovementLines movements={parts} width={width} height={3.6 * size} maxSize={size} />
+        )
+      ) : (
+        <PlayerText size={size} centred style={styles.headline}>
+          {headline}
+        </PlayerText>
+      )}
       {Boolean(detail) && !cramped && (
         <PlayerText preset="detail" size={compact ? 13 : 16} centred>
           {detail}

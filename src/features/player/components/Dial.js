@@ -1,25 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { currentBlock, phaseLengthMs, secondsLeft } from '@/features/engine';
+import { currentBlock } from '@/features/engine';
 import { Figure } from '@/features/guide/components/Figure';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { Ring } from '@/shared/components/Ring';
 import { useCopy } from '@/shared/copy';
 import { layout } from '@/shared/theme';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
-import { clockText, showsPlainSeconds } from '../utils/clockFace';
+import { clockWidth, ringFraction, showsPlainSeconds } from '../utils/clockFace';
 import { dialLayout } from '../utils/dialLayout';
-import { Countdown } from './Digits';
+import { Clock } from './Digits';
 import { PlayerText } from './PlayerText';
 
-const fractionLeft = (run, now) => (1000 * secondsLeft(run, now)) / phaseLengthMs(run);
-
-function DrainingRing({ size, children }) {
+function ClockRing({ size, children }) {
   const { palette } = usePlayer();
   return (
     <Ring
       size={size}
       thickness={Math.round(size / 22)}
-      fraction={useReadout(fractionLeft)}
+      fraction={useReadout(ringFraction)}
       tint={palette.primary}
       track={palette.inset}
     >
@@ -28,23 +26,23 @@ function DrainingRing({ size, children }) {
   );
 }
 
-/** The countdown in its ring, with the figure of the movement that is being worked or comes next. */
+/** The clock in its ring, with the figure of the movement that is being worked or comes next. */
 export function Dial({ box }) {
   const { t } = useCopy();
   const { run } = usePlayer();
   const { exerciseId } = currentBlock(run);
-  const widest = clockText({ ...run, pausedAt: null }, run.phaseStartedAt);
+  const isPlain = useReadout(showsPlainSeconds);
   const { digitSize, ringSize, figureSize, beside } = dialLayout(
     box,
-    widest.length,
+    useReadout(clockWidth),
     exerciseId in MOVEMENTS && run.reps === null,
   );
-  if (!ringSize) return <Countdown size={digitSize} />;
+  if (!ringSize) return <Clock size={digitSize} />;
   return (
     <View style={[layout.centred, beside && styles.beside]}>
-      <DrainingRing size={ringSize}>
-        <Countdown size={digitSize} />
-        {showsPlainSeconds(run) && (
+      <ClockRing size={ringSize}>
+        <Clock size={digitSize} />
+        {isPlain && (
           <PlayerText
             size={Math.round(ringSize / 14)}
             allowFontScaling={false}
@@ -53,7 +51,7 @@ export function Dial({ box }) {
             {t('player.seconds')}
           </PlayerText>
         )}
-      </DrainingRing>
+      </ClockRing>
       {figureSize > 0 && <Figure exerciseId={exerciseId} size={figureSize} still={run.pausedAt !== null} />}
     </View>
   );

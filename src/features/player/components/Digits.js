@@ -7,7 +7,7 @@ export function Digits(textProps) {
   return <PlayerText preset="number" centred allowFontScaling={false} {...textProps} />;
 }
 
-export function Countdown({ size }) {
+export function Clock({ size }) {
   return (
     <Digits testID="player-clock" role="timer" size={size}>
       {useReadout(clockText)}

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { activeMs } from '@/features/engine';
+import { activeMs, blockOfSet } from '@/features/engine';
 import { movementName } from '@/features/programme/utils/wording';
 import { dispatch } from '@/features/run/services/runControl';
 import { useRun } from '@/features/run/services/runStore';
@@ -10,12 +10,13 @@ import { color } from '@/shared/theme';
 import { clockDuration } from '@/shared/utils/durations';
 
 function wordingOf(t, run) {
-  const [{ lastSeen, setNumber, tookMs }] = run.doubts;
+  const [{ kind, lastSeen, setNumber, tookMs }] = run.doubts;
   if (!lastSeen) {
     const time = clockDuration(Math.round(tookMs / 1000));
-    return { topic: 'longSet', values: { time, name: movementName(t, run.sets[setNumber]) } };
+    return { topic: 'longSet', values: { time, name: movementName(t, blockOfSet(run.plan, setNumber)) } };
   }
   const time = clockDuration(Math.round(activeMs({ ...run, ...lastSeen }, lastSeen.seenAt) / 1000));
+  if (kind === 'ranAway') return { topic: kind, values: { time } };
   return { topic: run.phase === 'done' ? 'ended' : 'closed', values: { time } };
 }
 

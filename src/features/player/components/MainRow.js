@@ -1,7 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { awaitsTap, blockOfSet, EXTRA_REST_MS, restSecAfterSet, setCount } from '@/features/engine';
+import {
+  awaitsTap,
+  blockOfSet,
+  canMiss,
+  currentBlock,
+  EXTRA_REST_MS,
+  isMaxHold,
+  restSecAfterSet,
+  setCount,
+} from '@/features/engine';
 import { Figure } from '@/features/guide/components/Figure';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
+import { hasMovement } from '@/features/programme/utils/wording';
 import { useCopy } from '@/shared/copy';
 import { layout, space, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
@@ -58,6 +68,33 @@ function UpNext() {
   );
 }
 
+function mainActionOf(run) {
+  if (isMaxHold(run)) return { testID: 'set-stop', title: 'player.stop', type: 'stopSet' };
+  if (canMiss(run)) return { title: 'player.missed', type: 'miss' };
+  if (!awaitsTap(run)) return null;
+  if (!hasMovement(currentBlock(run)))
+    return { testID: 'all-done', title: 'player.stop', type: 'finishSection' };
+  return { testID: 'set-done', title: 'player.done', type: 'finishSet' };
+}
+
+function WorkButton() {
+  const { t } = useCopy();
+  const { run, act } = usePlayer();
+  const action = mainActionOf(run);
+  if (!action) return <UpNext />;
+  return (
+    <HeldWithSets>
+      <PlayerButton
+        testID={action.testID}
+        title={t(action.title)}
+        primary
+        style={layout.fill}
+        onPress={() => act({ type: action.type })}
+      />
+    </HeldWithSets>
+  );
+}
+
 /** Pause never grows into the place of Skip or Done, where a late tap for them would stop the clock. */
 export function MainRow() {
   const { t } = useCopy();
@@ -74,18 +111,7 @@ export function MainRow() {
     <View style={row}>
       <PauseButton style={styles.pause} />
       {run.phase !== 'work' && <RestButtons />}
-      {run.phase === 'work' && !awaitsTap(run) && <UpNext />}
-      {awaitsTap(run) && (
-        <HeldWithSets>
-          <PlayerButton
-            testID="set-done"
-            title={t('player.done')}
-            primary
-            style={layout.fill}
-            onPress={() => act({ type: 'finishSet' })}
-          />
-        </HeldWithSets>
-      )}
+      {run.phase === 'work' && <WorkButton />}
     </View>
   );
 }

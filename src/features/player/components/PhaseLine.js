@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { counter, currentTraits } from '@/features/engine';
+import { counter, currentTraits, isBetweenSections } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
 import { PlayerText } from './PlayerText';
@@ -18,18 +18,24 @@ function Count({ size, labelled }) {
   );
 }
 
+// A rest between sections belongs to no round, and a lone clock has none.
+const isCounted = (run) =>
+  !(run.phase === 'rest' && isBetweenSections(run)) &&
+  !currentTraits(run).countsRounds &&
+  !(currentTraits(run).forTime && counter(run).total === 1);
+
 /** The word for the phase, and the round or minute. */
 export function PhaseLine() {
   const { t } = useCopy();
-  const { run, compact } = usePlayer();
+  const { run, phase, compact } = usePlayer();
   const paused = run.pausedAt !== null;
   const [size, pausedSize] = compact ? [24, 32] : [34, 42];
   return (
     <View style={styles.line}>
       <PlayerText testID="player-phase" size={paused ? pausedSize : size}>
-        {t(paused ? 'player.paused' : `phases.${run.phase}`)}
+        {t(paused ? 'player.paused' : `phases.${phase}`)}
       </PlayerText>
-      {!currentTraits(run).countsRounds && <Count size={paused ? 24 : size} labelled={!paused} />}
+      {isCounted(run) && <Count size={paused ? 24 : size} labelled={!paused} />}
     </View>
   );
 }

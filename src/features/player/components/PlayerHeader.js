@@ -1,33 +1,63 @@
 import { StyleSheet, View } from 'react-native';
 import {
   activeMs,
+  awaitsTap,
   canFinishForToday,
+  currentBlock,
+  currentSection,
+  currentTraits,
   fractionDone,
   isCountingRounds,
+  isForTime,
   isFullyTimed,
+  secondsUp,
+  spanOfSet,
   workoutSecondsLeft,
 } from '@/features/engine';
-import { nameOf } from '@/features/programme/utils/wording';
+import { hasMovement, nameOf, weightInWords } from '@/features/programme/utils/wording';
+import { weightsOf } from '@/features/sessions/utils/weights';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { useCopy } from '@/shared/copy';
 import { layout, space } from '@/shared/theme';
+import { dotted } from '@/shared/utils/dotted';
 import { clockDuration } from '@/shared/utils/durations';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
+import { HeldWithSets } from './HeldWithSets';
 import { PlayerButton } from './PlayerButton';
 import { PlayerText } from './PlayerText';
 
+/** What the clock on show does not say. */
+function timeInWords(t, run, now) {
+  if (run.plan.challenge) return clockDuration(Math.floor(activeMs(run, now) / 1000));
+  if (isCountingRounds(run)) return weightInWords(t, weightsOf(currentSection(run).steps));
+  if (currentTraits(run).forTime) {
+    const { capSec } = currentSection(run);
+    return dotted(
+      isForTime(run) && !awaitsTap(run) && clockDuration(secondsUp(run, now)),
+      capSec && t('player.cap', { time: clockDuration(capSec) }),
+    );
+  }
+  return t(isFullyTimed(run.plan) ? 'player.timeLeft' : 'player.aboutTimeLeft', {
+    time: clockDuration(workoutSecondsLeft(run, now)),
+  });
+}
+
 function WorkoutTime() {
   const { t } = useCopy();
-  const { plan } = usePlayer().run;
-  const seconds = useReadout(
-    plan.challenge ? (run, now) => Math.floor(activeMs(run, now) / 1000) : workoutSecondsLeft,
+  const { plan, sets } = usePlayer().run;
+  const total = plan.sections.length;
+  const section =
+    total > 1 && t('player.sectionOf', { current: spanOfSet(plan, sets.length).index + 1, total });
+  const line = dotted(
+    section,
+    useReadout((run, now) => timeInWords(t, run, now)),
   );
-  const time = clockDuration(seconds);
-  const left = isFullyTimed(plan) ? 'player.timeLeft' : 'player.aboutTimeLeft';
   return (
-    <PlayerText preset="detail" style={styles.time}>
-      {plan.challenge ? time : t(left, { time })}
-    </PlayerText>
+    Boolean(line) && (
+      <PlayerText preset="detail" style={styles.time}>
+        {line}
+      </PlayerText>
+    )
   );
 }
 
@@ -55,8 +85,19 @@ export function PlayerHeader({ onEnd }) {
           <PlayerText size={14} role="heading" numberOfLines={2}>
             {nameOf(t, run.plan)}
           </PlayerText>
-          {!isCountingRounds(run) && <WorkoutTime />}
+          <WorkoutTime />
         </View>
+        {isForTime(run) && hasMovement(currentBlock(run)) && (
+          <HeldWithSets>
+            <PlayerButton
+              testID="all-done"
+              small
+              title={t('player.allDone')}
+              style={[styles.end, styles.finish]}
+              onPress={() => act({ type: 'finishSection' })}
+            />
+          </HeldWithSets>
+        )}
         {run.plan.challenge && (
           <PlayerButton
             testID="finish-today"
@@ -75,6 +116,6 @@ export function PlayerHeader({ onEnd }) {
 
 const styles = StyleSheet.create({
   end: { minWidth: 64 },
-  finish: { maxWidth: 96 },
+  finish: { maxWidth: 96, paddingHorizontal: space.sm },
   time: { fontVariant: ['tabular-nums'] },
 });

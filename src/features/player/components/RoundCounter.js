@@ -14,12 +14,12 @@ import { PlayerText } from './PlayerText';
 // A tired hand lingers and slides.
 const LONGEST_TAP_MS = 10_000;
 
-function Rounds({ caption, tint }) {
+function Rounds({ caption, tint, small }) {
   const { run, cramped } = usePlayer();
   const { height } = useWindowDimensions();
   return (
     <>
-      <Digits testID="amrap-rounds" size={cramped ? 56 : Math.round(height / 5.5)} tint={tint}>
+      <Digits testID="amrap-rounds" size={cramped ? 56 : Math.round(height / (small ? 10 : 5.5))} tint={tint}>
         {run.splitsMs.length}
       </Digits>
       <PlayerText size={cramped ? 18 : 24} tint={tint} centred>
@@ -29,7 +29,7 @@ function Rounds({ caption, tint }) {
   );
 }
 
-export function PausedCounter() {
+export function PausedCounter({ small }) {
   const { t } = useCopy();
   const { act, palette } = usePlayer();
   return (
@@ -38,13 +38,13 @@ export function PausedCounter() {
       style={[layout.centred, styles.button, { backgroundColor: palette.primary }]}
       onPress={() => act({ type: 'resume' })}
     >
-      <Rounds caption={t('player.resume')} tint={color.onAccent} />
+      <Rounds small={small} caption={t('player.resume')} tint={color.onAccent} />
     </Tappable>
   );
 }
 
 /** The AMRAP's tap-to-count button. A finger reaches it by the gesture, and a key by its click. */
-export function RoundCounter() {
+export function RoundCounter({ small }) {
   const { t } = useCopy();
   const { run, act, palette } = usePlayer();
   const [pressed, setPressed] = useState(false);
@@ -82,7 +82,7 @@ export function RoundCounter() {
           outline,
         ]}
       >
-        <Rounds caption={t('player.tapEachRound')} tint={ink} />
+        <Rounds small={small} caption={t('player.tapEachRound')} tint={ink} />
       </View>
     </GestureDetector>
   );

@@ -3,7 +3,10 @@ import {
   awaitsTap,
   canCutShort,
   currentBlock,
+  currentSection,
   currentTraits,
+  groupsOf,
+  isMaxHold,
   restSecAfterSet,
   sidesOf,
 } from '@/features/engine';
@@ -20,7 +23,7 @@ import { PlayerText } from './PlayerText';
 import { RepButton } from './RepButton';
 import { RepEntry } from './RepEntry';
 
-const EMOM_REPS_SIZE = 72;
+const REPS_SIZE = 72;
 
 function ScaleButton({ direction, ...buttonProps }) {
   const { run, act } = usePlayer();
@@ -54,18 +57,18 @@ function RestScale() {
   );
 }
 
-function EmomReps() {
+function RepsBesideClock() {
   const { t } = useCopy();
   const { run, cramped } = usePlayer();
   const block = currentBlock(run);
   return (
     <>
       <RepButton by={-1} style={layout.fill} />
-      <View style={[layout.row, layout.centred, styles.emomReps]} accessible>
-        <Digits testID="set-reps" size={cramped ? 40 : EMOM_REPS_SIZE}>
+      <View style={[layout.row, layout.centred, styles.reps]} accessible>
+        <Digits testID="set-reps" size={cramped ? 40 : REPS_SIZE}>
           {run.reps / sidesOf(block)}
         </Digits>
-        <PlayerText size={13} allowFontScaling={false} style={styles.emomUnit}>
+        <PlayerText size={13} allowFontScaling={false} style={styles.unit}>
           {t(block.perSide ? 'player.eachSide' : 'player.reps', { count: run.reps })}
         </PlayerText>
       </View>
@@ -83,7 +86,8 @@ function SetButton() {
     return (
       <PlayerButton {...button} title={t('player.enterReps')} onPress={() => dialog.show(<RepEntry />)} />
     );
-  if (!canCutShort(run)) return run.reps !== null && <EmomReps />;
+  if (!canCutShort(run)) return run.reps !== null && <RepsBesideClock />;
+  if (isMaxHold(run)) return null;
   return awaitsTap(run) ? (
     <PlayerButton
       {...button}
@@ -101,11 +105,19 @@ function SetButton() {
   );
 }
 
+function hasRepsBesideClock(run) {
+  const { onTheClock, forTime } = currentTraits(run);
+  return (
+    run.phase !== 'rest' &&
+    (onTheClock || forTime) &&
+    groupsOf(currentSection(run)).some((group) => group.length === 1 && group[0].reps)
+  );
+}
+
 /** A rest has its controls at the sides and a set its one in the middle, so a late tap finds nothing there. */
 export function SecondRow() {
   const { run, compact, cramped } = usePlayer();
-  const height =
-    currentTraits(run).onTheClock && !cramped ? EMOM_REPS_SIZE * 1.2 : compact ? target.min : target.player;
+  const height = hasRepsBesideClock(run) && !cramped ? REPS_SIZE * 1.2 : compact ? target.min : target.player;
   return (
     <View style={[styles.row, { height }]}>
       {run.phase === 'rest' && <RestScale />}
@@ -121,6 +133,6 @@ export function SecondRow() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   middle: { width: '34%' },
-  emomReps: { minWidth: 140, gap: space.xs },
-  emomUnit: { maxWidth: 44 },
+  reps: { minWidth: 140, gap: space.xs },
+  unit: { maxWidth: 44 },
 });

@@ -1,8 +1,9 @@
 // Everything that runs as sets and rests.
 import { useState } from 'react';
-import { awaitsTap, currentTraits, followsProfileRest } from '@/features/engine';
+import { followsProfileRest, hasSetsToAmend } from '@/features/engine';
 import { useCopy } from '@/shared/copy';
 import { usePlayer } from '../hooks/usePlayer';
+import { showsPlate } from '../utils/setCaption';
 import { Caption } from './Caption';
 import { Dial } from './Dial';
 import { DialSpace } from './DialSpace';
@@ -31,7 +32,7 @@ export function SetsDisplay() {
     <>
       <DialSpace>
         {(box) =>
-          awaitsTap(run) ? (
+          showsPlate(run) ? (
             <HeldWithSets>
               <RepPlate box={box} />
             </HeldWithSets>
@@ -48,10 +49,10 @@ export function SetsDisplay() {
 
 /** Each row keeps its height, so no control moves between phases. */
 export function SetsControls() {
-  const { allowsUndo, carriesCount } = currentTraits(usePlayer().run);
+  const { plan } = usePlayer().run;
   return (
     <>
-      {(allowsUndo || carriesCount) && (
+      {hasSetsToAmend(plan) && (
         <HeldWithSets>
           <LastSetRow />
         </HeldWithSets>

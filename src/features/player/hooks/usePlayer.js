@@ -3,7 +3,7 @@ import { useRun } from '@/features/run/services/runStore';
 
 export const PlayerContext = createContext(null);
 
-/** `{ run, act, palette }` and what `usePlayerSpace` gives. `act` dispatches an action for the phase on screen. */
+/** `{ run, phase, act, palette }` and what `usePlayerSpace` gives. `act` dispatches an action for the phase on screen. */
 export const usePlayer = () => use(PlayerContext);
 
 /** `read(run, now)` at each tick. The caller redraws only when the answer changes. */

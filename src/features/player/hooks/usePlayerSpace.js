@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/shared/theme';
 
 const COMPACT_BELOW = 700;
 const CRAMPED_BELOW = 480;
@@ -18,3 +19,6 @@ export function usePlayerSpace(hasNotice) {
     cramped: safeHeight - (hasNotice ? NOTICE_HEIGHT : 0) < CRAMPED_BELOW,
   };
 }
+
+/** The width of the player's column. */
+export const useColumnWidth = (wide) => useWindowDimensions().width / (wide ? 2 : 1) - 2 * space.lg;

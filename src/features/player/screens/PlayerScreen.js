@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
+import { holdSecondsLeft } from '@/features/engine';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { dispatch } from '@/features/run/services/runControl';
+import { useRun } from '@/features/run/services/runStore';
 import { DialogHost } from '@/shared/components/DialogHost';
 import { TapFeedback } from '@/shared/components/Tappable';
 import { color } from '@/shared/theme';
@@ -29,21 +31,25 @@ const DARK_PALETTE = {
 export function PlayerScreen({ run, storageNotice }) {
   const notice = usePlayerNotice(storageNotice);
   const { wide, compact, cramped } = usePlayerSpace(Boolean(notice));
+  // What is left of an interval after its timed step is a rest.
+  const isStepOver = useRun((state) => state.run === run && holdSecondsLeft(run, state.seenAt) === 0);
+  const phase = isStepOver ? 'rest' : run.phase;
   useScreenAwake();
 
   const player = useMemo(
     () => ({
       run,
+      phase,
       wide,
       compact,
       cramped,
       act: (action) => dispatch({ ...action, phaseSerial: run.phaseSerial }),
       palette:
-        run.phase === 'work' && run.pausedAt === null
+        phase === 'work' && run.pausedAt === null
           ? WORK_PALETTE
           : { ...DARK_PALETTE, primary: accentOf(run.plan) },
     }),
-    [run, wide, compact, cramped],
+    [run, phase, wide, compact, cramped],
   );
 
   return (

@@ -19,6 +19,12 @@ export const playing = {
       yes: 'Ja, Zeit mitzählen',
       no: 'Nein, ohne Wartezeit',
     },
+    ranAway: {
+      question: 'Hast du 3 Stunden trainiert?',
+      why: 'Eine Uhr ohne Zeitlimit hält dort an.',
+      yes: 'Ja, mitzählen',
+      no: 'Nein, zurück zu %{time}',
+    },
   },
   player: {
     round: 'Runde',
@@ -81,5 +87,13 @@ export const playing = {
     scaleSaved: 'Pausenlänge auch für später gespeichert',
     allDone: 'Alles fertig',
     missed: 'Nicht geschafft',
+    ladder: 'Leiter',
+    rungOf: 'Stufe %{current} von %{total}',
+    sectionOf: 'Teil %{current}/%{total}',
+    cap: 'Limit %{time}',
+    stepOver: '%{name}: geschafft',
+    lastTime: 'letztes Mal %{amount}',
+    earlierSet: 'Voriger Satz',
+    laterSet: 'Nächster Satz',
   },
 };

@@ -19,6 +19,12 @@ export const playing = {
       yes: 'Yes, count the time',
       no: 'No, leave out the wait',
     },
+    ranAway: {
+      question: 'Did you train for 3 hours?',
+      why: 'A clock with no cap stops there.',
+      yes: 'Yes, count it',
+      no: 'No, go back to %{time}',
+    },
   },
   player: {
     round: 'Round',
@@ -80,5 +86,13 @@ export const playing = {
     scaleSaved: 'Rest length saved for next time too',
     allDone: 'All done',
     missed: 'I missed',
+    ladder: 'Ladder',
+    rungOf: 'Rung %{current} of %{total}',
+    sectionOf: 'Section %{current}/%{total}',
+    cap: 'Cap %{time}',
+    stepOver: '%{name}: done',
+    lastTime: 'last time %{amount}',
+    earlierSet: 'The set before',
+    laterSet: 'The set after',
   },
 };

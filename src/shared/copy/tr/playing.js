@@ -19,6 +19,12 @@ export const playing = {
       yes: 'Evet, süre sayılsın',
       no: 'Hayır, beklemeyi çıkar',
     },
+    ranAway: {
+      question: '3 saat antrenman yaptın mı?',
+      why: 'Süre sınırı olmayan sayaç orada durur.',
+      yes: 'Evet, sayılsın',
+      no: 'Hayır, geri dön: %{time}',
+    },
   },
   player: {
     round: 'Tur',
@@ -80,5 +86,13 @@ export const playing = {
     scaleSaved: 'Dinlenme süresi ayar olarak kaydedildi',
     allDone: 'Hepsi bitti',
     missed: 'Kaçırdım',
+    ladder: 'Merdiven',
+    rungOf: 'Basamak %{current}/%{total}',
+    sectionOf: 'Bölüm %{current}/%{total}',
+    cap: 'Sınır %{time}',
+    stepOver: '%{name}: bitti',
+    lastTime: 'geçen sefer %{amount}',
+    earlierSet: 'Önceki set',
+    laterSet: 'Sonraki set',
   },
 };

@@ -1,0 +1,66 @@
+// @android
+import { storageOf } from '../support/history';
+import { phoneScreens } from '../support/phoneScreens';
+import { MINUTE, ownPlan, SECOND } from '../support/runs';
+
+const open = phoneScreens();
+
+async function playing(...sections) {
+  const phone = await open({ storage: storageOf({ profile: { liveCues: false } }) });
+  await phone.start(ownPlan(...sections));
+  await phone.tap('skipRest', 0);
+  return Object.assign(phone, { read: (...ids) => ids.map((id) => phone.find(id).children.join('')) });
+}
+
+test('for time shows its clock beside the reps, and a max hold its seconds until Stop', async () => {
+  const phone = await playing(
+    {
+      type: 'fortime',
+      rounds: 1,
+      capSec: 600,
+      restAfterSec: 30,
+      steps: [{ exerciseId: 'swing', reps: [21, 15, 9] }],
+    },
+    { type: 'circuit', rounds: 1, steps: [{ exerciseId: 'dead-hang', countsUp: true }] },
+  );
+  await phone.lockFor(64 * SECOND);
+  await phone.press('set-done');
+  expect(phone.read('player-clock', 'player-count', 'set-reps')).toEqual(['1:05', '2/3', '15']);
+  expect(phone.screenText()).toMatch(/Section 1\/2 · Cap 10:00[^]*12 kg/);
+  await phone.press('all-done', 'rest-skip');
+  await phone.lockFor(73 * SECOND);
+  expect(phone.read('player-clock')).toEqual(['73']);
+  await phone.press('set-stop');
+  expect(phone.screenText()).toMatch(/Dead hang: 74 s\nMine · 12 kg: 1:06/);
+});
+
+test('after a 40 s step in a 90 s interval, the screen says Rest', async () => {
+  const phone = await playing({
+    type: 'emom',
+    intervalSec: 90,
+    intervals: 2,
+    steps: [{ exerciseId: 'plank', timeSec: 40 }],
+  });
+  await phone.lockFor(39 * SECOND);
+  expect([...phone.read('player-phase'), phone.shows('=Plank · 1 s')]).toEqual(['Work', true]);
+  await phone.wait(SECOND);
+  expect([...phone.read('player-phase', 'player-clock'), phone.shows('=Plank: done')]).toEqual([
+    'Rest',
+    '50',
+    true,
+  ]);
+});
+
+test('any earlier set can be corrected while the clock runs', async () => {
+  const phone = await playing({
+    type: 'emom',
+    intervalSec: 60,
+    intervals: 9,
+    steps: ['swing', 'burpee', 'halo'].map((exerciseId) => ({ exerciseId, reps: 10 })),
+  });
+  await phone.lockFor(3 * MINUTE);
+  await phone.press('=Correct this set', '=The set before', '=The set before');
+  await phone.lockFor(MINUTE);
+  await phone.press('=Reps: one less', 'confirm');
+  expect(phone.run().sets.map(({ reps }) => reps)).toEqual([9, 10, 10, 10]);
+});

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 import { loadAppData } from '@/features/appData/services/appData';
 import { followLanguage } from '@/features/profile/services/followLanguage';
 import { followSessions } from '@/features/progress/services/followSessions';
-import { currentTally, readAllHistory, readRecentHistory } from '@/features/progress/services/tallyStore';
+import { checkStoredTally, readRecentHistory } from '@/features/progress/services/historyReading';
+import { currentTally } from '@/features/progress/services/tallyStore';
 import { followReminders } from '@/features/reminders/services/followReminders';
 import { followRun } from '@/features/run/services/followRun';
 import { followLockScreenButtons } from '@/features/run/services/lockScreenButtons';
@@ -57,7 +58,7 @@ async function followEverything() {
   if (!currentTally()) await readRecentHistory();
   followReminders();
   followWidget();
-  await readAllHistory();
+  await checkStoredTally();
 }
 
 let following;

@@ -4,6 +4,7 @@ import { logProblem } from '@/shared/services/problems';
 import { withTimeout } from '@/shared/utils/withTimeout';
 import { markKey, PATIENCE_MS } from './health';
 import { isExpendable } from './keyRegistry';
+import { storedSizes } from './sizes';
 
 /** Stands for the list of keys among the unreadable ones. */
 export const KEY_LIST = '(keys)';
@@ -40,13 +41,20 @@ function parseLines(key, text, schema) {
   return records;
 }
 
+/** Undefined if the read failed. */
+export async function readText(key) {
+  // One key at a time: on Android one bad row fails a whole multiGet.
+  const text = await tryReading(key, () => AsyncStorage.getItem(key));
+  storedSizes.set(key, text === undefined ? NaN : (text?.length ?? 0));
+  return text;
+}
+
 /**
  * The valid records under `key`, one per line. A damaged line is logged and left out.
  * Undefined if the read failed, which is not the same as empty.
  */
 export async function readRecords(key, schema) {
-  // One key at a time: on Android one bad row fails a whole multiGet.
-  const text = await tryReading(key, () => AsyncStorage.getItem(key));
+  const text = await readText(key);
   if (text === undefined) return undefined;
   return text ? parseLines(key, text, schema) : [];
 }

@@ -3,6 +3,7 @@ import { logProblem } from '@/shared/services/problems';
 import { withTimeout } from '@/shared/utils/withTimeout';
 import { isUnsaved, markKey, PATIENCE_MS, useStorageHealth } from './health';
 import { FORMAT_MARKER, isOwnKey, KEY } from './keyRegistry';
+import { storedSizes } from './sizes';
 
 const RETRY_MS = 3_000;
 
@@ -14,9 +15,10 @@ let isSuspended = false;
 let isMarked = false;
 let retryTimer;
 
-function store(key, records) {
-  if (records.length === 0) return AsyncStorage.removeItem(key);
-  return AsyncStorage.setItem(key, records.map((record) => JSON.stringify(record)).join('\n'));
+async function store(key, records) {
+  const text = records.map((record) => JSON.stringify(record)).join('\n');
+  await (text ? AsyncStorage.setItem(key, text) : AsyncStorage.removeItem(key));
+  storedSizes.set(key, text.length);
 }
 
 function noteTrouble(key, cause) {

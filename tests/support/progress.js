@@ -17,3 +17,7 @@ export const streakOn = (sessions, goals, today) =>
 /** The records of a running app. */
 export const recordsOn = (phone) =>
   recordsOf(phone.use('features/progress/services/tallyStore').currentTally());
+
+/** As opening History does. */
+export const readWholeHistory = (phone) =>
+  phone.step(phone.use('features/progress/services/historyReading').readAllHistory);

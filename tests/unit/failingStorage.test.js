@@ -4,6 +4,7 @@ import { KEY } from '@/storage/keyRegistry';
 import { SEED } from '../support/arbitraries';
 import { storageOf } from '../support/history';
 import { createPhone, launchPhone } from '../support/phone';
+import { readWholeHistory } from '../support/progress';
 import { DAY, HOUR, MINUTE, NOON, SECOND, timerPlan, workoutSession } from '../support/runs';
 import { seededRandom } from '../support/seededRandom';
 
@@ -160,6 +161,7 @@ test.each([...Array(Number(process.env.PROPERTY_RUNS ?? 12)).keys()])(
     Object.assign(disk, { fails: () => false, delayMs: () => 0 });
     await phone.relaunch();
     await phone.tap('end');
+    await readWholeHistory(phone);
     const opened = [...phone.sessions(), ...templates(phone).getState().items].map(({ id }) => id);
     expect(opened.sort()).toEqual([...new Set([...everStored, ...storedNow()])].sort());
     expect(phone.profile()).toMatchObject({ weeklyGoal: 2, level: 'advanced' });

@@ -4,7 +4,7 @@ import { dayOf, monthOf } from '@/shared/utils/days';
 import { KEY } from '@/storage/keyRegistry';
 import { generateHistory, storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
-import { tallyOn } from '../support/progress';
+import { readWholeHistory, tallyOn } from '../support/progress';
 import { DAY, MINUTE, NOON, timerPlan, workoutSession } from '../support/runs';
 
 const tallyIn = (phone) => phone.use('features/progress/services/tallyStore').currentTally();
@@ -43,6 +43,7 @@ test.each([0, 5, 40, -60])(
   async (days) => {
     const phone = await withHistory();
     const { tally } = await reopen(phone, days * DAY);
+    await readWholeHistory(phone);
     expect(phone.sessions()).toHaveLength(400);
     expect(tally).toEqual(tallyOn(phone.sessions(), dayOf(Date.now())));
   },
@@ -111,3 +112,48 @@ test('a remembered tally is worked out again for another goal, and for another d
   await phone.moveClock(3 * DAY);
   expect(tallyIn(phone).streak.days).toBe(3);
 });
+
+describe('after the first screen', () => {
+  const OLD_MONTH = 'kb1.sessions.2026-10';
+
+  test('the earlier months’ sessions stay unread, and the stored tally moves on with the months', async () => {
+    const phone = await withHistory(100);
+    await phone.relaunch(40 * DAY);
+    await phone.start(timerPlan(5, 0, 1));
+    await phone.wait(MINUTE);
+    const { months, tally } = await reopen(phone);
+    expect([months, phone.sessions().length]).toEqual([['2027-02'], 1]);
+    await readWholeHistory(phone);
+    expect(tally).toEqual(tallyOn(phone.sessions(), dayOf(Date.now())));
+  });
+
+  test('the stored tally is given up if one of its months cannot be read', async () => {
+    const phone = await withHistory(100);
+    phone.disk.fails = (_, key) => key === OLD_MONTH;
+    await phone.relaunch();
+    expect([tallyIn(phone), phone.health().unreadable]).toEqual([null, [OLD_MONTH]]);
+  });
+
+  test('it is worked out again if one of its months has been damaged', async () => {
+    const phone = await withHistory(100);
+    phone.disk.entries.set(OLD_MONTH, phone.disk.entries.get(OLD_MONTH).slice(0, 900));
+    await phone.relaunch();
+    expect(phone.sessions().length).toBeGreaterThan(60);
+    expect(tallyIn(phone).count).toBe(phone.sessions().filter(isCompleted).length);
+  });
+});
+
+test.each([1, 2, 3])(
+  'a kill after write %d of a change to an old month leaves no stale tally',
+  async (writes) => {
+    const phone = await withHistory(100);
+    phone.disk.writesLeft = writes;
+    await phone.step(() =>
+      phone
+        .use('features/sessions/services/sessionStore')
+        .updateSession({ ...phone.sessions().find(isCompleted), status: 'abandoned' }),
+    );
+    const { tally } = await reopen(phone);
+    expect(tally.count).toBe(phone.storedSessions().filter(isCompleted).length);
+  },
+);

@@ -4,7 +4,7 @@ import FORMAT_1_RUNS from '../fixtures/format-1-runs.json';
 import FORMAT_1 from '../fixtures/format-1.json';
 import { generateHistory, sessionsIn, storageOf } from '../support/history';
 import { createPhone, launchPhone } from '../support/phone';
-import { recordsOn } from '../support/progress';
+import { readWholeHistory, recordsOn } from '../support/progress';
 import { HOUR, MINUTE, NOON, playOut, timerPlan } from '../support/runs';
 
 // The sample was stored at this moment, in a paused rest.
@@ -153,6 +153,7 @@ test('one damaged record among 50 costs that one only, and is logged once', asyn
     storage: { ...storage, [THIS_MONTH]: lines.with(1, lines[1].slice(0, 40)).join('\n') },
   });
   await phone.relaunch();
+  await readWholeHistory(phone);
   expect(idsOf(phone.sessions())).toEqual(idsOf(sessions).filter((id) => id !== damagedId));
   expect(phone.problems()).toMatchObject([
     { source: THIS_MONTH, detail: expect.stringContaining(damagedId) },
@@ -207,6 +208,7 @@ describe.each(Object.keys(FORMAT_1).filter((key) => !isExpendable(key)))('%s', (
     if (phone.run()) await phone.tap('end');
     await phone.relaunch();
     expect(phone.health()).toEqual({ unreadable: [], unsaved: [] });
+    await readWholeHistory(phone);
     expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length + 2);
     expect(phone.profile()).toMatchObject({
       ...linesOf(KEY.profile)[0],
@@ -225,6 +227,7 @@ test('when the keys cannot be listed, a new session goes beside the history and 
   expect(phone.disk.copy()[KEY.records]).toBe(FORMAT_1[KEY.records]);
   phone.disk.fails = () => false;
   await phone.relaunch();
+  await readWholeHistory(phone);
   expect(phone.sessions()).toHaveLength(sessionsIn(FORMAT_1).length + 2);
 });
 

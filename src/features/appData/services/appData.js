@@ -3,13 +3,13 @@ import { usePastGoals, useProfile } from '@/features/profile/services/profileSto
 import { useRepFactors } from '@/features/programme/services/repFactorStore';
 import { useTemplates } from '@/features/programme/services/templateStore';
 import { rebuildProgress } from '@/features/progress/services/followSessions';
+import { readAllHistory } from '@/features/progress/services/historyReading';
 import {
   storedRecords,
   useAchievements,
   useChallengeProgress,
 } from '@/features/progress/services/progressStores';
 import { useStoredTally } from '@/features/progress/services/storedTally';
-import { readAllHistory } from '@/features/progress/services/tallyStore';
 import { useReminder } from '@/features/reminders/services/reminderStore';
 import { removeSentImage } from '@/features/results/services/sendImage';
 import { pickUpRun } from '@/features/run/services/followRun';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
+import { useHistory } from '@/features/progress/hooks/useHistory';
+import { isAllRead } from '@/features/sessions/services/sessionStore';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
@@ -13,7 +14,7 @@ export function AttemptProgress({ workout, attempt }) {
   const { t, date } = useCopy();
   const { target } = workout;
   const tint = accent[workout.accent];
-  const [history, today] = [useSessions(), useToday()];
+  const [history, today] = [useHistory(), useToday()];
   const forecast = isAllRead(history) && forecastDay(workout, attempt, history.sessions, today);
   return (
     <View style={panel.padded} accessible>

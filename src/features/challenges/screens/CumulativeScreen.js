@@ -5,13 +5,13 @@ import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { stepsOf } from '@/features/programme/utils/workoutFacts';
 import { RecordRow } from '@/features/progress/components/RecordRow';
+import { useHistory } from '@/features/progress/hooks/useHistory';
 import { openNextAttempt } from '@/features/progress/services/progressStores';
 import { useRecordOf, useRecords } from '@/features/progress/services/tallyStore';
 import { attemptsAt } from '@/features/progress/utils/attempts';
 import { bestSetKeyOf } from '@/features/progress/utils/recordKeys';
 import { StartButton } from '@/features/run/components/StartButton';
 import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
-import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Page } from '@/shared/components/Page';
@@ -35,7 +35,7 @@ import { daysStat, repsOn } from '../utils/attemptFacts';
 function AttemptPage({ navigation, workout, current }) {
   const { t } = useCopy();
   const today = useToday();
-  const allSessions = useSessions((state) => state.sessions);
+  const allSessions = useHistory().sessions;
   const attempts = useMemo(() => attemptsAt(workout, allSessions), [workout, allSessions]);
   const attempt = {
     ...current,

@@ -1,8 +1,8 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHistory } from '@/features/progress/hooks/useHistory';
 import { SessionRow } from '@/features/sessions/components/SessionRow';
-import { useSessions } from '@/features/sessions/services/sessionStore';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ListPage } from '@/shared/components/ListPage';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -25,8 +25,7 @@ function DayHeading({ day, today }) {
 export function HistoryScreen({ navigation }) {
   const { t } = useCopy();
   const today = useToday();
-
-  const sessions = useSessions((state) => state.sessions);
+  const { sessions } = useHistory();
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
   const newestId = newestFirst[0]?.id;
   const list = useRef(null);

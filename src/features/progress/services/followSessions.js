@@ -1,10 +1,11 @@
 import { useProfile } from '@/features/profile/services/profileStore';
 import { CUMULATIVE_CHALLENGES } from '@/features/programme/constants/workouts';
-import { useSessions } from '@/features/sessions/services/sessionStore';
+import { beforeMonthChanges, useSessions } from '@/features/sessions/services/sessionStore';
 import { challengeProgress, EMPTY_TALLY, recordsOf } from '../utils/tally';
 import { settleGoalOfThisWeek } from './goals';
+import { forgetTallyOf, storeTally } from './historyReading';
 import { openedAttempt, storedRecords, useAchievements, useChallengeProgress } from './progressStores';
-import { currentTally, storeTally } from './tallyStore';
+import { currentTally } from './tallyStore';
 
 let savedRecords = EMPTY_TALLY.records;
 
@@ -31,6 +32,7 @@ export function rebuildProgress() {
 
 /** Keeps the stored records, challenge progress and achievements in step with the sessions. */
 export function followSessions() {
+  beforeMonthChanges(forgetTallyOf);
   rebuildProgress();
   useSessions.subscribe(rebuildProgress);
   useProfile.subscribe((profile, before) => profile.weeklyGoal !== before.weeklyGoal && rebuildProgress());

@@ -1,6 +1,8 @@
 import { array, boolean, check, literal, object, optional, pipe, record, string, union } from 'valibot';
 import { BELL_KG } from '@/features/profile/constants/choices';
+import { useSessions } from '@/features/sessions/services/sessionStore';
 import { splitsSchema } from '@/features/sessions/services/setsSchema';
+import { dayOf, mondayOf, monthOf } from '@/shared/utils/days';
 import { instant, localDay, numberIn, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
@@ -60,6 +62,10 @@ const tallySchema = object({
   }),
   records: record(string(), recordSchema),
   earned: record(string(), achievementSchema),
+  latest: record(
+    string(),
+    object({ usedAt: instant, completed: optional(object({ id: shortText, day: localDay })) }),
+  ),
   cumulative: record(
     string(),
     object({
@@ -69,7 +75,7 @@ const tallySchema = object({
   ),
 });
 
-/** At most one item: the `tally` of the `monthCount` stored months up to and including `lastMonth`. */
+/** At most one item: the `tally` of the `monthCount` stored months up to `lastMonth`, and their `size`. */
 export const useStoredTally = createStoredList(
   KEY.tally,
   union([
@@ -77,6 +83,7 @@ export const useStoredTally = createStoredList(
       version: literal(TALLY_VERSION),
       lastMonth: shortText,
       monthCount: wholeNumber(),
+      size: wholeNumber(),
       tally: tallySchema,
     }),
     // One that other rules made is of no use, but it is not damaged.
@@ -89,3 +96,28 @@ export const useStoredTally = createStoredList(
   ]),
   'version',
 );
+
+/** The stored months that Home has no use for. It shows this week and the last session. */
+export function earlierMonths() {
+  const firstRecent = monthOf(mondayOf(dayOf(Date.now())));
+  return useSessions
+    .getState()
+    .storedMonths.slice(0, -1)
+    .filter((month) => month < firstRecent);
+}
+
+export function usableStoredTally() {
+  const months = earlierMonths();
+  return useStoredTally
+    .getState()
+    .items.find(
+      ({ version, lastMonth, monthCount }) =>
+        version === TALLY_VERSION && months[monthCount - 1] === lastMonth,
+    );
+}
+
+/** Whether a month is one of those that the stored tally stands in for. */
+export const isInStoredTally = (month) =>
+  useStoredTally.getState().items.some(({ lastMonth }) => month <= lastMonth);
+
+export const forgetStoredTally = () => useStoredTally.replace([]);

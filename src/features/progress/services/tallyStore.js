@@ -1,11 +1,11 @@
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
-import { isAllRead, readHistory, useSessions } from '@/features/sessions/services/sessionStore';
+import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
 import { useToday } from '@/shared/hooks/useToday';
-import { dayOf, mondayOf, monthOf } from '@/shared/utils/days';
+import { dayOf, monthOf } from '@/shared/utils/days';
 import { recordKeyOf } from '../utils/recordKeys';
 import { EMPTY_TALLY, recordsOf, tallyOf } from '../utils/tally';
 import { currentGoals } from './goals';
-import { TALLY_VERSION, useStoredTally } from './storedTally';
+import { usableStoredTally } from './storedTally';
 
 // With no goals, the streak in the tally means nothing and is not shown.
 const NO_GOALS = { weeklyGoal: Infinity, pastGoals: [] };
@@ -26,28 +26,9 @@ function tallyMonth(start, month, rules) {
   return tally;
 }
 
-function tallyMonths(months, start = EMPTY_TALLY) {
+export function tallyMonths(months, start = EMPTY_TALLY) {
   const rules = currentRules();
   return months.reduce((tally, month) => tallyMonth(tally, month, rules), start);
-}
-
-/** The stored months that Home has no use for. It shows this week and the last session. */
-function earlierMonths() {
-  const firstRecent = monthOf(mondayOf(dayOf(Date.now())));
-  return useSessions
-    .getState()
-    .storedMonths.slice(0, -1)
-    .filter((month) => month < firstRecent);
-}
-
-function usableStoredTally() {
-  const months = earlierMonths();
-  return useStoredTally
-    .getState()
-    .items.find(
-      ({ version, lastMonth, monthCount }) =>
-        version === TALLY_VERSION && months[monthCount - 1] === lastMonth,
-    );
 }
 
 /** From the sessions if all are read, or else from the stored tally and the months since. Otherwise null. */
@@ -91,24 +72,3 @@ export function useRecords() {
 
 /** The one at the heaviest weight. */
 export const useRecordOf = (workout) => useRecords().find(({ key }) => key === recordKeyOf(workout));
-
-export function storeTally() {
-  const history = useSessions.getState();
-  if (!isAllRead(history) || !currentGoals()) return;
-  const months = history.months.slice(0, earlierMonths().length);
-  const stored = { version: TALLY_VERSION, lastMonth: months.at(-1)?.month, monthCount: months.length };
-  useStoredTally.replace(months.length === 0 ? [] : [{ ...stored, tally: tallyMonths(months) }]);
-}
-
-/** Tallies each month as it comes, so that years of history never hold up a timer in one piece. */
-export async function readAllHistory() {
-  if (isAllRead(useSessions.getState())) return;
-  let tally = EMPTY_TALLY;
-  await readHistory('', (month) => (tally = tallyMonths([month], tally)));
-}
-
-/** Reads as little of the history as gives the tally: the months since the stored tally, if there is one. */
-export function readRecentHistory() {
-  const stored = usableStoredTally();
-  return stored ? readHistory(useSessions.getState().storedMonths[stored.monthCount]) : readAllHistory();
-}

@@ -1,6 +1,7 @@
 // All that is worked out from the history, built up one session at a time. It stays small however many there
 // are, so a stored tally can stand in for the months that it covers.
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { workoutIdOf } from '@/features/programme/utils/workoutFacts';
 import { hasScore } from '@/features/sessions/utils/amrapScore';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { earnedAfter, withAchievement } from './achievements';
@@ -20,6 +21,8 @@ export const EMPTY_TALLY = {
   earned: {},
   /** Workout id → its latest `attempts`, and the number of `completions` of all. */
   cumulative: {},
+  /** Workout id → when it was last `usedAt`, and the `id` and `day` of its latest `completed` session. */
+  latest: {},
 };
 
 // More than one, since a clock that was set back can date a session among those of earlier attempts.
@@ -71,8 +74,15 @@ function withSession(before, session, rules) {
 }
 
 /** `start` after `sessions`, oldest first. `rules` is `{ today, weeklyGoal, pastGoals, goalChangedAt? }`. */
-export const tallyOf = (sessions, rules, start = EMPTY_TALLY) =>
-  sessions.reduce((tally, session) => withSession(tally, session, rules), start);
+export function tallyOf(sessions, rules, start = EMPTY_TALLY) {
+  const latest = { ...start.latest };
+  for (const session of sessions.filter(workoutIdOf)) {
+    const { id, day, endedAt } = session;
+    const completed = isCompleted(session) ? { id, day } : latest[workoutIdOf(session)]?.completed;
+    latest[workoutIdOf(session)] = { usedAt: endedAt, completed };
+  }
+  return sessions.reduce((tally, session) => withSession(tally, session, rules), { ...start, latest });
+}
 
 export const recordsOf = (tally) => inListOrder(Object.values(tally.records));
 

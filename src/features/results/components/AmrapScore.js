@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { MAX_AMRAP_ROUNDS } from '@/features/engine';
 import { accentOf, repsOfRound } from '@/features/programme/utils/workoutFacts';
 import { useCorrection } from '@/features/progress/hooks/useCorrection';
+import { useHistory } from '@/features/progress/hooks/useHistory';
 import { compareScores, scoreGapInWords } from '@/features/progress/utils/amrapAttempts';
 import { recordIdOf, sectionRecordOf } from '@/features/progress/utils/recordKeys';
 import { isCompleted } from '@/features/progress/utils/week';
 import { SplitsChart } from '@/features/sessions/components/SplitsChart';
-import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
+import { isAllRead } from '@/features/sessions/services/sessionStore';
 import { hasScore, scoreInWords, withAmrapScore } from '@/features/sessions/utils/amrapScore';
 import { sectionsOf } from '@/features/sessions/utils/sections';
 import { weightsOf } from '@/features/sessions/utils/weights';
@@ -76,7 +77,7 @@ function RoundsField({ session, section: { index, score } }) {
 export function AmrapScore({ session, section }) {
   const { t } = useCopy();
   const save = useCorrection();
-  const history = useSessions();
+  const history = useHistory();
   // All of a round's reps are the whole round, unless a timed step is still to do.
   const mostPartReps =
     repsOfRound(section, section.score.rounds) - Number(Boolean(section.steps.at(-1)?.reps));

@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import { readAllHistory } from '@/features/progress/services/historyReading';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
 import { loadSkia } from '@/shared/drawing/loadSkia';
@@ -9,6 +10,8 @@ import { sendImage } from './sendImage';
 
 /** Draws a session with its records, and opens the share sheet with it. */
 export async function shareResult(session, records) {
+  // A finished challenge stands for its whole attempt.
+  if (session.attempt) await readAllHistory();
   const card = resultCard(useCopy.getState(), {
     session,
     records,

@@ -2,10 +2,12 @@ import { create } from 'zustand';
 import { upgradeSession } from '@/features/upgrade';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { monthOf } from '@/shared/utils/days';
+import { betweenReads } from '@/storage/betweenReads';
 import { upgrading } from '@/storage/fieldSchemas';
 import { isUnsaved } from '@/storage/health';
 import { SESSIONS_PREFIX } from '@/storage/keyRegistry';
-import { readRecords } from '@/storage/reading';
+import { readRecords, readText } from '@/storage/reading';
+import { storedSizes } from '@/storage/sizes';
 import { whenStored, writeRecords } from '@/storage/writing';
 import { sessionSchema } from './sessionSchema';
 import { packSets } from './setsSchema';
@@ -26,10 +28,23 @@ export const isReadSince = ({ readAfter }, day) => monthOf(day) > readAfter;
 const shards = new Map();
 // Month → its entry of `months`, which stays the same object until that month changes.
 const months = new Map();
+const keysByMonth = new Map();
 let areKeysListed = false;
+let onMonthChanging = () => {};
+
+/** `listener(month)` is called before that month is written. */
+export function beforeMonthChanges(listener) {
+  onMonthChanging = listener;
+}
 
 const monthOfKey = (key) => monthOf(key.slice(SESSIONS_PREFIX.length));
-const keysOf = (month) => [...shards.keys()].filter((key) => monthOfKey(key) === month).sort();
+const keysOf = (month) => [...(keysByMonth.get(month) ?? [])].sort();
+
+function holdShard(key, sessions) {
+  const month = monthOfKey(key);
+  if (!shards.has(key)) keysByMonth.set(month, [...keysOf(month), key]);
+  shards.set(key, sessions);
+}
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 // A date's logged sets are one session, which ends anew with each of them.
@@ -49,7 +64,9 @@ function collectMonth(month) {
 
 function publish() {
   const monthsWhere = (test) =>
-    [...new Set([...shards].filter(([, sessions]) => test(sessions)).map(([key]) => monthOfKey(key)))].sort();
+    [...keysByMonth.keys()]
+      .filter((month) => keysByMonth.get(month).some((key) => test(shards.get(key))))
+      .sort();
   const storedMonths = monthsWhere((sessions) => sessions?.length !== 0);
   const read = storedMonths.flatMap((month) => months.get(month) ?? []);
   useSessions.setState({
@@ -61,7 +78,8 @@ function publish() {
 }
 
 function writeShard(key, sessions) {
-  shards.set(key, sessions);
+  onMonthChanging(monthOfKey(key));
+  holdShard(key, sessions);
   collectMonth(monthOfKey(key));
   writeRecords(key, sessions.map(packSets));
 }
@@ -108,7 +126,7 @@ export const deleteSession = (session) => replaceSession(session, []);
 
 /** Takes note of the history's keys among `allKeys`, without reading them. */
 export function listHistory(allKeys) {
-  for (const key of allKeys) if (key.startsWith(SESSIONS_PREFIX) && !shards.has(key)) shards.set(key, null);
+  for (const key of allKeys) if (key.startsWith(SESSIONS_PREFIX) && !shards.has(key)) holdShard(key, null);
   areKeysListed = true;
   publish();
 }
@@ -124,14 +142,30 @@ async function readMonth(month) {
 
 /** Reads the months from `firstMonth` on, one at a time and oldest first, and shows each to `onMonth`. */
 export async function readHistory(firstMonth, onMonth) {
-  for (const month of useSessions.getState().storedMonths.filter((stored) => stored >= firstMonth)) {
+  const wanted = useSessions.getState().storedMonths.filter((stored) => stored >= firstMonth);
+  for (const month of wanted) {
+    if (month !== wanted[0]) await betweenReads();
     const read = await readMonth(month);
     onMonth?.(read);
   }
   publish();
 }
 
+/** The length of what is stored for some months that have been read, once they have nothing left to write. */
+export async function sizeOfMonths(wanted) {
+  const keys = wanted.flatMap(keysOf);
+  await Promise.all(keys.map(whenStored));
+  return sumOf(keys, (key) => storedSizes.get(key));
+}
+
+/** The same for any months, at a fraction of the cost of reading their sessions. NaN if one is unreadable. */
+export async function measureMonths(wanted) {
+  for (const key of wanted.flatMap(keysOf)) await readText(key);
+  return sizeOfMonths(wanted);
+}
+
 export function forgetHistory() {
+  keysByMonth.clear();
   shards.clear();
   months.clear();
   listHistory([]);

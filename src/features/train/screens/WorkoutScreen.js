@@ -5,9 +5,8 @@ import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { setTarget } from '@/features/programme/utils/wording';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
-import { isCompleted } from '@/features/progress/utils/week';
+import { useLastSession } from '@/features/progress/hooks/useHistory';
 import { StartButton } from '@/features/run/components/StartButton';
-import { useSessions } from '@/features/sessions/services/sessionStore';
 import { weightsOf } from '@/features/sessions/utils/weights';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
@@ -22,9 +21,7 @@ import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 
 function LastTime({ workout }) {
   const { t, date, number } = useCopy();
-  const last = useSessions(({ sessions }) =>
-    sessions.findLast((session) => session.workoutId === workout.id && isCompleted(session)),
-  );
+  const last = useLastSession(workout.id);
   if (!last) return null;
   return (
     <ThemedText preset="detail">

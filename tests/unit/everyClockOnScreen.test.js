@@ -1,7 +1,8 @@
 // @android
+import { withSetCount } from '@/features/sessions/utils/setCorrections';
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
-import { MINUTE, ownPlan, SECOND } from '../support/runs';
+import { DAY, MINUTE, NOON, ownPlan, SECOND, workoutSession } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -63,4 +64,17 @@ test('any earlier set can be corrected while the clock runs', async () => {
   await phone.lockFor(MINUTE);
   await phone.press('=Reps: one less', 'confirm');
   expect(phone.run().sets.map(({ reps }) => reps)).toEqual([9, 10, 10, 10]);
+});
+
+test('the player shows what the same set came to last time, months ago', async () => {
+  const sessions = [
+    withSetCount(workoutSession('full-body', NOON - 90 * DAY), 5, 3),
+    workoutSession('tabata', NOON - DAY),
+  ];
+  const phone = await open({ storage: storageOf({ sessions }) });
+  await phone.wait(SECOND);
+  await phone.relaunch();
+  await phone.start('full-body');
+  for (const action of [...Array(4).fill('passSet'), 'skipRest', 'stopSet']) await phone.tap(action);
+  expect(phone.screenText()).toContain('Next: Pull-up\n4 reps · Set 6 of 20 · last time 3 reps');
 });

@@ -9,6 +9,7 @@ import { Tappable } from '@/shared/components/Tappable';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { layout, target } from '@/shared/theme';
+import { useLastAmount } from '../hooks/useLastAmount';
 import { usePlayer, useReadout } from '../hooks/usePlayer';
 import { useColumnWidth } from '../hooks/usePlayerSpace';
 import { setCaption, showsPlate } from '../utils/setCaption';
@@ -43,7 +44,10 @@ export function Caption() {
   const { run, compact, cramped, wide } = usePlayer();
   const dialog = useDialog();
   const width = useColumnWidth(wide);
-  const { headline, detail } = setCaption(copy, run, { holdSecLeft: useReadout(holdSecondsLeft) });
+  const { headline, detail } = setCaption(copy, run, {
+    holdSecLeft: useReadout(holdSecondsLeft),
+    lastTime: useLastAmount(run),
+  });
   const { exerciseId, name, parts } = currentBlock(run);
   if (!headline) return null;
 

@@ -1,5 +1,7 @@
 // Format 1 to format 2, on records as they are stored and before they are checked. Nothing else knows format 1.
 import { isBellWeight } from '@/features/profile/constants/choices';
+import { guideMovementNamed } from '@/features/programme/utils/movementNames';
+import { usesBell } from '@/features/programme/utils/workoutFacts';
 import { FIRST_AMRAP_ROUNDS, withType } from './firstRelease';
 
 // What the catalogue said of these when format 1 was written.
@@ -40,6 +42,19 @@ function stepOfBlock({ exerciseId, name, reps, timeSec, holdSec, sets, restSec }
   return step.perSide && reps % 2 === 1 ? { ...step, reps, perSide: false } : step;
 }
 
+/** A typed name that the guide has come to know keeps its reps, which were never for each side. */
+function withKnownName(step, bellKg) {
+  const exerciseId = step.name && guideMovementNamed(step.name);
+  if (!exerciseId) return step;
+  return {
+    ...step,
+    exerciseId,
+    name: undefined,
+    perSide: false,
+    kg: usesBell({ exerciseId }) && isBellWeight(bellKg) ? bellKg : undefined,
+  };
+}
+
 export function upgradeSession(stored) {
   if (stored.sections) return stored;
   const old = stored.type ? stored : withType(stored);
@@ -51,7 +66,7 @@ export function upgradeSession(stored) {
     roundSizes: old.roundSizes,
     ...(movements && {
       capSec: activeSec,
-      steps: movements.map((movement) => stepOfBlock(movement, bellKg)),
+      steps: movements.map((movement) => withKnownName(stepOfBlock(movement, bellKg), bellKg)),
       score: { rounds, extraReps, splitsMs },
     }),
     ...BUILT_IN_CLOCKS[old.workoutId],
@@ -98,7 +113,7 @@ export function upgradeWorkout(workout) {
   if (workout.sections) return workout;
   const { id, name, type = 'interval', workSec, restSec, minutes, blocks, ...numbers } = workout;
   const steps = blocks
-    ? blocks.map(({ baseReps, ...step }) => ({ ...step, reps: baseReps }))
+    ? blocks.map(({ baseReps, ...step }) => withKnownName({ ...step, reps: baseReps }))
     : [{ exerciseId: null, timeSec: workSec, restSec }];
   return { id, name, sections: [{ type, ...numbers, capSec: minutes && minutes * 60, steps }] };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
+import { guideMovementNamed, suggestedMovements } from '@/features/programme/utils/movementNames';
 import { movementName } from '@/features/programme/utils/wording';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Choice, Choices } from '@/shared/components/Choices';
@@ -9,7 +10,6 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { accent, color, layout, space } from '@/shared/theme';
 import { useForm } from '../hooks/useForm';
-import { guideMovementNamed, suggestedMovements } from '../utils/movementSearch';
 import { FIELD_RANGES, textsOf } from '../utils/timerRules';
 import { FormField } from './FormField';
 
@@ -21,7 +21,7 @@ function MovementField({ form }) {
     <>
       <FormField form={form} field="name" label={t('editor.movement')} selectTextOnFocus />
       <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.suggestions}>
-        {suggestedMovements(t, form.texts.name).map((exerciseId) => {
+        {suggestedMovements(form.texts.name).map((exerciseId) => {
           const name = movementName(t, { exerciseId });
           return <Choice key={exerciseId} title={name} onPress={() => form.type('name', name)} />;
         })}
@@ -39,7 +39,7 @@ export function StepDialog({ step, number, settings, isNew, onDone }) {
     ...textsOf([...AMOUNTS, ...settings], step),
   });
   const [amount, setAmount] = useState(step?.timeSec ? 'timeSec' : 'reps');
-  const exerciseId = guideMovementNamed(t, form.texts.name);
+  const exerciseId = guideMovementNamed(form.texts.name);
   const perSide = amount === 'reps' && MOVEMENTS[exerciseId]?.perSide;
 
   function finish(steps) {

@@ -9,6 +9,9 @@ export const stepsOf = ({ sections }) => sections.flatMap(({ steps }) => steps);
 
 const movementsOf = (workout) => stepsOf(workout).flatMap(({ exerciseId }) => MOVEMENTS[exerciseId] ?? []);
 
+/** Of a step or a set. */
+export const usesBell = ({ exerciseId }) => MOVEMENTS[exerciseId]?.equipment === 'kb';
+
 /** 'bw', 'kb' or 'mix'. */
 export function equipmentTag(workout) {
   const kinds = new Set(movementsOf(workout).map((movement) => movement.equipment));

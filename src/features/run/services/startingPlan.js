@@ -1,17 +1,19 @@
 import { useProfile } from '@/features/profile/services/profileStore';
-import { MOVEMENTS } from '@/features/programme/constants/movements';
+import { usesBell } from '@/features/programme/utils/workoutFacts';
 import { currentTally } from '@/features/progress/services/tallyStore';
 import { recordIdOf, sectionRecordOf } from '@/features/progress/utils/recordKeys';
 import { splitsToBeat } from '@/features/sessions/utils/amrapPace';
 import { withSteps } from '../utils/plans';
 
 function withBell(step) {
-  const needsBell = MOVEMENTS[step.exerciseId]?.equipment === 'kb' && useProfile.isRead();
+  const needsBell = usesBell(step) && useProfile.isRead();
   return needsBell && !step.kg ? { ...step, kg: useProfile.getState().kbWeightKg } : step;
 }
 
 function withSplitsToBeat(plan, section) {
-  const best = currentTally()?.records[recordIdOf(sectionRecordOf(plan, section))];
+  const [records, record] = [currentTally()?.records ?? {}, sectionRecordOf(plan, section)];
+  // An own workout's record has no weight if its bell's movement was only a typed name then.
+  const best = records[recordIdOf(record)] ?? (plan.name && records[record.key]);
   if (!best?.splitsMs) return section;
   return { ...section, recordSplitsMs: splitsToBeat({ ...best, rounds: best.value }, section.capSec * 1000) };
 }

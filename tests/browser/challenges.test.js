@@ -153,7 +153,7 @@ test('a tap after the end adds nothing and hits no button on Results', async () 
 test('14 days of four logged sets, with player sessions, an undo and restarts, complete 500 pull-ups once', async () => {
   const app = await web.open({ reducedMotion: true });
   const logOne = () => app.tapAll('log-set-pullups-500', 'confirm');
-  await app.tapAll('tab-train', 'workout-pullups-500', 'log-set-pullups-500');
+  await app.tapAll('tab-train', 'workout-pullups-500', 'log-set');
   await app.type('=Reps (1–200)', '8');
   await app.tapAll('confirm', 'tab-home');
 

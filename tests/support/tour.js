@@ -47,7 +47,7 @@ async function tourPages(app, { t }, visit) {
     workout: ['workout-beast-mode'],
     movement: [`=${t('movements.swing')}`],
     cumulative: ['tab-train', 'workout-pullups-500'],
-    'log-set': ['log-set-pullups-500'],
+    'log-set': ['log-set'],
     'set-logged': ['confirm'],
     amrap: ['tab-train', 'workout-cindy'],
     timer: ['tab-timer', 'timer-save'],

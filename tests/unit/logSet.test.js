@@ -41,7 +41,7 @@ test('the set that reaches the target completes the challenge in days, with no b
 
 test('the page’s best set is the record, and the player opens on the last count', async () => {
   const phone = await underWay([40], 'end');
-  await phone.press('tab-train', 'workout-pullups-500', 'log-set-pullups-500');
+  await phone.press('tab-train', 'workout-pullups-500', 'log-set');
   await phone.type('=Reps (1–200)', '12');
   await phone.press('confirm');
   expect(phone.screenText()).toContain('12\nBEST SET');
@@ -51,7 +51,7 @@ test('the page’s best set is the record, and the player opens on the last coun
 
 test('after Start again, the same day’s sets go to the new attempt', async () => {
   const phone = await underWay([10]);
-  const logOne = ['log-set-pullups-500', 'confirm'];
+  const logOne = ['log-set', 'confirm'];
   await phone.press('tab-train', 'workout-pullups-500', ...logOne, '=Start again', 'confirm', ...logOne);
   expect(phone.progress('useChallengeProgress')).toMatchObject([{ attempt: 2, repsDone: 5 }]);
 });

@@ -17,7 +17,7 @@ test('a kettlebell session shows when it began and the bell that it used, as doe
   await phone.press('history-row');
   expect(phone.screenText()).toContain('Wednesday 6 January 2027 · at 12:00 · Kettlebell, 15.88 kg');
   await phone.press('tab-train', 'workout-ultra');
-  expect(phone.screenText()).toContain('Last done 6 Jan 2027 · took 45:00 · 15.88 kg');
+  expect(phone.screenText()).toContain('Last done 6 Jan 2027 · took 45:00 · 450 reps · 15.88 kg');
 });
 
 test('a duration is written one way', () => {

@@ -72,10 +72,9 @@ test('the sample of format 1 opens whole, and opening it changes nothing', async
     log: phone.problems(),
   }).toEqual(
     Object.fromEntries(
-      Object.entries(without(KEY, ['run', 'runSeen', 'results', 'tally'])).map(([name, key]) => [
-        name,
-        linesOf(key),
-      ]),
+      Object.entries(without(KEY, ['run', 'runSeen']))
+        .filter(([, key]) => key in FORMAT_1)
+        .map(([name, key]) => [name, linesOf(key)]),
     ),
   );
   expect(phone.run()).toMatchObject(

@@ -1,5 +1,6 @@
 import { useCueNotices } from '@/features/player/services/cueNoticeStore';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
+import { useChoices } from '@/features/programme/services/choiceStore';
 import { useRepFactors } from '@/features/programme/services/repFactorStore';
 import { useTemplates } from '@/features/programme/services/templateStore';
 import { rebuildProgress } from '@/features/progress/services/followSessions';
@@ -29,6 +30,7 @@ const SLICES = [
   usePastGoals,
   useRepFactors,
   useTemplates,
+  useChoices,
   useChallengeProgress,
   storedRecords,
   useAchievements,

@@ -1,10 +1,12 @@
 import { compareScores, scoreGapInWords } from '@/features/progress/utils/amrapAttempts';
 import { isCompleted } from '@/features/progress/utils/week';
 import { scoreInWords } from '@/features/sessions/utils/amrapScore';
+import { variantInWords } from '@/features/sessions/utils/weights';
 import { ColumnChart } from '@/shared/components/ColumnChart';
 import { Section } from '@/shared/components/Section';
 import { useCopy } from '@/shared/copy';
 import { dateOf } from '@/shared/utils/days';
+import { dotted } from '@/shared/utils/dotted';
 
 const TREND_ATTEMPTS = 12;
 
@@ -23,7 +25,7 @@ export function AmrapTrend({ sessions, tint }) {
     spoken: `${date(dateOf(day), 'shortDay')}: ${scoreInWords(t, score)}`,
   }));
   return (
-    <Section title={t('challenge.trend')}>
+    <Section title={dotted(t('challenge.trend'), variantInWords(t, attempts[0]))}>
       <ColumnChart
         opensOnLast
         columns={columns}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { isCumulative } from '@/features/engine';
+import { weightInWords } from '@/features/programme/utils/wording';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/tallyStore';
 import { describeRecord } from '@/features/progress/utils/recordWording';
@@ -62,7 +63,11 @@ function AmrapCard({ workout }) {
       kind={t('challenge.amrap', { minutes: workout.sections[0].capSec / 60 })}
       fraction={record ? 1 : 0}
       progress={
-        record ? t('challenge.best', { what: describeRecord(t, record).value }) : t('challenge.noResult')
+        record
+          ? t('challenge.best', {
+              what: dotted(describeRecord(t, record).value, weightInWords(t, record.weights)),
+            })
+          : t('challenge.noResult')
       }
       completed={Boolean(record)}
     />

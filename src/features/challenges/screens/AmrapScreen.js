@@ -4,12 +4,15 @@ import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { setTarget } from '@/features/programme/utils/wording';
-import { repsOfRound } from '@/features/programme/utils/workoutFacts';
+import { repsOfRound, stepsOf, usesBell } from '@/features/programme/utils/workoutFacts';
+import { WorkoutBests } from '@/features/progress/components/WorkoutBests';
 import { useHistory } from '@/features/progress/hooks/useHistory';
-import { useRecordOf } from '@/features/progress/services/tallyStore';
+import { useTally } from '@/features/progress/services/tallyStore';
 import { sessionsOf } from '@/features/progress/utils/attempts';
-import { StartButton } from '@/features/run/components/StartButton';
-import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
+import { recordIdOf, sectionRecordOf } from '@/features/progress/utils/recordKeys';
+import { StartRow } from '@/features/run/components/StartRow';
+import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
+import { startRun } from '@/features/run/services/runControl';
 import { scoreInFigures } from '@/features/sessions/utils/amrapScore';
 import { Page } from '@/shared/components/Page';
 import { StatTiles, UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
@@ -25,9 +28,11 @@ export function AmrapScreen({ navigation, route }) {
   const allSessions = useHistory().sessions;
   const sessions = useMemo(() => sessionsOf(allSessions, workout), [allSessions, workout]);
   const plan = usePlannedWorkout(workout);
-  const record = useRecordOf(workout);
   const tint = accent[workout.accent];
   const [section] = plan.sections;
+  const recordId = recordIdOf(sectionRecordOf(plan, section));
+  const record = useTally()?.records[recordId];
+  const isLikeNext = (session) => recordIdOf(sectionRecordOf(session, session.sections[0])) === recordId;
   const minutes = section.capSec / 60;
   const rows = section.steps.map((step) => ({ ...step, target: setTarget(t, movementOf(step)) }));
   return (
@@ -35,7 +40,7 @@ export function AmrapScreen({ navigation, route }) {
       title={t(`workouts.${workout.id}`)}
       tint={tint}
       onBack={navigation.goBack}
-      footer={<StartButton plan={plan} />}
+      footer={<StartRow workout={workout} onStart={() => startRun(plan)} />}
     >
       <ThemedText tint={color.muted}>{t('challenge.amrapHow', { minutes })}</ThemedText>
       <StatTiles
@@ -48,9 +53,10 @@ export function AmrapScreen({ navigation, route }) {
           },
         ]}
       />
+      {stepsOf(workout).some(usesBell) && <WorkoutBests workout={workout} />}
       <MovementList title={t('train.eachRound')} rows={rows} tint={tint} />
-      <EquipmentList workout={workout} />
-      <AmrapTrend sessions={sessions} tint={tint} />
+      <EquipmentList plan={plan} />
+      <AmrapTrend sessions={sessions.filter(isLikeNext)} tint={tint} />
       <ChallengeSessions title={t('challenge.pastAttempts')} sessions={sessions} />
     </Page>
   );

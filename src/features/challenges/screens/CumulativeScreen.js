@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { stepsOf } from '@/features/programme/utils/workoutFacts';
-import { RecordRow } from '@/features/progress/components/RecordRow';
+import { WorkoutBests } from '@/features/progress/components/WorkoutBests';
 import { useHistory } from '@/features/progress/hooks/useHistory';
 import { openNextAttempt } from '@/features/progress/services/progressStores';
-import { useRecordOf, useRecords } from '@/features/progress/services/tallyStore';
+import { useTally } from '@/features/progress/services/tallyStore';
 import { attemptsAt } from '@/features/progress/utils/attempts';
-import { bestSetKeyOf } from '@/features/progress/utils/recordKeys';
-import { StartButton } from '@/features/run/components/StartButton';
-import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
+import { bestSetKeyOf, recordIdOf } from '@/features/progress/utils/recordKeys';
+import { StartRow } from '@/features/run/components/StartRow';
+import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
+import { startRun } from '@/features/run/services/runControl';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Page } from '@/shared/components/Page';
@@ -20,14 +20,14 @@ import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useToday } from '@/shared/hooks/useToday';
-import { accent, color, layout } from '@/shared/theme';
+import { accent, color } from '@/shared/theme';
 import { daysSpanned } from '@/shared/utils/days';
 import { clockDuration } from '@/shared/utils/durations';
 import { AttemptChart } from '../components/AttemptChart';
 import { AttemptProgress } from '../components/AttemptProgress';
 import { ChallengeSessions } from '../components/ChallengeSessions';
 import { EarlierAttempts } from '../components/EarlierAttempts';
-import { LoggedAnswer, LogSetButton } from '../components/LogSet';
+import { LoggedAnswer } from '../components/LogSet';
 import { useCurrentAttempt } from '../hooks/useCurrentAttempt';
 import { useSetLogging } from '../hooks/useSetLogging';
 import { daysStat, repsOn } from '../utils/attemptFacts';
@@ -42,8 +42,8 @@ function AttemptPage({ navigation, workout, current }) {
     sessions: attempts.find(({ number }) => number === current.number)?.sessions ?? [],
   };
   const plan = usePlannedWorkout(workout, attempt);
-  const record = useRecordOf(workout);
-  const bestSet = useRecords().find(({ key }) => key === bestSetKeyOf(stepsOf(workout)[0].exerciseId));
+  const [{ exerciseId, kg }] = stepsOf(plan);
+  const bestSet = useTally()?.records[recordIdOf({ key: bestSetKeyOf(exerciseId), weights: kg && [kg] })];
   const { ask, answer } = useSetLogging(workout, attempt);
   const dialog = useDialog();
   const tint = accent[workout.accent];
@@ -69,10 +69,11 @@ function AttemptPage({ navigation, workout, current }) {
         attempt.completion ? (
           <ActionButton {...startAgain} fill={tint} onPress={restart} />
         ) : (
-          <View style={layout.row}>
-            <LogSetButton workout={workout} style={layout.fill} onPress={ask} />
-            <StartButton plan={plan} style={layout.fill} />
-          </View>
+          <StartRow
+            workout={workout}
+            other={{ testID: 'log-set', title: t('challenge.logSet'), onPress: ask }}
+            onStart={() => startRun(plan)}
+          />
         )
       }
     >
@@ -91,10 +92,10 @@ function AttemptPage({ navigation, workout, current }) {
               },
         ]}
       />
-      {record && <RecordRow record={record} />}
+      <WorkoutBests workout={workout} />
       <AttemptChart attempt={attempt} tint={tint} />
       <MovementList title={t('train.movement')} rows={stepsOf(workout)} tint={tint} />
-      <EquipmentList workout={workout} />
+      <EquipmentList plan={plan} />
       <ChallengeSessions title={t('challenge.sessions')} sessions={attempt.sessions} />
       <EarlierAttempts
         attempts={attempts.filter(({ number }) => number < attempt.number)}

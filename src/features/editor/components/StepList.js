@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { movementOf } from '@/features/engine';
 import { MAX_STEPS } from '@/features/programme/constants/ranges';
 import { movementName, setTarget } from '@/features/programme/utils/wording';
-import { withSides } from '@/features/run/utils/plans';
+import { withSides } from '@/features/programme/utils/workoutFacts';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Dialog } from '@/shared/components/Dialog';
 import { ListRow } from '@/shared/components/ListRow';

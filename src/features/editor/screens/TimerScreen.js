@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TABATA, WARM_UP } from '@/features/programme/constants/workouts';
 import { takeUnseenTemplate, useTemplates } from '@/features/programme/services/templateStore';
-import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
+import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
 import { startRun } from '@/features/run/services/runControl';
 import { AccentCard } from '@/shared/components/AccentCard';
 import { ActionButton } from '@/shared/components/ActionButton';

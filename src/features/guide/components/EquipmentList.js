@@ -1,18 +1,19 @@
-import { useProfile } from '@/features/profile/services/profileStore';
-import { requiredEquipment } from '@/features/programme/utils/workoutFacts';
+import { requiredEquipment, stepsOf } from '@/features/programme/utils/workoutFacts';
+import { weightsOf } from '@/features/sessions/utils/weights';
 import { Section } from '@/shared/components/Section';
+import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { dotted } from '@/shared/utils/dotted';
 
-export function EquipmentList({ workout }) {
+export function EquipmentList({ plan }) {
   const { t, number } = useCopy();
-  const weight = number(useProfile((profile) => profile.kbWeightKg));
+  const weight = weightsOf(stepsOf(plan)).map(number).join('/') || UNKNOWN_FIGURE;
+  const items = requiredEquipment(plan).map((item) => t(`equipment.${item}`, { weight }));
+  if (items.length === 0) return null;
   return (
     <Section title={t('equipment.title')}>
-      <ThemedText>
-        {dotted(...requiredEquipment(workout).map((item) => t(`equipment.${item}`, { weight })))}
-      </ThemedText>
+      <ThemedText>{dotted(...items)}</ThemedText>
     </Section>
   );
 }

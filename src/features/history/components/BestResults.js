@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRecords } from '@/features/progress/services/tallyStore';
+import { recordIdOf } from '@/features/progress/utils/recordKeys';
 import { describeRecord, isMovementRecord } from '@/features/progress/utils/recordWording';
 import { Section } from '@/shared/components/Section';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -25,7 +26,7 @@ export function BestResults() {
         {records.map((record) => {
           const { title, value } = describeRecord(t, record);
           return (
-            <View key={record.key} style={[panel.plain, styles.best]} accessible>
+            <View key={recordIdOf(record)} style={[panel.plain, styles.best]} accessible>
               <ThemedText preset="detail">{title}</ThemedText>
               <ThemedText preset="number">{value}</ThemedText>
             </View>

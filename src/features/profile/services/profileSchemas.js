@@ -12,6 +12,7 @@ export const PROFILE_FIELDS = {
   weeklyGoal: weeklyGoalSchema,
   goalChangedAt: instant,
   kbWeightKg: numberIn(BELL_KG),
+  bellChanges: wholeNumber(),
   restScale: restScaleSchema,
   restBaseSec: wholeNumber(1, 600),
   language: picklist(['system', ...LANGUAGES]),

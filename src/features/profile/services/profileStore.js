@@ -33,10 +33,12 @@ export function changeProfile(changes) {
   const profile = useProfile.getState();
   const changesGoal =
     profile.onboarded && changes.weeklyGoal !== undefined && changes.weeklyGoal !== profile.weeklyGoal;
+  const changesBell = profile.onboarded && (changes.kbWeightKg ?? profile.kbWeightKg) !== profile.kbWeightKg;
   if (changesGoal && !keepPastGoal(profile.weeklyGoal)) return false;
   return useProfile.update({
     ...changes,
     restBaseSec: restBaseSec({ ...profile, ...changes }),
+    ...(changesBell && { bellChanges: (profile.bellChanges ?? 0) + 1 }),
     ...(changesGoal && { goalChangedAt: new Date().toISOString() }),
   });
 }

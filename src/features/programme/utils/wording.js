@@ -4,6 +4,8 @@ import { shortDuration, spokenDuration } from '@/shared/utils/durations';
 export const nameOf = (t, { workoutId, name }) =>
   name ?? t(`workouts.${workoutId}`, { defaultValue: workoutId });
 
+export const workoutName = (t, { id, name }) => nameOf(t, { workoutId: id, name });
+
 /** Whether a step, block or set has a movement, from the guide or typed. A bare interval's work has none. */
 export const hasMovement = ({ exerciseId, name, parts }) => Boolean(exerciseId ?? name ?? parts);
 

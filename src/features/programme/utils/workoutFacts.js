@@ -9,6 +9,12 @@ export const stepsOf = ({ sections }) => sections.flatMap(({ steps }) => steps);
 
 const movementsOf = (workout) => stepsOf(workout).flatMap(({ exerciseId }) => MOVEMENTS[exerciseId] ?? []);
 
+/** A step that leaves its sides to the guide no longer. */
+export const withSides = (step) => ({
+  ...step,
+  perSide: step.perSide ?? MOVEMENTS[step.exerciseId]?.perSide,
+});
+
 /** Of a step or a set. */
 export const usesBell = ({ exerciseId }) => MOVEMENTS[exerciseId]?.equipment === 'kb';
 
@@ -39,3 +45,5 @@ export const accentOf = ({ workoutId }) => accent[WORKOUT_BY_ID[workoutId]?.acce
 
 /** The id of the workout that a plan or session is of, built in or own. One that was never saved has none. */
 export const workoutIdOf = ({ workoutId, templateId }) => workoutId ?? templateId;
+
+export const accentOfWorkout = ({ id }) => accentOf({ workoutId: id });

@@ -1,8 +1,9 @@
+import { useMemo } from 'react';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
 import { useToday } from '@/shared/hooks/useToday';
 import { dayOf, monthOf } from '@/shared/utils/days';
-import { recordKeyOf } from '../utils/recordKeys';
+import { recordKeysOf } from '../utils/recordKeys';
 import { EMPTY_TALLY, recordsOf, tallyOf } from '../utils/tally';
 import { currentGoals } from './goals';
 import { usableStoredTally } from './storedTally';
@@ -67,8 +68,9 @@ export function useTally() {
 /** The records in the order that they are listed. */
 export function useRecords() {
   const tally = useTally();
-  return tally ? recordsOf(tally) : [];
+  const records = tally?.records;
+  return useMemo(() => (records ? recordsOf({ records }) : []), [records]);
 }
 
 /** The one at the heaviest weight. */
-export const useRecordOf = (workout) => useRecords().find(({ key }) => key === recordKeyOf(workout));
+export const useRecordOf = (workout) => useRecords().find(({ key }) => key === recordKeysOf(workout)[0]);

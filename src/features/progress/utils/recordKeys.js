@@ -3,7 +3,9 @@
 import { isCumulative, recordKindOf, sidesOf, traitsOf } from '@/features/engine';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { ALL_CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
+import { easierStep } from '@/features/programme/utils/easier';
 import { movementKeyOf } from '@/features/programme/utils/movementNames';
+import { withSides } from '@/features/programme/utils/workoutFacts';
 import { weightsOf } from '@/features/sessions/utils/weights';
 
 export const recordIdOf = ({ key, weights, easier }) =>
@@ -60,16 +62,22 @@ export function sectionRecordOf(planOrSession, section) {
   };
 }
 
-/** The key of a challenge's or built-in workout's own record. */
-export const recordKeyOf = (workout) =>
-  isCumulative(workout)
-    ? challengeKeyOf(workout)
-    : sectionRecordKey({ ...workout, workoutId: workout.id }, workout.sections[0]);
+/** The keys of a workout's own records. */
+export function recordKeysOf(workout) {
+  if (isCumulative(workout)) return [challengeKeyOf(workout)];
+  const owner = { ...workout, [workout.name ? 'templateId' : 'workoutId']: workout.id };
+  const keyWith = (section, change) =>
+    sectionRecordKey(owner, { ...section, steps: section.steps.map((step) => change(withSides(step))) });
+  return workout.sections.flatMap((section) => [
+    keyWith(section, (step) => step),
+    keyWith(section, easierStep),
+  ]);
+}
 
 /** Challenges, workouts, movements, and then the trainee's own, each with its heaviest weight first. */
 export function inListOrder(records) {
   const listed = [
-    ...[...ALL_CHALLENGES, ...WORKOUTS].map(recordKeyOf),
+    ...[...ALL_CHALLENGES, ...WORKOUTS].flatMap(recordKeysOf),
     ...MOVEMENT_IDS.flatMap((exerciseId) => [bestSetKeyOf(exerciseId), longestHoldKeyOf({ exerciseId })]),
   ];
   const placeOf = ({ key, name }) => (name ? listed.length : listed.indexOf(key));

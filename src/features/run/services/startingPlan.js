@@ -1,14 +1,9 @@
-import { useProfile } from '@/features/profile/services/profileStore';
-import { usesBell } from '@/features/programme/utils/workoutFacts';
+import { choiceFor } from '@/features/programme/services/choiceStore';
+import { workoutIdOf } from '@/features/programme/utils/workoutFacts';
 import { currentTally } from '@/features/progress/services/tallyStore';
 import { recordIdOf, sectionRecordOf } from '@/features/progress/utils/recordKeys';
 import { splitsToBeat } from '@/features/sessions/utils/amrapPace';
-import { withSteps } from '../utils/plans';
-
-function withBell(step) {
-  const needsBell = usesBell(step) && useProfile.isRead();
-  return needsBell && !step.kg ? { ...step, kg: useProfile.getState().kbWeightKg } : step;
-}
+import { withBell, withSteps } from '../utils/plans';
 
 function withSplitsToBeat(plan, section) {
   const [records, record] = [currentTally()?.records ?? {}, sectionRecordOf(plan, section)];
@@ -20,6 +15,6 @@ function withSplitsToBeat(plan, section) {
 
 /** Adds what a run needs of the profile and the history, so that it never has to wait for them again. */
 export function startingPlan(frozen) {
-  const plan = withSteps(frozen, withBell);
+  const plan = withSteps(frozen, (step) => withBell(step, choiceFor(workoutIdOf(frozen)).bellKg));
   return { ...plan, sections: plan.sections.map((section) => withSplitsToBeat(plan, section)) };
 }

@@ -1,6 +1,7 @@
 import { adaptsToRatings, followsProfileRest, WRITTEN_REST_BASE_SEC } from '@/features/engine';
-import { MOVEMENTS } from '@/features/programme/constants/movements';
+import { canBeEasier, easierStep } from '@/features/programme/utils/easier';
 import { targetReps } from '@/features/programme/utils/repTargets';
+import { usesBell, withSides } from '@/features/programme/utils/workoutFacts';
 
 /** A workout or plan with `change(step)` in the place of each step. */
 export const withSteps = (workout, change) => ({
@@ -8,23 +9,25 @@ export const withSteps = (workout, change) => ({
   sections: workout.sections.map((section) => ({ ...section, steps: section.steps.map(change) })),
 });
 
-/** A step that leaves nothing to the guide. */
-export const withSides = (step) => ({
-  ...step,
-  perSide: step.perSide ?? MOVEMENTS[step.exerciseId]?.perSide,
-});
+/** Whether a step takes the weight that is chosen before Start. */
+export const takesChosenBell = (step) => usesBell(step) && !step.kg;
+
+export const withBell = (step, kg) => (takesChosenBell(step) ? { ...step, kg } : step);
 
 /** Freezes any workout for the engine. A cumulative challenge takes its `attempt` as it stands. */
-export function planOfWorkout(workout, { restBaseSec, repFactor = 1, attempt } = {}) {
+export function planOfWorkout(workout, { restBaseSec, repFactor = 1, attempt, bellKg, easier } = {}) {
   const { id, name, target } = workout;
+  const isEasier = easier && canBeEasier(workout);
   function freeze(step) {
     const reps = step.reps && adaptsToRatings(workout) ? targetReps(step.reps, repFactor) : step.reps;
-    return { ...withSides(step), reps: attempt?.lastReps ?? reps };
+    const frozen = withBell({ ...withSides(step), reps: attempt?.lastReps ?? reps }, bellKg);
+    return isEasier ? easierStep(frozen) : frozen;
   }
   return {
     ...(name ? { templateId: id, name } : { workoutId: id }),
     restBaseSec: followsProfileRest(workout) ? restBaseSec : WRITTEN_REST_BASE_SEC,
     sections: withSteps(workout, freeze).sections,
+    ...(isEasier && { easier: true }),
     ...(attempt && { challenge: { attempt: attempt.number, repsBefore: attempt.reps, target } }),
   };
 }

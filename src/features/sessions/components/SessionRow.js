@@ -20,7 +20,7 @@ export function UnfinishedTag({ session }) {
 export const startInWords = ({ t, date }, { startedAt }) =>
   t('session.at', { time: date(Date.parse(startedAt), 'time') });
 
-function resultOf(t, session) {
+export function resultOf(t, session) {
   const sections = sectionsOf(session);
   const reps = session.totalReps > 0 && t('units.reps', { count: session.totalReps });
   if (sections.length === 1) return sectionScoreInWords(t, sections[0]) || reps;

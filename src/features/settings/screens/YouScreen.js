@@ -1,7 +1,7 @@
 import { ProfileChoice, WeeklyGoalControl } from '@/features/profile/components/ProfileChoices';
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
-import { RecordRow } from '@/features/progress/components/RecordRow';
+import { RecordList } from '@/features/progress/components/RecordList';
 import { useRecords } from '@/features/progress/services/tallyStore';
 import { Choices } from '@/shared/components/Choices';
 import { Icon } from '@/shared/components/Icon';
@@ -9,7 +9,6 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
-import { ShortList } from '@/shared/components/ShortList';
 import { ControlsHeld } from '@/shared/components/Tappable';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { LANGUAGES, useCopy } from '@/shared/copy';
@@ -33,7 +32,7 @@ function Records() {
   return (
     <Section title={t('you.records')}>
       {items.length === 0 && <ThemedText preset="detail">{t('you.noRecords')}</ThemedText>}
-      <ShortList items={items} renderItem={(record) => <RecordRow key={record.key} record={record} />} />
+      <RecordList records={items} />
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { expectedSec, isFullyTimed } from '@/features/engine';
 import { useProfile } from '@/features/profile/services/profileStore';
-import { usePlannedWorkout } from '@/features/run/hooks/usePlannedWorkout';
+import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
 
 /** A workout's plan and its length in minutes, which is marked with ~ where it is a guess. */
 export function useWorkoutOutline(workout) {

@@ -3,14 +3,20 @@ import { firstRound, restSecAfterSet, setCount } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { chooseEasier } from '@/features/programme/services/choiceStore';
+import { canBeEasier } from '@/features/programme/utils/easier';
 import { setTarget } from '@/features/programme/utils/wording';
 import { equipmentTag } from '@/features/programme/utils/workoutFacts';
+import { WorkoutBests } from '@/features/progress/components/WorkoutBests';
 import { useLastSession } from '@/features/progress/hooks/useHistory';
-import { StartButton } from '@/features/run/components/StartButton';
-import { weightsOf } from '@/features/sessions/utils/weights';
+import { StartRow } from '@/features/run/components/StartRow';
+import { startRun } from '@/features/run/services/runControl';
+import { resultOf } from '@/features/sessions/components/SessionRow';
+import { variantInWords } from '@/features/sessions/utils/weights';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
+import { SwitchRow } from '@/shared/components/SwitchRow';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { accent, color } from '@/shared/theme';
@@ -20,7 +26,7 @@ import { clockDuration, shortDuration } from '@/shared/utils/durations';
 import { useWorkoutOutline } from '../hooks/useWorkoutOutline';
 
 function LastTime({ workout }) {
-  const { t, date, number } = useCopy();
+  const { t, date } = useCopy();
   const last = useLastSession(workout.id);
   if (!last) return null;
   return (
@@ -28,7 +34,8 @@ function LastTime({ workout }) {
       {dotted(
         t('train.lastTime', { date: date(dateOf(last.day), 'shortDay') }),
         t('session.took', { time: clockDuration(last.activeSec) }),
-        ...weightsOf(last.sets).map((kg) => `${number(kg)} kg`),
+        resultOf(t, last),
+        variantInWords(t, last),
         last.rating && t(`ratings.${last.rating}`),
       )}
     </ThemedText>
@@ -57,7 +64,7 @@ export function WorkoutScreen({ navigation, route }) {
       title={t(`workouts.${workout.id}`)}
       tint={tint}
       onBack={navigation.goBack}
-      footer={<StartButton plan={plan} />}
+      footer={<StartRow workout={workout} onStart={() => startRun(plan)} />}
     >
       <ThemedText tint={color.muted}>
         {dotted(
@@ -74,8 +81,17 @@ export function WorkoutScreen({ navigation, route }) {
         ]}
       />
       <LastTime workout={workout} />
+      <WorkoutBests workout={workout} />
+      {canBeEasier(workout) && (
+        <SwitchRow
+          title={t('train.easier')}
+          detail={t('train.easierHow')}
+          value={Boolean(plan.easier)}
+          onChange={(easier) => chooseEasier(workout.id, easier)}
+        />
+      )}
       <MovementList title={t('train.eachRound')} rows={rows} tint={tint} />
-      <EquipmentList workout={workout} />
+      <EquipmentList plan={plan} />
       <ActionButton icon="copy" title={t('editor.copyAndEdit')} onPress={copyAndEdit} />
     </Page>
   );

@@ -24,6 +24,7 @@ export const training = {
     floor: 'Platz am Boden',
     bar: 'Klimmzugstange',
     bell: 'Kettlebell, %{weight} kg',
+    weight: 'Gewicht der Kettlebell',
   },
   train: {
     workouts: 'Workouts',
@@ -35,5 +36,7 @@ export const training = {
     emomHow: 'EMOM: jede Minute ein neuer Satz',
     tapForGuide: 'Tippe auf eine Übung für die Technik.',
     lastTime: 'Zuletzt am %{date}',
+    easier: 'Leichter',
+    easierHow: 'Negative Klimmzüge und Knie-Liegestütze, mit eigenen Rekorden',
   },
 };

@@ -24,6 +24,7 @@ export const training = {
     floor: 'Floor space',
     bar: 'Pull-up bar',
     bell: 'Kettlebell, %{weight} kg',
+    weight: 'Kettlebell weight',
   },
   train: {
     workouts: 'Workouts',
@@ -35,5 +36,7 @@ export const training = {
     emomHow: 'EMOM: a new set every minute',
     tapForGuide: 'Tap a movement for its form guide.',
     lastTime: 'Last done %{date}',
+    easier: 'Easier',
+    easierHow: 'Negative pull-ups and knee push-ups, with records of their own',
   },
 };

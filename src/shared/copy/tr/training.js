@@ -24,6 +24,7 @@ export const training = {
     floor: 'Boş zemin',
     bar: 'Barfiks demiri',
     bell: 'Kettlebell, %{weight} kg',
+    weight: 'Kettlebell ağırlığı',
   },
   train: {
     workouts: 'Programlar',
@@ -35,5 +36,7 @@ export const training = {
     emomHow: 'EMOM: her dakika yeni bir set',
     tapForGuide: 'Form rehberi için bir harekete dokun.',
     lastTime: 'En son %{date}',
+    easier: 'Daha kolay',
+    easierHow: 'Negatif barfiks ve diz üstü şınav; rekorları ayrı tutulur',
   },
 };

@@ -61,3 +61,25 @@ test('Easier swaps the movements, is remembered for its workout, and has records
       .map(({ easier }) => easier),
   ).toEqual([undefined, true]);
 });
+
+test('correcting a session’s or a set’s weight moves the records', async () => {
+  const phone = await open({
+    storage: storageOf({ sessions: [workoutSession('kb-starter', NOON - 2 * DAY), kbAmrap(16, 9, -1)] }),
+  });
+  const weightsOfKey = (wanted) =>
+    recordsOn(phone)
+      .filter(({ key }) => key === wanted)
+      .map(({ weights }) => weights);
+  await phone.press('tab-history', 'history-row', '=Correct the weight · 16 kg');
+  await phone.type('bell-kg', '24 kg');
+  await phone.press(
+    'confirm',
+    '=Back',
+    '=at 12:00 · took 15:30 · 120 reps',
+    '=Swing',
+    '=Kettlebell weight',
+    '=24 kg',
+  );
+  await phone.relaunch();
+  expect(['maxRounds:kb-amrap', 'maxReps:swing'].map(weightsOfKey)).toEqual([[[24]], [[24], undefined]]);
+});

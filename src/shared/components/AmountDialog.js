@@ -8,7 +8,7 @@ import { AmountField } from './AmountField';
 import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks for reps or seconds within `range`, by steppers or the keyboard. It opens on `amount`. */
-export function AmountDialog({ amount, range, label, autoFocus, onConfirm, ...question }) {
+export function AmountDialog({ amount, range, label, autoFocus, onConfirm, children, ...question }) {
   const { t } = useCopy();
   const dialog = useDialog();
   const isLong = range.unit === 'seconds' && amount >= PLAIN_SECONDS_BELOW;
@@ -32,6 +32,7 @@ export function AmountDialog({ amount, range, label, autoFocus, onConfirm, ...qu
         onChangeText={(text) => setEntry({ text })}
         onSubmitEditing={submit}
       />
+      {children}
     </ConfirmDialog>
   );
 }

@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { deletingReopensChallenge } from '@/features/progress/services/correctSession';
-import { CorrectTime } from '@/features/results/components/CorrectTime';
-import { LoggedSets } from '@/features/results/components/LoggedSets';
+import { Corrections } from '@/features/results/components/Corrections';
 import { Rating } from '@/features/results/components/Rating';
 import { Recap } from '@/features/results/components/Recap';
 import { hasScoreFields, SectionResults } from '@/features/results/components/SectionResults';
@@ -68,9 +67,8 @@ export function SessionScreen({ navigation, route }) {
       <StatTiles stats={sessionStats(t, session)} />
       <Rating session={session} />
       <SectionResults session={session} />
-      <LoggedSets session={session} />
       {hasScore(session) && <Recap session={session} />}
-      <CorrectTime session={session} />
+      <Corrections session={session} />
       <ShareButton session={session} />
       <ActionButton icon="trash-2" title={t('history.delete')} tint={color.danger} onPress={askToDelete} />
     </Page>

@@ -1,10 +1,19 @@
 import { MAX_SET_REPS, minSetReps } from '@/features/engine';
-import { movementName } from '@/features/programme/utils/wording';
+import { movementName, weightInWords } from '@/features/programme/utils/wording';
+import { WeightDialog } from '@/features/progress/components/WeightDialog';
 import { useCorrection } from '@/features/progress/hooks/useCorrection';
 import { isPerSide, isSetOfReps } from '@/features/sessions/utils/loggedAmount';
-import { withoutSet, withSetCount, withSetSeconds } from '@/features/sessions/utils/setCorrections';
+import {
+  hasBell,
+  withoutSet,
+  withSetCount,
+  withSetSeconds,
+  withSetWeight,
+} from '@/features/sessions/utils/setCorrections';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AmountDialog } from '@/shared/components/AmountDialog';
+import { ListRow } from '@/shared/components/ListRow';
+import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
@@ -52,6 +61,18 @@ export function SetDialog({ session, index }) {
       onConfirm={(amount) => correct(corrected(amount))}
       otherAnswer={<ActionButton title={t('session.removeSet')} tint={color.danger} onPress={remove} />}
       deletes="other"
-    />
+    >
+      {hasBell(set) && (
+        <ListRow
+          title={t('equipment.weight')}
+          value={weightInWords(t, set.kg) ?? UNKNOWN_FIGURE}
+          onPress={() =>
+            dialog.show(
+              <WeightDialog kg={set.kg} onChoose={(kg) => correct(withSetWeight(session, index, kg))} />,
+            )
+          }
+        />
+      )}
+    </AmountDialog>
   );
 }

@@ -20,9 +20,8 @@ import { useBackPress } from '@/shared/hooks/useBackPress';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { accent, color, layout, wash } from '@/shared/theme';
 import { Confetti } from '../components/Confetti';
-import { CorrectTime } from '../components/CorrectTime';
+import { Corrections } from '../components/Corrections';
 import { Earned } from '../components/Earned';
-import { LoggedSets } from '../components/LoggedSets';
 import { Rating } from '../components/Rating';
 import { Recap } from '../components/Recap';
 import { hasScoreFields, SectionResults } from '../components/SectionResults';
@@ -42,10 +41,7 @@ function SetsToCorrect({ session }) {
     <>
       <Recap session={session} />
       {open ? (
-        <>
-          <LoggedSets session={session} />
-          <CorrectTime session={session} />
-        </>
+        <Corrections session={session} />
       ) : (
         <ActionButton
           icon="edit-2"

@@ -1,7 +1,8 @@
 // A set's `index` is its place among all of the session's.
 import { outcomeOf, traitsOf } from '@/features/engine';
+import { usesBell } from '@/features/programme/utils/workoutFacts';
 import { setIndexesByRound } from './rounds';
-import { sectionOfSet, withSection } from './sections';
+import { sectionOfSet, sectionsOf, withSection, withSections } from './sections';
 
 function withSet(session, index, changes, longerBySec = 0) {
   const section = sectionOfSet(session, index);
@@ -60,4 +61,21 @@ export function withSessionTime(session, activeSec) {
   if (activeSec === session.activeSec) return session;
   const sections = session.sections.length === 1 ? [{ ...session.sections[0], activeSec }] : session.sections;
   return { ...session, activeSec, sections, noBestTime: true };
+}
+
+export const hasBell = (set) => usesBell(set) || Boolean(set.kg);
+
+export const withSetWeight = (session, index, kg) => withSet(session, index, { kg });
+
+/** A session with all that was done at the weight `from`, which may be unknown, at `kg` instead. */
+export function withWeight(session, from, kg) {
+  const reweigh = (set) => (hasBell(set) && set.kg === from ? { ...set, kg } : set);
+  return withSections(
+    session,
+    sectionsOf(session).map((section) => ({
+      ...section,
+      sets: section.sets.map(reweigh),
+      steps: section.steps?.map(reweigh),
+    })),
+  );
 }

@@ -39,6 +39,7 @@ export const progress = {
     passed: 'Ausgelassen',
     atTheCap: '%{reps} bis zum Zeitlimit',
     easier: 'leichter',
+    correctWeight: 'Gewicht korrigieren',
   },
   results: {
     complete: 'Workout geschafft',

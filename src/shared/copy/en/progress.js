@@ -39,6 +39,7 @@ export const progress = {
     passed: 'Passed',
     atTheCap: '%{reps} at the cap',
     easier: 'easier',
+    correctWeight: 'Correct the weight',
   },
   results: {
     complete: 'Workout complete',

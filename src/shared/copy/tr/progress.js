@@ -39,6 +39,7 @@ export const progress = {
     passed: 'Pas geçildi',
     atTheCap: 'süre sınırında %{reps}',
     easier: 'kolay sürüm',
+    correctWeight: 'Ağırlığı düzelt',
   },
   results: {
     complete: 'Antrenman tamam',

@@ -32,6 +32,7 @@ export const TABS = {
       Reminders: lazyScreen('RemindersScreen'),
       Guide: lazyScreen('GuideScreen'),
       Movement,
+      Session,
       Privacy: lazyScreen('PrivacyScreen'),
     },
   },

@@ -4,7 +4,7 @@ import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
 import { recordsOn } from '../support/progress';
-import { begin, DAY, NOON, playOut, workoutPlan, workoutSession } from '../support/runs';
+import { begin, DAY, NOON, playOut, SECOND, workoutPlan, workoutSession } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -82,4 +82,21 @@ test('correcting a session’s or a set’s weight moves the records', async () 
   );
   await phone.relaunch();
   expect(['maxRounds:kb-amrap', 'maxReps:swing'].map(weightsOfKey)).toEqual([[[24]], [[24], undefined]]);
+});
+
+test('a movement’s page has its best set at each weight and its recent sessions', async () => {
+  const sessions = [
+    ['ultra', 16, -90],
+    ['kb-starter', 24, -1],
+  ].map(([id, bellKg, day]) =>
+    sessionOfRun(playOut(begin(workoutPlan(id, { bellKg }), { now: NOON + day * DAY }))),
+  );
+  const phone = await open({ storage: storageOf({ sessions }) });
+  await phone.wait(SECOND);
+  await phone.relaunch();
+  await phone.press('tab-you', '=Form guide', '=Swing');
+  await phone.wait(SECOND);
+  expect(phone.screenText()).toMatch(
+    /24 kg\nBest set\n10 reps\n.*16 kg\nBest set\n15 reps[^]*KB STARTER\n5 Jan 2027 · 30 reps · 24 kg\nULTRA\n8 Oct 2026 · 135 reps · 16 kg/,
+  );
 });

@@ -9,6 +9,7 @@ import { panel } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { Figure } from '../components/Figure';
 import { FormCues } from '../components/FormCues';
+import { MovementHistory } from '../components/MovementHistory';
 import { MUSCLES } from '../constants/muscles';
 
 export function MovementScreen({ navigation, route }) {
@@ -34,6 +35,7 @@ export function MovementScreen({ navigation, route }) {
           onPress={() => navigation.push('Movement', { exerciseId: easierId })}
         />
       )}
+      <MovementHistory exerciseId={exerciseId} />
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { outcomeOf } from '@/features/engine';
 import { setTarget } from '@/features/programme/utils/wording';
 import { shortDuration } from '@/shared/utils/durations';
 
@@ -14,4 +15,21 @@ export const repsInWords = (t, { reps, perSide }) =>
 export function loggedAmount(t, set) {
   if (set.outcome === 'passed') return t('session.passed');
   return isSetOfReps(set) ? repsInWords(t, set) : shortDuration(t, set.durationSec);
+}
+
+/** One set for each movement, with its totals. */
+export function totalsByMovement(sets) {
+  const totals = new Map();
+  for (const set of sets) {
+    const key = JSON.stringify([set.exerciseId, set.name, Boolean(set.perSide), isSetOfReps(set)]);
+    const { reps = 0, durationSec = 0 } = totals.get(key) ?? {};
+    totals.set(key, {
+      ...set,
+      key,
+      outcome: isSetOfReps(set) ? outcomeOf(reps + set.reps) : undefined,
+      reps: reps + set.reps,
+      durationSec: durationSec + set.durationSec,
+    });
+  }
+  return [...totals.values()];
 }

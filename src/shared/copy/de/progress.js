@@ -81,6 +81,7 @@ export const progress = {
     delete: 'Einheit löschen',
     deleteQuestion: 'Diese Einheit löschen?',
     deleteEffect: 'Ring, Serie, Rekorde und Challenges werden ohne sie neu berechnet. Erfolge bleiben.',
+    recent: 'Letzte Einheiten',
   },
   records: {
     maxReps: 'Bester Satz',

@@ -82,6 +82,7 @@ export const progress = {
     deleteQuestion: 'Delete this session?',
     deleteEffect:
       'The ring, streak, records and challenges are worked out again without it. Achievements stay.',
+    recent: 'Recent sessions',
   },
   records: {
     maxReps: 'Best set',

@@ -81,6 +81,7 @@ export const progress = {
     delete: 'Seansı sil',
     deleteQuestion: 'Bu seans silinsin mi?',
     deleteEffect: 'Halka, seri, rekorlar ve meydan okumalar onsuz yeniden hesaplanır. Başarılar kalır.',
+    recent: 'Son seanslar',
   },
   records: {
     maxReps: 'En iyi set',

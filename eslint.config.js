@@ -17,6 +17,7 @@ const FEATURE_ORDER = [
   'player',
   'challenges',
   'editor',
+  'timer',
   'train',
   'results',
   'history',

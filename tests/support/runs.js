@@ -1,8 +1,8 @@
-import { workoutOfTimer } from '@/features/editor/utils/timerRules';
 import { advance, awaitsTap, createRun, TICK } from '@/features/engine';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
+import { workoutOfTimer } from '@/features/timer/utils/quickTimer';
 import { dayOf } from '@/shared/utils/days';
 
 export const SECOND = 1000;

@@ -1,6 +1,6 @@
 import { array, assert, integer, property } from 'fast-check';
 import { parse } from 'valibot';
-import { totalOf } from '@/features/editor/utils/timerWording';
+import { totalOf } from '@/features/editor/utils/planWording';
 import {
   advance,
   awaitsTap,

@@ -1,5 +1,5 @@
-import { workoutOfTimer } from '@/features/editor/utils/timerRules';
 import { withSections } from '@/features/sessions/utils/sections';
+import { workoutOfTimer } from '@/features/timer/utils/quickTimer';
 import { KEY } from '@/storage/keyRegistry';
 import { SEED } from '../support/arbitraries';
 import { storageOf } from '../support/history';

@@ -1,5 +1,5 @@
 // Each sample holds what its release stored, and what that release made of it.
-import { describeTimer } from '@/features/editor/utils/timerWording';
+import { describeTimer } from '@/features/editor/utils/planWording';
 import { currentSection } from '@/features/engine';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';

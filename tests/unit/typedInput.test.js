@@ -1,5 +1,6 @@
-import { readForm, TIMER_FIELDS } from '@/features/editor/utils/timerRules';
+import { readForm } from '@/features/editor/utils/fields';
 import { BELL_KG } from '@/features/profile/constants/choices';
+import { TIMER_FIELDS } from '@/features/timer/utils/quickTimer';
 import { createTranslator } from '@/shared/copy/translator';
 import { readAmount, readTime, readWeight } from '@/shared/utils/typedInput';
 

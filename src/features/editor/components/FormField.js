@@ -1,7 +1,7 @@
 import { AmountField } from '@/shared/components/AmountField';
 import { Field } from '@/shared/components/Field';
 import { useCopy } from '@/shared/copy';
-import { FIELD_RANGES } from '../utils/timerRules';
+import { FIELD_RANGES } from '../utils/fields';
 
 /** One field of a `useForm`. */
 export function FormField({ form, field, ...fieldProps }) {

@@ -10,7 +10,7 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { accent, color, layout, space } from '@/shared/theme';
 import { useForm } from '../hooks/useForm';
-import { FIELD_RANGES, textsOf } from '../utils/timerRules';
+import { FIELD_RANGES, textsOf } from '../utils/fields';
 import { FormField } from './FormField';
 
 const AMOUNTS = ['reps', 'timeSec'];

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import { readForm } from '../utils/timerRules';
+import { readForm } from '../utils/fields';
 
 /** A form's `texts` as typed, and the `problems` of its last `read`. */
 export function useForm(openingTexts) {

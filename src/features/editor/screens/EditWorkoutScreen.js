@@ -15,9 +15,9 @@ import { FormField } from '../components/FormField';
 import { rowOf, StepList } from '../components/StepList';
 import { useForm } from '../hooks/useForm';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { readForm, textsOf } from '../utils/fields';
 import { problemOfWorkout } from '../utils/ownWorkouts';
-import { readForm, textsOf } from '../utils/timerRules';
-import { totalOf } from '../utils/timerWording';
+import { totalOf } from '../utils/planWording';
 
 /** Edits `template`: a saved own workout, a copy of a built-in one, or no more than a `type`. */
 export function EditWorkoutScreen({ navigation, route }) {

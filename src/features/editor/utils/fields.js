@@ -8,14 +8,6 @@ export const FIELD_RANGES = {
   minutes: { min: 1, max: 90, start: 10, unit: 'minutes' },
 };
 
-export const TIMER_FIELDS = ['workSec', 'restSec', 'rounds'];
-
-export const workoutOfTimer = ({ id, name, workSec, restSec, rounds }) => ({
-  id,
-  name,
-  sections: [{ type: 'interval', rounds, steps: [{ exerciseId: null, timeSec: workSec, restSec }] }],
-});
-
 /** What a form opens on. */
 export const textsOf = (fields, values) =>
   Object.fromEntries(fields.map((field) => [field, String(values?.[field] ?? FIELD_RANGES[field].start)]));

@@ -1,4 +1,8 @@
 import { Keyboard, View } from 'react-native';
+import { FormField } from '@/features/editor/components/FormField';
+import { useForm } from '@/features/editor/hooks/useForm';
+import { readForm, textsOf } from '@/features/editor/utils/fields';
+import { totalOf } from '@/features/editor/utils/planWording';
 import { namesOtherThan, saveTemplate } from '@/features/programme/services/templateStore';
 import { startRun } from '@/features/run/services/runControl';
 import { planOfWorkout } from '@/features/run/utils/plans';
@@ -11,10 +15,7 @@ import { accent, panel } from '@/shared/theme';
 import { caseless } from '@/shared/utils/typedInput';
 import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
-import { useForm } from '../hooks/useForm';
-import { readForm, textsOf, TIMER_FIELDS, workoutOfTimer } from '../utils/timerRules';
-import { totalOf } from '../utils/timerWording';
-import { FormField } from './FormField';
+import { TIMER_FIELDS, workoutOfTimer } from '../utils/quickTimer';
 
 const TEST_IDS = { workSec: 'timer-work', restSec: 'timer-rest', rounds: 'timer-rounds' };
 

@@ -1,7 +1,7 @@
+import { useLeaveGuard } from '@/features/editor/hooks/useLeaveGuard';
 import { Page } from '@/shared/components/Page';
 import { useCopy } from '@/shared/copy';
 import { TimerForm, useTimerForm } from '../components/TimerForm';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
 export function EditTimerScreen({ navigation, route }) {
   const { t } = useCopy();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { describeTimer } from '@/features/editor/utils/planWording';
 import { traitsOf } from '@/features/engine';
 import { useTemplates } from '@/features/programme/services/templateStore';
 import { startRun } from '@/features/run/services/runControl';
@@ -15,7 +16,6 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { screenPresses } from '@/shared/services/presses';
 import { accent, color, layout, space } from '@/shared/theme';
-import { describeTimer } from '../utils/timerWording';
 
 function TemplateMenu({ template, onEdit }) {
   const { t } = useCopy();

@@ -1,5 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EDITABLE_TYPES } from '@/features/editor/utils/ownWorkouts';
+import { describeTimer } from '@/features/editor/utils/planWording';
 import { TABATA, WARM_UP } from '@/features/programme/constants/workouts';
 import { takeUnseenTemplate, useTemplates } from '@/features/programme/services/templateStore';
 import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
@@ -13,8 +15,6 @@ import { useCopy } from '@/shared/copy';
 import { accent, layout, space } from '@/shared/theme';
 import { TemplateRow } from '../components/TemplateRow';
 import { NewTimerForm } from '../components/TimerForm';
-import { EDITABLE_TYPES } from '../utils/ownWorkouts';
-import { describeTimer } from '../utils/timerWording';
 
 function OneTapTimer({ workout, ...cardProps }) {
   const { t } = useCopy();

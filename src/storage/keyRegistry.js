@@ -6,6 +6,7 @@ export const KEY = {
   pastGoals: `${PREFIX}pastGoals`,
   repFactors: `${PREFIX}repFactors`,
   templates: `${PREFIX}templates`,
+  drafts: `${PREFIX}drafts`,
   choices: `${PREFIX}choices`,
   challenges: `${PREFIX}challenges`,
   records: `${PREFIX}records`,

@@ -7,7 +7,7 @@ const LABELS = {
   rounds: 'Rounds (1–99)',
   roundRest: 'Rest between rounds in seconds (0–600)',
   every: 'Interval in seconds (20–600)',
-  times: 'Times (1–99)',
+  times: 'Number of intervals (1–99)',
   minutes: 'Minutes (1–90)',
   reps: 'Reps (1–200)',
   time: 'Time in seconds (5–3600)',

@@ -1,5 +1,6 @@
 import { array, constant, constantFrom, integer, oneof, record, tuple } from 'fast-check';
-import { EDITABLE_TYPES, problemOfWorkout } from '@/features/editor/utils/ownWorkouts';
+import { EDITABLE_TYPES } from '@/features/editor/utils/draft';
+import { problemOfWorkout } from '@/features/editor/utils/workoutProblems';
 import { SECTION_TYPES } from '@/features/engine';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { MAX_STEPS, RANGES } from '@/features/programme/constants/ranges';

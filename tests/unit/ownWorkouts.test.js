@@ -80,7 +80,9 @@ describe('the editor', () => {
     await phone.type('=Name', 'Other');
     await phone.press(way, '=Keep editing');
     expect(phone.find('=Name').props.value).toBe('Other');
-    await phone.press(way, 'confirm', 'tab-timer');
+    await phone.press(way);
+    await phone.wait(SECOND);
+    await phone.press('confirm', 'tab-timer');
     expect([phone.shows('template-row'), stored(phone).name]).toEqual([true, 'Mine']);
   });
 

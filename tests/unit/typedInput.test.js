@@ -11,7 +11,7 @@ function timerField(field, text, taken = []) {
   const { values, problems } = readForm(
     ['name', ...TIMER_FIELDS, 'minutes'],
     { name: 'Hill', workSec: '30', restSec: '15', rounds: '6', minutes: '5', [field]: text },
-    taken,
+    { taken },
   );
   return outcome({ value: values?.[field], problem: problems?.[field] });
 }

@@ -50,7 +50,7 @@ export const canFinishForToday = (run) => isCumulative(run.plan) && run.sets.len
 /** The open set's count one step up or down, or null if it has none or that is out of range. */
 export function steppedReps(run, by) {
   const reps = run.reps + by * sidesOf(currentBlock(run));
-  return run.reps !== null && allowsReps(run.plan, currentBlock(run), reps) ? reps : null;
+  return run.reps !== null && allowsReps(run.plan, run.sets.length, reps) ? reps : null;
 }
 
 export function canCorrectSet({ plan, sets }, setNumber) {
@@ -64,8 +64,7 @@ export function canCorrectSet({ plan, sets }, setNumber) {
 }
 
 function correctSet(run, { setNumber = run.sets.length - 1, part = 0, reps }, now) {
-  const movement = canCorrectSet(run, setNumber) && partsOf(blockOfSet(run.plan, setNumber))[part];
-  if (!movement || !allowsReps(run.plan, movement, reps)) return run;
+  if (!canCorrectSet(run, setNumber) || !allowsReps(run.plan, setNumber, reps, part)) return run;
   const set = run.sets[setNumber];
   const changes = set.partReps
     ? { partReps: set.partReps.map((count, index) => (index === part ? reps : count)) }
@@ -80,7 +79,7 @@ function correctSet(run, { setNumber = run.sets.length - 1, part = 0, reps }, no
 
 function finishSet(run, { reps = run.reps }, now) {
   if (!awaitsTap(run) || isMaxHold(run)) return run;
-  return reps === null || allowsReps(run.plan, currentBlock(run), reps)
+  return reps === null || allowsReps(run.plan, run.sets.length, reps)
     ? closeWork({ ...run, reps }, now)
     : run;
 }

@@ -25,6 +25,7 @@ export {
   LONGEST_CAP_SEC,
   MAX_AMRAP_ROUNDS,
   MAX_SET_REPS,
+  MAX_STEP_REPS,
   SETTLING_MS,
   WRITTEN_REST_BASE_SEC,
 } from './limits';
@@ -56,6 +57,7 @@ export {
   currentTraits,
   elapsedMs,
   isForTime,
+  isLoneClock,
   isMaxHold,
   suggestedReps,
 } from './position';
@@ -79,6 +81,7 @@ export {
   followsProfileRest,
   hasSetsToAmend,
   isCumulative,
+  maxRepsOf,
   recordKindOf,
   SECTION_TYPES,
   traitsOf,

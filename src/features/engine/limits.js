@@ -17,6 +17,7 @@ export const ABSENCE_MS = 30 * 60_000;
 export const LONGEST_CAP_SEC = 3 * 3600;
 
 export const MAX_SET_REPS = 200;
+export const MAX_STEP_REPS = 1000;
 export const MAX_AMRAP_ROUNDS = 999;
 
 /** The rest base that the programme's rests are written for. */

@@ -1,7 +1,7 @@
 // A plan is a list of sections. Its sets are numbered from 0 across all of them, and each has a block.
 import { groupsOf, rungsOf, sidesOf } from './layouts';
-import { MAX_SET_REPS, WRITTEN_REST_BASE_SEC } from './limits';
-import { isCumulative, traitsOf } from './sectionTypes';
+import { WRITTEN_REST_BASE_SEC } from './limits';
+import { isCumulative, maxRepsOf, traitsOf } from './sectionTypes';
 
 const ESTIMATED_SEC_PER_REP = 3;
 
@@ -102,11 +102,13 @@ export const sumReps = (sets) => sets.reduce((sum, set) => sum + set.reps, 0);
 /** A circuit's set may fail at zero reps; a challenge has no such set. */
 export const minSetReps = (plan) => (isCumulative(plan) ? 1 : 0);
 
-export const allowsReps = (plan, movement, reps) =>
-  movement.reps !== null &&
-  Number.isInteger(reps) &&
-  reps >= minSetReps(plan) &&
-  reps <= MAX_SET_REPS * sidesOf(movement);
+export function allowsReps(plan, setNumber, reps, part = 0) {
+  const movement = partsOf(blockOfSet(plan, setNumber))[part];
+  if (!movement?.reps || !Number.isInteger(reps)) return false;
+  return (
+    reps >= minSetReps(plan) && reps <= maxRepsOf(spanOfSet(plan, setNumber).section) * sidesOf(movement)
+  );
+}
 
 export const isCutShort = ({ outcome }) => outcome === 'passed' || outcome === 'stopped';
 

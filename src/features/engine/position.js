@@ -16,6 +16,10 @@ export const awaitsTap = (run) => run.phase === 'work' && run.phaseEndsAt === nu
 
 export const isForTime = (run) => run.phase === 'work' && Boolean(currentTraits(run).forTime);
 
+/** A section with nothing to step through. */
+export const isLoneClock = (run) =>
+  currentSection(run).steps.length === 0 && spanOfSet(run.plan, run.sets.length).count === 1;
+
 export const isMaxHold = (run) => run.phase === 'work' && Boolean(currentBlock(run).countsUp);
 
 /** What a clock that counts up has reached: a max hold's own time, or a whole section's. Otherwise null. */

@@ -1,10 +1,12 @@
 import { asOneClock, inIntervals, inRounds } from './layouts';
+import { MAX_SET_REPS, MAX_STEP_REPS } from './limits';
 
 /**
  * All that differs by a section's type. A trait that is left out is false.
  *
  * - `layOut`: one of layouts.js.
  * - `settings`, `stepSettings`: the numbers that it and its steps have.
+ * - `maxReps`: the most that a step may have, if it need not be done in one set.
  * - `inEditor`: the trainee can build one.
  * - `mayBeBare`: with no steps it is a clock alone.
  * - `allowsMaxHolds`, `allowsUntilMissed`: its steps may count up; it may run until an interval is missed.
@@ -73,6 +75,7 @@ export const SECTION_TYPES = {
     inEditor: true,
     mayBeBare: true,
     forTime: true,
+    maxReps: MAX_STEP_REPS,
     allowsUndo: true,
     hasPlannedSets: true,
     recordOf: () => 'bestTime',
@@ -94,6 +97,8 @@ export const traitsOf = ({ type }) => SECTION_TYPES[type];
 /** 'bestTime', 'maxRounds', 'maxIntervals' or undefined. A bare clock has no record. */
 export const recordKindOf = (section) =>
   (section.steps?.length > 0 && traitsOf(section).recordOf?.(section)) || undefined;
+
+export const maxRepsOf = (section) => traitsOf(section).maxReps ?? MAX_SET_REPS;
 
 // These are asked of a whole workout, plan or session.
 const holdsThroughout = (trait, { sections }) => sections.every((section) => traitsOf(section)[trait]);

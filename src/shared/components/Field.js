@@ -1,7 +1,8 @@
-import { use, useEffect, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useCopy } from '../copy';
 import { announce } from '../services/announce';
+import { reveal } from '../services/reveal';
 import { color, layout, panel, space, target, typography } from '../theme';
 import { KEYPADS } from './keypads';
 import { ControlsHeld, Tappable } from './Tappable';
@@ -9,10 +10,21 @@ import { ThemedText } from './ThemedText';
 
 /**
  * A labelled text input, with the `problem` from utils/typedInput beside it, and under that its `consequence`.
- * `keypad` names one of KEYPADS.
+ * `keypad` names one of KEYPADS. Each new problem `reveals` the field, unless an earlier one has a problem too.
  */
-export function Field({ label, problem, consequence, keypad, before, after, onBlur, ...inputProps }) {
+export function Field({
+  label,
+  problem,
+  reveals = true,
+  consequence,
+  keypad,
+  before,
+  after,
+  onBlur,
+  ...inputProps
+}) {
   const { t } = useCopy();
+  const input = useRef(null);
   const [focused, setFocused] = useState(false);
   const { addsColon, ...keypadProps } = KEYPADS[keypad] ?? {};
   const message = problem && t(problem.key, problem.values);
@@ -21,12 +33,17 @@ export function Field({ label, problem, consequence, keypad, before, after, onBl
     if (message) announce([`${label}: ${message}`, consequence].filter(Boolean).join(' '));
   }, [label, message, consequence]);
 
+  useEffect(() => {
+    if (problem && reveals) reveal(input.current);
+  }, [problem, reveals]);
+
   return (
     <View style={styles.field}>
       <ThemedText preset="detail">{label}</ThemedText>
       <View style={layout.row}>
         {before}
         <TextInput
+          ref={input}
           editable={!use(ControlsHeld)}
           aria-label={label}
           aria-invalid={Boolean(problem)}

@@ -2,17 +2,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGutter } from '../hooks/useGutter';
 import { layout, space } from '../theme';
-import { FormScroll } from './FormScroll';
 import { ThemedText } from './ThemedText';
 
 const SCREENFUL = 7;
 
 const idOf = ({ id }) => id;
 
-const renderFormScroll = (scrollProps) => <FormScroll {...scrollProps} />;
-
 /** A tab's first page, for a list that can grow for years. `children` stand between the title and the list. */
-export function ListPage({ title, hasFields, children, ...listProps }) {
+export function ListPage({ title, children, ...listProps }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[layout.fill, { paddingTop: insets.top }]}>
@@ -20,8 +17,6 @@ export function ListPage({ title, hasFields, children, ...listProps }) {
         keyExtractor={idOf}
         initialNumToRender={SCREENFUL}
         windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        renderScrollComponent={hasFields ? renderFormScroll : undefined}
         contentContainerStyle={[styles.list, { paddingHorizontal: useGutter() }]}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -44,6 +44,7 @@ export function SettingField({
     value: draft?.text ?? format(value),
     problem: draft === pausedDraft ? draft?.problem : undefined,
     consequence: t('problems.stillApplies', { value: format(value) }),
+    reveals: false,
     onChangeText: type,
     onBlur: () => (draft?.problem ? setPausedDraft(draft) : setDraft(null)),
     ...fieldProps,

@@ -1,3 +1,4 @@
+import { useDrafts } from '@/features/editor/services/draftStore';
 import { useCueNotices } from '@/features/player/services/cueNoticeStore';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { useChoices } from '@/features/programme/services/choiceStore';
@@ -31,6 +32,7 @@ const SLICES = [
   useRepFactors,
   useTemplates,
   useChoices,
+  useDrafts,
   useChallengeProgress,
   storedRecords,
   useAchievements,

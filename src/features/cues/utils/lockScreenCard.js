@@ -1,15 +1,15 @@
 import {
   awaitsTap,
   canMiss,
-  currentBlock,
   elapsedMs,
   EXTRA_REST_MS,
   isCountingDown,
   isCountingRounds,
   isForTime,
+  isLoneClock,
   isMaxHold,
 } from '@/features/engine';
-import { hasMovement, nameOf } from '@/features/programme/utils/wording';
+import { nameOf } from '@/features/programme/utils/wording';
 import { dotted } from '@/shared/utils/dotted';
 import { cueWording } from './cueWording';
 import { phaseCue } from './runCues';
@@ -34,11 +34,7 @@ export function buttonsOf(run) {
   if (isMaxHold(run)) return ['stopSet'];
   if (canMiss(run)) return ['miss', 'pause'];
   if (isForTime(run))
-    return [
-      ...(awaitsTap(run) && hasMovement(currentBlock(run)) ? ['finishSet'] : []),
-      'pause',
-      'finishSection',
-    ];
+    return [...(awaitsTap(run) && !isLoneClock(run) ? ['finishSet'] : []), 'pause', 'finishSection'];
   if (awaitsTap(run)) return ['finishSet'];
   return [isCountingRounds(run) ? 'countRound' : 'pause'];
 }

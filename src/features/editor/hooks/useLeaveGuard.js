@@ -5,7 +5,7 @@ import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 
 /** Asks before the screen is left while `isChanged`. Returns a function that leaves it unasked. */
-export function useLeaveGuard(isChanged, route) {
+export function useLeaveGuard(isChanged, route, onDiscard) {
   const { t } = useCopy();
   const dialog = useDialog();
   const navigation = useNavigation();
@@ -19,7 +19,16 @@ export function useLeaveGuard(isChanged, route) {
         title={t('editor.leaveQuestion')}
         confirmTitle={t('editor.leave')}
         cancelTitle={t('editor.keepEditing')}
-        onConfirm={leave}
+        deletes
+        onConfirm={() => {
+          onDiscard?.();
+          leave();
+        }}
+        onDismiss={() => {
+          dialog.close();
+          // Otherwise it would lie in wait under its tab.
+          if (!navigation.isFocused()) leave();
+        }}
         // It may have been left by way of another tab.
         onCancel={() => navigation.navigate(route.name, route.params)}
       />,

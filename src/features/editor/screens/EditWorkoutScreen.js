@@ -1,91 +1,122 @@
-import { useRef, useState } from 'react';
-import { shallow } from 'zustand/shallow';
-import { traitsOf } from '@/features/engine';
-import { namesOtherThan, saveTemplate } from '@/features/programme/services/templateStore';
+// The last workout that was started with no name waits here, to be run again or saved.
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { findTemplate, saveTemplate } from '@/features/programme/services/templateStore';
+import { stepsOf } from '@/features/programme/utils/workoutFacts';
+import { StartRow } from '@/features/run/components/StartRow';
+import { plannedWorkout } from '@/features/run/services/plannedWorkout';
+import { startRun } from '@/features/run/services/runControl';
 import { planOfWorkout } from '@/features/run/utils/plans';
-import { ActionButton } from '@/shared/components/ActionButton';
+import { sectionName } from '@/features/sessions/utils/sectionResult';
 import { Page } from '@/shared/components/Page';
+import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { announce } from '@/shared/services/announce';
 import { accent, color } from '@/shared/theme';
+import { dotted } from '@/shared/utils/dotted';
+import { caseless } from '@/shared/utils/typedInput';
 import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
 import { FormField } from '../components/FormField';
-import { rowOf, StepList } from '../components/StepList';
-import { useForm } from '../hooks/useForm';
+import { SectionList } from '../components/SectionList';
+import { useDraft } from '../hooks/useDraft';
+import { useFormOver } from '../hooks/useForm';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { readForm, textsOf } from '../utils/fields';
-import { problemOfWorkout } from '../utils/ownWorkouts';
+import { useDrafts } from '../services/draftStore';
+import { takenNames } from '../services/takenNames';
+import { sectionOfDraft, sectionsOfDraft } from '../utils/draft';
 import { totalOf } from '../utils/planWording';
+import { problemOfWorkout } from '../utils/workoutProblems';
 
-/** Edits `template`: a saved own workout, a copy of a built-in one, or no more than a `type`. */
-export function EditWorkoutScreen({ navigation, route }) {
+const STARTED_SLOT = 'started';
+
+function Editor({ navigation, route }) {
   const { t } = useCopy();
-  const { template } = route.params;
-  const {
-    id,
-    name = '',
-    sections: [section],
-  } = template;
-  const { type, steps: openingSteps, capSec } = section;
-  const { stepSettings } = traitsOf(section);
-  const settings = traitsOf(section).settings.map((field) => (field === 'capSec' ? 'minutes' : field));
-  const form = useForm({ name, ...textsOf(settings, { ...section, minutes: capSec && capSec / 60 }) });
-  const [rows, setRows] = useState(() => openingSteps.map(rowOf));
-  const [triedSaving, setTriedSaving] = useState(false);
+  const { draft, isChanged, change, discard } = useDraft(route.params.slot, route.params.workout);
+  const { id } = draft;
+  const nameForm = useFormOver({ name: draft.name }, (_, name) => change({ name }));
+  const [checks, setChecks] = useState(0);
   const unreadable = useIsUnreadable(KEY.templates);
-  const scroll = useRef(null);
+  const leave = useLeaveGuard(isChanged, route, discard);
+  const title = draft.sections.length > 1 ? t('results.untitled') : sectionName(t, draft.sections[0]);
+  const sections = sectionsOfDraft(draft);
+  const problem = sections && problemOfWorkout({ sections });
+  const problemText =
+    problem &&
+    dotted(
+      draft.sections.length > 1 &&
+        problem.sectionIndex >= 0 &&
+        `${problem.sectionIndex + 1}. ${sectionName(t, sections[problem.sectionIndex])}`,
+      t(problem.key, problem.values),
+    );
 
-  const steps = rows.map(({ step }) => step);
-  const leave = useLeaveGuard(form.isChanged || !shallow(steps, openingSteps), route);
-  const sectionsWith = ({ minutes, ...values }) => [
-    { type, ...values, capSec: minutes && 60 * minutes, steps },
-  ];
-  const numbers = readForm(settings, form.texts).values;
-  const draft = numbers && { name: t('timer.unnamed'), sections: sectionsWith(numbers) };
-  const problem = draft && problemOfWorkout(draft);
+  /** The workout with its name, if that is among `nameFields`, or else undefined with what is wrong in view. */
+  function checked(nameFields) {
+    const named = nameForm.read(nameFields, takenNames(id));
+    if (!named) return undefined;
+    if (sections && !problem) return { ...named, sections };
+    const wrongIndex = sections
+      ? problem.sectionIndex
+      : draft.sections.map(sectionOfDraft).indexOf(undefined);
+    change({ openIndex: wrongIndex ?? draft.openIndex });
+    setChecks(checks + 1);
+    if (problem) announce(problemText);
+    return undefined;
+  }
 
   function save() {
-    setTriedSaving(true);
-    const values = form.read(['name', ...settings], namesOtherThan(id));
-    if (!values) return scroll.current.scrollTo({ y: 0, animated: false });
-    if (problem) return announce(t(problem.key, problem.values));
-    saveTemplate({ ...draft, id, name: values.name });
+    const workout = checked(['name']);
+    if (!workout) return;
+    const isNew = !findTemplate(id);
+    saveTemplate({ id, ...workout });
     announce(t('timer.saved'));
+    discard();
     leave();
-    return navigation.navigate('Timer');
+    if (isNew) navigation.navigate('Timer');
+  }
+
+  function start() {
+    const workout = checked(caseless(draft.name) ? ['name'] : []);
+    if (!workout) return;
+    const isSaved = Boolean(workout.name) && saveTemplate({ id, ...workout });
+    discard();
+    if (!isSaved && stepsOf(workout).length > 0) useDrafts.put({ slot: STARTED_SLOT, draft });
+    Keyboard.dismiss();
+    leave();
+    startRun({ ...plannedWorkout({ id, name: title, ...workout }), templateId: isSaved ? id : undefined });
   }
 
   const footer = (
     <>
-      {problem && (triedSaving || steps.length > 0) && (
+      {problem && (checks > 0 || stepsOf(draft).length > 0) && (
         <ThemedText preset="detail" tint={color.danger}>
-          {t(problem.key, problem.values)}
+          {problemText}
         </ThemedText>
       )}
-      {draft && !problem && (
+      {sections && !problem && (
         <ThemedText preset="strong">
-          {t('timer.total', { total: totalOf(t, planOfWorkout(draft)) })}
+          {t('timer.total', {
+            total: totalOf(t, planOfWorkout({ name: title, sections })) || UNKNOWN_FIGURE,
+          })}
         </ThemedText>
       )}
-      <ActionButton title={t('actions.save')} fill={accent.blue} disabled={unreadable} onPress={save} />
+      <StartRow
+        testID="editor-start"
+        workout={draft}
+        other={{ title: t('actions.save'), disabled: unreadable, onPress: save }}
+        onStart={start}
+      />
     </>
   );
 
   return (
-    <Page
-      title={t(`editor.types.${type}`)}
-      tint={accent.blue}
-      hasFields
-      scrollRef={scroll}
-      footer={footer}
-      onBack={navigation.goBack}
-    >
-      {['name', ...settings].map((field) => (
-        <FormField key={field} form={form} field={field} />
-      ))}
-      <StepList rows={rows} settings={stepSettings} onChange={setRows} />
+    <Page title={title} tint={accent.blue} hasFields footer={footer} onBack={navigation.goBack}>
+      <FormField form={nameForm} field="name" />
+      <SectionList draft={draft} checks={checks} onChange={change} />
     </Page>
   );
 }
+
+/** Edits the `workout` in its params, or the draft that was left in their `slot`. */
+export const EditWorkoutScreen = (props) => <Editor key={props.route.params.slot} {...props} />;

@@ -1,4 +1,4 @@
-import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHistory } from '@/features/progress/hooks/useHistory';
@@ -7,6 +7,7 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { ListPage } from '@/shared/components/ListPage';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
+import { useNewestInView } from '@/shared/hooks/useNewestInView';
 import { useToday } from '@/shared/hooks/useToday';
 import { color, space } from '@/shared/theme';
 import { dateOf, daysAfter } from '@/shared/utils/days';
@@ -27,18 +28,10 @@ export function HistoryScreen({ navigation }) {
   const today = useToday();
   const { sessions } = useHistory();
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
-  const newestId = newestFirst[0]?.id;
   const list = useRef(null);
   useScrollToTop(list);
 
-  // A hidden list cannot be scrolled, so a new session is scrolled to when the tab next shows.
-  const shownNewestId = useRef(newestId);
-  useFocusEffect(
-    useCallback(() => {
-      if (shownNewestId.current !== newestId) list.current.scrollToOffset({ offset: 0, animated: false });
-      shownNewestId.current = newestId;
-    }, [newestId]),
-  );
+  useNewestInView(newestFirst[0]?.id, () => list.current.scrollToOffset({ offset: 0, animated: false }));
 
   // Each row brings its own day heading, so opening the list never groups years of sessions.
   const renderItem = useCallback(

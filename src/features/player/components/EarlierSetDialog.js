@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { blockOfSet, canCorrectSet, MAX_SET_REPS, minSetReps, partsOf, sidesOf } from '@/features/engine';
+import {
+  blockOfSet,
+  canCorrectSet,
+  maxRepsOf,
+  minSetReps,
+  partsOf,
+  sidesOf,
+  spanOfSet,
+} from '@/features/engine';
 import { movementName } from '@/features/programme/utils/wording';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { CountControl } from '@/shared/components/CountControl';
@@ -62,7 +70,7 @@ export function EarlierSetDialog() {
                 )}
                 value={partReps[part] / sidesOf(movement)}
                 min={minSetReps(run.plan)}
-                max={MAX_SET_REPS}
+                max={maxRepsOf(spanOfSet(run.plan, setNumber).section)}
                 onChange={(count) =>
                   act({ type: 'correctSet', setNumber, part, reps: count * sidesOf(movement) })
                 }

@@ -3,15 +3,14 @@ import {
   awaitsTap,
   blockOfSet,
   canMiss,
-  currentBlock,
   EXTRA_REST_MS,
+  isLoneClock,
   isMaxHold,
   restSecAfterSet,
   setCount,
 } from '@/features/engine';
 import { Figure } from '@/features/guide/components/Figure';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
-import { hasMovement } from '@/features/programme/utils/wording';
 import { useCopy } from '@/shared/copy';
 import { layout, space, target } from '@/shared/theme';
 import { usePlayer } from '../hooks/usePlayer';
@@ -72,8 +71,7 @@ function mainActionOf(run) {
   if (isMaxHold(run)) return { testID: 'set-stop', title: 'player.stop', type: 'stopSet' };
   if (canMiss(run)) return { title: 'player.missed', type: 'miss' };
   if (!awaitsTap(run)) return null;
-  if (!hasMovement(currentBlock(run)))
-    return { testID: 'all-done', title: 'player.stop', type: 'finishSection' };
+  if (isLoneClock(run)) return { testID: 'all-done', title: 'player.stop', type: 'finishSection' };
   return { testID: 'set-done', title: 'player.done', type: 'finishSet' };
 }
 

@@ -3,18 +3,18 @@ import {
   activeMs,
   awaitsTap,
   canFinishForToday,
-  currentBlock,
   currentSection,
   currentTraits,
   fractionDone,
   isCountingRounds,
   isForTime,
   isFullyTimed,
+  isLoneClock,
   secondsUp,
   spanOfSet,
   workoutSecondsLeft,
 } from '@/features/engine';
-import { hasMovement, nameOf, weightInWords } from '@/features/programme/utils/wording';
+import { nameOf, weightInWords } from '@/features/programme/utils/wording';
 import { weightsOf } from '@/features/sessions/utils/weights';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { useCopy } from '@/shared/copy';
@@ -87,7 +87,7 @@ export function PlayerHeader({ onEnd }) {
           </PlayerText>
           <WorkoutTime />
         </View>
-        {isForTime(run) && hasMovement(currentBlock(run)) && (
+        {isForTime(run) && !isLoneClock(run) && (
           <HeldWithSets>
             <PlayerButton
               testID="all-done"

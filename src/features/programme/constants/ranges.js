@@ -1,4 +1,4 @@
-import { LONGEST_CAP_SEC, MAX_SET_REPS } from '@/features/engine';
+import { LONGEST_CAP_SEC, MAX_STEP_REPS } from '@/features/engine';
 
 export const MAX_NAME_LENGTH = 30;
 export const MAX_SECTIONS = 10;
@@ -15,7 +15,7 @@ export const RANGES = {
   intervals: { min: 1, max: 99, start: 10 },
   capSec: { ...seconds(5, 600), max: LONGEST_CAP_SEC, step: 60 },
   restAfterSec: seconds(0, 60),
-  reps: { min: 1, max: MAX_SET_REPS, start: 10 },
+  reps: { min: 1, max: MAX_STEP_REPS, start: 10 },
   timeSec: { ...seconds(5, 30), max: 3600 },
   sets: { min: 1, max: 20, start: 1 },
   restSec: seconds(0, 15),

@@ -66,6 +66,7 @@ function RoundsField({ session, section: { index, score } }) {
       range={ROUNDS}
       value={draft?.text ?? String(score.rounds)}
       problem={draft?.problem}
+      reveals={false}
       onChangeText={type}
       onStep={step}
       onBlur={() => draft?.problem || setDraft(null)}

@@ -1,8 +1,9 @@
-import { MAX_SET_REPS, minSetReps } from '@/features/engine';
+import { maxRepsOf, minSetReps, sidesOf } from '@/features/engine';
 import { movementName, weightInWords } from '@/features/programme/utils/wording';
 import { WeightDialog } from '@/features/progress/components/WeightDialog';
 import { useCorrection } from '@/features/progress/hooks/useCorrection';
 import { isPerSide, isSetOfReps } from '@/features/sessions/utils/loggedAmount';
+import { sectionOfSet } from '@/features/sessions/utils/sections';
 import {
   hasBell,
   withoutSet,
@@ -31,7 +32,10 @@ const secondsOf = (t, session, index) => ({
 function countOf(t, session, index) {
   const set = session.sets[index];
   const sides = isPerSide(set) ? 2 : 1;
-  const range = { min: minSetReps(session), max: Math.max(MAX_SET_REPS, set.reps / sides) };
+  const range = {
+    min: minSetReps(session),
+    max: (maxRepsOf(sectionOfSet(session, index)) * sidesOf(set)) / sides,
+  };
   return {
     label: t(sides === 2 ? 'editor.repsEachSide' : 'player.entryLabel', range),
     amount: set.reps / sides,

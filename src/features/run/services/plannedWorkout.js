@@ -5,12 +5,13 @@ import { repFactorOf, useRepFactors } from '@/features/programme/services/repFac
 import { planOfWorkout } from '../utils/plans';
 
 /** A workout's plan as it would start now, with the trainee's rest base, rep factor and choices. */
-export const plannedWorkout = (workout, attempt) =>
+export const plannedWorkout = (workout, attempt, overrides) =>
   planOfWorkout(workout, {
     restBaseSec: restBaseSec(useProfile.getState()),
     repFactor: repFactorOf(useRepFactors.getState().items, workout.id),
     attempt,
     ...choiceFor(workout.id),
+    ...overrides,
   });
 
 export function usePlannedWorkout(workout, attempt) {

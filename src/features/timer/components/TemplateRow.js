@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { DeleteWorkoutDialog } from '@/features/editor/components/DeleteWorkoutDialog';
+import { editSaved } from '@/features/editor/services/openEditor';
+import { isQuickTimer } from '@/features/editor/utils/draft';
 import { describeTimer } from '@/features/editor/utils/planWording';
-import { traitsOf } from '@/features/engine';
-import { useTemplates } from '@/features/programme/services/templateStore';
+import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
 import { startRun } from '@/features/run/services/runControl';
-import { planOfWorkout } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { Dialog } from '@/shared/components/Dialog';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
@@ -15,7 +15,7 @@ import { RoundButton } from '@/shared/components/RoundButton';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { screenPresses } from '@/shared/services/presses';
-import { accent, color, layout, space } from '@/shared/theme';
+import { accent, color, layout } from '@/shared/theme';
 
 function TemplateMenu({ template, onEdit }) {
   const { t } = useCopy();
@@ -26,16 +26,7 @@ function TemplateMenu({ template, onEdit }) {
     onEdit();
   }
 
-  const askToDelete = () =>
-    dialog.show(
-      <ConfirmDialog
-        title={t('timer.deleteQuestion')}
-        message={template.name}
-        confirmTitle={t('actions.delete')}
-        deletes
-        onConfirm={() => useTemplates.remove(template.id)}
-      />,
-    );
+  const askToDelete = () => dialog.show(<DeleteWorkoutDialog workout={template} />);
 
   return (
     <Dialog title={template.name}>
@@ -51,9 +42,9 @@ export function TemplateRow({ template }) {
   const { t } = useCopy();
   const navigation = useNavigation();
   const dialog = useDialog();
-  const plan = planOfWorkout(template);
+  const plan = usePlannedWorkout(template);
   const edit = () =>
-    navigation.navigate(traitsOf(template.sections[0]).inEditor ? 'EditWorkout' : 'EditTimer', { template });
+    isQuickTimer(template) ? navigation.navigate('EditTimer', { template }) : editSaved(navigation, template);
   const openMenu = () => dialog.show(<TemplateMenu template={template} onEdit={edit} />);
 
   function hold() {
@@ -62,7 +53,7 @@ export function TemplateRow({ template }) {
   }
 
   return (
-    <View style={[layout.row, { paddingTop: space.sm }]}>
+    <View style={layout.row}>
       <GestureDetector gesture={Gesture.LongPress().runOnJS(true).onStart(hold)} touchAction="pan-y">
         <View style={layout.fill} collapsable={false}>
           <ListRow

@@ -1,9 +1,10 @@
 import { Keyboard, View } from 'react-native';
 import { FormField } from '@/features/editor/components/FormField';
 import { useForm } from '@/features/editor/hooks/useForm';
+import { takenNames } from '@/features/editor/services/takenNames';
 import { readForm, textsOf } from '@/features/editor/utils/fields';
 import { totalOf } from '@/features/editor/utils/planWording';
-import { namesOtherThan, saveTemplate } from '@/features/programme/services/templateStore';
+import { saveTemplate } from '@/features/programme/services/templateStore';
 import { startRun } from '@/features/run/services/runControl';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -32,14 +33,17 @@ export function TimerForm({ form, id, onSaved }) {
   const typed = readForm(TIMER_FIELDS, form.texts).values;
 
   function start() {
-    const values = form.read([...TIMER_FIELDS, ...(caseless(form.texts.name) ? ['name'] : [])]);
+    const values = form.read(
+      [...TIMER_FIELDS, ...(caseless(form.texts.name) ? ['name'] : [])],
+      takenNames(id),
+    );
     if (!values) return;
     Keyboard.dismiss();
     startRun(planOf(values));
   }
 
   function save() {
-    const values = form.read(['name', ...TIMER_FIELDS], namesOtherThan(id));
+    const values = form.read([...TIMER_FIELDS, 'name'], takenNames(id));
     if (!values) return;
     saveTemplate(workoutOfTimer({ id, ...values }));
     Keyboard.dismiss();

@@ -1,4 +1,4 @@
-import { copyOfWorkout } from '@/features/editor/utils/ownWorkouts';
+import { editCopy } from '@/features/editor/services/openEditor';
 import { firstRound, restSecAfterSet, setCount } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
@@ -54,11 +54,6 @@ export function WorkoutScreen({ navigation, route }) {
   });
   const rounds = setCount(plan) / rows.length;
 
-  function copyAndEdit() {
-    const name = t('editor.copyName', { name: t(`workouts.${workout.id}`) });
-    navigation.navigate('EditWorkout', { template: { ...copyOfWorkout(plan, restScale), name } });
-  }
-
   return (
     <Page
       title={t(`workouts.${workout.id}`)}
@@ -92,7 +87,11 @@ export function WorkoutScreen({ navigation, route }) {
       )}
       <MovementList title={t('train.eachRound')} rows={rows} tint={tint} />
       <EquipmentList plan={plan} />
-      <ActionButton icon="copy" title={t('editor.copyAndEdit')} onPress={copyAndEdit} />
+      <ActionButton
+        icon="copy"
+        title={t('editor.copyAndEdit')}
+        onPress={() => editCopy(navigation, workout)}
+      />
     </Page>
   );
 }

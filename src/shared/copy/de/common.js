@@ -45,6 +45,9 @@ export const common = {
     maxHold: 'maximal halten',
     kg: '%{weight} kg',
     kgLong: '%{weight} Kilo',
+    ladder: '%{rungs} Wdh.',
+    ladderEachSide: '%{rungs} je Seite',
+    sections: { one: '%{count} Teil', other: '%{count} Teile' },
   },
   stats: {
     duration: 'Dauer',

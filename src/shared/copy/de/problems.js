@@ -18,4 +18,14 @@ export const problems = {
   tooManySteps: 'Ein Workout hat höchstens %{max} Schritte.',
   tooManySets: 'Das sind %{sets} Sätze. Ein Workout hat höchstens %{max}.',
   stepTooLong: 'Ein Schritt dauert länger als das Intervall.',
+  ladderOrDecimal:
+    '„%{typed}“ ist mehrdeutig. Für eine Leiter gib %{ladder} mit Leerzeichen ein, sonst eine ganze Zahl.',
+  notALadder: 'Das ist keine Anzahl und keine Leiter. Schreib etwa 10, 21-15-9 oder 1-5.',
+  tooManyRungs: 'Eine Leiter hat höchstens %{max} Stufen.',
+  unevenLadders: 'Die Leitern eines Teils brauchen gleich viele Stufen.',
+  joinedHold: 'Maximales Halten lässt sich nicht mit einem anderen Schritt verbinden.',
+  stepNeverRuns: 'Schritt %{step} käme nie dran. Diese Schritte brauchen mindestens %{intervals} Intervalle.',
+  stepsOutlastClock: 'Die Schritte auf Zeit dauern %{time}, die Uhr läuft aber nur %{cap}.',
+  capOutOfRange: 'Ein Zeitlimit liegt zwischen 5 Sekunden und 3 Stunden. Ohne Limit bleibt das Feld leer.',
+  tooManySections: 'Ein Workout hat höchstens %{max} Teile.',
 };

@@ -1,5 +1,4 @@
 export const timer = {
-  oneTap: 'Schnellstart',
   yours: 'Deine Timer und Workouts',
   new: 'Intervall-Timer',
   edit: 'Timer ändern',
@@ -17,9 +16,11 @@ export const timer = {
   startUnsaved: 'Ohne Speichern starten',
   roundRestSec: 'Pause zwischen Runden in Sekunden (%{min}–%{max})',
   intervalSec: 'Intervall in Sekunden (%{min}–%{max})',
-  intervals: 'Anzahl (%{min}–%{max})',
+  intervals: 'Anzahl der Intervalle (%{min}–%{max})',
   minutes: 'Minuten (%{min}–%{max})',
   reps: 'Wiederholungen (%{min}–%{max})',
   timeSec: 'Zeit in Sekunden (%{min}–%{max})',
   sets: 'Sätze (%{min}–%{max})',
+  cap: 'Zeitlimit in Minuten (optional)',
+  restBeforeSec: 'Pause davor in Sekunden (%{min}–%{max})',
 };

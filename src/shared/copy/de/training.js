@@ -38,5 +38,7 @@ export const training = {
     lastTime: 'Zuletzt am %{date}',
     easier: 'Leichter',
     easierHow: 'Negative Klimmzüge und Knie-Liegestütze, mit eigenen Rekorden',
+    restBetweenSets: '%{time} Pause zwischen Sätzen',
+    restBetweenRounds: '%{time} Pause zwischen Runden',
   },
 };

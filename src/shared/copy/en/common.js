@@ -45,6 +45,9 @@ export const common = {
     maxHold: 'max hold',
     kg: '%{weight} kg',
     kgLong: '%{weight} kilos',
+    ladder: '%{rungs} reps',
+    ladderEachSide: '%{rungs} each side',
+    sections: { one: '%{count} section', other: '%{count} sections' },
   },
   stats: {
     duration: 'Duration',

@@ -18,4 +18,14 @@ export const problems = {
   tooManySteps: 'A workout has at most %{max} steps.',
   tooManySets: 'That makes %{sets} sets. A workout has at most %{max}.',
   stepTooLong: 'A step’s time is longer than the interval.',
+  ladderOrDecimal:
+    '“%{typed}” is ambiguous. For a ladder type %{ladder}, with a space; otherwise use a whole number.',
+  notALadder: 'That is not a count or a ladder. Write it like 10, 21-15-9 or 1-5.',
+  tooManyRungs: 'A ladder has at most %{max} rungs.',
+  unevenLadders: 'The ladders of a section need the same number of rungs.',
+  joinedHold: 'A max hold cannot be joined to another step.',
+  stepNeverRuns: 'Step %{step} would never run. These steps need at least %{intervals} intervals.',
+  stepsOutlastClock: 'The timed steps take %{time}, which is longer than the clock’s %{cap}.',
+  capOutOfRange: 'A time cap is between 5 seconds and 3 hours. Leave it empty for none.',
+  tooManySections: 'A workout has at most %{max} sections.',
 };

@@ -1,5 +1,4 @@
 export const timer = {
-  oneTap: 'One tap',
   yours: 'Your timers and workouts',
   new: 'Quick timer',
   edit: 'Edit timer',
@@ -17,9 +16,11 @@ export const timer = {
   startUnsaved: 'Start without saving',
   roundRestSec: 'Rest between rounds in seconds (%{min}–%{max})',
   intervalSec: 'Interval in seconds (%{min}–%{max})',
-  intervals: 'Times (%{min}–%{max})',
+  intervals: 'Number of intervals (%{min}–%{max})',
   minutes: 'Minutes (%{min}–%{max})',
   reps: 'Reps (%{min}–%{max})',
   timeSec: 'Time in seconds (%{min}–%{max})',
   sets: 'Sets (%{min}–%{max})',
+  cap: 'Time cap in minutes (optional)',
+  restBeforeSec: 'Rest before it in seconds (%{min}–%{max})',
 };

@@ -38,5 +38,7 @@ export const training = {
     lastTime: 'Last done %{date}',
     easier: 'Easier',
     easierHow: 'Negative pull-ups and knee push-ups, with records of their own',
+    restBetweenSets: 'rest %{time} between sets',
+    restBetweenRounds: 'rest %{time} between rounds',
   },
 };

@@ -45,6 +45,9 @@ export const common = {
     maxHold: 'olabildiğince tut',
     kg: '%{weight} kg',
     kgLong: '%{weight} kilo',
+    ladder: '%{rungs} tekrar',
+    ladderEachSide: 'her tarafa %{rungs}',
+    sections: { one: '%{count} bölüm', other: '%{count} bölüm' },
   },
   stats: {
     duration: 'Süre',

@@ -18,4 +18,13 @@ export const problems = {
   tooManySteps: 'Bir antrenmanda en fazla %{max} adım olur.',
   tooManySets: 'Bu %{sets} set eder. Bir antrenmanda en fazla %{max} set olur.',
   stepTooLong: 'Bir adımın süresi aralıktan uzun.',
+  ladderOrDecimal: '“%{typed}” belirsiz. Merdiven için boşlukla %{ladder} yaz; değilse tam sayı kullan.',
+  notALadder: 'Bu bir sayı ya da merdiven değil. 10, 21-15-9 ya da 1-5 gibi yaz.',
+  tooManyRungs: 'Bir merdivende en fazla %{max} basamak olur.',
+  unevenLadders: 'Bir bölümdeki merdivenlerin basamak sayısı aynı olmalı.',
+  joinedHold: 'Maksimum tutuş başka bir adımla birleştirilemez.',
+  stepNeverRuns: '%{step}. adıma hiç sıra gelmez. Bu adımlar için en az %{intervals} aralık gerekir.',
+  stepsOutlastClock: 'Süreli adımlar %{time} tutuyor, ama sayaç yalnızca %{cap} sürüyor.',
+  capOutOfRange: 'Süre sınırı 5 saniye ile 3 saat arasında olur. Sınır yoksa boş bırak.',
+  tooManySections: 'Bir antrenmanda en fazla %{max} bölüm olur.',
 };

@@ -1,5 +1,4 @@
 export const timer = {
-  oneTap: 'Tek dokunuş',
   yours: 'Sayaçların ve antrenmanların',
   new: 'Hızlı sayaç',
   edit: 'Sayacı düzenle',
@@ -17,9 +16,11 @@ export const timer = {
   startUnsaved: 'Kaydetmeden başla',
   roundRestSec: 'Turlar arası dinlenme, saniye (%{min}–%{max})',
   intervalSec: 'Aralık, saniye (%{min}–%{max})',
-  intervals: 'Kaç kez (%{min}–%{max})',
+  intervals: 'Aralık sayısı (%{min}–%{max})',
   minutes: 'Dakika (%{min}–%{max})',
   reps: 'Tekrar (%{min}–%{max})',
   timeSec: 'Süre, saniye (%{min}–%{max})',
   sets: 'Set (%{min}–%{max})',
+  cap: 'Süre sınırı, dakika (isteğe bağlı)',
+  restBeforeSec: 'Öncesinde dinlenme, saniye (%{min}–%{max})',
 };

@@ -38,5 +38,7 @@ export const training = {
     lastTime: 'En son %{date}',
     easier: 'Daha kolay',
     easierHow: 'Negatif barfiks ve diz üstü şınav; rekorları ayrı tutulur',
+    restBetweenSets: 'setler arası %{time} dinlenme',
+    restBetweenRounds: 'turlar arası %{time} dinlenme',
   },
 };

@@ -1,0 +1,4 @@
+export function reveal(input) {
+  input.focus({ preventScroll: true });
+  input.scrollIntoView({ block: 'center' });
+}

@@ -10,7 +10,10 @@ export function ShortList({ items, first = 5, renderItem }) {
     <>
       {items.slice(0, shown).map(renderItem)}
       {items.length > shown && (
-        <ActionButton title={t('actions.showMore')} onPress={() => setShown(shown + 4 * first)} />
+        <ActionButton
+          title={t('actions.showMore')}
+          onPress={() => setShown(shown + Math.max(shown, 4 * first))}
+        />
       )}
     </>
   );

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
-import { movementOf } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { setTarget } from '@/features/programme/utils/wording';
 import { repsOfRound, stepsOf, usesBell } from '@/features/programme/utils/workoutFacts';
+import { LastTime } from '@/features/progress/components/LastTime';
 import { WorkoutBests } from '@/features/progress/components/WorkoutBests';
 import { useHistory } from '@/features/progress/hooks/useHistory';
 import { useTally } from '@/features/progress/services/tallyStore';
@@ -34,7 +33,6 @@ export function AmrapScreen({ navigation, route }) {
   const record = useTally()?.records[recordId];
   const isLikeNext = (session) => recordIdOf(sectionRecordOf(session, session.sections[0])) === recordId;
   const minutes = section.capSec / 60;
-  const rows = section.steps.map((step) => ({ ...step, target: setTarget(t, movementOf(step)) }));
   return (
     <Page
       title={t(`workouts.${workout.id}`)}
@@ -53,8 +51,9 @@ export function AmrapScreen({ navigation, route }) {
           },
         ]}
       />
+      <LastTime workout={workout} />
       {stepsOf(workout).some(usesBell) && <WorkoutBests workout={workout} />}
-      <MovementList title={t('train.eachRound')} rows={rows} tint={tint} />
+      <MovementList title={t('train.eachRound')} section={section} tint={tint} />
       <EquipmentList plan={plan} />
       <AmrapTrend sessions={sessions.filter(isLikeNext)} tint={tint} />
       <ChallengeSessions title={t('challenge.pastAttempts')} sessions={sessions} />

@@ -94,7 +94,7 @@ function AttemptPage({ navigation, workout, current }) {
       />
       <WorkoutBests workout={workout} />
       <AttemptChart attempt={attempt} tint={tint} />
-      <MovementList title={t('train.movement')} rows={stepsOf(workout)} tint={tint} />
+      <MovementList title={t('train.movement')} section={plan.sections[0]} tint={tint} />
       <EquipmentList plan={plan} />
       <ChallengeSessions title={t('challenge.sessions')} sessions={attempt.sessions} />
       <EarlierAttempts

@@ -1,28 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { movementName } from '@/features/programme/utils/wording';
+import { MOVEMENTS } from '@/features/programme/constants/movements';
+import { describeSteps } from '@/features/programme/utils/stepWording';
 import { Disc } from '@/shared/components/Disc';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
-import { ThemedText } from '@/shared/components/ThemedText';
+import { ShortList } from '@/shared/components/ShortList';
 import { useCopy } from '@/shared/copy';
 
-/** A workout's movements as numbered rows of `{ exerciseId, target }`, each a link to its form guide. */
-export function MovementList({ title, rows, tint }) {
+const STEPS_AT_FIRST = 6;
+
+/** A section's steps as numbered rows. One from the guide is a link to its page there. */
+export function MovementList({ title, section, restOf, tint }) {
   const { t } = useCopy();
   const navigation = useNavigation();
+  const renderRow = ({ step: { exerciseId }, ...words }, index) => (
+    <ListRow
+      key={index}
+      leading={<Disc number={index + 1} fill={tint} size={28} />}
+      {...words}
+      {...(exerciseId in MOVEMENTS && {
+        accessibilityHint: t('guide.title'),
+        onPress: () => navigation.navigate('Movement', { exerciseId }),
+      })}
+    />
+  );
   return (
     <Section title={title}>
-      {rows.map(({ exerciseId, target }, index) => (
-        <ListRow
-          key={exerciseId}
-          leading={<Disc number={index + 1} fill={tint} size={28} />}
-          title={movementName(t, { exerciseId })}
-          detail={target}
-          accessibilityHint={t('guide.title')}
-          onPress={() => navigation.navigate('Movement', { exerciseId })}
-        />
-      ))}
-      <ThemedText preset="detail">{t('train.tapForGuide')}</ThemedText>
+      <ShortList items={describeSteps(t, section, restOf)} first={STEPS_AT_FIRST} renderItem={renderRow} />
     </Section>
   );
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { nameOf } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { deletingReopensChallenge } from '@/features/progress/services/correctSession';
@@ -18,6 +17,7 @@ import { Page } from '@/shared/components/Page';
 import { StatTiles } from '@/shared/components/StatTiles';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
+import { useBackWhenGone } from '@/shared/hooks/useBackWhenGone';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { color } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
@@ -27,10 +27,7 @@ export function SessionScreen({ navigation, route }) {
   const { t, date, number } = useCopy();
   const dialog = useDialog();
   const session = useSessions(({ sessions }) => findSession(sessions, route.params.sessionId));
-
-  useEffect(() => {
-    if (!session && navigation.isFocused()) navigation.goBack();
-  }, [session, navigation]);
+  useBackWhenGone(session);
 
   if (!session) return null;
   const askToDelete = () =>

@@ -1,11 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ChallengeCard } from '@/features/challenges/components/ChallengeCard';
+import { isQuickTimer } from '@/features/editor/utils/draft';
+import { describeTimer } from '@/features/editor/utils/planWording';
 import { ALL_CHALLENGES, WORKOUTS } from '@/features/programme/constants/workouts';
-import { equipmentTag } from '@/features/programme/utils/workoutFacts';
+import { accentOfWorkout, equipmentTag } from '@/features/programme/utils/workoutFacts';
+import { useOwnWorkouts } from '@/features/progress/hooks/useOwnWorkouts';
+import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
 import { AccentCard } from '@/shared/components/AccentCard';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
+import { ShortList } from '@/shared/components/ShortList';
 import { useCopy } from '@/shared/copy';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { accent, space, target } from '@/shared/theme';
@@ -30,6 +36,35 @@ function WorkoutCard({ workout, ...cardProps }) {
   );
 }
 
+function OwnWorkoutCard({ workout }) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const plan = usePlannedWorkout(workout);
+  return (
+    <AccentCard
+      tint={accentOfWorkout(workout)}
+      icon="user"
+      title={workout.name}
+      detail={describeTimer(t, plan)}
+      onPress={() => navigation.navigate('Workout', { workoutId: workout.id })}
+    />
+  );
+}
+
+function OwnWorkouts() {
+  const { t } = useCopy();
+  const own = useOwnWorkouts().filter((workout) => !isQuickTimer(workout));
+  if (own.length === 0) return null;
+  return (
+    <Section title={t('train.yours')}>
+      <ShortList
+        items={own}
+        renderItem={(workout) => <OwnWorkoutCard key={workout.id} workout={workout} />}
+      />
+    </Section>
+  );
+}
+
 export function TrainScreen({ navigation }) {
   const { t } = useCopy();
   const scroll = useRef(null);
@@ -45,6 +80,7 @@ export function TrainScreen({ navigation }) {
   );
   return (
     <Page title={t('tabs.train')} beside={toChallenges} scrollRef={scroll}>
+      <OwnWorkouts />
       <Section title={t('train.workouts')}>
         {WORKOUTS.map((workout, index) => (
           <WorkoutCard

@@ -40,5 +40,6 @@ export const training = {
     easierHow: 'Negative Klimmzüge und Knie-Liegestütze, mit eigenen Rekorden',
     restBetweenSets: '%{time} Pause zwischen Sätzen',
     restBetweenRounds: '%{time} Pause zwischen Runden',
+    yours: 'Deine Workouts',
   },
 };

@@ -40,5 +40,6 @@ export const training = {
     easierHow: 'Negative pull-ups and knee push-ups, with records of their own',
     restBetweenSets: 'rest %{time} between sets',
     restBetweenRounds: 'rest %{time} between rounds',
+    yours: 'Your workouts',
   },
 };

@@ -40,5 +40,6 @@ export const training = {
     easierHow: 'Negatif barfiks ve diz üstü şınav; rekorları ayrı tutulur',
     restBetweenSets: 'setler arası %{time} dinlenme',
     restBetweenRounds: 'turlar arası %{time} dinlenme',
+    yours: 'Antrenmanların',
   },
 };

@@ -7,6 +7,7 @@ export { WeightsScreen } from '@/features/guide/screens/WeightsScreen';
 export { HistoryScreen } from '@/features/history/screens/HistoryScreen';
 export { SessionScreen } from '@/features/history/screens/SessionScreen';
 export { EditTimerScreen } from '@/features/timer/screens/EditTimerScreen';
+export { EditChallengeScreen } from '@/features/editor/screens/EditChallengeScreen';
 export { EditWorkoutScreen } from '@/features/editor/screens/EditWorkoutScreen';
 export { TimerScreen } from '@/features/timer/screens/TimerScreen';
 export { RemindersScreen } from '@/features/reminders/screens/RemindersScreen';

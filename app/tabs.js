@@ -16,6 +16,7 @@ export const TABS = {
       Cumulative: lazyScreen('CumulativeScreen'),
       Amrap: lazyScreen('AmrapScreen'),
       EditWorkout,
+      EditChallenge: lazyScreen('EditChallengeScreen'),
       Movement,
       Session,
     },

@@ -7,6 +7,7 @@ export const KEY = {
   repFactors: `${PREFIX}repFactors`,
   templates: `${PREFIX}templates`,
   drafts: `${PREFIX}drafts`,
+  ownChallenges: `${PREFIX}ownChallenges`,
   choices: `${PREFIX}choices`,
   challenges: `${PREFIX}challenges`,
   records: `${PREFIX}records`,

@@ -2,6 +2,7 @@ import { useDrafts } from '@/features/editor/services/draftStore';
 import { useCueNotices } from '@/features/player/services/cueNoticeStore';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
 import { useChoices } from '@/features/programme/services/choiceStore';
+import { useOwnChallenges } from '@/features/programme/services/ownChallengeStore';
 import { useRepFactors } from '@/features/programme/services/repFactorStore';
 import { useTemplates } from '@/features/programme/services/templateStore';
 import { rebuildProgress } from '@/features/progress/services/followSessions';
@@ -31,6 +32,7 @@ const SLICES = [
   usePastGoals,
   useRepFactors,
   useTemplates,
+  useOwnChallenges,
   useChoices,
   useDrafts,
   useChallengeProgress,

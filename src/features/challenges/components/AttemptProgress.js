@@ -1,19 +1,21 @@
 import { StyleSheet, View } from 'react-native';
+import { accentOfWorkout } from '@/features/programme/utils/workoutFacts';
 import { useHistory } from '@/features/progress/hooks/useHistory';
 import { isAllRead } from '@/features/sessions/services/sessionStore';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
-import { accent, color, panel } from '@/shared/theme';
+import { color, panel } from '@/shared/theme';
 import { dateOf } from '@/shared/utils/days';
 import { forecastDay, repsLeft, tookInWords } from '../utils/attemptFacts';
+import { RepsADay } from './RepsADay';
 
 /** Done and left in an attempt at a cumulative challenge. */
 export function AttemptProgress({ workout, attempt }) {
   const { t, date } = useCopy();
   const { target } = workout;
-  const tint = accent[workout.accent];
+  const tint = accentOfWorkout(workout);
   const [history, today] = [useHistory(), useToday()];
   const forecast = isAllRead(history) && forecastDay(workout, attempt, history.sessions, today);
   return (
@@ -35,6 +37,7 @@ export function AttemptProgress({ workout, attempt }) {
           })}
         </ThemedText>
       )}
+      <RepsADay workout={workout} attempt={attempt} />
       {forecast && (
         <ThemedText preset="detail">
           {t('challenge.forecast', { date: date(dateOf(forecast), 'shortDay') })}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { isCumulative } from '@/features/engine';
-import { weightInWords } from '@/features/programme/utils/wording';
-import { equipmentTag } from '@/features/programme/utils/workoutFacts';
+import { movementName, weightInWords, workoutName } from '@/features/programme/utils/wording';
+import { accentOfWorkout, equipmentTag, stepsOf } from '@/features/programme/utils/workoutFacts';
 import { useRecordOf } from '@/features/progress/services/tallyStore';
 import { describeRecord } from '@/features/progress/utils/recordWording';
 import { AccentCard } from '@/shared/components/AccentCard';
@@ -10,21 +10,24 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { accent, layout } from '@/shared/theme';
+import { layout } from '@/shared/theme';
 import { dotted } from '@/shared/utils/dotted';
 import { useCurrentAttempt } from '../hooks/useCurrentAttempt';
 
 function ProgressCard({ workout, screen, kind, fraction, progress, completed }) {
   const { t } = useCopy();
   const navigation = useNavigation();
-  const tint = accent[workout.accent];
+  const tint = accentOfWorkout(workout);
   return (
     <AccentCard
-      testID={`workout-${workout.id}`}
+      testID={workout.name ? 'own-challenge' : `workout-${workout.id}`}
       tint={tint}
       icon={completed ? 'check' : 'flag'}
-      title={t(`workouts.${workout.id}`)}
-      detail={dotted(t(`tags.${equipmentTag(workout)}`), kind)}
+      title={workoutName(t, workout)}
+      detail={dotted(
+        workout.name ? movementName(t, stepsOf(workout)[0]) : t(`tags.${equipmentTag(workout)}`),
+        kind,
+      )}
       onPress={() => navigation.navigate(screen, { workoutId: workout.id })}
     >
       <View style={layout.stack}>

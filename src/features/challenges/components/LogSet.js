@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { workoutName } from '@/features/programme/utils/wording';
 import { useCorrection } from '@/features/progress/hooks/useCorrection';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { RoundButton } from '@/shared/components/RoundButton';
@@ -13,7 +14,7 @@ export function LogSetButton({ workout, ...buttonProps }) {
     <ActionButton
       testID={`log-set-${workout.id}`}
       title={title}
-      label={`${title}: ${t(`workouts.${workout.id}`)}`}
+      label={`${title}: ${workoutName(t, workout)}`}
       {...buttonProps}
     />
   );

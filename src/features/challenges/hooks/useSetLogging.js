@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { MAX_SET_REPS, minSetReps } from '@/features/engine';
+import { workoutName } from '@/features/programme/utils/wording';
 import { stepsOf } from '@/features/programme/utils/workoutFacts';
 import { sessionsSince } from '@/features/progress/utils/week';
 import { useSessions } from '@/features/sessions/services/sessionStore';
@@ -25,7 +26,7 @@ export function useSetLogging(workout, attempt) {
   const ask = () =>
     dialog.show(
       <AmountDialog
-        title={t(`workouts.${workout.id}`)}
+        title={workoutName(t, workout)}
         amount={clamp(repsLeft(attempt, workout.target), {
           min: 1,
           max: attempt.lastReps ?? stepsOf(workout)[0].reps,

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { repsOfRound, stepsOf, usesBell } from '@/features/programme/utils/workoutFacts';
+import { workoutName } from '@/features/programme/utils/wording';
+import { accentOfWorkout, repsOfRound, stepsOf, usesBell } from '@/features/programme/utils/workoutFacts';
 import { LastTime } from '@/features/progress/components/LastTime';
 import { WorkoutBests } from '@/features/progress/components/WorkoutBests';
 import { useHistory } from '@/features/progress/hooks/useHistory';
@@ -17,7 +18,7 @@ import { Page } from '@/shared/components/Page';
 import { StatTiles, UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
-import { accent, color } from '@/shared/theme';
+import { color } from '@/shared/theme';
 import { AmrapTrend } from '../components/AmrapTrend';
 import { ChallengeSessions } from '../components/ChallengeSessions';
 
@@ -27,7 +28,7 @@ export function AmrapScreen({ navigation, route }) {
   const allSessions = useHistory().sessions;
   const sessions = useMemo(() => sessionsOf(allSessions, workout), [allSessions, workout]);
   const plan = usePlannedWorkout(workout);
-  const tint = accent[workout.accent];
+  const tint = accentOfWorkout(workout);
   const [section] = plan.sections;
   const recordId = recordIdOf(sectionRecordOf(plan, section));
   const record = useTally()?.records[recordId];
@@ -35,7 +36,7 @@ export function AmrapScreen({ navigation, route }) {
   const minutes = section.capSec / 60;
   return (
     <Page
-      title={t(`workouts.${workout.id}`)}
+      title={workoutName(t, workout)}
       tint={tint}
       onBack={navigation.goBack}
       footer={<StartRow workout={workout} onStart={() => startRun(plan)} />}

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
-import { stepsOf } from '@/features/programme/utils/workoutFacts';
+import { DeleteWorkoutDialog } from '@/features/programme/components/DeleteWorkoutDialog';
+import { useWorkout } from '@/features/programme/services/findWorkout';
+import { workoutName } from '@/features/programme/utils/wording';
+import { accentOfWorkout, stepsOf } from '@/features/programme/utils/workoutFacts';
 import { WorkoutBests } from '@/features/progress/components/WorkoutBests';
 import { useHistory } from '@/features/progress/hooks/useHistory';
 import { openNextAttempt } from '@/features/progress/services/progressStores';
@@ -18,9 +20,10 @@ import { Page } from '@/shared/components/Page';
 import { StatTiles, UNKNOWN_FIGURE } from '@/shared/components/StatTiles';
 import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
+import { useBackWhenGone } from '@/shared/hooks/useBackWhenGone';
 import { useDialog } from '@/shared/hooks/useDialog';
 import { useToday } from '@/shared/hooks/useToday';
-import { accent, color } from '@/shared/theme';
+import { color } from '@/shared/theme';
 import { daysSpanned } from '@/shared/utils/days';
 import { clockDuration } from '@/shared/utils/durations';
 import { AttemptChart } from '../components/AttemptChart';
@@ -30,6 +33,7 @@ import { EarlierAttempts } from '../components/EarlierAttempts';
 import { LoggedAnswer } from '../components/LogSet';
 import { useCurrentAttempt } from '../hooks/useCurrentAttempt';
 import { useSetLogging } from '../hooks/useSetLogging';
+import { deleteChallenge } from '../services/ownChallenges';
 import { daysStat, repsOn } from '../utils/attemptFacts';
 
 function AttemptPage({ navigation, workout, current }) {
@@ -46,7 +50,7 @@ function AttemptPage({ navigation, workout, current }) {
   const bestSet = useTally()?.records[recordIdOf({ key: bestSetKeyOf(exerciseId), weights: kg && [kg] })];
   const { ask, answer } = useSetLogging(workout, attempt);
   const dialog = useDialog();
-  const tint = accent[workout.accent];
+  const tint = accentOfWorkout(workout);
   const startAgain = { title: t('challenge.startAgain'), icon: 'refresh-cw' };
 
   const restart = () => openNextAttempt(workout, attempt);
@@ -62,7 +66,7 @@ function AttemptPage({ navigation, workout, current }) {
 
   return (
     <Page
-      title={t(`workouts.${workout.id}`)}
+      title={workoutName(t, workout)}
       tint={tint}
       onBack={navigation.goBack}
       footer={
@@ -104,18 +108,38 @@ function AttemptPage({ navigation, workout, current }) {
       {!attempt.completion && attempt.sessions.length > 0 && (
         <ActionButton {...startAgain} onPress={askToRestart} />
       )}
+      {workout.name && (
+        <ActionButton
+          icon="edit-2"
+          title={t('actions.edit')}
+          onPress={() => navigation.navigate('EditChallenge', { challenge: workout })}
+        />
+      )}
+      {workout.name && (
+        <ActionButton
+          icon="trash-2"
+          title={t('actions.delete')}
+          tint={color.danger}
+          onPress={() => dialog.show(<DeleteWorkoutDialog workout={workout} onDelete={deleteChallenge} />)}
+        />
+      )}
+    </Page>
+  );
+}
+
+function ChallengePage({ navigation, workout }) {
+  const { t } = useCopy();
+  const current = useCurrentAttempt(workout);
+  if (current) return <AttemptPage navigation={navigation} workout={workout} current={current} />;
+  return (
+    <Page title={workoutName(t, workout)} onBack={navigation.goBack}>
+      <ThemedText tint={color.muted}>{t('challenge.unknown')}</ThemedText>
     </Page>
   );
 }
 
 export function CumulativeScreen({ navigation, route }) {
-  const { t } = useCopy();
-  const workout = WORKOUT_BY_ID[route.params.workoutId];
-  const current = useCurrentAttempt(workout);
-  if (current) return <AttemptPage navigation={navigation} workout={workout} current={current} />;
-  return (
-    <Page title={t(`workouts.${workout.id}`)} onBack={navigation.goBack}>
-      <ThemedText tint={color.muted}>{t('challenge.unknown')}</ThemedText>
-    </Page>
-  );
+  const workout = useWorkout(route.params.workoutId);
+  useBackWhenGone(workout);
+  return workout ? <ChallengePage navigation={navigation} workout={workout} /> : null;
 }

@@ -1,6 +1,7 @@
 import { nanoid } from 'nanoid/non-secure';
 import { playCueKind } from '@/features/cues/services/cuePlayback';
-import { quarterInWords } from '@/features/programme/utils/wording';
+import { choiceFor } from '@/features/programme/services/choiceStore';
+import { quarterInWords, workoutName } from '@/features/programme/utils/wording';
 import { showResults } from '@/features/sessions/services/openResults';
 import {
   addSession,
@@ -17,7 +18,10 @@ import { withLoggedSet } from '../utils/loggedSets';
 export function logSet(workout, attempt, reps) {
   const { t } = useCopy.getState();
   const { sessions } = useSessions.getState();
-  const session = withLoggedSet({ workout, attempt, sessions, reps, newId: nanoid(12) }, Date.now());
+  const session = withLoggedSet(
+    { workout, attempt, sessions, reps, kg: choiceFor(workout.id).bellKg, newId: nanoid(12) },
+    Date.now(),
+  );
   if (session.sets.length === 1) addSession(session);
   else updateSession(session);
 
@@ -27,7 +31,7 @@ export function logSet(workout, attempt, reps) {
   announce(message);
   if (milestone) playCueKind('round', milestone);
   if (total >= workout.target) {
-    playCueKind('finish', t(`achievements.${workout.id}`));
+    playCueKind('finish', `${workoutName(t, workout)}. ${t('challenge.completed')}`);
     showResults(session.id);
   }
   return { session, undone: findSession(sessions, session.id) ?? { ...session, sets: [] }, message };

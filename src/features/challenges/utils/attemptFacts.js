@@ -36,3 +36,9 @@ export function repsByDay(attempt) {
     return { day, reps: repsOn(attempt, day) };
   });
 }
+
+/** The reps a day, today included, that finish it by its last day. Null with no such day to come, or none left. */
+export function repsADay({ target, lastDay }, attempt, today) {
+  const left = repsLeft(attempt, target);
+  return lastDay >= today && left > 0 ? Math.ceil(left / daysSpanned(today, lastDay)) : null;
+}

@@ -1,17 +1,18 @@
-import { stepsOf } from '@/features/programme/utils/workoutFacts';
+import { identityOf, stepsOf } from '@/features/programme/utils/workoutFacts';
 import { sessionsOf } from '@/features/progress/utils/attempts';
 import { sessionsSince } from '@/features/progress/utils/week';
+import { withBell } from '@/features/run/utils/plans';
 import { withSections } from '@/features/sessions/utils/sections';
 import { dayOf } from '@/shared/utils/days';
 
 /** The session of a date's logged sets, with one more. `newId` is for when it is the date's first. */
-export function withLoggedSet({ workout, attempt, sessions, reps, newId }, now) {
+export function withLoggedSet({ workout, attempt, sessions, reps, kg, newId }, now) {
   const [day, time] = [dayOf(now), new Date(now).toISOString()];
   const session = sessionsOf(sessionsSince(sessions, day), workout).find(
     (other) => other.logged && other.day === day && other.attempt === attempt.number,
   ) ?? {
     id: newId,
-    workoutId: workout.id,
+    ...identityOf(workout),
     logged: true,
     attempt: attempt.number,
     day,
@@ -20,7 +21,8 @@ export function withLoggedSet({ workout, attempt, sessions, reps, newId }, now) 
     status: 'completed',
     sets: [],
   };
-  const sets = [...session.sets, { exerciseId: stepsOf(workout)[0].exerciseId, reps, durationSec: 0 }];
+  const [{ exerciseId, name }] = stepsOf(workout);
+  const sets = [...session.sets, withBell({ exerciseId, name, reps, durationSec: 0 }, kg)];
   return withSections({ ...session, endedAt: time }, [
     { type: workout.sections[0].type, activeSec: 0, sets },
   ]);

@@ -1,6 +1,6 @@
 import { MAX_SET_REPS } from '@/features/engine';
 import { BELL_KG } from '@/features/profile/constants/choices';
-import { MAX_NAME_LENGTH, RANGES } from '@/features/programme/constants/ranges';
+import { CHALLENGE_REPS, MAX_NAME_LENGTH, RANGES } from '@/features/programme/constants/ranges';
 import { repsText } from '@/features/programme/utils/stepWording';
 import { DECIMAL, plain, problem, readAmount, readName, readWeight } from '@/shared/utils/typedInput';
 import { readReps } from './ladders';
@@ -10,6 +10,8 @@ export const FIELD_RANGES = {
   ...RANGES,
   workSec: { ...RANGES.timeSec, max: 600 },
   minutes: { min: 1, max: 90, start: 10, unit: 'minutes' },
+  target: CHALLENGE_REPS,
+  days: { min: 1, max: 999, start: 30 },
   restBeforeSec: RANGES.restAfterSec,
 };
 

@@ -20,3 +20,6 @@ export const RANGES = {
   sets: { min: 1, max: 20, start: 1 },
   restSec: seconds(0, 15),
 };
+
+export const MAX_OWN_CHALLENGES = 20;
+export const CHALLENGE_REPS = { min: 10, max: 100_000, start: 1000, step: 100 };

@@ -13,7 +13,7 @@ const nameSchema = pipe(
   check((name) => characterCount(name) <= MAX_NAME_LENGTH),
 );
 
-const workoutSchema = object({
+export const workoutSchema = object({
   id: shortText,
   name: nameSchema,
   savedAt: orElse(instant),

@@ -43,6 +43,9 @@ export const repsOfRounds = (section, rounds) =>
 /** Of a plan or a session. One from a saved timer has no workout. */
 export const accentOf = ({ workoutId }) => accent[WORKOUT_BY_ID[workoutId]?.accent ?? 'blue'];
 
+/** How a plan or session names its workout. */
+export const identityOf = ({ id, name }) => (name ? { templateId: id, name } : { workoutId: id });
+
 /** The id of the workout that a plan or session is of, built in or own. One that was never saved has none. */
 export const workoutIdOf = ({ workoutId, templateId }) => workoutId ?? templateId;
 

@@ -1,5 +1,5 @@
 import { useProfile } from '@/features/profile/services/profileStore';
-import { CUMULATIVE_CHALLENGES } from '@/features/programme/constants/workouts';
+import { cumulativeChallenges, useOwnChallenges } from '@/features/programme/services/ownChallengeStore';
 import { beforeMonthChanges, useSessions } from '@/features/sessions/services/sessionStore';
 import { challengeProgress, EMPTY_TALLY, recordsOf } from '../utils/tally';
 import { settleGoalOfThisWeek } from './goals';
@@ -22,11 +22,12 @@ export function rebuildProgress() {
   savedRecords = tally.records;
   // Only the stored progress knows of an attempt that has no session yet.
   const stored = useChallengeProgress.getState().items;
-  useChallengeProgress.replace(
-    CUMULATIVE_CHALLENGES.map((workout) =>
-      challengeProgress(tally, workout, openedAttempt(stored, workout)),
-    ).filter(({ attempt, repsDone }) => attempt > 1 || repsDone > 0),
-  );
+  if (useOwnChallenges.isRead())
+    useChallengeProgress.replace(
+      cumulativeChallenges()
+        .map((workout) => challengeProgress(tally, workout, openedAttempt(stored, workout)))
+        .filter(({ attempt, repsDone }) => attempt > 1 || repsDone > 0),
+    );
   storeTally();
 }
 
@@ -35,5 +36,6 @@ export function followSessions() {
   beforeMonthChanges(forgetTallyOf);
   rebuildProgress();
   useSessions.subscribe(rebuildProgress);
+  useOwnChallenges.subscribe(rebuildProgress);
   useProfile.subscribe((profile, before) => profile.weeklyGoal !== before.weeklyGoal && rebuildProgress());
 }

@@ -1,4 +1,5 @@
 // A launch reads only the months since the stored tally. The earlier ones wait until a screen needs them.
+import { useOwnChallenges } from '@/features/programme/services/ownChallengeStore';
 import {
   isAllRead,
   measureMonths,
@@ -57,7 +58,7 @@ export async function storeTally() {
   const history = useSessions.getState();
   const start = isAllRead(history) ? { monthCount: 0, size: 0, tally: EMPTY_TALLY } : usableStoredTally();
   const covered = earlierMonths();
-  if (!start || !currentGoals() || start.monthCount === covered.length) return;
+  if (!start || !currentGoals() || !useOwnChallenges.isRead() || start.monthCount === covered.length) return;
   const added = covered.slice(start.monthCount);
   const tally = tallyMonths(
     history.months.filter(({ month }) => month >= added[0] && month <= added.at(-1)),

@@ -1,11 +1,13 @@
 import { array, boolean, check, literal, object, optional, pipe, record, string, union } from 'valibot';
 import { BELL_KG } from '@/features/profile/constants/choices';
+import { cumulativeChallenges } from '@/features/programme/services/ownChallengeStore';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { splitsSchema } from '@/features/sessions/services/setsSchema';
 import { dayOf, mondayOf, monthOf } from '@/shared/utils/days';
 import { instant, localDay, numberIn, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
+import { termsOf } from '../utils/tally';
 import { achievementSchema } from './progressStores';
 
 /** Raise this when a rule of the tally changes, so that stored ones are worked out again. */
@@ -71,6 +73,7 @@ const tallySchema = object({
     object({
       attempts: array(attemptSchema),
       completions: wholeNumber(),
+      terms: string(),
     }),
   ),
 });
@@ -106,13 +109,18 @@ export function earlierMonths() {
     .filter((month) => month < firstRecent);
 }
 
+const hasTodaysTerms = ({ cumulative }) =>
+  Object.entries(cumulative).every(([id, { terms }]) =>
+    cumulativeChallenges().some((challenge) => challenge.id === id && termsOf(challenge) === terms),
+  );
+
 export function usableStoredTally() {
   const months = earlierMonths();
   return useStoredTally
     .getState()
     .items.find(
-      ({ version, lastMonth, monthCount }) =>
-        version === TALLY_VERSION && months[monthCount - 1] === lastMonth,
+      ({ version, lastMonth, monthCount, tally }) =>
+        version === TALLY_VERSION && months[monthCount - 1] === lastMonth && hasTodaysTerms(tally),
     );
 }
 

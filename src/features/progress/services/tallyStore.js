@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { usePastGoals, useProfile } from '@/features/profile/services/profileStore';
+import { useOwnChallenges } from '@/features/programme/services/ownChallengeStore';
 import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
 import { useToday } from '@/shared/hooks/useToday';
 import { dayOf, monthOf } from '@/shared/utils/days';
@@ -15,7 +16,10 @@ const NO_GOALS = { weeklyGoal: Infinity, pastGoals: [] };
 const talliedMonths = new WeakMap();
 
 function currentRules() {
-  const rules = { ...(currentGoals() ?? NO_GOALS), today: dayOf(Date.now()) };
+  const ownChallenges = useOwnChallenges
+    .getState()
+    .items.map(({ id, name, target }) => ({ id, name, target }));
+  const rules = { ...(currentGoals() ?? NO_GOALS), today: dayOf(Date.now()), ownChallenges };
   return { ...rules, text: JSON.stringify(rules) };
 }
 
@@ -62,6 +66,7 @@ export function useTally() {
   useSessions();
   usePastGoals();
   useProfile();
+  useOwnChallenges();
   return currentTally();
 }
 

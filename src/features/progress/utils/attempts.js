@@ -1,10 +1,12 @@
 // A cumulative challenge is done in numbered attempts, and each of its sessions carries its attempt.
 
+import { workoutIdOf } from '@/features/programme/utils/workoutFacts';
 import { weightsOf } from '@/features/sessions/utils/weights';
 import { daysSpanned } from '@/shared/utils/days';
 import { isCompleted } from './week';
 
-export const sessionsOf = (sessions, workout) => sessions.filter(({ workoutId }) => workoutId === workout.id);
+export const sessionsOf = (sessions, workout) =>
+  sessions.filter((session) => workoutIdOf(session) === workout.id);
 
 export const emptyAttempt = (number) => ({ number, reps: 0, activeSec: 0 });
 

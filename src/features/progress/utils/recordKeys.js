@@ -5,7 +5,7 @@ import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { ALL_CHALLENGES, WORKOUT_BY_ID, WORKOUTS } from '@/features/programme/constants/workouts';
 import { easierStep } from '@/features/programme/utils/easier';
 import { movementKeyOf } from '@/features/programme/utils/movementNames';
-import { withSides } from '@/features/programme/utils/workoutFacts';
+import { identityOf, withSides } from '@/features/programme/utils/workoutFacts';
 import { weightsOf } from '@/features/sessions/utils/weights';
 
 export const recordIdOf = ({ key, weights, easier }) =>
@@ -65,7 +65,7 @@ export function sectionRecordOf(planOrSession, section) {
 /** The keys of a workout's own records. */
 export function recordKeysOf(workout) {
   if (isCumulative(workout)) return [challengeKeyOf(workout)];
-  const owner = { ...workout, [workout.name ? 'templateId' : 'workoutId']: workout.id };
+  const owner = { ...workout, ...identityOf(workout) };
   const keyWith = (section, change) =>
     sectionRecordKey(owner, { ...section, steps: section.steps.map((step) => change(withSides(step))) });
   return workout.sections.flatMap((section) => [

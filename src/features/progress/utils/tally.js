@@ -28,6 +28,9 @@ export const EMPTY_TALLY = {
 // More than one, since a clock that was set back can date a session among those of earlier attempts.
 const KEPT_ATTEMPTS = 3;
 
+/** What a challenge's part of the tally rests on. An own one can be edited. */
+export const termsOf = ({ target, name = '' }) => `${target} ${name}`;
+
 function withCumulative(tally, session, workout) {
   const { attempts: before = [], completions = 0 } = tally.cumulative[workout.id] ?? {};
   const old = before.find(({ number }) => number === session.attempt) ?? emptyAttempt(session.attempt);
@@ -37,6 +40,7 @@ function withCumulative(tally, session, workout) {
   const challenge = {
     attempts: attempts.slice(-KEPT_ATTEMPTS),
     completions: completions + Number(completes),
+    terms: termsOf(workout),
   };
   const next = { ...tally, cumulative: { ...tally.cumulative, [workout.id]: challenge } };
   if (!completes) return next;
@@ -70,10 +74,12 @@ function withSession(before, session, rules) {
   const workout = WORKOUT_BY_ID[session.workoutId];
   if (workout && hasScore(session) && isAchieved(session))
     return { ...tally, earned: withAchievement(tally.earned, workout.id, session) };
-  return workout && session.attempt ? withCumulative(tally, session, workout) : tally;
+  const challenge =
+    session.attempt && (workout ?? rules.ownChallenges?.find(({ id }) => id === session.templateId));
+  return challenge ? withCumulative(tally, session, challenge) : tally;
 }
 
-/** `start` after `sessions`, oldest first. `rules` is `{ today, weeklyGoal, pastGoals, goalChangedAt? }`. */
+/** `start` after `sessions`, oldest first. `rules` is `{ today, weeklyGoal, pastGoals, goalChangedAt?, ownChallenges? }`. */
 export function tallyOf(sessions, rules, start = EMPTY_TALLY) {
   const latest = { ...start.latest };
   for (const session of sessions.filter(workoutIdOf)) {

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { AttemptProgress } from '@/features/challenges/components/AttemptProgress';
 import { useCurrentAttempt } from '@/features/challenges/hooks/useCurrentAttempt';
 import { isCumulative } from '@/features/engine';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { useWorkout } from '@/features/programme/services/findWorkout';
 import { nameOf } from '@/features/programme/utils/wording';
+import { workoutIdOf } from '@/features/programme/utils/workoutFacts';
 import { isAchieved } from '@/features/progress/utils/amrapAttempts';
 import { fillsRing, isCompleted, RING_MIN_SEC } from '@/features/progress/utils/week';
 import { closeResults } from '@/features/sessions/services/openResults';
@@ -67,7 +68,7 @@ export function ResultsScreen({ session }) {
   const justRanOut = useJustRanOut();
   useBackPress(closeResults);
 
-  const workout = WORKOUT_BY_ID[session.workoutId];
+  const workout = useWorkout(workoutIdOf(session));
   // The round counter was where Done would be.
   const isDoneOnTop = Boolean(session.sections.at(-1).score);
   const succeeded = isAchieved(session);

@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import { cumulativeChallenges } from '@/features/programme/services/ownChallengeStore';
 import { readAllHistory } from '@/features/progress/services/historyReading';
 import { useSessions } from '@/features/sessions/services/sessionStore';
 import { useCopy } from '@/shared/copy';
@@ -15,6 +16,7 @@ export async function shareResult(session, records) {
   const card = resultCard(useCopy.getState(), {
     session,
     records,
+    challenges: cumulativeChallenges(),
     sessions: useSessions.getState().sessions,
   });
   const [Skia, asset] = await Promise.all([

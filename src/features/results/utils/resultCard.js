@@ -1,7 +1,7 @@
 import { daysStat } from '@/features/challenges/utils/attemptFacts';
-import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { CUMULATIVE_CHALLENGES } from '@/features/programme/constants/workouts';
 import { nameOf } from '@/features/programme/utils/wording';
-import { accentOf } from '@/features/programme/utils/workoutFacts';
+import { accentOf, workoutIdOf } from '@/features/programme/utils/workoutFacts';
 import { attemptsAt } from '@/features/progress/utils/attempts';
 import { describeRecord } from '@/features/progress/utils/recordWording';
 import { isCompleted } from '@/features/progress/utils/week';
@@ -13,8 +13,8 @@ import { clockDuration } from '@/shared/utils/durations';
 
 const MAX_RECORD_LINES = 4;
 
-function challengeStats(t, session, sessions) {
-  const workout = WORKOUT_BY_ID[session.workoutId];
+function challengeStats(t, session, sessions, challenges) {
+  const workout = challenges.find(({ id }) => id === workoutIdOf(session));
   const attempt =
     workout && attemptsAt(workout, sessions).find(({ completion }) => completion?.id === session.id);
   if (!attempt) return null;
@@ -26,7 +26,7 @@ function challengeStats(t, session, sessions) {
 }
 
 /** What the shared image says. A session that finished a challenge stands for its whole attempt. */
-export function resultCard({ t, date }, { session, sessions, records }) {
+export function resultCard({ t, date }, { session, sessions, records, challenges = CUMULATIVE_CHALLENGES }) {
   const lines = records
     .map((held) => describeRecord(t, held))
     .map(({ title, detail, value }) => `${dotted(title, detail)}: ${value}`);
@@ -39,7 +39,7 @@ export function resultCard({ t, date }, { session, sessions, records }) {
       !isCompleted(session) && t('session.unfinished'),
     ),
     tint: accentOf(session),
-    stats: challengeStats(t, session, sessions) ?? sessionStats(t, session),
+    stats: challengeStats(t, session, sessions, challenges) ?? sessionStats(t, session),
     recordsTitle: records.length > 0 ? t('results.newRecords', { count: records.length }) : '',
     recordLines: [
       ...lines.slice(0, named),

@@ -1,7 +1,7 @@
 import { adaptsToRatings, followsProfileRest, WRITTEN_REST_BASE_SEC } from '@/features/engine';
 import { canBeEasier, easierStep } from '@/features/programme/utils/easier';
 import { targetReps } from '@/features/programme/utils/repTargets';
-import { usesBell, withSides } from '@/features/programme/utils/workoutFacts';
+import { identityOf, usesBell, withSides } from '@/features/programme/utils/workoutFacts';
 
 /** A workout or plan with `change(step)` in the place of each step. */
 export const withSteps = (workout, change) => ({
@@ -16,7 +16,7 @@ export const withBell = (step, kg) => (takesChosenBell(step) ? { ...step, kg } :
 
 /** Freezes any workout for the engine. A cumulative challenge takes its `attempt` as it stands. */
 export function planOfWorkout(workout, { restBaseSec, repFactor = 1, attempt, bellKg, easier } = {}) {
-  const { id, name, target } = workout;
+  const { target } = workout;
   const isEasier = easier && canBeEasier(workout);
   function freeze(step) {
     const reps = step.reps && adaptsToRatings(workout) ? targetReps(step.reps, repFactor) : step.reps;
@@ -24,7 +24,7 @@ export function planOfWorkout(workout, { restBaseSec, repFactor = 1, attempt, be
     return isEasier ? easierStep(frozen) : frozen;
   }
   return {
-    ...(name ? { templateId: id, name } : { workoutId: id }),
+    ...identityOf(workout),
     restBaseSec: followsProfileRest(workout) ? restBaseSec : WRITTEN_REST_BASE_SEC,
     sections: withSteps(workout, freeze).sections,
     ...(isEasier && { easier: true }),

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { DeleteWorkoutDialog } from '@/features/editor/components/DeleteWorkoutDialog';
 import { editSaved } from '@/features/editor/services/openEditor';
 import { isQuickTimer } from '@/features/editor/utils/draft';
 import { describeTimer } from '@/features/editor/utils/planWording';
+import { DeleteWorkoutDialog } from '@/features/programme/components/DeleteWorkoutDialog';
 import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
 import { startRun } from '@/features/run/services/runControl';
 import { ActionButton } from '@/shared/components/ActionButton';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { ChallengeCard } from '@/features/challenges/components/ChallengeCard';
+import { ChallengeList } from '@/features/challenges/components/ChallengeList';
 import { isQuickTimer } from '@/features/editor/utils/draft';
 import { describeTimer } from '@/features/editor/utils/planWording';
-import { ALL_CHALLENGES, WORKOUTS } from '@/features/programme/constants/workouts';
+import { WORKOUTS } from '@/features/programme/constants/workouts';
 import { accentOfWorkout, equipmentTag } from '@/features/programme/utils/workoutFacts';
 import { useOwnWorkouts } from '@/features/progress/hooks/useOwnWorkouts';
 import { usePlannedWorkout } from '@/features/run/services/plannedWorkout';
@@ -95,9 +95,7 @@ export function TrainScreen({ navigation }) {
         title={t('train.challenges')}
         onLayout={({ nativeEvent }) => (challengesTop.current = nativeEvent.layout.y - space.sm)}
       >
-        {ALL_CHALLENGES.map((workout) => (
-          <ChallengeCard key={workout.id} workout={workout} />
-        ))}
+        <ChallengeList />
       </Section>
     </Page>
   );

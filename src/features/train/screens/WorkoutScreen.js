@@ -1,8 +1,8 @@
-import { DeleteWorkoutDialog } from '@/features/editor/components/DeleteWorkoutDialog';
 import { editCopy, editSaved } from '@/features/editor/services/openEditor';
 import { effectiveRestSec, setCount, spansOf } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
 import { MovementList } from '@/features/guide/components/MovementList';
+import { DeleteWorkoutDialog } from '@/features/programme/components/DeleteWorkoutDialog';
 import { chooseEasier } from '@/features/programme/services/choiceStore';
 import { useWorkout } from '@/features/programme/services/findWorkout';
 import { canBeEasier } from '@/features/programme/utils/easier';

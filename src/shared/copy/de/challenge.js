@@ -29,4 +29,11 @@ export const challenge = {
   completedInDays: { one: 'Geschafft an einem Tag', other: 'Geschafft in %{count} Tagen' },
   oneMoreSet:
     'Das Ziel wurde in einer unvollendeten Einheit erreicht. Ein weiterer Satz schließt die Challenge ab.',
+  new: 'Neue Challenge',
+  tooMany: 'Du kannst %{max} eigene Challenges haben. Lösche eine, um eine neue anzulegen.',
+  aDay: {
+    one: 'Mit %{count} Wdh. am Tag schaffst du es bis %{date}',
+    other: 'Mit %{count} Wdh. am Tag schaffst du es bis %{date}',
+  },
+  lastDay: 'Letzter Tag',
 };

@@ -23,4 +23,6 @@ export const timer = {
   sets: 'Sätze (%{min}–%{max})',
   cap: 'Zeitlimit in Minuten (optional)',
   restBeforeSec: 'Pause davor in Sekunden (%{min}–%{max})',
+  target: 'Ziel in Wiederholungen (%{min}–%{max})',
+  days: 'Tage, heute mitgezählt (%{min}–%{max})',
 };

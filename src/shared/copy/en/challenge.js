@@ -27,4 +27,11 @@ export const challenge = {
   logged: '+%{reps}, now %{total}',
   completedInDays: { one: 'Completed in %{count} day', other: 'Completed in %{count} days' },
   oneMoreSet: 'An unfinished session reached the target, so one more set finishes it.',
+  new: 'New challenge',
+  tooMany: 'There can be %{max} challenges of your own. Delete one to make another.',
+  aDay: {
+    one: '%{count} rep a day finishes it by %{date}',
+    other: '%{count} reps a day finish it by %{date}',
+  },
+  lastDay: 'Last day',
 };

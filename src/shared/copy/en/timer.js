@@ -23,4 +23,6 @@ export const timer = {
   sets: 'Sets (%{min}–%{max})',
   cap: 'Time cap in minutes (optional)',
   restBeforeSec: 'Rest before it in seconds (%{min}–%{max})',
+  target: 'Target in reps (%{min}–%{max})',
+  days: 'Days, counting today (%{min}–%{max})',
 };

@@ -27,4 +27,11 @@ export const challenge = {
   logged: '+%{reps}, şimdi %{total}',
   completedInDays: { one: '%{count} günde tamamlandı', other: '%{count} günde tamamlandı' },
   oneMoreSet: 'Hedefe yarım kalan bir seansta ulaşıldı. Bir set daha yaparsan tamamlanır.',
+  new: 'Yeni meydan okuma',
+  tooMany: 'En fazla %{max} meydan okuman olabilir. Yenisi için birini sil.',
+  aDay: {
+    one: '%{date} tarihine yetişmek için günde %{count} tekrar',
+    other: '%{date} tarihine yetişmek için günde %{count} tekrar',
+  },
+  lastDay: 'Son gün',
 };

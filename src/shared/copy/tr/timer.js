@@ -23,4 +23,6 @@ export const timer = {
   sets: 'Set (%{min}–%{max})',
   cap: 'Süre sınırı, dakika (isteğe bağlı)',
   restBeforeSec: 'Öncesinde dinlenme, saniye (%{min}–%{max})',
+  target: 'Hedef tekrar (%{min}–%{max})',
+  days: 'Gün sayısı, bugün dahil (%{min}–%{max})',
 };

@@ -97,3 +97,24 @@ test('after Start again, Home offers Log a set at 0, and no Undo of the finished
   await phone.press('tab-train', 'workout-pullups-500', '=Start again', 'tab-home');
   expect(['=0/500', 'log-set-pullups-500', '=Undo last set'].map(phone.shows)).toEqual([true, true, false]);
 });
+
+test('a set can be logged for a past day, where it sets no record, but not for one before Start again', async () => {
+  const phone = await underWay([10]);
+  await phone.press('tab-train', 'workout-pullups-500', 'log-set');
+  expect(phone.find('=The day after')).toBeDisabled();
+  await phone.type('log-reps', '30');
+  await phone.press('day-back', 'day-back', 'confirm');
+  expect([phone.sessions()[0], recordsOn(phone)]).toMatchObject([
+    { day: '2027-01-04', totalReps: 30 },
+    [{ value: 10 }],
+  ]);
+  expect([phone.shows('=Undo last set'), phone.screenText()]).toEqual([
+    true,
+    expect.stringContaining('entered afterwards'),
+  ]);
+  await phone.press('=Start again', 'confirm', 'log-set', 'day-back', 'confirm');
+  expect([phone.screenText(), phone.sessions().length]).toEqual([
+    expect.stringContaining('began on 6 Jan 2027'),
+    2,
+  ]);
+});

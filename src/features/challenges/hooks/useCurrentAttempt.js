@@ -1,4 +1,4 @@
-import { openedAttempt, useChallengeProgress } from '@/features/progress/services/progressStores';
+import { storedProgressOf, useChallengeProgress } from '@/features/progress/services/progressStores';
 import { useTally } from '@/features/progress/services/tallyStore';
 import { currentAttempt } from '@/features/progress/utils/tally';
 
@@ -7,6 +7,6 @@ export function useCurrentAttempt(workout) {
   const tally = useTally();
   const { items } = useChallengeProgress();
   return tally && useChallengeProgress.isRead()
-    ? currentAttempt(tally, workout, openedAttempt(items, workout))
+    ? currentAttempt(tally, workout, storedProgressOf(items, workout))
     : null;
 }

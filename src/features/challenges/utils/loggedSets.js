@@ -6,8 +6,9 @@ import { withSections } from '@/features/sessions/utils/sections';
 import { dayOf } from '@/shared/utils/days';
 
 /** The session of a date's logged sets, with one more. `newId` is for when it is the date's first. */
-export function withLoggedSet({ workout, attempt, sessions, reps, kg, newId }, now) {
-  const [day, time] = [dayOf(now), new Date(now).toISOString()];
+export function withLoggedSet({ workout, attempt, sessions, reps, kg, day, newId }, now) {
+  const time = new Date(now).toISOString();
+  const entered = day < dayOf(now) || undefined;
   const session = sessionsOf(sessionsSince(sessions, day), workout).find(
     (other) => other.logged && other.day === day && other.attempt === attempt.number,
   ) ?? {
@@ -17,12 +18,13 @@ export function withLoggedSet({ workout, attempt, sessions, reps, kg, newId }, n
     attempt: attempt.number,
     day,
     startedAt: time,
+    enteredAt: entered && time,
     activeSec: 0,
     status: 'completed',
     sets: [],
   };
   const [{ exerciseId, name }] = stepsOf(workout);
-  const sets = [...session.sets, withBell({ exerciseId, name, reps, durationSec: 0 }, kg)];
+  const sets = [...session.sets, withBell({ exerciseId, name, reps, durationSec: 0, entered }, kg)];
   return withSections({ ...session, endedAt: time }, [
     { type: workout.sections[0].type, activeSec: 0, sets },
   ]);

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHistory } from '@/features/progress/hooks/useHistory';
 import { SessionRow } from '@/features/sessions/components/SessionRow';
+import { dayInWords } from '@/features/sessions/utils/dayWording';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { ListPage } from '@/shared/components/ListPage';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -10,15 +11,13 @@ import { useCopy } from '@/shared/copy';
 import { useNewestInView } from '@/shared/hooks/useNewestInView';
 import { useToday } from '@/shared/hooks/useToday';
 import { color, space } from '@/shared/theme';
-import { dateOf, daysAfter } from '@/shared/utils/days';
 import { BestResults } from '../components/BestResults';
 
 function DayHeading({ day, today }) {
-  const { t, date } = useCopy();
-  const nearDays = { [today]: 'history.today', [daysAfter(today, -1)]: 'history.yesterday' };
+  const copy = useCopy();
   return (
     <ThemedText preset="caps" role="heading" aria-level={2} style={styles.day}>
-      {nearDays[day] ? t(nearDays[day]) : date(dateOf(day), 'longDay')}
+      {dayInWords(copy, day, today)}
     </ThemedText>
   );
 }

@@ -1,11 +1,8 @@
-import { isAllRead, useSessions } from '@/features/sessions/services/sessionStore';
 import { ConfirmDialog } from '@/shared/components/ConfirmDialog';
 import { useCopy } from '@/shared/copy';
 import { useDialog } from '@/shared/hooks/useDialog';
-import { monthOf } from '@/shared/utils/days';
 import { correctSession, effectOfCorrecting, isEmptied } from '../services/correctSession';
-import { readAllHistory } from '../services/historyReading';
-import { isInStoredTally } from '../services/storedTally';
+import { withHistoryFor } from '../services/historyReading';
 
 /** Gives `correct(session, { onKept, asksToDelete })`, which asks first if that would take something away. */
 export function useCorrection() {
@@ -37,9 +34,5 @@ export function useCorrection() {
       />,
     );
   }
-  // What a change to an earlier month takes away is known only from all of the history.
-  return (corrected, options) =>
-    isInStoredTally(monthOf(corrected.day)) && !isAllRead(useSessions.getState())
-      ? readAllHistory().then(() => askOrCorrect(corrected, options))
-      : askOrCorrect(corrected, options);
+  return (corrected, options) => withHistoryFor(corrected.day, () => askOrCorrect(corrected, options));
 }

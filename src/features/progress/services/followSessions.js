@@ -4,7 +4,7 @@ import { beforeMonthChanges, useSessions } from '@/features/sessions/services/se
 import { challengeProgress, EMPTY_TALLY, recordsOf } from '../utils/tally';
 import { settleGoalOfThisWeek } from './goals';
 import { forgetTallyOf, storeTally } from './historyReading';
-import { openedAttempt, storedRecords, useAchievements, useChallengeProgress } from './progressStores';
+import { storedProgressOf, storedRecords, useAchievements, useChallengeProgress } from './progressStores';
 import { currentTally } from './tallyStore';
 
 let savedRecords = EMPTY_TALLY.records;
@@ -25,7 +25,7 @@ export function rebuildProgress() {
   if (useOwnChallenges.isRead())
     useChallengeProgress.replace(
       cumulativeChallenges()
-        .map((workout) => challengeProgress(tally, workout, openedAttempt(stored, workout)))
+        .map((workout) => challengeProgress(tally, workout, storedProgressOf(stored, workout)))
         .filter(({ attempt, repsDone }) => attempt > 1 || repsDone > 0),
     );
   storeTally();

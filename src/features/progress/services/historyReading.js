@@ -7,6 +7,7 @@ import {
   sizeOfMonths,
   useSessions,
 } from '@/features/sessions/services/sessionStore';
+import { monthOf } from '@/shared/utils/days';
 import { EMPTY_TALLY } from '../utils/tally';
 import { currentGoals } from './goals';
 import {
@@ -76,4 +77,10 @@ export function forgetTallyOf(month) {
   if (!isInStoredTally(month)) return;
   forgetStoredTally();
   readAllHistory();
+}
+
+/** Calls `change` at once if all that a change to this day touches has been read, and otherwise once it has. */
+export function withHistoryFor(day, change) {
+  const isKnown = isAllRead(useSessions.getState()) || !isInStoredTally(monthOf(day));
+  return isKnown ? change() : readAllHistory().then(change);
 }

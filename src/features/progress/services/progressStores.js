@@ -1,5 +1,6 @@
 import { object, optional, picklist, string } from 'valibot';
-import { instant, shortText, wholeNumber } from '@/storage/fieldSchemas';
+import { dayOf } from '@/shared/utils/days';
+import { instant, localDay, shortText, wholeNumber } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
 import { writeRecords } from '@/storage/writing';
@@ -28,13 +29,19 @@ export const useChallengeProgress = createStoredList(
     attempt: wholeNumber(1),
     repsDone: wholeNumber(),
     completedAt: optional(instant),
+    openedOn: optional(localDay),
   }),
   'workoutId',
 );
 
-export const openedAttempt = (progress, workout) =>
-  progress.find(({ workoutId }) => workoutId === workout.id)?.attempt ?? 1;
+export const storedProgressOf = (progress, workout) =>
+  progress.find(({ workoutId }) => workoutId === workout.id);
 
 /** "Start again": the attempt after `attempt` becomes the current one. */
 export const openNextAttempt = (workout, attempt) =>
-  useChallengeProgress.put({ workoutId: workout.id, attempt: attempt.number + 1, repsDone: 0 });
+  useChallengeProgress.put({
+    workoutId: workout.id,
+    attempt: attempt.number + 1,
+    repsDone: 0,
+    openedOn: dayOf(Date.now()),
+  });

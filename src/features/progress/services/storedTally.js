@@ -39,7 +39,8 @@ const attemptSchema = object({
   untimed: optional(boolean()),
   noBestTime: optional(boolean()),
   weights: weightsSchema,
-  lastSessionId: shortText,
+  lastDay: localDay,
+  lastSetAt: optional(instant),
   lastReps: optional(wholeNumber()),
   completion: optional(
     object({

@@ -17,6 +17,7 @@ export const emptyAttempt = (number) => ({ number, reps: 0, activeSec: 0 });
 export function attemptAfter(before, session, target) {
   const { id, day, endedAt } = session;
   const weights = weightsOf([...session.sets, ...(before.weights ?? []).map((kg) => ({ kg }))]);
+  const lastSet = session.sets.at(-1);
   const attempt = {
     ...before,
     reps: before.reps + session.totalReps,
@@ -25,8 +26,8 @@ export function attemptAfter(before, session, target) {
     untimed: before.untimed || session.logged,
     noBestTime: before.noBestTime || session.logged || session.noBestTime || session.sections[0].noBestTime,
     weights: weights.length > 0 ? weights : undefined,
-    lastSessionId: id,
-    lastReps: session.sets.at(-1)?.reps ?? before.lastReps,
+    lastDay: day,
+    ...(lastSet && endedAt >= (before.lastSetAt ?? '') && { lastSetAt: endedAt, lastReps: lastSet.reps }),
   };
   if (attempt.completion || attempt.reps < target || !isCompleted(session)) return attempt;
   const took = attempt.untimed

@@ -92,16 +92,29 @@ export function tallyOf(sessions, rules, start = EMPTY_TALLY) {
 
 export const recordsOf = (tally) => inListOrder(Object.values(tally.records));
 
-/** A cumulative challenge's latest attempt, or the one numbered `opened` if that has no session yet. */
-export function currentAttempt(tally, workout, opened = 1) {
-  const latest = tally.cumulative[workout.id]?.attempts.at(-1);
-  return latest?.number >= opened ? latest : emptyAttempt(opened);
+/**
+ * A cumulative challenge's latest attempt, or the stored `attempt` if that has no session yet. Any but the first
+ * has the day that it was `openedOn`, which where it was not stored is the last of the attempt before.
+ */
+export function currentAttempt(tally, workout, { attempt: opened = 1, openedOn } = {}) {
+  const { attempts = [] } = tally.cumulative[workout.id] ?? {};
+  const attempt = attempts.at(-1)?.number >= opened ? attempts.at(-1) : emptyAttempt(opened);
+  return {
+    ...attempt,
+    openedOn: openedOn ?? attempts.findLast(({ number }) => number < attempt.number)?.lastDay,
+  };
 }
 
 /** What is stored of a cumulative challenge. */
-export function challengeProgress(tally, workout, opened) {
-  const { number, reps, completion } = currentAttempt(tally, workout, opened);
-  return { workoutId: workout.id, attempt: number, repsDone: reps, completedAt: completion?.endedAt };
+export function challengeProgress(tally, workout, stored) {
+  const { number, reps, completion } = currentAttempt(tally, workout, stored);
+  return {
+    workoutId: workout.id,
+    attempt: number,
+    repsDone: reps,
+    completedAt: completion?.endedAt,
+    openedOn: stored?.openedOn,
+  };
 }
 
 export const completionsIn = (tally) =>

@@ -1,10 +1,11 @@
 import { Fragment } from 'react';
-import { movementName } from '@/features/programme/utils/wording';
+import { movementName, weightInWords } from '@/features/programme/utils/wording';
 import { accentOf } from '@/features/programme/utils/workoutFacts';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { setIndexesByRound } from '@/features/sessions/utils/rounds';
 import { sectionName } from '@/features/sessions/utils/sectionResult';
 import { sectionsOf } from '@/features/sessions/utils/sections';
+import { weightsOf } from '@/features/sessions/utils/weights';
 import { Disc } from '@/shared/components/Disc';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
@@ -43,6 +44,7 @@ export function LoggedSets({ session }) {
   const dialog = useDialog();
   const rows = rowsOf(t, session);
   if (rows.length === 0) return null;
+  const hasBells = weightsOf(session.sets).length > 1;
   const renderSet = ({ set, index, heading }) => (
     <Fragment key={index}>
       {Boolean(heading) && (
@@ -53,7 +55,11 @@ export function LoggedSets({ session }) {
       <ListRow
         leading={<Disc number={index + 1} fill={accentOf(session)} size={28} />}
         title={movementName(t, set)}
-        detail={loggedAmount(t, set)}
+        detail={dotted(
+          loggedAmount(t, set),
+          hasBells && weightInWords(t, set.kg),
+          set.entered && t('session.entered'),
+        )}
         trailing={<Icon name="edit-2" size={16} tint={color.muted} />}
         accessibilityHint={t('session.correctSet')}
         onPress={() => dialog.show(<SetDialog session={session} index={index} />)}

@@ -17,8 +17,8 @@ export function UnfinishedTag({ session }) {
   return session.status === 'abandoned' && <Tag title={t('session.unfinished')} tint={accent.amber} />;
 }
 
-export const startInWords = ({ t, date }, { startedAt }) =>
-  t('session.at', { time: date(Date.parse(startedAt), 'time') });
+export const startInWords = ({ t, date }, { startedAt, enteredAt }) =>
+  enteredAt ? t('session.entered') : t('session.at', { time: date(Date.parse(startedAt), 'time') });
 
 export function resultOf(t, session) {
   const sections = sectionsOf(session);

@@ -36,4 +36,5 @@ export const challenge = {
     other: 'Mit %{count} Wdh. am Tag schaffst du es bis %{date}',
   },
   lastDay: 'Letzter Tag',
+  beforeAttempt: 'Dieser Versuch begann am %{date} und nimmt keinen früheren Satz an.',
 };

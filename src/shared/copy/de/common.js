@@ -9,6 +9,7 @@ export const common = {
     shortWeekday: 'EEEEEE',
     tinyDay: 'd.M.',
     time: 'HH:mm',
+    entryDay: 'EEE, d. MMM',
   },
   tabs: {
     home: 'Start',

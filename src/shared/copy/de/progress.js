@@ -40,6 +40,7 @@ export const progress = {
     atTheCap: '%{reps} bis zum Zeitlimit',
     easier: 'leichter',
     correctWeight: 'Gewicht korrigieren',
+    entered: 'nachgetragen',
   },
   results: {
     complete: 'Workout geschafft',
@@ -82,6 +83,8 @@ export const progress = {
     deleteQuestion: 'Diese Einheit löschen?',
     deleteEffect: 'Ring, Serie, Rekorde und Challenges werden ohne sie neu berechnet. Erfolge bleiben.',
     recent: 'Letzte Einheiten',
+    dayBefore: 'Einen Tag früher',
+    dayAfter: 'Einen Tag später',
   },
   records: {
     maxReps: 'Bester Satz',

@@ -34,4 +34,5 @@ export const challenge = {
     other: '%{count} reps a day finish it by %{date}',
   },
   lastDay: 'Last day',
+  beforeAttempt: 'This attempt began on %{date}, so it takes no earlier set.',
 };

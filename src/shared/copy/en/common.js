@@ -9,6 +9,7 @@ export const common = {
     shortWeekday: 'EEE',
     tinyDay: 'd MMM',
     time: 'HH:mm',
+    entryDay: 'EEE d MMM',
   },
   tabs: {
     home: 'Home',

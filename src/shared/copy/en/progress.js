@@ -40,6 +40,7 @@ export const progress = {
     atTheCap: '%{reps} at the cap',
     easier: 'easier',
     correctWeight: 'Correct the weight',
+    entered: 'entered afterwards',
   },
   results: {
     complete: 'Workout complete',
@@ -83,6 +84,8 @@ export const progress = {
     deleteEffect:
       'The ring, streak, records and challenges are worked out again without it. Achievements stay.',
     recent: 'Recent sessions',
+    dayBefore: 'The day before',
+    dayAfter: 'The day after',
   },
   records: {
     maxReps: 'Best set',

@@ -34,4 +34,5 @@ export const challenge = {
     other: '%{date} tarihine yetişmek için günde %{count} tekrar',
   },
   lastDay: 'Son gün',
+  beforeAttempt: 'Bu deneme %{date} tarihinde başladı; daha önceki bir set eklenemez.',
 };

@@ -40,6 +40,7 @@ export const progress = {
     atTheCap: 'süre sınırında %{reps}',
     easier: 'kolay sürüm',
     correctWeight: 'Ağırlığı düzelt',
+    entered: 'sonradan girildi',
   },
   results: {
     complete: 'Antrenman tamam',
@@ -82,6 +83,8 @@ export const progress = {
     deleteQuestion: 'Bu seans silinsin mi?',
     deleteEffect: 'Halka, seri, rekorlar ve meydan okumalar onsuz yeniden hesaplanır. Başarılar kalır.',
     recent: 'Son seanslar',
+    dayBefore: 'Önceki gün',
+    dayAfter: 'Sonraki gün',
   },
   records: {
     maxReps: 'En iyi set',

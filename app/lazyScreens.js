@@ -4,6 +4,7 @@ export { CumulativeScreen } from '@/features/challenges/screens/CumulativeScreen
 export { GuideScreen } from '@/features/guide/screens/GuideScreen';
 export { MovementScreen } from '@/features/guide/screens/MovementScreen';
 export { WeightsScreen } from '@/features/guide/screens/WeightsScreen';
+export { AddSessionScreen } from '@/features/history/screens/AddSessionScreen';
 export { HistoryScreen } from '@/features/history/screens/HistoryScreen';
 export { SessionScreen } from '@/features/history/screens/SessionScreen';
 export { EditTimerScreen } from '@/features/timer/screens/EditTimerScreen';

@@ -25,7 +25,10 @@ export const TABS = {
     icon: 'clock',
     pages: { Timers: lazyScreen('TimerScreen'), EditTimer: lazyScreen('EditTimerScreen'), EditWorkout },
   },
-  History: { icon: 'calendar', pages: { Sessions: lazyScreen('HistoryScreen'), Session } },
+  History: {
+    icon: 'calendar',
+    pages: { Sessions: lazyScreen('HistoryScreen'), AddSession: lazyScreen('AddSessionScreen'), Session },
+  },
   You: {
     icon: 'user',
     pages: {

@@ -1,3 +1,4 @@
+import { parse } from 'valibot';
 import { ALL_CHALLENGES, TABATA, WARM_UP, WORKOUTS } from '@/features/programme/constants/workouts';
 import { RATINGS } from '@/features/programme/utils/repTargets';
 import { packSets } from '@/features/sessions/services/setsSchema';
@@ -77,3 +78,6 @@ export const sessionsIn = (storage) =>
     .filter((key) => key.startsWith(SESSIONS_PREFIX))
     .sort()
     .flatMap((key) => storage[key].split('\n').map((line) => JSON.parse(line)));
+
+/** A run or session as it is read back. */
+export const throughStorage = (schema, record) => parse(schema, JSON.parse(JSON.stringify(packSets(record))));

@@ -1,5 +1,4 @@
 import { array, assert, integer, property } from 'fast-check';
-import { parse } from 'valibot';
 import { totalOf } from '@/features/editor/utils/planWording';
 import {
   advance,
@@ -13,17 +12,15 @@ import {
 import { runSchema } from '@/features/run/services/runSchema';
 import { planOfWorkout } from '@/features/run/utils/plans';
 import { sessionSchema } from '@/features/sessions/services/sessionSchema';
-import { packSets } from '@/features/sessions/services/setsSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { createTranslator } from '@/shared/copy/translator';
 import { dotted } from '@/shared/utils/dotted';
 import { clockDuration } from '@/shared/utils/durations';
 import { anyOwnWorkout, anyPlan, anySteps, SEED } from '../support/arbitraries';
+import { throughStorage } from '../support/history';
 import { begin, HOUR, SECOND, tap, wait } from '../support/runs';
 
 const OPTIONS = { seed: SEED, numRuns: 150 };
-
-const throughStorage = (schema, record) => parse(schema, JSON.parse(JSON.stringify(packSets(record))));
 
 const play = (plan, steps, pass) =>
   steps.reduce((run, { afterMs, action }) => tap(pass(run, afterMs), action, 0), begin(plan));

@@ -75,7 +75,7 @@ export {
   secondsUp,
   workoutSecondsLeft,
 } from './readouts';
-export { advance, createRun, endWhereLastSeen, isSettled, TICK } from './run';
+export { advance, createRun, endWhereLastSeen, isSettled, runAsPlanned, TICK } from './run';
 export {
   adaptsToRatings,
   followsProfileRest,

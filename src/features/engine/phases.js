@@ -80,7 +80,7 @@ function doubtingItsLength(run, at) {
 }
 
 /** What a block logs with `reps`, which for a complex are either 0 or those of its parts. */
-function setOfBlock({ exerciseId, name, perSide, kg, countsUp, parts }, reps) {
+export function setOfBlock({ exerciseId, name, perSide, kg, countsUp, parts }, reps) {
   const partReps = parts?.map((part) => (reps === 0 ? 0 : (part.reps ?? 0)));
   return { exerciseId, name, perSide, kg, countsUp, partReps, reps: reps ?? 0, durationSec: 0 };
 }
@@ -134,7 +134,7 @@ export const completeSection = (run, at) =>
   closeSection(run, at, outcomeOf(run.reps), (block) => setOfBlock(block, block.reps));
 
 // It only holds the set's place in the plan.
-const UNREACHED = { exerciseId: null, reps: 0, durationSec: 0, outcome: 'unreached' };
+export const UNREACHED = { exerciseId: null, reps: 0, durationSec: 0, outcome: 'unreached' };
 
 /** Ends a section at its cap or at a miss. How much of the open set was done is the trainee's to say. */
 export const cutSection = (run, at) => closeSection({ ...run, reps: 0 }, at, 'cut', () => UNREACHED);

@@ -1,7 +1,8 @@
 import { REST_ACTIONS, RUN_ACTIONS, SET_ACTIONS } from './actions';
 import { holdsSets } from './clock';
 import { answerDoubt, catchUpDoubting } from './doubts';
-import { openWithGetReady } from './phases';
+import { openWithGetReady, setOfBlock, UNREACHED } from './phases';
+import { blockOfSet, expectedSec, setCount, spanOfSet, spansOf } from './plan';
 
 /** `day` is the local date, which the engine carries but never works out. */
 export function createRun(plan, { sessionId, day, restScale }, now) {
@@ -61,3 +62,29 @@ export function endWhereLastSeen(seenRun) {
 
 /** Whether the run can become a session. */
 export const isSettled = (run) => run.phase === 'done' && run.doubts.length === 0;
+
+/** The finished run of a plan that was done as written in `activeSec`, without the app. */
+export function runAsPlanned(plan, start, activeSec, now) {
+  const expected = spansOf(plan).map(({ section }) =>
+    Math.min(activeSec, expectedSec({ ...plan, sections: [section] }, 1) || 1),
+  );
+  // The sections keep their planned times if those fit, and otherwise share what there is.
+  const share = activeSec / expected.reduce((sum, seconds) => sum + seconds);
+  const sectionsMs = expected.map((seconds) =>
+    Math.round(1000 * seconds * (expected.length > 1 ? Math.min(1, share) : share)),
+  );
+  const sets = Array.from({ length: setCount(plan) }, (_, setNumber) => {
+    const [block, { section, first, index }] = [blockOfSet(plan, setNumber), spanOfSet(plan, setNumber)];
+    if (section.untilMissed && (setNumber - first + 1) * block.timeSec * 1000 > sectionsMs[index])
+      return UNREACHED;
+    return { ...setOfBlock(block, block.reps), durationSec: block.holdSec ?? block.timeSec ?? 0 };
+  });
+  return {
+    ...createRun(plan, start, now),
+    phase: 'done',
+    status: 'completed',
+    activeMs: activeSec * 1000,
+    sectionsMs,
+    sets,
+  };
+}

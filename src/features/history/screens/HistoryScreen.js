@@ -10,7 +10,7 @@ import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useNewestInView } from '@/shared/hooks/useNewestInView';
 import { useToday } from '@/shared/hooks/useToday';
-import { color, space } from '@/shared/theme';
+import { color, layout, space, target } from '@/shared/theme';
 import { BestResults } from '../components/BestResults';
 
 function DayHeading({ day, today }) {
@@ -61,11 +61,19 @@ export function HistoryScreen({ navigation }) {
       }
     >
       <BestResults />
+      <View style={layout.row}>
+        <ActionButton
+          title={t('history.add')}
+          style={styles.link}
+          onPress={() => navigation.navigate('AddSession')}
+        />
+      </View>
     </ListPage>
   );
 }
 
 const styles = StyleSheet.create({
+  link: { flex: 1, minHeight: target.min, paddingHorizontal: space.sm },
   empty: { gap: space.md },
   item: { gap: space.sm, paddingTop: space.sm },
   day: { marginTop: space.md },

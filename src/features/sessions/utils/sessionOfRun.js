@@ -7,11 +7,12 @@ import {
   partsOf,
   recordKindOf,
   roundSizesOf,
+  runAsPlanned,
   spansOf,
   traitsOf,
 } from '@/features/engine';
 import { sumOf } from '@/shared/utils/arithmetic';
-import { withSetsOfScore } from './amrapScore';
+import { withAmrapScore, withSetsOfScore } from './amrapScore';
 import { plannedSetsIn, withSections } from './sections';
 
 const countsUp = (section) => traitsOf(section).forTime || section.steps.some((step) => step.countsUp);
@@ -102,3 +103,13 @@ export function sessionOfRun(run) {
 }
 
 export const statusOfRun = (run) => sessionOfRun(run).status;
+
+/** A session that is entered afterwards, with the planned sets. An AMRAP opens on one round. */
+export function enteredSession(plan, { id, day, activeSec }, now) {
+  const session = sessionOfRun(runAsPlanned(plan, { sessionId: id, day }, activeSec, now));
+  const entered = { ...session, enteredAt: session.endedAt };
+  return session.sections.reduce(
+    (scored, { score }, index) => (score ? withAmrapScore(scored, { rounds: 1 }, index) : scored),
+    entered,
+  );
+}

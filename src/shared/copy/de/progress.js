@@ -85,6 +85,9 @@ export const progress = {
     recent: 'Letzte Einheiten',
     dayBefore: 'Einen Tag früher',
     dayAfter: 'Einen Tag später',
+    add: 'Einheit nachtragen',
+    addHow:
+      'Für Training ohne Handy. Die Einheit bekommt die geplanten Sätze, die du danach korrigieren kannst, und setzt keinen Rekord.',
   },
   records: {
     maxReps: 'Bester Satz',

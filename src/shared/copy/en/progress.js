@@ -86,6 +86,9 @@ export const progress = {
     recent: 'Recent sessions',
     dayBefore: 'The day before',
     dayAfter: 'The day after',
+    add: 'Add a session',
+    addHow:
+      'For training without the phone. It gets the planned sets, which you can then correct, and sets no record.',
   },
   records: {
     maxReps: 'Best set',

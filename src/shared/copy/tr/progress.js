@@ -85,6 +85,9 @@ export const progress = {
     recent: 'Son seanslar',
     dayBefore: 'Önceki gün',
     dayAfter: 'Sonraki gün',
+    add: 'Seans ekle',
+    addHow:
+      'Telefonsuz yaptığın antrenmanlar için. Planlanan setlerle eklenir, sonra düzeltebilirsin; rekor sayılmaz.',
   },
   records: {
     maxReps: 'En iyi set',

@@ -40,3 +40,13 @@ test('any workout can be entered, with the time that was given, and reads back',
     { seed: SEED, numRuns: 60 },
   );
 });
+
+test('a set added to a saved session counts its reps, and changes no record', async () => {
+  const phone = await open({ storage: storageOf({ sessions: [workoutSession('kb-starter', NOON - DAY)] }) });
+  const records = recordsOn(phone);
+  await phone.press('tab-history', 'history-row', '=Add a set');
+  await phone.fire('=Movement: pick one or type a name', 'changeText', 'rows');
+  await phone.press('confirm');
+  expect([phone.storedSessions()[0].totalReps, recordsOn(phone)]).toEqual([140, records]);
+  expect(phone.screenText()).toContain('Row\n10 each side · entered afterwards');
+});

@@ -10,6 +10,7 @@ export const FIELD_RANGES = {
   ...RANGES,
   workSec: { ...RANGES.timeSec, max: 600 },
   minutes: { min: 1, max: 90, start: 10, unit: 'minutes' },
+  count: { ...RANGES.reps, max: MAX_SET_REPS },
   target: CHALLENGE_REPS,
   days: { min: 1, max: 999, start: 30 },
   restBeforeSec: RANGES.restAfterSec,

@@ -24,7 +24,12 @@ export function attemptAfter(before, session, target) {
     activeSec: before.activeSec + session.activeSec,
     firstDay: before.firstDay ?? day,
     untimed: before.untimed || session.logged,
-    noBestTime: before.noBestTime || session.logged || session.noBestTime || session.sections[0].noBestTime,
+    noBestTime:
+      before.noBestTime ||
+      session.logged ||
+      session.noBestTime ||
+      session.sections[0].noBestTime ||
+      session.sets.some(({ entered }) => entered),
     weights: weights.length > 0 ? weights : undefined,
     lastDay: day,
     ...(lastSet && endedAt >= (before.lastSetAt ?? '') && { lastSetAt: endedAt, lastReps: lastSet.reps }),

@@ -54,10 +54,11 @@ const SCORES = {
     sets.every(isDoneInFull) && { value: activeSec, totalReps: sumReps(sets) },
 };
 
-function withSectionResults(before, session, section) {
+function withSectionResults(before, session, whole) {
+  const section = { ...whole, sets: whole.sets.filter(({ entered }) => !entered) };
   let records = before;
   for (const set of traitsOf(section).setsAreRecords ? section.sets : []) {
-    const result = !set.entered && resultOfSet(set);
+    const result = resultOfSet(set);
     if (result) records = withResult(records, result, session);
   }
   const record = sectionRecordOf(session, section);

@@ -1,3 +1,4 @@
+import { AddSet } from './AddSet';
 import { CorrectTime } from './CorrectTime';
 import { CorrectWeight } from './CorrectWeight';
 import { LoggedSets } from './LoggedSets';
@@ -7,6 +8,7 @@ export function Corrections({ session }) {
   return (
     <>
       <LoggedSets session={session} />
+      <AddSet session={session} />
       <CorrectWeight session={session} />
       <CorrectTime session={session} />
     </>

@@ -20,10 +20,10 @@ export function withSetCount(session, index, reps) {
 }
 
 export function withSetSeconds(session, index, durationSec) {
-  const { durationSec: before, outcome, countsUp } = session.sets[index];
+  const { durationSec: before, outcome, countsUp, entered } = session.sets[index];
   const target = countsUp ? 1 : (session.sets[index].target ?? (outcome ? undefined : before));
   // An interval is as long as ever, however much of it was held.
-  const longerBySec = traitsOf(sectionOfSet(session, index)).onTheClock ? 0 : durationSec - before;
+  const longerBySec = traitsOf(sectionOfSet(session, index)).onTheClock || entered ? 0 : durationSec - before;
   return withSet(
     session,
     index,
@@ -34,6 +34,7 @@ export function withSetSeconds(session, index, durationSec) {
 
 /** An interval goes only with the last of its movements. */
 function secondsOf({ sets, intervalSec }, place) {
+  if (sets[place].entered) return 0;
   if (!intervalSec) return sets[place].durationSec;
   return sets[place].joined || sets[place + 1]?.joined ? 0 : intervalSec;
 }
@@ -44,7 +45,7 @@ export function withoutSet(session, index) {
   const rounds = setIndexesByRound(section);
   return withSection(session, {
     ...section,
-    noBestTime: true,
+    noBestTime: section.noBestTime || !session.sets[index].entered || undefined,
     sets: section.sets
       .map((set, other) =>
         other === place + 1 ? { ...set, joined: set.joined && section.sets[place].joined } : set,
@@ -78,4 +79,14 @@ export function withWeight(session, from, kg) {
       steps: section.steps?.map(reweigh),
     })),
   );
+}
+
+/** The section that takes a set that is added. An AMRAP's sets follow from its score, so it takes none. */
+export const sectionToAddTo = (session) => sectionsOf(session).findLast(({ score }) => !score);
+
+/** It takes no time of its own, since it was done within the session's. */
+export function withSetAdded(session, set) {
+  const section = sectionToAddTo(session);
+  const roundSizes = section.roundSizes?.map((size, round, all) => size + Number(round === all.length - 1));
+  return withSection(session, { ...section, roundSizes, sets: [...section.sets, { ...set, entered: true }] });
 }

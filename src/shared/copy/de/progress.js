@@ -41,6 +41,7 @@ export const progress = {
     easier: 'leichter',
     correctWeight: 'Gewicht korrigieren',
     entered: 'nachgetragen',
+    addSet: 'Satz nachtragen',
   },
   results: {
     complete: 'Workout geschafft',

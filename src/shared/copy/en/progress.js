@@ -41,6 +41,7 @@ export const progress = {
     easier: 'easier',
     correctWeight: 'Correct the weight',
     entered: 'entered afterwards',
+    addSet: 'Add a set',
   },
   results: {
     complete: 'Workout complete',

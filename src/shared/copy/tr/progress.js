@@ -41,6 +41,7 @@ export const progress = {
     easier: 'kolay sürüm',
     correctWeight: 'Ağırlığı düzelt',
     entered: 'sonradan girildi',
+    addSet: 'Set ekle',
   },
   results: {
     complete: 'Antrenman tamam',

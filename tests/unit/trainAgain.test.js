@@ -25,3 +25,11 @@ test('an own workout has a page in Train, and is first on the Timer tab once it 
   await phone.press('tab-train', '=Mine', '=Delete', 'confirm');
   expect(['=Mine', '=Mine copy', 'workout-starter'].map(phone.shows)).toEqual([false, true, true]);
 });
+
+test('Repeat on Home is one tap to Get ready, and goes with its workout', async () => {
+  const phone = await open({ storage: storageOf({ templates: [MINE], sessions: [done] }) });
+  await phone.press('repeat-last');
+  expect([phone.run().plan.templateId, phone.run().phase]).toEqual(['own', 'ready']);
+  await phone.press('end', '=Discard', 'tab-train', '=Mine', '=Delete', 'confirm', 'tab-home');
+  expect(phone.shows('repeat-last')).toBe(false);
+});

@@ -15,6 +15,7 @@ import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useToday } from '@/shared/hooks/useToday';
 import { accent, color, layout } from '@/shared/theme';
+import { Repeat } from '../components/Repeat';
 import { WeekDays } from '../components/WeekDays';
 
 function GoalRing({ count, goal }) {
@@ -91,6 +92,7 @@ export function HomeScreen({ navigation }) {
       {last && (
         <Section title={t('home.lastSession')}>
           <SessionRow session={last} dated onPress={openLast} />
+          <Repeat session={last} />
         </Section>
       )}
     </Page>

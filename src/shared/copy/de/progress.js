@@ -12,6 +12,7 @@ export const progress = {
       one: '%{count} Einheit unter %{minutes} Min. füllt den Ring nicht',
       other: '%{count} Einheiten unter %{minutes} Min. füllen den Ring nicht',
     },
+    repeat: 'Wiederholen',
   },
   ratings: { easy: 'Zu leicht', right: 'Passend', hard: 'Zu schwer' },
   session: {

@@ -12,6 +12,7 @@ export const progress = {
       one: '%{count} session under %{minutes} min does not fill the ring',
       other: '%{count} sessions under %{minutes} min do not fill the ring',
     },
+    repeat: 'Repeat',
   },
   ratings: { easy: 'Too easy', right: 'Just right', hard: 'Too hard' },
   session: {

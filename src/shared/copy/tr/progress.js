@@ -12,6 +12,7 @@ export const progress = {
       one: '%{minutes} dk altındaki %{count} seans halkaya sayılmaz',
       other: '%{minutes} dk altındaki %{count} seans halkaya sayılmaz',
     },
+    repeat: 'Tekrarla',
   },
   ratings: { easy: 'Çok kolay', right: 'Tam kararında', hard: 'Çok zor' },
   session: {

@@ -121,7 +121,7 @@ test('Results does not call an AMRAP with no round complete', async () => {
   await phone.start('kb-amrap');
   await phone.lockFor(13 * MINUTE);
   expect(phone.screenText()).toMatch(
-    /WORKOUT OVER[^]*changes no target here[^]*did not complete the challenge/,
+    /WORKOUT OVER[^]*did not complete the challenge[^]*changes no target here/,
   );
 });
 

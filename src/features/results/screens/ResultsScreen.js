@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AttemptProgress } from '@/features/challenges/components/AttemptProgress';
 import { useCurrentAttempt } from '@/features/challenges/hooks/useCurrentAttempt';
-import { isCumulative } from '@/features/engine';
+import { adaptsToRatings, isCumulative } from '@/features/engine';
 import { useWorkout } from '@/features/programme/services/findWorkout';
 import { nameOf } from '@/features/programme/utils/wording';
 import { workoutIdOf } from '@/features/programme/utils/workoutFacts';
@@ -101,7 +101,7 @@ export function ResultsScreen({ session }) {
               testID: stat.id && `results-${stat.id}`,
             }))}
           />
-          <Rating session={session} />
+          {adaptsToRatings(session) && <Rating session={session} />}
           {note && (
             <ThemedText preset="detail" tint={succeeded ? color.muted : tint}>
               {note}
@@ -111,6 +111,7 @@ export function ResultsScreen({ session }) {
           {isCumulative(session) && workout && <ChallengeStanding workout={workout} />}
           <Earned records={records} achievements={achievements} />
           <SetsToCorrect session={session} />
+          {!adaptsToRatings(session) && <Rating session={session} />}
           <ShareButton session={session} />
         </Page>
       </ControlsHeld>

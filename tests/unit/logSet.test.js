@@ -16,6 +16,7 @@ test('two taps on Home log the last count, with a haptic, the total and the quar
   phone.out.haptics.length = 0;
   await phone.press('confirm');
   expect(phone.screenText()).toContain('+15, now 130/500 · A quarter done: 130');
+  expect(phone.screenText()).toContain('1 session under 5 min');
   await phone.wait(500);
   expect([phone.out.haptics.length > 0, phone.out.spoken.at(-1).text]).toEqual([true, 'A quarter done: 130']);
   expect([phone.find('home-ring'), phone.find('home-streak')].map(({ children }) => children[0])).toEqual([

@@ -58,7 +58,7 @@ export function HomeScreen({ navigation }) {
   const week = weekSummary(history.sessions, today);
   const ifRead = (figure) => (isReadSince(history, week.days[0].day) ? figure : UNKNOWN_FIGURE);
   const streak = tally && goals ? streakDays(tally.streak, { ...goals, today }) : UNKNOWN_FIGURE;
-  const tooShort = week.sessionCount - week.ringCount;
+  const { tooShort } = week;
   const last = history.sessions.at(-1);
   const openLast = () => navigation.navigate('Session', { sessionId: last.id });
   return (

@@ -7,6 +7,9 @@ export const isCompleted = (session) => session.status === 'completed';
 
 export const fillsRing = (session) => isCompleted(session) && session.activeSec >= RING_MIN_SEC;
 
+/** Logged sets have no time at all, so they are not called short. */
+export const isTooShort = (session) => isCompleted(session) && !fillsRing(session) && !session.logged;
+
 /** `goals` is `{ weeklyGoal, pastGoals }`. A week keeps the goal that was in force when it ended. */
 export function goalOfWeek({ weeklyGoal, pastGoals }, monday) {
   const later = pastGoals.filter((past) => past.before > monday);
@@ -24,6 +27,7 @@ export function weekSummary(sessions, today) {
   const completed = inWeek.filter(isCompleted);
   return {
     ringCount: inWeek.filter(fillsRing).length,
+    tooShort: inWeek.filter(isTooShort).length,
     sessionCount: completed.length,
     minutes: Math.round(sumOf(inWeek, (session) => session.activeSec) / 60),
     days: days.map((day) => ({ day, trained: completed.some((session) => session.day === day) })),

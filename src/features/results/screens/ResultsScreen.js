@@ -7,7 +7,7 @@ import { useWorkout } from '@/features/programme/services/findWorkout';
 import { nameOf } from '@/features/programme/utils/wording';
 import { workoutIdOf } from '@/features/programme/utils/workoutFacts';
 import { isAchieved } from '@/features/progress/utils/amrapAttempts';
-import { fillsRing, isCompleted, RING_MIN_SEC } from '@/features/progress/utils/week';
+import { isCompleted, isTooShort, RING_MIN_SEC } from '@/features/progress/utils/week';
 import { closeResults } from '@/features/sessions/services/openResults';
 import { sessionStats } from '@/features/sessions/utils/sessionStats';
 import { ActionButton } from '@/shared/components/ActionButton';
@@ -58,7 +58,7 @@ function SetsToCorrect({ session }) {
 
 function noteOn(t, session) {
   if (!isCompleted(session)) return t('results.tooLittle');
-  return !fillsRing(session) && !session.logged && t('results.tooShort', { minutes: RING_MIN_SEC / 60 });
+  return isTooShort(session) && t('results.tooShort', { minutes: RING_MIN_SEC / 60 });
 }
 
 export function ResultsScreen({ session }) {

@@ -81,3 +81,9 @@ test('one session and one minute are singular, and a finished attempt has a dura
   await phone.press('tab-train', 'workout-pullups-500');
   expect(phone.screenText()).toContain('1:06\nDURATION');
 });
+
+test('Train says what its tags mean', async () => {
+  const phone = await open();
+  await phone.press('tab-train');
+  expect(phone.screenText()).toContain('BW: Bodyweight · KB: Kettlebell · MIX: Mixed');
+});

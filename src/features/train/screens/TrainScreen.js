@@ -12,6 +12,7 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { ShortList } from '@/shared/components/ShortList';
+import { ThemedText } from '@/shared/components/ThemedText';
 import { useCopy } from '@/shared/copy';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { accent, space, target } from '@/shared/theme';
@@ -82,6 +83,9 @@ export function TrainScreen({ navigation }) {
     <Page title={t('tabs.train')} beside={toChallenges} scrollRef={scroll}>
       <OwnWorkouts />
       <Section title={t('train.workouts')}>
+        <ThemedText preset="detail">
+          {dotted(...['bw', 'kb', 'mix'].map((tag) => `${t(`tags.${tag}`)}: ${t(`tagNames.${tag}`)}`))}
+        </ThemedText>
         {WORKOUTS.map((workout, index) => (
           <WorkoutCard
             key={workout.id}

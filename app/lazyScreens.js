@@ -6,6 +6,7 @@ export { MovementScreen } from '@/features/guide/screens/MovementScreen';
 export { WeightsScreen } from '@/features/guide/screens/WeightsScreen';
 export { AddSessionScreen } from '@/features/history/screens/AddSessionScreen';
 export { HistoryScreen } from '@/features/history/screens/HistoryScreen';
+export { RecordsScreen } from '@/features/history/screens/RecordsScreen';
 export { SessionScreen } from '@/features/history/screens/SessionScreen';
 export { EditTimerScreen } from '@/features/timer/screens/EditTimerScreen';
 export { EditChallengeScreen } from '@/features/editor/screens/EditChallengeScreen';

@@ -27,7 +27,12 @@ export const TABS = {
   },
   History: {
     icon: 'calendar',
-    pages: { Sessions: lazyScreen('HistoryScreen'), AddSession: lazyScreen('AddSessionScreen'), Session },
+    pages: {
+      Sessions: lazyScreen('HistoryScreen'),
+      Records: lazyScreen('RecordsScreen'),
+      AddSession: lazyScreen('AddSessionScreen'),
+      Session,
+    },
   },
   You: {
     icon: 'user',

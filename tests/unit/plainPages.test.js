@@ -87,3 +87,9 @@ test('Train says what its tags mean', async () => {
   await phone.press('tab-train');
   expect(phone.screenText()).toContain('BW: Bodyweight · KB: Kettlebell · MIX: Mixed');
 });
+
+test('History’s header leads to the records', async () => {
+  const phone = await open({ storage: storageOf({ sessions: [workoutSession('starter', NOON - HOUR)] }) });
+  await phone.press('tab-history', '=Records');
+  expect(phone.screenText()).toContain('Air squat\nBest set\n10 reps');
+});

@@ -63,6 +63,11 @@ export function HistoryScreen({ navigation }) {
       <BestResults />
       <View style={layout.row}>
         <ActionButton
+          title={t('history.records')}
+          style={styles.link}
+          onPress={() => navigation.navigate('Records')}
+        />
+        <ActionButton
           title={t('history.add')}
           style={styles.link}
           onPress={() => navigation.navigate('AddSession')}

@@ -1,8 +1,7 @@
 import { ProfileChoice, WeeklyGoalControl } from '@/features/profile/components/ProfileChoices';
 import { BELL_KG } from '@/features/profile/constants/choices';
 import { changeProfile, useProfile } from '@/features/profile/services/profileStore';
-import { RecordList } from '@/features/progress/components/RecordList';
-import { useRecords } from '@/features/progress/services/tallyStore';
+import { AllRecords } from '@/features/progress/components/AllRecords';
 import { Choices } from '@/shared/components/Choices';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
@@ -10,7 +9,6 @@ import { Page } from '@/shared/components/Page';
 import { Section } from '@/shared/components/Section';
 import { SettingField } from '@/shared/components/SettingField';
 import { ControlsHeld } from '@/shared/components/Tappable';
-import { ThemedText } from '@/shared/components/ThemedText';
 import { LANGUAGES, useCopy } from '@/shared/copy';
 import { readWeight } from '@/shared/utils/typedInput';
 import { useIsUnreadable } from '@/storage/health';
@@ -25,17 +23,6 @@ const LINKS = [
   { screen: 'Guide', icon: 'book-open', titleKey: 'guide.title' },
   { screen: 'Privacy', icon: 'shield', titleKey: 'privacy.title' },
 ];
-
-function Records() {
-  const { t } = useCopy();
-  const items = useRecords();
-  return (
-    <Section title={t('you.records')}>
-      {items.length === 0 && <ThemedText preset="detail">{t('you.noRecords')}</ThemedText>}
-      <RecordList records={items} />
-    </Section>
-  );
-}
 
 export function YouScreen({ navigation }) {
   const { t, number } = useCopy();
@@ -82,7 +69,9 @@ export function YouScreen({ navigation }) {
         ))}
       </Section>
       <AchievementGrid />
-      <Records />
+      <Section title={t('you.records')}>
+        <AllRecords />
+      </Section>
       <ResetButton />
     </Page>
   );

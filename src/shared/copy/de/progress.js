@@ -90,6 +90,7 @@ export const progress = {
     add: 'Einheit nachtragen',
     addHow:
       'Für Training ohne Handy. Die Einheit bekommt die geplanten Sätze, die du danach korrigieren kannst, und setzt keinen Rekord.',
+    records: 'Rekorde',
   },
   records: {
     maxReps: 'Bester Satz',

@@ -91,6 +91,7 @@ export const progress = {
     add: 'Add a session',
     addHow:
       'For training without the phone. It gets the planned sets, which you can then correct, and sets no record.',
+    records: 'Records',
   },
   records: {
     maxReps: 'Best set',

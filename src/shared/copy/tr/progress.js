@@ -90,6 +90,7 @@ export const progress = {
     add: 'Seans ekle',
     addHow:
       'Telefonsuz yaptığın antrenmanlar için. Planlanan setlerle eklenir, sonra düzeltebilirsin; rekor sayılmaz.',
+    records: 'Rekorlar',
   },
   records: {
     maxReps: 'En iyi set',

@@ -1,7 +1,7 @@
-import { array, constant, constantFrom, integer, oneof, record, tuple } from 'fast-check';
+import { array, boolean, constant, constantFrom, integer, oneof, record, tuple } from 'fast-check';
 import { EDITABLE_TYPES } from '@/features/editor/utils/draft';
 import { problemOfWorkout } from '@/features/editor/utils/workoutProblems';
-import { SECTION_TYPES } from '@/features/engine';
+import { maxRepsOf, SECTION_TYPES } from '@/features/engine';
 import { MOVEMENT_IDS } from '@/features/programme/constants/movements';
 import { MAX_STEPS, RANGES } from '@/features/programme/constants/ranges';
 import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
@@ -12,33 +12,54 @@ export const SEED = 20270106;
 
 const anyNumbers = (fields) => Object.fromEntries(fields.map((field) => [field, integer(RANGES[field])]));
 
-function anyOwnWorkoutOf(type) {
-  const { settings, stepSettings } = SECTION_TYPES[type];
-  const anyMovement = oneof(
-    record({ exerciseId: constantFrom(...MOVEMENT_IDS) }),
-    record({
-      exerciseId: constant(null),
-      name: constantFrom('Get-up', '%{count} <b>', '💪'.repeat(30), 'constructor'),
-    }),
+const sometimes = (arbitrary) => oneof({ weight: 3, arbitrary: constant(undefined) }, arbitrary);
+
+const anyMovement = oneof(
+  record({ exerciseId: constantFrom(...MOVEMENT_IDS) }),
+  record({
+    exerciseId: constant(null),
+    name: constantFrom('Get-up', '%{count} <b>', '💪'.repeat(30), 'constructor'),
+  }),
+);
+
+function anySectionOf(type, rungs) {
+  const { settings, stepSettings, allowsMaxHolds, allowsUntilMissed, forTime } = SECTION_TYPES[type];
+  const anyCount = integer({ min: 1, max: maxRepsOf({ type }) });
+  const anyAmount = oneof(
+    record({ reps: anyCount }),
+    record({ reps: array(anyCount, { minLength: rungs, maxLength: rungs }) }),
+    record({ timeSec: oneof(integer({ min: 5, max: 20 }), integer(RANGES.timeSec)) }),
+    ...(allowsMaxHolds ? [constant({ countsUp: true })] : []),
   );
-  const anyAmounts = oneof(
-    ...['reps', 'timeSec'].map((amount) => record(anyNumbers([amount, ...stepSettings]))),
-  );
-  const anyStep = tuple(anyMovement, anyAmounts).map(([movement, amounts]) => ({ ...movement, ...amounts }));
-  const steps = oneof(
-    ...[3, MAX_STEPS].map((maxLength) => array(anyStep, { minLength: 1, maxLength, size: 'max' })),
-  );
+  const anyOptions = record({
+    ...anyNumbers(stepSettings),
+    perSide: sometimes(boolean()),
+    joined: sometimes(constant(true)),
+    kg: sometimes(constantFrom(4, 12.5, 48)),
+  });
+  const anyStep = tuple(anyMovement, anyAmount, anyOptions).map((parts) => Object.assign({}, ...parts));
   return record({
     type: constant(type),
-    ...anyNumbers(settings.filter((field) => field !== 'capSec' || type === 'amrap')),
-    steps,
-  })
-    .map((section) => ownWorkout(section))
-    .filter((workout) => !problemOfWorkout(workout));
+    ...anyNumbers([...settings, 'restAfterSec']),
+    ...(settings.includes('rounds') && {
+      rounds: oneof(integer({ min: 1, max: 2 }), integer(RANGES.rounds)),
+    }),
+    ...(forTime && { capSec: sometimes(integer(RANGES.capSec)) }),
+    ...(allowsUntilMissed && { untilMissed: sometimes(constant(true)) }),
+    steps: oneof(...[3, 3, MAX_STEPS].map((maxLength) => array(anyStep, { maxLength, size: 'max' }))),
+  }).filter((section) => !problemOfWorkout(ownWorkout(section)));
 }
 
+const anySection = oneof(
+  ...EDITABLE_TYPES.flatMap((type) => [2, 5].map((rungs) => anySectionOf(type, rungs))),
+);
+
 /** Any workout that the editor can make. */
-export const anyOwnWorkout = oneof(...EDITABLE_TYPES.map(anyOwnWorkoutOf));
+export const anyOwnWorkout = oneof(
+  ...[1, 3].map((maxLength) => array(anySection, { minLength: 1, maxLength })),
+)
+  .map((sections) => ownWorkout(...sections))
+  .filter((workout) => !problemOfWorkout(workout));
 
 export const anyPlan = oneof(
   anyOwnWorkout.map((workout) => planOfWorkout(workout)),
@@ -57,6 +78,8 @@ const PLAIN_ACTIONS = [
   'undoSet',
   'stopSet',
   'passSet',
+  'finishSection',
+  'miss',
   'countRound',
   'uncountRound',
   'pause',

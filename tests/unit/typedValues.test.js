@@ -1,4 +1,5 @@
 // A phone does not blur a field when a button is tapped.
+// @android
 import { Platform } from 'react-native';
 import { KEY } from '@/storage/keyRegistry';
 import { phoneScreens } from '../support/phoneScreens';

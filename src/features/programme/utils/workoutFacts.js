@@ -1,5 +1,5 @@
 import { movementOf } from '@/features/engine';
-import { accent } from '@/shared/theme';
+import { accent } from '@/shared/theme/tokens';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { MOVEMENTS } from '../constants/movements';
 import { WORKOUT_BY_ID } from '../constants/workouts';

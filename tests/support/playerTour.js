@@ -1,20 +1,50 @@
+import { WORKOUT_BY_ID } from '@/features/programme/constants/workouts';
+import { workoutOfTimer } from '@/features/timer/utils/quickTimer';
 import { createTranslator } from '@/shared/copy/translator';
 import { storageOf } from './history';
 import { amrapSession, DAY, MINUTE, NOON, SECOND } from './runs';
 
+const own = (name, ...sections) => ({ id: name, name, sections });
+const complex = ['clean-and-press', 'front-squat', 'reverse-lunge'].map((exerciseId, index) => ({
+  exerciseId,
+  reps: 2,
+  joined: index > 0,
+}));
+const [beastMode] = WORKOUT_BY_ID['beast-mode'].sections;
+
 const OWN_WORKOUTS = [
-  { id: 'timer', name: 'Işıl’ın çığ gibi uzun İNTERVAL', workSec: 600, restSec: 600, rounds: 99 },
-  {
-    id: 'own',
-    name: 'Own',
+  workoutOfTimer({
+    id: 'timer',
+    name: 'Işıl’ın çığ gibi uzun İNTERVAL',
+    workSec: 600,
+    restSec: 600,
+    rounds: 99,
+  }),
+  own('Own', {
     type: 'circuit',
     rounds: 50,
     roundRestSec: 600,
-    blocks: [
-      { exerciseId: null, name: 'Überkopf-Ausfallschritt LINKS', baseReps: 200, sets: 20, restSec: 600 },
-    ],
-  },
-  { id: 'long', name: 'Long', type: 'amrap', minutes: 90, blocks: [{ exerciseId: 'plank', timeSec: 30 }] },
+    steps: [{ exerciseId: null, name: 'Überkopf-Ausfallschritt LINKS', reps: 200, sets: 20, restSec: 600 }],
+  }),
+  own('Long', { type: 'amrap', capSec: 90 * 60, steps: beastMode.steps }),
+  own(
+    'Day',
+    {
+      type: 'fortime',
+      rounds: 2,
+      capSec: 2 * 3600,
+      restAfterSec: 60,
+      steps: [{ exerciseId: 'one-arm-swing', reps: [21, 15, 9], kg: 24 }, ...complex],
+    },
+    { type: 'circuit', rounds: 1, steps: [{ exerciseId: 'dead-hang', countsUp: true }, ...complex] },
+    {
+      type: 'emom',
+      intervalSec: 90,
+      intervals: 99,
+      untilMissed: true,
+      steps: [{ exerciseId: 'plank', timeSec: 40 }, ...complex],
+    },
+  ),
 ];
 
 /** Calls `visit(name)` in each phase of each kind of player. With `notice`, a failing disk keeps one up. */
@@ -50,7 +80,17 @@ export async function playerTour(web, { language, viewport, notice }, visit) {
       ['tabata-paused', 'pause'],
       ['tabata-rest', 'resume', 17],
     ],
-    [['long-timer', 'tab-timer', 'template-row', 7]],
+    [['long-timer', 'tab-timer', `=${OWN_WORKOUTS[0].name}`, 7]],
+    [['stopwatch', 'tab-timer', 'timer-stopwatch', 4000]],
+    [
+      ['for-time', 'tab-timer', '=Day', 670],
+      ['for-time-complex', 'set-done'],
+      ['between-sections', 'all-done'],
+      ['max-hold', 'rest-skip', 74],
+      ['complex', 'set-stop'],
+      ['step-over', 'set-done', 45],
+      ['emom-complex', 50],
+    ],
     [['warm-up', 'tab-timer', `=${createTranslator(language).t('workouts.warm-up')}`, 217]],
     [
       ['set', ...workout('kb-shoulders'), 'set-pass'],

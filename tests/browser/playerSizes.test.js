@@ -1,6 +1,9 @@
+import { LANGUAGES } from '@/shared/copy';
 import { browserSuite, startWorkout } from '../support/browserSuite';
+import { storageOf } from '../support/history';
 import { layoutFaults } from '../support/layoutFaults';
 import { playerTour } from '../support/playerTour';
+import { HOUR } from '../support/runs';
 import { PHONE, SMALL_PHONE, WIDE_WINDOW } from '../support/webServer';
 
 const web = browserSuite();
@@ -59,3 +62,19 @@ describe.each([
     expect(ofSet.filter((box) => ofRest.some((other) => overlap(box, other)))).toEqual([]);
   });
 });
+
+test.each(LANGUAGES)(
+  'between the insets of a notch at 320×568, the 30-minute notice leaves all in view in %s',
+  async (language) => {
+    const app = await web.open({ viewport: SMALL_PHONE, storage: storageOf({ profile: { language } }) });
+    const devTools = await app.page.createCDPSession();
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+    await startWorkout(app, 'kb-shoulders');
+    await app.tapAll('set-done', 'pause');
+    await app.relaunch(HOUR);
+    const { y, height } = await (await app.page.$('[data-testid=resume]')).boundingBox();
+    const top = (await (await app.page.$('[data-testid=end]')).boundingBox()).y;
+    await devTools.detach();
+    expect([top >= 47, y + height <= 568 - 34]).toEqual([true, true]);
+  },
+);

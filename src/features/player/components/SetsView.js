@@ -49,10 +49,12 @@ export function SetsDisplay() {
 
 /** Each row keeps its height, so no control moves between phases. */
 export function SetsControls() {
-  const { plan } = usePlayer().run;
+  const { run, cramped } = usePlayer();
+  // It is held while paused, so where room is short it gives way to Resume.
+  const hasLastSet = hasSetsToAmend(run.plan) && !(cramped && run.pausedAt !== null);
   return (
     <>
-      {hasSetsToAmend(plan) && (
+      {hasLastSet && (
         <HeldWithSets>
           <LastSetRow />
         </HeldWithSets>

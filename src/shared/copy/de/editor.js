@@ -23,7 +23,7 @@ export const editor = {
     perSide: 'Je Seite',
     ladder: 'Leiter',
     joined: 'Mit vorigem Schritt verbunden',
-    ownWeight: 'Eigenes Gewicht',
+    ownWeight: 'Andere Kettlebell',
   },
   rungs: '%{count} Stufen: %{rungs}',
   ladderHow: 'Gib die Stufen als 21-15-9 ein, oder 1-5 für alle von 1 bis 5.',

@@ -23,7 +23,7 @@ export const editor = {
     perSide: 'Each side',
     ladder: 'Ladder',
     joined: 'Joined to the step before',
-    ownWeight: 'Own weight',
+    ownWeight: 'Different bell',
   },
   rungs: '%{count} rungs: %{rungs}',
   ladderHow: 'Type its rungs as 21-15-9, or 1-5 for all from 1 to 5.',

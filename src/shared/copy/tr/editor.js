@@ -23,7 +23,7 @@ export const editor = {
     perSide: 'Her taraf',
     ladder: 'Merdiven',
     joined: 'Önceki adımla birleşik',
-    ownWeight: 'Kendi ağırlığı',
+    ownWeight: 'Farklı kettlebell',
   },
   rungs: '%{count} basamak: %{rungs}',
   ladderHow: 'Basamakları 21-15-9 gibi yaz. 1-5, birden beşe kadar hepsi demektir.',

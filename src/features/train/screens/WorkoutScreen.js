@@ -31,7 +31,7 @@ function clockInWords(t, section) {
   const { rounds, intervals, intervalSec, capSec, untilMissed, restAfterSec } = section;
   return dotted(
     sectionName(t, section),
-    rounds > 1 && `${rounds} ×`,
+    rounds > 1 && t('units.rounds', { count: rounds }),
     intervals && `${intervals} × ${shortDuration(t, intervalSec)}`,
     untilMissed && t('editor.untilMissed'),
     capSec && clockDuration(capSec),

@@ -127,6 +127,31 @@ describe('after the first screen', () => {
     expect(tally).toEqual(tallyOn(phone.sessions(), dayOf(Date.now())));
   });
 
+  test.each([
+    [
+      'the latest month’s only session is deleted',
+      (phone) =>
+        phone.step(() =>
+          phone.use('features/sessions/services/sessionStore').deleteSession(phone.sessions()[0]),
+        ),
+    ],
+    [
+      'the clock is set back by months',
+      (phone) =>
+        phone
+          .lock()
+          .then(() => phone.moveClock(-70 * DAY))
+          .then(phone.unlock),
+    ],
+  ])('there is still a tally when %s', async (_, change) => {
+    const sessions = [-80, -40, 0].map((day) => workoutSession('starter', NOON + day * DAY - 60 * MINUTE));
+    const phone = await launchPhone({ storage: storageOf({ sessions }) });
+    await phone.relaunch();
+    await change(phone);
+    await phone.wait(MINUTE);
+    expect(tallyIn(phone)).toEqual(tallyOn(phone.sessions(), dayOf(Date.now())));
+  });
+
   test('the stored tally is given up if one of its months cannot be read', async () => {
     const phone = await withHistory(100);
     phone.disk.fails = (_, key) => key === OLD_MONTH;

@@ -1,15 +1,18 @@
 import { useProfile } from '@/features/profile/services/profileStore';
 import { cumulativeChallenges, useOwnChallenges } from '@/features/programme/services/ownChallengeStore';
 import { beforeMonthChanges, useSessions } from '@/features/sessions/services/sessionStore';
+import { onForegroundChange } from '@/shared/services/foreground';
 import { challengeProgress, EMPTY_TALLY, recordsOf } from '../utils/tally';
 import { settleGoalOfThisWeek } from './goals';
-import { forgetTallyOf, storeTally } from './historyReading';
+import { forgetTallyOf, readAllHistory, storeTally } from './historyReading';
 import { storedProgressOf, storedRecords, useAchievements, useChallengeProgress } from './progressStores';
+import { usableStoredTally } from './storedTally';
 import { currentTally } from './tallyStore';
 
 let savedRecords = EMPTY_TALLY.records;
 
 export function rebuildProgress() {
+  if (!usableStoredTally()) readAllHistory();
   if (!currentTally()) return;
   settleGoalOfThisWeek();
   const tally = currentTally();
@@ -37,5 +40,7 @@ export function followSessions() {
   rebuildProgress();
   useSessions.subscribe(rebuildProgress);
   useOwnChallenges.subscribe(rebuildProgress);
+  // The date may have changed.
+  onForegroundChange((inForeground) => inForeground && rebuildProgress());
   useProfile.subscribe((profile, before) => profile.weeklyGoal !== before.weeklyGoal && rebuildProgress());
 }

@@ -216,11 +216,12 @@ describe('records', () => {
       [900, 99],
       [850, 90],
     ];
-    const sessions = results.map(([activeSec, totalReps], day) =>
-      withSections(workoutSession('starter', NOON + day * DAY), [
+    const sessions = results.map(([activeSec, totalReps], day) => ({
+      ...withSections(workoutSession('starter', NOON + day * DAY), [
         { type: 'circuit', activeSec, sets: [{ exerciseId: 'air-squat', reps: totalReps }] },
       ]),
-    );
+      status: 'completed',
+    }));
     const best = (count) => recordOf(recordsFrom(sessions.slice(0, count)), 'bestTime:starter').sessionId;
     expect([3, 4].map(best)).toEqual([sessions[0].id, sessions[3].id]);
   });

@@ -46,7 +46,7 @@ test('with the leave question dismissed, a copy saved from Train is what shows, 
   await phone.type('editor-intervals', '7');
   await phone.press('tab-train');
   await phone.wait(SECOND);
-  await phone.fire('confirm', 'accessibilityEscape');
+  await phone.fire('cancel', 'accessibilityEscape');
   await phone.press('workout-starter', '=Copy and edit');
   await phone.fire('=Name', 'changeText', 'tabata');
   await phone.press('=Save');

@@ -1,6 +1,6 @@
 import { assert, asyncProperty, integer } from 'fast-check';
 import { Platform } from 'react-native';
-import { advance, TICK } from '@/features/engine';
+import { advance, deadlineOf, endsByItself, TICK } from '@/features/engine';
 import { createMemoryScheduler } from '@/shared/services/scheduler/memoryScheduler';
 import { createNotificationGroup } from '@/shared/services/scheduler/notificationGroup';
 import { anyPlan, anySteps, SEED } from '../support/arbitraries';
@@ -117,13 +117,8 @@ test('99 rounds and 7 reminder days stay within 64, with a notice where the cues
 /** Found by ticking the engine, without the code that plans the cues. */
 function comingDeadlines(startRun) {
   const deadlines = [];
-  for (
-    let run = startRun;
-    run?.phaseEndsAt && run.pausedAt === null;
-    run = advance(run, TICK, run.phaseEndsAt)
-  ) {
-    deadlines.push(run.phaseEndsAt);
-  }
+  for (let run = startRun; run && endsByItself(run); run = advance(run, TICK, deadlineOf(run)))
+    deadlines.push(deadlineOf(run));
   const coming = deadlines.filter((at) => at > Date.now());
   return coming.length > 49 ? [...coming.slice(0, 48), coming.at(-1)] : coming;
 }

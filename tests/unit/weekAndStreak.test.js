@@ -3,7 +3,7 @@ import { goalOfWeek, weekSummary } from '@/features/progress/utils/week';
 import { dateOf, daysAfter } from '@/shared/utils/days';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
-import { GOAL_OF_3, streakOn, tallyOn } from '../support/progress';
+import { GOAL_OF_3, readWholeHistory, streakOn, tallyOn } from '../support/progress';
 import { amrapSession, challengeSession, DAY, HOUR, MINUTE, NOON, workoutSession } from '../support/runs';
 
 const MONDAY = '2027-01-04';
@@ -56,6 +56,7 @@ describe('the streak', () => {
     await phone.changeProfile({ weeklyGoal: 4 });
     await phone.changeProfile({ weeklyGoal: 5 });
     await phone.relaunch();
+    await readWholeHistory(phone);
     const goals = phone.use('features/progress/services/goals').currentGoals();
     expect([2, 7].map((today) => streakOn(phone.sessions(), goals, day(today)))).toEqual([6, 0]);
   });
@@ -68,6 +69,7 @@ describe('the streak', () => {
     await phone.changeProfile({ weeklyGoal: 2 });
     await phone.moveClock(-21 * DAY);
     await phone.relaunch();
+    await readWholeHistory(phone);
     const goals = phone.use('features/progress/services/goals').currentGoals();
     expect([goalOfWeek(goals, day(-7)), streakOn(phone.sessions(), goals, day(7))]).toEqual([3, 5]);
   });

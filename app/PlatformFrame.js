@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardHost } from '@/shared/components/KeyboardHost';
 import { screenPresses } from '@/shared/services/presses';
 import { layout } from '@/shared/theme';
 
@@ -25,7 +25,7 @@ export function PlatformFrame({ children }) {
       onTouchEnd={(event) => screenPresses.release(touchOf(event))}
       onTouchCancel={cancel}
     >
-      <KeyboardProvider>{children}</KeyboardProvider>
+      <KeyboardHost>{children}</KeyboardHost>
     </View>
   );
 }

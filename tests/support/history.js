@@ -27,14 +27,14 @@ export function generateHistory(count, seed, now) {
   const attempts = {};
   const several = (min, max, make) => Array.from({ length: random.between(min, max) }, make);
 
-  function play({ id, type, target }, start) {
+  function play({ id, sections: [{ type }], target }, start) {
     if (type === 'amrap')
       return amrapSession(
         id,
         several(6, 14, () => random.between(35, 50) * SECOND),
         start,
       );
-    if (type === 'challenge') {
+    if (type === 'cumulative') {
       const attempt = attempts[id] ?? { number: 1, reps: 0 };
       const session = challengeSession(
         id,
@@ -45,7 +45,10 @@ export function generateHistory(count, seed, now) {
       attempts[id] = reps >= target ? { number: attempt.number + 1, reps: 0 } : { ...attempt, reps };
       return session;
     }
-    const run = begin(workoutPlan(id, { repFactor: random.between(8, 13) / 10 }), start);
+    const run = begin(
+      workoutPlan(id, { repFactor: random.between(8, 13) / 10, bellKg: random.pick([12, 16, 24]) }),
+      start,
+    );
     if (random.chance(0.05)) return sessionOfRun(tap(tap(run, 'finishSet', 30 * SECOND), 'end'));
     const session = sessionOfRun(playOut(run, () => random.between(15, 45) * SECOND));
     return random.chance(0.6) ? { ...session, rating: random.pick(RATINGS) } : session;

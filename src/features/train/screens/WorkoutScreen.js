@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { editCopy, editSaved } from '@/features/editor/services/openEditor';
 import { effectiveRestSec, setCount, spansOf } from '@/features/engine';
 import { EquipmentList } from '@/features/guide/components/EquipmentList';
@@ -15,6 +16,7 @@ import { startRun } from '@/features/run/services/runControl';
 import { sectionName } from '@/features/sessions/utils/sectionResult';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { Page } from '@/shared/components/Page';
+import { ShortList } from '@/shared/components/ShortList';
 import { StatTiles } from '@/shared/components/StatTiles';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { ThemedText } from '@/shared/components/ThemedText';
@@ -68,7 +70,8 @@ function OwnWorkoutActions({ navigation, workout }) {
   );
 }
 
-function WorkoutPage({ navigation, workout }) {
+// Or it would be drawn again as it loses the focus, just when Start is waiting for the player.
+const WorkoutPage = memo(function WorkoutPage({ navigation, workout }) {
   const { t } = useCopy();
   const { plan, restScale, minutes } = useWorkoutOutline(workout);
   const tint = accentOfWorkout(workout);
@@ -100,15 +103,19 @@ function WorkoutPage({ navigation, workout }) {
           onChange={(easier) => chooseEasier(workout.id, easier)}
         />
       )}
-      {plan.sections.map((section, index) => (
-        <MovementList
-          key={index}
-          title={workout.name ? clockInWords(t, section) : t('train.eachRound')}
-          section={section}
-          restOf={restOf}
-          tint={tint}
-        />
-      ))}
+      <ShortList
+        items={plan.sections}
+        first={3}
+        renderItem={(section, index) => (
+          <MovementList
+            key={index}
+            title={workout.name ? clockInWords(t, section) : t('train.eachRound')}
+            section={section}
+            restOf={restOf}
+            tint={tint}
+          />
+        )}
+      />
       {stepsOf(plan).some(({ exerciseId }) => exerciseId) && (
         <ThemedText preset="detail">{t('train.tapForGuide')}</ThemedText>
       )}
@@ -124,7 +131,7 @@ function WorkoutPage({ navigation, workout }) {
       )}
     </Page>
   );
-}
+});
 
 export function WorkoutScreen({ navigation, route }) {
   const workout = useWorkout(route.params.workoutId);

@@ -4,7 +4,7 @@ import { useGutter } from '../hooks/useGutter';
 import { layout, space } from '../theme';
 import { ThemedText } from './ThemedText';
 
-const SCREENFUL = 7;
+const SCREENFUL = 6;
 
 const idOf = ({ id }) => id;
 
@@ -16,6 +16,7 @@ export function ListPage({ title, children, ...listProps }) {
       <FlatList
         keyExtractor={idOf}
         initialNumToRender={SCREENFUL}
+        maxToRenderPerBatch={4}
         windowSize={7}
         contentContainerStyle={[styles.list, { paddingHorizontal: useGutter() }]}
         ListHeaderComponent={

@@ -8,11 +8,13 @@ import { useCopy } from '@/shared/copy';
 import { useGutter } from '@/shared/hooks/useGutter';
 import { panel, space } from '@/shared/theme';
 
-/** The best of each challenge and workout, challenges first. */
+/** The best of each challenge and workout at its heaviest weight, challenges first. */
 export function BestResults() {
   const { t } = useCopy();
   const gutter = useGutter();
-  const records = useRecords().filter((record) => !record.name && !isMovementRecord(record));
+  const records = useRecords().filter(
+    (record, index, all) => !record.name && !isMovementRecord(record) && record.key !== all[index - 1]?.key,
+  );
   if (records.length === 0) return null;
   return (
     <Section title={t('history.bests')}>

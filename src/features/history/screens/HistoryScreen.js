@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useMemo, useRef } from 'react';
+import { memo, useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHistory } from '@/features/progress/hooks/useHistory';
 import { SessionRow } from '@/features/sessions/components/SessionRow';
@@ -22,6 +22,20 @@ function DayHeading({ day, today }) {
   );
 }
 
+// Each row brings its own day heading, so opening the list never groups years of sessions.
+const Row = memo(function Row({ session, opensDay, today, navigation }) {
+  return (
+    <View style={styles.item}>
+      {opensDay && <DayHeading day={session.day} today={today} />}
+      <SessionRow
+        testID="history-row"
+        session={session}
+        onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+      />
+    </View>
+  );
+});
+
 export function HistoryScreen({ navigation }) {
   const { t } = useCopy();
   const today = useToday();
@@ -32,17 +46,14 @@ export function HistoryScreen({ navigation }) {
 
   useNewestInView(newestFirst[0]?.id, () => list.current.scrollToOffset({ offset: 0, animated: false }));
 
-  // Each row brings its own day heading, so opening the list never groups years of sessions.
   const renderItem = useCallback(
     ({ item, index }) => (
-      <View style={styles.item}>
-        {item.day !== newestFirst[index - 1]?.day && <DayHeading day={item.day} today={today} />}
-        <SessionRow
-          testID="history-row"
-          session={item}
-          onPress={() => navigation.navigate('Session', { sessionId: item.id })}
-        />
-      </View>
+      <Row
+        session={item}
+        opensDay={item.day !== newestFirst[index - 1]?.day}
+        today={today}
+        navigation={navigation}
+      />
     ),
     [newestFirst, today, navigation],
   );

@@ -8,6 +8,7 @@ import {
   useSessions,
 } from '@/features/sessions/services/sessionStore';
 import { monthOf } from '@/shared/utils/days';
+import { betweenReads } from '@/storage/betweenReads';
 import { EMPTY_TALLY } from '../utils/tally';
 import { currentGoals } from './goals';
 import {
@@ -26,6 +27,7 @@ const SCREENFUL_MONTHS = 3;
 let readingAll = null;
 
 async function readEveryMonth() {
+  await betweenReads();
   await readHistory(useSessions.getState().storedMonths.at(-SCREENFUL_MONTHS) ?? '');
   // Each month is tallied as it comes, so that years of history never hold up a tap in one piece.
   let tally = EMPTY_TALLY;

@@ -146,7 +146,7 @@ export async function readHistory(firstMonth, onMonth) {
   for (const month of wanted) {
     if (month !== wanted[0]) await betweenReads();
     const read = await readMonth(month);
-    onMonth?.(read);
+    if (onMonth) await betweenReads().then(() => onMonth(read));
   }
   publish();
 }

@@ -8,7 +8,6 @@ const FEATURE_ORDER = [
   'engine',
   'profile',
   'programme',
-  'upgrade',
   'sessions',
   'progress',
   'guide',

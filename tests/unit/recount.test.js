@@ -64,16 +64,16 @@ function recountRecords(sessions) {
 }
 
 function trainee(phone, random) {
-  const use = (path) => phone.use(`features/${path}`);
+  const feature = (path) => phone.use(`features/${path}`);
   const anyKg = () => random.pick([16, 24]);
   const attemptAt = (challenge) =>
     currentAttempt(
-      use('progress/services/tallyStore').currentTally(),
+      feature('progress/services/tallyStore').currentTally(),
       challenge,
       phone.progress('useChallengeProgress').find(({ workoutId }) => workoutId === challenge.id),
     );
   const correct = (session) =>
-    phone.step(() => use('progress/services/correctSession').correctSession(session));
+    phone.step(() => feature('progress/services/correctSession').correctSession(session));
 
   return {
     attemptAt,
@@ -89,8 +89,8 @@ function trainee(phone, random) {
     async log(challenge, reps, daysAgo) {
       const day = dayOf(Date.now() - daysAgo * DAY);
       await phone.wait(SECOND);
-      const logged = await use('progress/services/historyReading').withHistoryFor(day, () =>
-        use('challenges/services/logSet').logSet(challenge, attemptAt(challenge), reps, day),
+      const logged = await feature('progress/services/historyReading').withHistoryFor(day, () =>
+        feature('challenges/services/logSet').logSet(challenge, attemptAt(challenge), reps, day),
       );
       await phone.wait(0);
       return logged;
@@ -104,7 +104,7 @@ function trainee(phone, random) {
       );
       const score = { rounds: random.between(0, 3), extraReps: random.between(0, 5) };
       return phone.step(() =>
-        use('sessions/services/sessionStore').addSession(
+        feature('sessions/services/sessionStore').addSession(
           hasScore(session) ? withAmrapScore(session, score) : session,
         ),
       );
@@ -115,7 +115,7 @@ function trainee(phone, random) {
       if (!session?.sets?.length) return undefined;
       const set = random.between(0, session.sets.length - 1);
       if (random.chance(0.2))
-        return phone.step(() => use('sessions/services/sessionStore').deleteSession(session));
+        return phone.step(() => feature('sessions/services/sessionStore').deleteSession(session));
       if (random.chance(0.3)) return correct(withWeight(session, anyKg(), anyKg()));
       if (hasScore(session)) return correct(withAmrapScore(session, { rounds: random.between(0, 4) }));
       return correct(

@@ -96,7 +96,7 @@ function WorkButton() {
 /** Pause never grows into the place of Skip or Done, where a late tap for them would stop the clock. */
 export function MainRow() {
   const { t } = useCopy();
-  const { run, act, compact } = usePlayer();
+  const { run, compact } = usePlayer();
   const row = [styles.row, { height: compact ? target.player : ROOMY_HEIGHT }];
   if (run.pausedAt !== null && run.phase === 'work') {
     return (

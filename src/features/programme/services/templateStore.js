@@ -1,12 +1,12 @@
 import { nanoid } from 'nanoid/non-secure';
 import { check, object, pipe } from 'valibot';
-import { MAX_NAME_LENGTH } from '@/features/programme/constants/ranges';
-import { sectionsSchema } from '@/features/programme/services/sectionSchema';
-import { upgradeWorkout } from '@/features/upgrade';
 import { characterCount } from '@/shared/utils/typedInput';
 import { instant, orElse, shortText, upgrading } from '@/storage/fieldSchemas';
 import { KEY } from '@/storage/keyRegistry';
 import { createStoredList } from '@/storage/storedState';
+import { MAX_NAME_LENGTH } from '../constants/ranges';
+import { upgradeWorkout } from '../upgrade';
+import { sectionsSchema } from './sectionSchema';
 
 const nameSchema = pipe(
   shortText,

@@ -1,5 +1,5 @@
+import { upgradeRun } from '@/features/programme/upgrade';
 import { packSets } from '@/features/sessions/services/setsSchema';
-import { upgradeRun } from '@/features/upgrade';
 import { upgrading } from '@/storage/fieldSchemas';
 import { isUnsaved } from '@/storage/health';
 import { KEY, SPARE_RUN_PREFIX } from '@/storage/keyRegistry';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { upgradeSession } from '@/features/upgrade';
+import { upgradeSession } from '@/features/programme/upgrade';
 import { sumOf } from '@/shared/utils/arithmetic';
 import { monthOf } from '@/shared/utils/days';
 import { betweenReads } from '@/storage/betweenReads';

@@ -1,7 +1,7 @@
 // Format 1 to format 2, on records as they are stored and before they are checked. Nothing else knows format 1.
 import { isBellWeight } from '@/features/profile/constants/choices';
-import { guideMovementNamed } from '@/features/programme/utils/movementNames';
-import { usesBell } from '@/features/programme/utils/workoutFacts';
+import { guideMovementNamed } from '../utils/movementNames';
+import { usesBell } from '../utils/workoutFacts';
 import { FIRST_AMRAP_ROUNDS, withType } from './firstRelease';
 
 // What the catalogue said of these when format 1 was written.

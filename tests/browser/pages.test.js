@@ -267,7 +267,7 @@ test('History returns to the top when its tab is tapped again, and after a new s
     );
   await app.tap('tab-history');
   for (const meanwhile of [() => {}, warmUp]) {
-    await app.wait(1000);
+    while ((await app.texts('history-row')).length <= 12) await app.wait(200);
     await app.find('history-row', 12);
     await titleIs(false);
     await meanwhile(app);

@@ -69,6 +69,7 @@ test.each(LANGUAGES)(
     const app = await web.open({ viewport: SMALL_PHONE, storage: storageOf({ profile: { language } }) });
     const devTools = await app.page.createCDPSession();
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+    await app.relaunch();
     await startWorkout(app, 'kb-shoulders');
     await app.tapAll('set-done', 'pause');
     await app.relaunch(HOUR);

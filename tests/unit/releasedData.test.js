@@ -2,6 +2,7 @@
 import { describeTimer } from '@/features/editor/utils/planWording';
 import { currentSection } from '@/features/engine';
 import { planOfWorkout } from '@/features/run/utils/plans';
+import { packSets } from '@/features/sessions/services/setsSchema';
 import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { weightsOf } from '@/features/sessions/utils/weights';
 import { createTranslator } from '@/shared/copy/translator';
@@ -10,9 +11,10 @@ import HISTORY from '../fixtures/format-1.1-history.json';
 import RUNS from '../fixtures/format-1.1-runs.json';
 import SAMPLE from '../fixtures/format-1.1.json';
 import FIRST_SAMPLE from '../fixtures/format-1.json';
+import SECTIONS_SAMPLE from '../fixtures/format-2.json';
 import { sessionsIn } from '../support/history';
 import { createPhone, launchPhone } from '../support/phone';
-import { recordsOn } from '../support/progress';
+import { readWholeHistory, recordsOn } from '../support/progress';
 import { playOut, SECOND, tap } from '../support/runs';
 
 const storedLines = (key, storage = HISTORY.storage) =>
@@ -135,4 +137,15 @@ test('a kill at any write after the update loses nothing, and format 2 is never 
       storedLines('kb1.log', FIRST_SAMPLE),
     ]);
   }
+});
+
+test('the sample of 1.2.0 keeps its sessions and records, and its run goes on with its time in doubt', async () => {
+  const { storage } = SECTIONS_SAMPLE;
+  const phone = await launchPhone(SECTIONS_SAMPLE);
+  await readWholeHistory(phone);
+  expect(phone.sessions().map(packSets)).toEqual(expect.arrayContaining(sessionsIn(storage)));
+  expect([recordsOn(phone), phone.problems()]).toEqual([storedLines('kb1.records', storage), []]);
+  expect(phone.run()).toMatchObject({ reps: 15, doubts: [{ kind: 'closed' }] });
+  const { sections } = sessionOfRun(tap({ ...phone.run(), seenAt: Date.now() }, 'finishSection', 0));
+  expect(sections.map(({ activeSec }) => activeSec)).toEqual([104, 70, 120, 226]);
 });

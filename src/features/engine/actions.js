@@ -138,7 +138,7 @@ function finishForToday(run, now) {
   return leave(run, now, 'completed', awaitsTap(run) ? run.phaseStartedAt : undefined);
 }
 
-export const canStop = (run) => isMaxHold(run) || (canCutShort(run) && !awaitsTap(run));
+const canStop = (run) => isMaxHold(run) || (canCutShort(run) && !awaitsTap(run));
 
 // A max hold is there to be stopped.
 const outcomeOfStopping = (run) => (isMaxHold(run) ? undefined : 'stopped');

@@ -4,7 +4,6 @@ export {
   canCutShort,
   canFinishForToday,
   canMiss,
-  canStop,
   canUndoSet,
   hasLogged,
   isCountingRounds,

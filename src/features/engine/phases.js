@@ -29,7 +29,7 @@ export const withPhaseCounted = (run, at) => ({
   waited: run.waited || isWaitedThrough(run, at),
 });
 
-export function openPhase(run, phase, at, lengthMs) {
+function openPhase(run, phase, at, lengthMs) {
   return {
     ...withPhaseCounted(run, at),
     phase,
@@ -43,7 +43,7 @@ export function openPhase(run, phase, at, lengthMs) {
   };
 }
 
-export function openWork(run, at) {
+function openWork(run, at) {
   const { timeSec } = blockOfSet(run.plan, run.sets.length);
   return {
     ...openPhase(run, 'work', at, timeSec === null ? null : timeSec * 1000),

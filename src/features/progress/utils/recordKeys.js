@@ -46,7 +46,7 @@ function contentsOf(section) {
  * The key of the record that a section of a plan or session is for, if any. An own one goes by its contents, so
  * it outlives a new name but not an edit. One among several belongs to its own workout alone.
  */
-export function sectionRecordKey({ workoutId, templateId, name, sections }, section) {
+function sectionRecordKey({ workoutId, templateId, name, sections }, section) {
   const kind = recordKindOf(WORKOUT_BY_ID[workoutId]?.sections[0] ?? section);
   const owner = sections.length > 1 ? `${templateId ?? name}/` : '';
   return kind && `${kind}:${workoutId ?? owner + contentsOf(section)}`;

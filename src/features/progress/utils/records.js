@@ -35,7 +35,7 @@ export function withResult(records, result, session) {
 }
 
 /** The record that a set stands for, if any. */
-export function resultOfSet(set) {
+function resultOfSet(set) {
   const { exerciseId, name, reps, durationSec, perSide, kg, countsUp } = set;
   const weights = kg && [kg];
   if (countsUp) return { key: longestHoldKeyOf(set), weights, value: durationSec, name };

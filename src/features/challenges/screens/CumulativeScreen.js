@@ -70,20 +70,22 @@ function AttemptPage({ navigation, workout, current }) {
       tint={tint}
       onBack={navigation.goBack}
       footer={
-        attempt.completion ? (
-          <ActionButton {...startAgain} fill={tint} onPress={restart} />
-        ) : (
-          <StartRow
-            workout={workout}
-            other={{ testID: 'log-set', title: t('challenge.logSet'), onPress: ask }}
-            onStart={() => startRun(plan)}
-          />
-        )
+        <>
+          <LoggedAnswer answer={answer} />
+          {attempt.completion ? (
+            <ActionButton {...startAgain} fill={tint} onPress={restart} />
+          ) : (
+            <StartRow
+              workout={workout}
+              other={{ testID: 'log-set', title: t('challenge.logSet'), onPress: ask }}
+              onStart={() => startRun(plan)}
+            />
+          )}
+        </>
       }
     >
       <ThemedText tint={color.muted}>{t('challenge.cumulativeHow')}</ThemedText>
       <AttemptProgress workout={workout} attempt={attempt} />
-      <LoggedAnswer answer={answer} />
       <StatTiles
         stats={[
           { value: repsOn(attempt, today), label: t('stats.today') },

@@ -1,8 +1,9 @@
 // @android
+import { sessionOfRun } from '@/features/sessions/utils/sessionOfRun';
 import { withSetCount } from '@/features/sessions/utils/setCorrections';
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
-import { DAY, MINUTE, NOON, ownPlan, SECOND, workoutSession } from '../support/runs';
+import { begin, DAY, MINUTE, NOON, ownPlan, playOut, SECOND, workoutSession } from '../support/runs';
 
 const open = phoneScreens();
 
@@ -77,4 +78,16 @@ test('the player shows what the same set came to last time, months ago', async (
   await phone.start('full-body');
   for (const action of [...Array(4).fill('passSet'), 'skipRest', 'stopSet']) await phone.tap(action);
   expect(phone.screenText()).toContain('Next: Pull-up\n4 reps · Set 6 of 20 · last time 3 reps');
+});
+
+test('last time is the same set of the same section, wherever a cap cut the one before', async () => {
+  const sections = [
+    { type: 'fortime', rounds: 4, capSec: 60, steps: [{ exerciseId: 'push-up', reps: 20 }] },
+    { type: 'circuit', rounds: 1, steps: [{ exerciseId: 'push-up', reps: [5, 4, 3] }] },
+  ];
+  const capped = sessionOfRun(playOut(begin(ownPlan(...sections), { now: NOON - DAY }), () => 40 * SECOND));
+  const phone = await open({ storage: storageOf({ sessions: [capped] }) });
+  await phone.start(ownPlan(...sections));
+  await phone.wait(65 * SECOND);
+  expect(phone.screenText()).toContain('last time 5 reps');
 });

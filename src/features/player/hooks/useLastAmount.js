@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { blockOfSet, partsOf } from '@/features/engine';
+import { blockOfSet, partsOf, spanOfSet } from '@/features/engine';
 import { movementKeyOf } from '@/features/programme/utils/movementNames';
 import { weightInWords } from '@/features/programme/utils/wording';
 import { workoutIdOf } from '@/features/programme/utils/workoutFacts';
@@ -8,7 +8,7 @@ import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { sectionsOf } from '@/features/sessions/utils/sections';
 import { useCopy } from '@/shared/copy';
 
-/** What the set being worked, or about to be, came to last time: the same movement's set in the same place. */
+/** What the current set came to last time: that movement's set in the same place of its section. */
 export function useLastAmount({ plan, sets }) {
   const { t } = useCopy();
   const last = useLastSession(workoutIdOf(plan));
@@ -16,10 +16,13 @@ export function useLastAmount({ plan, sets }) {
   return useMemo(() => {
     if (!last || (block.reps === null && !block.countsUp)) return undefined;
     const isSame = (movement) => movementKeyOf(movement) === movementKeyOf(block);
-    const place = sets.flatMap((_, setNumber) => partsOf(blockOfSet(plan, setNumber))).filter(isSame).length;
-    const set = sectionsOf(last)
-      .flatMap((section) => (section.score ? [] : section.sets))
-      .filter(isSame)[place];
+    const { index, first } = spanOfSet(plan, sets.length);
+    const place = sets
+      .slice(first)
+      .flatMap((_, number) => partsOf(blockOfSet(plan, first + number)))
+      .filter(isSame).length;
+    const section = sectionsOf(last)[index];
+    const set = section && !section.score && section.sets.filter(isSame)[place];
     return (
       set &&
       set.outcome !== 'passed' &&

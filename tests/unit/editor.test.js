@@ -27,6 +27,15 @@ test('the last step’s rest and the rest between rounds are one number, and it 
   expect(expectedSec(phone.run().plan, 1)).toBe(120);
 });
 
+test('a step opens with Ladder ticked if it has rungs', async () => {
+  const phone = await open();
+  await phone.press('tab-timer', 'new-circuit');
+  await addStep(phone, 'swing');
+  await phone.type('step-reps', '1-3');
+  await phone.press('confirm', '=1. Swing');
+  expect(phone.screen().getByRole('checkbox', { name: 'Ladder' })).toBeChecked();
+});
+
 test('a half-built workout is there after a kill, and Back keeps a step that was being typed', async () => {
   const phone = await open();
   await phone.press('tab-timer', 'new-fortime');

@@ -63,7 +63,14 @@ export function StepDialog({ section, index, step, onDone }) {
   // What the trainee has not chosen follows the movement.
   const [chosen, setChosen] = useState({});
   const exerciseId = guideMovementNamed(form.texts.movement);
-  const kept = isNew ? {} : { amount: amountOf(step), joined: step.joined, ownWeight: Boolean(step.kg) };
+  const kept = isNew
+    ? {}
+    : {
+        amount: amountOf(step),
+        joined: step.joined,
+        ownWeight: Boolean(step.kg),
+        ladder: Array.isArray(step.reps),
+      };
   const { amount, perSide, joined, ownWeight, ladder } = {
     amount: MOVEMENTS[exerciseId]?.timed || step?.timeSec ? 'timeSec' : 'reps',
     perSide: withSides(!isNew && (step.exerciseId ?? undefined) === exerciseId ? step : { exerciseId })

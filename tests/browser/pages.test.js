@@ -140,7 +140,7 @@ describe('You', () => {
   test('reminder days and time are kept', async () => {
     const app = await web.open();
     await app.tapAll('tab-you', '=Reminders', '=Remind me', '=Sunday', '=Wednesday');
-    await app.type('=Time (24-hour)', '7.30');
+    await app.type('=Time of day', '7.30');
     await app.tap('=Back');
     expect(JSON.parse((await app.storage())['kb1.reminder'])).toEqual({
       enabled: true,

@@ -8,7 +8,7 @@ import { SECOND } from '../support/runs';
 const open = phoneScreens();
 
 const WEIGHT = '=Kettlebell weight in kg (4–48)';
-const TIME = '=Time (24-hour)';
+const TIME = '=Time of day';
 
 test('a weight and a reminder time are saved however their field is left', async () => {
   const phone = await open();

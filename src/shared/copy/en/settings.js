@@ -51,7 +51,7 @@ export const settings = {
     skipped: 'Skipped on days when you have already trained',
     days: 'Days',
     noDays: 'Pick at least one day to be reminded.',
-    time: 'Time (24-hour)',
+    time: 'Time of day',
     alertTitle: 'Time to train',
     alertBody: 'You planned a session for today.',
     needPermission: 'Reminders need your permission to send notifications.',

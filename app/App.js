@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { afterPaint } from '@/shared/services/afterPaint';
 import { useFirstScreenShown } from '@/shared/services/firstScreen';
 import { logProblem } from '@/shared/services/problems';
 import { takeOverWriting } from '@/storage/writerLock';
@@ -41,8 +42,7 @@ export function App() {
   }, []);
 
   useEffect(() => {
-    // A timeout set in a frame runs after that frame is painted.
-    if (status === 'ready') requestAnimationFrame(() => setTimeout(afterFirstPaint, 0));
+    if (status === 'ready') afterPaint(afterFirstPaint);
   }, [status]);
 
   function takeOver() {

@@ -78,4 +78,7 @@ export function useRecords() {
 }
 
 /** The one at the heaviest weight. */
-export const useRecordOf = (workout) => useRecords().find(({ key }) => key === recordKeysOf(workout)[0]);
+export function useRecordOf(workout) {
+  const [wanted] = recordKeysOf(workout);
+  return useRecords().find(({ key }) => key === wanted);
+}

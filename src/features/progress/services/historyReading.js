@@ -76,9 +76,7 @@ export async function storeTally() {
 
 /** It goes before the month is written, so no kill leaves a tally of sessions that have since changed. */
 export function forgetTallyOf(month) {
-  if (!isInStoredTally(month)) return;
-  forgetStoredTally();
-  readAllHistory();
+  if (isInStoredTally(month)) forgetStoredTally();
 }
 
 /** Calls `change` at once if all that a change to this day touches has been read, and otherwise once it has. */

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { storageOf } from '../support/history';
 import { launchPhone } from '../support/phone';
 import { DAY, HOUR, MINUTE, NOON, workoutSession } from '../support/runs';

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
-import { addDays, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
 
 const IOS_MAX_PENDING = 64;
 const ANDROID_MIN_ALARM_MS = 5_000;

@@ -22,16 +22,54 @@ const androidTests = readdirSync(`${__dirname}/tests/unit`, { recursive: true })
   .filter((name) => DIFFERS_ON_ANDROID.test(readFileSync(`${__dirname}/tests/unit/${name}`, 'utf8')))
   .map((name) => `<rootDir>/tests/unit/${name}`);
 
+const FLOW = { syntax: 'flow', jsx: true, enums: true, components: true, patternMatching: true };
+
+// Babel takes most of a minute over React Native, in each worker and for each platform.
+const swc = (platform, parser, module) => [
+  '@swc/jest',
+  {
+    module,
+    sourceMaps: true,
+    jsc: {
+      parser,
+      transform: {
+        react: { runtime: 'automatic' },
+        useDefineForClassFields: false,
+        optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } } },
+      },
+    },
+  },
+];
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/tests/unit'],
   moduleNameMapper,
+  resolver: '<rootDir>/tests/support/resolveOnce.js',
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  // A global is slow to look up in Jest's sandbox.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'Error',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Symbol',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
-  transform: { '\\.(wav|mp3|ttf)$': '<rootDir>/tests/support/assetPath.js' },
+  transform: {
+    '\\.(wav|mp3|ttf)$': '<rootDir>/tests/support/assetPath.js',
+    '\\.tsx?$': swc(platform, { syntax: 'typescript' }),
+    'node_modules/.*\\.js$': swc(platform, FLOW),
+    // As in a release, the app's modules run when they are first used.
+    '\\.js$': swc(platform, { syntax: 'ecmascript', jsx: true }, { lazy: { patterns: ['.'] } }),
+  },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
 });
 
@@ -40,15 +78,11 @@ const desktop = (displayName, folder) => ({
   roots: [`<rootDir>/tests/${folder}`],
   moduleNameMapper,
   testEnvironment: 'node',
-  // Imports only: a function that is sent to the browser cannot take Babel's helpers along.
-  transform: {
-    '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
-  },
+  transform: { '\\.js$': '@swc/jest' },
 });
 
 module.exports = {
-  // With a cold cache, the first test of the screens also compiles all of React Native.
-  testTimeout: 600_000,
+  testTimeout: 240_000,
   maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '700MB',
   projects: [

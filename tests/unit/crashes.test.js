@@ -1,5 +1,9 @@
 import { phoneScreens } from '../support/phoneScreens';
 
+jest.mock('@/features/player/utils/clockFace', () => ({
+  ...jest.requireActual('@/features/player/utils/clockFace'),
+}));
+
 const open = phoneScreens();
 
 // React reports each caught error.

@@ -5,6 +5,10 @@ import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
 import { challengeSession, HOUR, MINUTE, NOON, SECOND, workoutSession } from '../support/runs';
 
+jest.mock('@/features/guide/utils/drawFigure', () => ({
+  ...jest.requireActual('@/features/guide/utils/drawFigure'),
+}));
+
 const open = phoneScreens();
 
 test('a kettlebell session shows when it began and the bell that it used, as does its workout’s page', async () => {

@@ -30,7 +30,7 @@ export function createPhone({
   let around = (step) => step();
 
   function installDoubles(state = 'active') {
-    jest.resetModules();
+    jest.resetModules().clearAllMocks();
     const modules = {
       ...out.modules,
       '@react-native-async-storage/async-storage': disk.api,

@@ -13,16 +13,40 @@ jest.mock('react-native-reanimated', () => ({
     }))[0],
 }));
 jest.mock('react-native-keyboard-controller', () => require('./doubles/keyboardDouble'));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
 
 // Each launch loads the app's modules afresh. These libraries keep nothing of a launch, so they load once a file.
-for (const name of ['i18n-js', 'valibot', 'date-fns/format']) {
+function loadOnce(name, load = () => jest.requireActual(name)) {
   let library;
-  jest.doMock(name, () => (library ??= jest.requireActual(name)));
+  jest.doMock(name, () => (library ??= load()));
 }
+
+[
+  '@expo/vector-icons/Feather',
+  '@react-navigation/bottom-tabs',
+  '@react-navigation/elements',
+  '@react-navigation/native',
+  '@react-navigation/native-stack',
+  '@shopify/react-native-skia/lib/module/mock',
+  '@testing-library/react-native/matchers',
+  '@testing-library/react-native/pure',
+  'date-fns/format',
+  'date-fns/locale/en-GB',
+  'i18n-js',
+  'react',
+  'react/jsx-runtime',
+  'react-native-screens',
+  'valibot',
+].forEach((name) => loadOnce(name));
+
+// Each of its exports is required when it is read.
+loadOnce('react-native', () => {
+  const read = {};
+  return new Proxy(jest.requireActual('react-native'), { get: (all, name) => (read[name] ??= all[name]) });
+});
+loadOnce('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 // On import, Testing Library would otherwise reinstall the fake timers, and lose the phone's clock.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
+
+// React takes a stack for every element, and Jest has made them 100 frames deep.
+Error.stackTraceLimit = 10;

@@ -22,9 +22,10 @@ export async function serve(folder) {
   };
 }
 
-export const launchBrowser = () =>
+export const launchBrowser = (flags = []) =>
   launch({
     executablePath: findBrowser(),
+    pipe: true,
     args: [
       '--disable-gpu',
       '--disable-quic',
@@ -33,6 +34,7 @@ export const launchBrowser = () =>
       // Each profile's window would otherwise start pages of its own for a toolbar that nobody sees.
       '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI',
       ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
+      ...flags,
     ],
   });
 

@@ -10,11 +10,11 @@ import { useRun } from '@/features/run/services/runStore';
 import { useOpenResults } from '@/features/sessions/services/openResults';
 import { DialogHost } from '@/shared/components/DialogHost';
 import { TapFeedback } from '@/shared/components/Tappable';
-import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { color } from '@/shared/theme';
 import { useIsUnreadable } from '@/storage/health';
 import { KEY } from '@/storage/keyRegistry';
 import { lazyScreen } from './lazyScreen';
+import { modalOptions, pageOptions } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -38,7 +38,6 @@ function goHome(navigation) {
 
 export function RootNavigator() {
   const navigation = useNavigationContainerRef();
-  const reducedMotion = useReducedMotion();
   const onboarded = useProfile((profile) => profile.onboarded);
   // A profile that cannot be read is not a new trainee.
   const profileUnknown = useIsUnreadable(KEY.profile);
@@ -71,27 +70,16 @@ export function RootNavigator() {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+      <Stack.Navigator screenOptions={pageOptions} screenLayout={screenLayout}>
         {base === 'Tabs' ? (
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
         ) : (
           <>
             <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
-            <Stack.Screen
-              name="Weights"
-              component={Weights}
-              options={{ animation: reducedMotion ? 'none' : 'default' }}
-            />
+            <Stack.Screen name="Weights" component={Weights} />
           </>
         )}
-        <Stack.Screen
-          name="Run"
-          component={RunRoute}
-          options={{
-            presentation: 'fullScreenModal',
-            animation: reducedMotion ? 'none' : 'slide_from_bottom',
-          }}
-        />
+        <Stack.Screen name="Run" component={RunRoute} options={modalOptions} />
       </Stack.Navigator>
     </NavigationContainer>
   );

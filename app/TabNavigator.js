@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
+import { pageOptions } from './stackOptions';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -8,9 +8,8 @@ const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 function TabPages({ route }) {
-  const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={pageOptions}>
       {Object.entries(TABS[route.name].pages).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

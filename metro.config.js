@@ -2,9 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Modules run when first used, so a launch pays only for the first screen.
+// Imports are left to Babel's lazyImports. Metro's own support runs every default import at once.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 // On the web only Gesture Handler's optional require would pull in Reanimated, a third of the bundle.

@@ -46,8 +46,10 @@ const TAPPABLE_ONLY = 'Use Tappable, which applies the rule for double taps.';
 
 module.exports = defineConfig([
   { ignores: ['dist/', 'build/', 'ios/', 'android/', '.expo/'] },
-  expo,
+  // Expo's config would allow a browser's globals in code for the phones.
+  expo.map((part) => ({ ...part, languageOptions: { ...part.languageOptions, globals: {} } })),
   {
+    languageOptions: { globals: globals['react-native'] },
     settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
     rules: {
       'import/named': 'error',
@@ -102,5 +104,9 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.js', 'plugins/**', 'scripts/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.web.js', 'scripts/**', 'tests/{browser,support}/**'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
 ]);

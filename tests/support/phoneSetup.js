@@ -14,13 +14,17 @@ jest.mock('react-native-reanimated', () => ({
 }));
 jest.mock('react-native-keyboard-controller', () => require('./doubles/keyboardDouble'));
 
-// Each launch loads the app's modules afresh. These libraries keep nothing of a launch, so they load once a file.
+// Each launch loads the app's modules afresh. These keep nothing of a launch, so they load once a file.
 function loadOnce(name, load = () => jest.requireActual(name)) {
   let library;
   jest.doMock(name, () => (library ??= load()));
 }
 
 [
+  '@/features/engine',
+  '@/shared/copy/translator',
+  '@/shared/theme',
+  '@/shared/utils/days',
   '@expo/vector-icons/Feather',
   '@react-navigation/bottom-tabs',
   '@react-navigation/elements',
@@ -29,13 +33,11 @@ function loadOnce(name, load = () => jest.requireActual(name)) {
   '@shopify/react-native-skia/lib/module/mock',
   '@testing-library/react-native/matchers',
   '@testing-library/react-native/pure',
-  'date-fns/format',
-  'date-fns/locale/en-GB',
-  'i18n-js',
   'react',
   'react/jsx-runtime',
   'react-native-screens',
   'valibot',
+  'zustand',
 ].forEach((name) => loadOnce(name));
 
 // Each of its exports is required when it is read.

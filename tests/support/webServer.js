@@ -44,7 +44,7 @@ export const WIDE_WINDOW = { width: 844, height: 390 };
 
 /** Closes the app in `page`, and leaves it phone-sized with only `storage` in its localStorage. */
 export async function resetProfile(page, origin, { storage = {}, viewport = PHONE }) {
-  await page.goto(origin + BLANK_PATH);
+  if (page.url() !== origin + BLANK_PATH) await page.goto(origin + BLANK_PATH);
   await page.setViewport({ isMobile: true, hasTouch: true, ...viewport });
   await page.evaluate((entries) => {
     localStorage.clear();

@@ -15,6 +15,6 @@ if (process.argv.includes('--browser') && !findBrowser()) {
   run(
     process.platform === 'darwin'
       ? 'brew install --cask google-chrome'
-      : `${sudo}apt-get update && ${sudo}apt-get install -y chromium`,
+      : `${sudo}apt-get update && ${sudo}apt-get install -y chromium chromium-headless-shell`,
   );
 }

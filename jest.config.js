@@ -82,7 +82,8 @@ const desktop = (displayName, folder) => ({
 });
 
 module.exports = {
-  testTimeout: 240_000,
+  // In `npm test`, a unit test may wait for the other checks.
+  testTimeout: 600_000,
   maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '700MB',
   projects: [

@@ -11,8 +11,11 @@ const tallyIn = (phone) => phone.use('features/progress/services/tallyStore').cu
 const historyReads = ({ disk }) =>
   disk.reads.filter(({ key }) => key.includes('sessions')).map(({ key }) => key.slice(-7));
 
+const histories = {};
+
 async function withHistory(count = 400) {
-  return launchPhone({ storage: storageOf({ sessions: generateHistory(count, 4, NOON) }) });
+  histories[count] ??= storageOf({ sessions: generateHistory(count, 4, NOON) });
+  return launchPhone({ storage: histories[count] });
 }
 
 /** Launches again, and returns what was known and read as the first screen was ready. */

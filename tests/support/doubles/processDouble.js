@@ -29,10 +29,10 @@ export function createProcessDouble() {
   };
 
   function isCalledByApp() {
-    const { prepareStackTrace } = Error;
-    Error.prepareStackTrace = (_, frames) => frames[2].getFileName();
+    const { prepareStackTrace, stackTraceLimit } = Error;
+    Object.assign(Error, { prepareStackTrace: (_, frames) => frames[2].getFileName(), stackTraceLimit: 3 });
     const { stack } = new Error();
-    Error.prepareStackTrace = prepareStackTrace;
+    Object.assign(Error, { prepareStackTrace, stackTraceLimit });
     return OWN_CODE.test(stack?.replace(process.cwd(), ''));
   }
 

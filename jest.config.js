@@ -25,28 +25,25 @@ const androidTests = readdirSync(`${__dirname}/tests/unit`, { recursive: true })
 const FLOW = { syntax: 'flow', jsx: true, enums: true, components: true, patternMatching: true };
 
 // Babel takes most of a minute over React Native, in each worker and for each platform.
-const swc = (platform, parser, module) => [
-  '@swc/jest',
-  {
-    module,
-    sourceMaps: true,
-    jsc: {
-      parser,
-      transform: {
-        react: { runtime: 'automatic' },
-        useDefineForClassFields: false,
-        optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } } },
-      },
+const swcOptions = (platform, parser) => ({
+  // As in a release, a module runs when it is first used.
+  module: { lazy: { patterns: ['.'] } },
+  sourceMaps: true,
+  jsc: {
+    parser,
+    transform: {
+      react: { runtime: 'automatic' },
+      useDefineForClassFields: false,
+      optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } } },
     },
   },
-];
+});
 
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/tests/unit'],
   moduleNameMapper,
-  resolver: '<rootDir>/tests/support/resolveOnce.js',
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   // A global is slow to look up in Jest's sandbox.
@@ -65,10 +62,12 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
   transform: {
     '\\.(wav|mp3|ttf)$': '<rootDir>/tests/support/assetPath.js',
-    '\\.tsx?$': swc(platform, { syntax: 'typescript' }),
-    'node_modules/.*\\.js$': swc(platform, FLOW),
-    // As in a release, the app's modules run when they are first used.
-    '\\.js$': swc(platform, { syntax: 'ecmascript', jsx: true }, { lazy: { patterns: ['.'] } }),
+    '\\.tsx?$': ['@swc/jest', swcOptions(platform, { syntax: 'typescript' })],
+    '/(node_modules|plugins|tests/(support|unit))/.*\\.js$': ['@swc/jest', swcOptions(platform, FLOW)],
+    '\\.js$': [
+      '<rootDir>/tests/support/appTransformer.js',
+      swcOptions(platform, { syntax: 'ecmascript', jsx: true }),
+    ],
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
 });

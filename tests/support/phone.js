@@ -1,5 +1,7 @@
 // Runs the whole app, without a screen unless asked, on a made-up phone that can be locked and killed.
-import { Platform } from 'react-native';
+import { createElement } from 'react';
+import { AccessibilityInfo, AppState, BackHandler, Platform, Vibration } from 'react-native';
+import { createModules } from './appModules';
 import { createNotificationsDouble } from './doubles/notificationsDouble';
 import { createOutputDoubles } from './doubles/outputDoubles';
 import { createProcessDouble } from './doubles/processDouble';
@@ -8,14 +10,14 @@ import { createStorageDouble } from './doubles/storageDouble';
 import { sessionsIn, storageOf } from './history';
 import { NOON, SECOND, workoutPlan } from './runs';
 
-const renderApp = ({ render }) => render(require('react').createElement(require('../../app/App').App));
-
+/** `replacing` has stand-ins for the app's own modules, by the name that they are imported with. */
 export function createPhone({
   storage = storageOf(),
   now = NOON,
   permission = 'granted',
   locales = ['en'],
   reducedMotion = true,
+  replacing,
 } = {}) {
   jest.useRealTimers();
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
@@ -28,23 +30,25 @@ export function createPhone({
   let appStateListeners;
   let backListeners;
   let around = (step) => step();
+  let inTheApp;
+
+  const renderApp = ({ render }) => render(createElement(inTheApp(require('../../app/App')).App));
 
   function installDoubles(state = 'active') {
-    jest.resetModules().clearAllMocks();
-    const modules = {
+    jest.clearAllMocks();
+    let notifyKit;
+    inTheApp = createModules({
       ...out.modules,
+      ...replacing,
       '@react-native-async-storage/async-storage': disk.api,
       'expo-notifications': notifications.api,
       'expo-localization': { getLocales: () => phone.locales.map((languageCode) => ({ languageCode })) },
-      'expo-font': { loadAsync: async () => {}, isLoaded: () => true },
-    };
-    for (const [name, double] of Object.entries(modules)) jest.doMock(name, () => double);
-    jest.doMock('react-native-notify-kit', () => {
-      if (Platform.OS !== 'android') throw new Error('react-native-notify-kit is not linked on iOS');
-      return service.createModule();
+      get 'react-native-notify-kit'() {
+        if (Platform.OS !== 'android') throw new Error('react-native-notify-kit is not linked on iOS');
+        return (notifyKit ??= service.createModule());
+      },
     });
 
-    const { AccessibilityInfo, AppState, BackHandler, Vibration } = require('react-native');
     backListeners = new Set();
     BackHandler.addEventListener = (_, listener) => {
       backListeners.add(listener);
@@ -104,7 +108,7 @@ export function createPhone({
     out,
     locales,
     /** A module of the running app, by its path under src/. */
-    use: (path) => require(`@/${path}`),
+    use: (path) => inTheApp(require(`@/${path}`)),
     wait: (ms) => around(() => jest.advanceTimersByTimeAsync(ms)),
     async step(effect) {
       await around(async () => void effect());
@@ -112,7 +116,7 @@ export function createPhone({
     },
     async launch({ state, onBoot, onOpen } = {}) {
       installDoubles(state);
-      const { finishOpening, openApp } = require('../../app/startApp');
+      const { finishOpening, openApp } = inTheApp(require('../../app/startApp'));
       const opening = openApp();
       onBoot?.();
       let status;
@@ -132,8 +136,6 @@ export function createPhone({
     async launchWithScreen() {
       installDoubles();
       const library = require('@testing-library/react-native/pure');
-      // Gesture Handler's test helper asks for the main entry, which adds hooks on import.
-      jest.doMock('@testing-library/react-native', () => library);
       expect.extend(require('@testing-library/react-native/matchers'));
       around = (step) => library.act(step);
       renderApp(library);

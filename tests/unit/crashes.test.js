@@ -1,8 +1,5 @@
+import * as clockFace from '@/features/player/utils/clockFace';
 import { phoneScreens } from '../support/phoneScreens';
-
-jest.mock('@/features/player/utils/clockFace', () => ({
-  ...jest.requireActual('@/features/player/utils/clockFace'),
-}));
 
 const open = phoneScreens();
 
@@ -10,10 +7,11 @@ const open = phoneScreens();
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 
 test('a crash in the player is logged, and the run can be saved as unfinished', async () => {
-  const phone = await open();
+  const clockText = jest.fn(clockFace.clockText);
+  const phone = await open({ replacing: { '../utils/clockFace': { ...clockFace, clockText } } });
   await phone.start('starter');
   await phone.press('set-done');
-  jest.spyOn(phone.use('features/player/utils/clockFace'), 'clockText').mockImplementation(() => {
+  clockText.mockImplementation(() => {
     throw new Error('No digits');
   });
   await phone.press('=Try again');

@@ -1,13 +1,10 @@
+import * as figures from '@/features/guide/utils/drawFigure';
 import { loggedAmount } from '@/features/sessions/utils/loggedAmount';
 import { createTranslator } from '@/shared/copy/translator';
 import { clockDuration } from '@/shared/utils/durations';
 import { storageOf } from '../support/history';
 import { phoneScreens } from '../support/phoneScreens';
 import { challengeSession, HOUR, MINUTE, NOON, SECOND, workoutSession } from '../support/runs';
-
-jest.mock('@/features/guide/utils/drawFigure', () => ({
-  ...jest.requireActual('@/features/guide/utils/drawFigure'),
-}));
 
 const open = phoneScreens();
 
@@ -63,9 +60,12 @@ test('a failed reset is shown in a dialog', async () => {
 });
 
 test('a figure moves with no render, and not behind a locked screen', async () => {
-  const phone = await open({ reducedMotion: false });
+  const drawing = jest.fn(figures.drawFigure);
+  const phone = await open({
+    reducedMotion: false,
+    replacing: { '../utils/drawFigure': { ...figures, drawFigure: drawing } },
+  });
   await phone.press('tab-train', 'workout-kb-starter', '=Swing');
-  const drawing = jest.spyOn(phone.use('features/guide/utils/drawFigure'), 'drawFigure');
   const { props } = phone.find('=Figure showing: Swing');
   await phone.wait(SECOND);
   const frames = drawing.mock.calls.length;

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { afterPaint } from '../services/afterPaint';
 import { isInForeground, onForegroundChange } from '../services/foreground';
 
 // About 30 a second, whatever the screen's rate, which leaves time for taps and spares the battery.
@@ -11,9 +12,8 @@ export function useFrames(paint, durationMs = 0) {
     let frame;
     let paintedAt = -Infinity;
     function step(time) {
-      // The first frame is left to the text, so digits never wait for a drawing.
-      if (start === undefined) start = time;
-      else if (time - paintedAt >= MIN_FRAME_MS) {
+      start ??= time;
+      if (time - paintedAt >= MIN_FRAME_MS) {
         paintedAt = time;
         paint(time - start);
       }
@@ -24,9 +24,11 @@ export function useFrames(paint, durationMs = 0) {
       cancelAnimationFrame(frame);
       if (inForeground) frame = requestAnimationFrame(step);
     }
-    follow(isInForeground());
+    // Text is painted first, so digits never wait for a drawing.
+    const callOff = afterPaint(() => follow(isInForeground()));
     const stopFollowing = onForegroundChange(follow);
     return () => {
+      callOff();
       stopFollowing();
       follow(false);
     };

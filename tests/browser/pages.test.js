@@ -156,7 +156,9 @@ test.each([
 ])('with reduced motion %s, the figure %s', async (reducedMotion) => {
   const app = await web.open({ reducedMotion, drawings: true });
   await app.tapAll('tab-train', 'workout-kb-starter', '=Swing');
-  await app.page.waitForFunction(() => {
+  await app.page.waitForFunction(async () => {
+    // The drawing starts from a timeout, which the controlled clock must be told to run.
+    await window.settle(1);
     const canvas = document.querySelector('[aria-label^=Figure] canvas');
     return (
       canvas?.width > 0 &&

@@ -38,3 +38,17 @@ test.each([
     expect([provider, form]).toEqual([expect.any(String), provider]);
   }
 });
+
+test.each([
+  [false, ['default', 'slide_from_bottom']],
+  [true, ['none']],
+])('with reduced motion %s, pages and the player come in with %j', async (reducedMotion, expected) => {
+  const phone = await open({ reducedMotion });
+  await phone.press('tab-train', 'workout-starter', 'start');
+  const opened = phone
+    .screen()
+    .UNSAFE_root.findAll(
+      ({ type, props }) => typeof type === 'string' && /^(Workout|Run)/.test(props.screenId),
+    );
+  expect([...new Set(opened.map(({ props }) => props.stackAnimation))]).toEqual(expected);
+});

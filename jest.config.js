@@ -63,7 +63,7 @@ const phone = (platform) => ({
   transform: {
     '\\.(wav|mp3|ttf)$': '<rootDir>/tests/support/assetPath.js',
     '\\.tsx?$': ['@swc/jest', swcOptions(platform, { syntax: 'typescript' })],
-    '/(node_modules|plugins|tests/(support|unit))/.*\\.js$': ['@swc/jest', swcOptions(platform, FLOW)],
+    '/(node_modules/|tests/(support|unit)/|plugins/with).*\\.js$': ['@swc/jest', swcOptions(platform, FLOW)],
     '\\.js$': [
       '<rootDir>/tests/support/appTransformer.js',
       swcOptions(platform, { syntax: 'ecmascript', jsx: true }),

@@ -1,7 +1,7 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-// The first is Chromium without a window's parts, which takes a fifth off the tests' time.
+// The first is Chromium without a window's parts, which takes a fifth off the browser tests' time.
 const NAMES = [
   'chromium-headless-shell',
   'chromium',

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { maxRepsOf, traitsOf } from '@/features/engine';
+import { isLadder, maxRepsOf, traitsOf } from '@/features/engine';
 import { useProfile } from '@/features/profile/services/profileStore';
 import { MOVEMENTS } from '@/features/programme/constants/movements';
 import { guideMovementNamed, movementNamed } from '@/features/programme/utils/movementNames';
@@ -69,7 +69,7 @@ export function StepDialog({ section, index, step, onDone }) {
         amount: amountOf(step),
         joined: step.joined,
         ownWeight: Boolean(step.kg),
-        ladder: Array.isArray(step.reps),
+        ladder: isLadder(step),
       };
   const { amount, perSide, joined, ownWeight, ladder } = {
     amount: MOVEMENTS[exerciseId]?.timed || step?.timeSec ? 'timeSec' : 'reps',

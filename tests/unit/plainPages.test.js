@@ -66,6 +66,7 @@ test('a figure moves with no render, and not behind a locked screen', async () =
     replacing: { '../utils/drawFigure': { ...figures, drawFigure: drawing } },
   });
   await phone.press('tab-train', 'workout-kb-starter', '=Swing');
+  drawing.mockClear();
   const { props } = phone.find('=Figure showing: Swing');
   await phone.wait(SECOND);
   const frames = drawing.mock.calls.length;

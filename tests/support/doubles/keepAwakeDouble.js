@@ -1,3 +1,5 @@
+import { useEffect, useId } from 'react';
+
 /** expo-keep-awake as on Android, where its tags outlive the Activity and the window's flag does not. */
 export function createKeepAwakeDouble(app, out) {
   const tags = new Set();
@@ -21,7 +23,6 @@ export function createKeepAwakeDouble(app, out) {
   });
 
   function useKeepAwake(givenTag) {
-    const { useEffect, useId } = require('react');
     const id = useId();
     const tag = givenTag ?? id;
     useEffect(() => {

@@ -1,12 +1,18 @@
 import { startWeb } from './webApp';
 
+// A test's page is gone before it would gain from optimised code, a spare process or being kept for Back.
+const SHORT_LIVED_PAGES = [
+  '--js-flags=--no-opt --no-maglev --single-threaded-gc',
+  '--disable-features=BackForwardCache,RenderDocument,SpareRendererForSitePerProcess',
+];
+
 /** One Chromium for a test file. Every test also proves that the app logged no error and stayed offline. */
 export function browserSuite() {
   let web;
   const opened = [];
 
   beforeAll(async () => {
-    web = await startWeb();
+    web = await startWeb(SHORT_LIVED_PAGES);
   });
 
   afterAll(() => web.stop());

@@ -7,12 +7,6 @@ import { BLANK_PATH, launchBrowser, openProfile, resetProfile, serve } from './w
 
 const BETWEEN_TAPS_MS = 500;
 
-// A test's page is gone before it would gain from optimised code, a spare process or being kept for Back.
-const SHORT_LIVED_PAGES = [
-  '--js-flags=--no-opt --no-maglev --single-threaded-gc',
-  '--disable-features=BackForwardCache,RenderDocument,SpareRendererForSitePerProcess',
-];
-
 const FAKE_TIMERS = buildSync({
   entryPoints: [require.resolve('@sinonjs/fake-timers')],
   bundle: true,
@@ -205,7 +199,7 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB', drawings = tr
       await page.waitForFunction(
         () => document.fonts.status === 'loaded' && (window.CanvasKit || !document.querySelector('canvas')),
       );
-      // A drawing is painted in its second frame.
+      // A drawing starts once the text has been painted.
       await page.evaluate(() => window.settle(4));
       await page.screenshot({ path });
     },
@@ -215,8 +209,8 @@ async function drive(page, origin, { now = NOON, locale = 'en-GB', drawings = tr
 }
 
 /** Serves dist/ and starts Chromium. `open` gives an app on fresh storage, past setup unless told otherwise. */
-export async function startWeb() {
-  const [server, browser] = await Promise.all([serve('dist'), launchBrowser(SHORT_LIVED_PAGES)]);
+export async function startWeb(flags) {
+  const [server, browser] = await Promise.all([serve('dist'), launchBrowser(flags)]);
   // A new page costs a process and a compilation of the app, which is half of a short test.
   const sparePages = [];
   return {
